@@ -1,0 +1,32 @@
+import { addEventListener } from '@react-native-community/netinfo';
+import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { openDatabaseSync } from 'expo-sqlite';
+import { servicesEverywhere } from './everywhere';
+import type { Services } from './services';
+import { sqliteStorage } from './sqlite-storage';
+
+const REFRESH_TOKEN = 'refresh-token';
+
+export function phoneServices(): Services {
+  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+  if (!serverUrl) throw new Error('Build the app with EXPO_PUBLIC_SERVER_URL set');
+  return {
+    ...servicesEverywhere(serverUrl),
+    ...sqliteStorage(openDatabaseSync('intray.db')),
+    refreshToken: {
+      load: () => getItemAsync(REFRESH_TOKEN),
+      save: (token) => (token ? setItemAsync(REFRESH_TOKEN, token) : deleteItemAsync(REFRESH_TOKEN)),
+    },
+    watchConnection: (listener) => addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    async pickFile(type) {
+      const picked = (await getDocumentAsync({ type })).assets?.[0];
+      if (!picked) return undefined;
+      const file = new File(picked.uri);
+      return { name: picked.name, size: file.size, text: () => file.text() };
+    },
+    newId: randomUUID,
+  };
+}

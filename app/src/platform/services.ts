@@ -1,0 +1,33 @@
+import type { Transport } from '@intray/core/api/client';
+import type { TextStorage } from '@intray/core/filling/draft';
+import type { OutboxStore } from '@intray/core/outbox/outbox';
+import { requiredContext } from '../ui/required-context';
+
+export interface PickedFile {
+  name: string;
+  size: number;
+  text(): Promise<string>;
+}
+
+/** All that the app uses of the device. An entry file hands it in. */
+export interface Services {
+  serverUrl: string;
+  transport: Transport;
+  /** A browser has none: its refresh token is a cookie that scripts cannot read. */
+  refreshToken?: { load(): Promise<string | null>; save(token: string | null): Promise<void> };
+  /** In a browser, it lasts as long as the tab. */
+  storage: TextStorage;
+  outboxOf(userId: string): OutboxStore;
+  /** Calls back with each change, until the function that it returns is called. */
+  watchConnection(listener: (isOnline: boolean) => void): () => void;
+  pickFile(types: string[]): Promise<PickedFile | undefined>;
+  copy(text: string): Promise<unknown>;
+  toast(message: string, kind?: 'done' | 'error'): void;
+  /** Tells screen readers and spelling checkers. */
+  declareLanguage?(language: string): void;
+  newId(): string;
+  languages: string[];
+  timeZone: string;
+}
+
+export const [ServicesProvider, useServices] = requiredContext<Services>('Services');

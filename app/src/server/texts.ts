@@ -1,0 +1,59 @@
+import type { ErrorCode } from '@intray/core/api/problems';
+
+const en = {
+  offline: 'Offline. Showing what was loaded last.',
+  noPermission: 'No permission',
+  notFound: 'Not found',
+  notLoaded: 'This could not be loaded',
+  errors: {
+    malformed_request: 'The server could not read this. Reload and try again.',
+    not_signed_in: 'You have been signed out. Sign in again.',
+    wrong_code: 'This code is wrong or has expired. Check it, or ask for a new one.',
+    forbidden: 'You do not have permission to do this. Ask an Administrator.',
+    not_found: 'It does not exist, or it belongs to another inbox or organisation.',
+    stale_revision: 'Someone else changed this in the meantime. Look at it again first.',
+    id_reused: 'This was already sent with other answers.',
+    button_unavailable: 'This button no longer applies to the item.',
+    version_retired: 'This version of the form no longer takes submissions.',
+    too_large: 'This is too large to send.',
+    unsupported_media_type: 'The server does not take this kind of content.',
+    invalid_request: 'Something in this is not valid. Check what you entered.',
+    invalid_answers: 'Some answers are not valid.',
+    form_over_limit: 'The form is past one of its limits.',
+    not_publishable: 'The form is not ready to be published.',
+    too_many_codes: 'Too many codes were asked for. Use one that you have, or try again in an hour.',
+    too_many_requests: 'Too many requests. Wait a minute and try again.',
+    internal_error: 'Something went wrong on our side. Try again.',
+    unavailable: 'The server cannot be reached. Check your connection and try again.',
+  } satisfies Record<ErrorCode, string>,
+};
+
+const de: typeof en = {
+  offline: 'Offline. Sie sehen den zuletzt geladenen Stand.',
+  noPermission: 'Keine Berechtigung',
+  notFound: 'Nicht gefunden',
+  notLoaded: 'Das konnte nicht geladen werden',
+  errors: {
+    malformed_request: 'Der Server konnte das nicht lesen. Laden Sie neu und versuchen Sie es erneut.',
+    not_signed_in: 'Sie wurden abgemeldet. Melden Sie sich erneut an.',
+    wrong_code: 'Dieser Code ist falsch oder abgelaufen. Prüfen Sie ihn oder fordern Sie einen neuen an.',
+    forbidden: 'Dafür fehlt Ihnen die Berechtigung. Wenden Sie sich an die Administration.',
+    not_found: 'Das gibt es nicht, oder es gehört zu einem anderen Postfach oder einer anderen Organisation.',
+    stale_revision: 'Jemand hat das inzwischen geändert. Sehen Sie es sich zuerst noch einmal an.',
+    id_reused: 'Das wurde bereits mit anderen Angaben gesendet.',
+    button_unavailable: 'Diese Schaltfläche gilt für den Vorgang nicht mehr.',
+    version_retired: 'Diese Version des Formulars nimmt nichts mehr an.',
+    too_large: 'Das ist zu groß zum Senden.',
+    unsupported_media_type: 'Diese Art von Inhalt nimmt der Server nicht an.',
+    invalid_request: 'Etwas daran ist ungültig. Prüfen Sie Ihre Eingaben.',
+    invalid_answers: 'Einige Angaben sind ungültig.',
+    form_over_limit: 'Das Formular überschreitet eine seiner Grenzen.',
+    not_publishable: 'Das Formular kann noch nicht veröffentlicht werden.',
+    too_many_codes: 'Es wurden zu viele Codes angefordert. Nutzen Sie einen davon oder versuchen Sie es in einer Stunde erneut.',
+    too_many_requests: 'Zu viele Anfragen. Warten Sie eine Minute und versuchen Sie es erneut.',
+    internal_error: 'Bei uns ist etwas schiefgegangen. Versuchen Sie es erneut.',
+    unavailable: 'Der Server ist nicht erreichbar. Prüfen Sie Ihre Verbindung und versuchen Sie es erneut.',
+  },
+};
+
+export const serverTexts = { en, de };

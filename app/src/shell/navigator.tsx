@@ -1,0 +1,73 @@
+/** One navigator for every width: its tab bar is a sidebar when there is room. */
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { lazy, Suspense, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { FormsScreen } from '../forms/forms-screen';
+import { InboxScreen } from '../inboxes/inbox-screen';
+import { InboxesScreen } from '../inboxes/inboxes-screen';
+import { SettingsScreen } from '../settings/settings-screen';
+import { Loading } from '../ui/empty-state';
+import { useTheme } from '../ui/theme';
+import { BottomTabs } from './bottom-tabs';
+import { linking, type FormsRoutes, type InboxesRoutes, type SettingsRoutes, type TabRoutes } from './routes';
+import { useSections } from './sections';
+import { Sidebar } from './sidebar';
+
+const FormScreen = lazy(() => import('../forms/form-screen'));
+const FillScreen = lazy(() => import('../filling/fill-screen'));
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+const Forms = createNativeStackNavigator<FormsRoutes>();
+const Inboxes = createNativeStackNavigator<InboxesRoutes>();
+const Settings = createNativeStackNavigator<SettingsRoutes>();
+
+const stack = {
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }: { children: ReactNode }): ReactElement => (
+    <Suspense fallback={<Loading />}>{children}</Suspense>
+  ),
+};
+
+const stacks: Record<keyof TabRoutes, ComponentType> = {
+  FormsTab: () => (
+    <Forms.Navigator {...stack}>
+      <Forms.Screen name="Forms" component={FormsScreen} />
+      <Forms.Screen name="Form" component={FormScreen} />
+      <Forms.Screen name="Fill" component={FillScreen} />
+    </Forms.Navigator>
+  ),
+  InboxesTab: () => (
+    <Inboxes.Navigator {...stack}>
+      <Inboxes.Screen name="Inboxes" component={InboxesScreen} />
+      <Inboxes.Screen name="Inbox" component={InboxScreen} />
+    </Inboxes.Navigator>
+  ),
+  SettingsTab: () => (
+    <Settings.Navigator {...stack}>
+      <Settings.Screen name="Settings" component={SettingsScreen} />
+    </Settings.Navigator>
+  ),
+};
+
+export function Navigator(): ReactNode {
+  const { colours, isCompact } = useTheme();
+  const sections = useSections();
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colours.surface } }}
+      documentTitle={{ formatter: (options) => [options?.title, 'Intray'].filter(Boolean).join(' · ') }}
+    >
+      <Tabs.Navigator
+        backBehavior="fullHistory"
+        tabBar={({ state }) => (isCompact ? <BottomTabs state={state} /> : <Sidebar state={state} />)}
+        screenOptions={{ headerShown: false, tabBarPosition: isCompact ? 'bottom' : 'left' }}
+      >
+        {sections.map(({ home: { screen } }) => (
+          <Tabs.Screen key={screen} name={screen} component={stacks[screen]} />
+        ))}
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,64 @@
+/** The screens, what each takes, and its address. */
+import type { InboxFilter } from '@intray/core/api/routes/inboxes';
+import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
+
+export type FormsRoutes = {
+  Forms: { q?: string } | undefined;
+  Form: { formId: string; tab?: string };
+  Fill: { formId: string };
+};
+
+export type InboxesRoutes = {
+  Inboxes: undefined;
+  Inbox: InboxFilter & { inboxId: string; submissionId?: string };
+};
+
+export type SettingsRoutes = {
+  Settings: undefined;
+};
+
+export type TabRoutes = {
+  FormsTab: NavigatorScreenParams<FormsRoutes>;
+  InboxesTab: NavigatorScreenParams<InboxesRoutes>;
+  SettingsTab: NavigatorScreenParams<SettingsRoutes>;
+};
+
+export const linking: LinkingOptions<TabRoutes> = {
+  prefixes: ['intray://'],
+  config: {
+    screens: {
+      FormsTab: {
+        initialRouteName: 'Forms',
+        screens: { Forms: 'forms', Form: 'forms/:formId/:tab?', Fill: 'fill/:formId' },
+      },
+      InboxesTab: {
+        initialRouteName: 'Inboxes',
+        screens: { Inboxes: 'inboxes', Inbox: 'inboxes/:inboxId/:submissionId?' },
+      },
+      SettingsTab: { screens: { Settings: 'settings' } },
+    },
+  },
+};
+
+export type Destination = { [Tab in keyof TabRoutes]: { screen: Tab; params: TabRoutes[Tab] } }[keyof TabRoutes];
+
+/** A tab's first screen stays beneath the others, and going to an open screen returns to it. */
+const ON_TOP = { initial: false, pop: true } as const;
+
+export const to = {
+  forms: (): Destination => ({ screen: 'FormsTab', params: { screen: 'Forms', pop: true } }),
+  form: (formId: string, tab?: string): Destination => ({
+    screen: 'FormsTab',
+    params: { ...ON_TOP, screen: 'Form', params: { formId, tab } },
+  }),
+  fill: (formId: string): Destination => ({
+    screen: 'FormsTab',
+    params: { ...ON_TOP, screen: 'Fill', params: { formId } },
+  }),
+  inboxes: (): Destination => ({ screen: 'InboxesTab', params: { screen: 'Inboxes', pop: true } }),
+  inbox: (params: InboxesRoutes['Inbox']): Destination => ({
+    screen: 'InboxesTab',
+    params: { ...ON_TOP, screen: 'Inbox', params },
+  }),
+  settings: (): Destination => ({ screen: 'SettingsTab', params: { screen: 'Settings', pop: true } }),
+};

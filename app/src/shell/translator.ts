@@ -1,0 +1,53 @@
+/** Each feature keeps its own texts. The German ones are typed by the English, and model-translated. */
+import { interfaceLanguageFor, interfaceLanguages } from '@intray/core/languages/interface-languages';
+import { createInstance, type i18n } from 'i18next';
+import { conditionTexts } from '../conditions/texts';
+import { designerTexts } from '../designer/texts';
+import { formTexts } from '../forms/texts';
+import { inboxTexts } from '../inboxes/texts';
+import { languageTexts } from '../languages/texts';
+import type { Services } from '../platform/services';
+import { publishingTexts } from '../publishing/texts';
+import { serverTexts } from '../server/texts';
+import { settingsTexts } from '../settings/texts';
+import { signInTexts } from '../sign-in/texts';
+import { uiTexts } from '../ui/texts';
+import { shellTexts } from './texts';
+
+export const texts = {
+  ui: uiTexts,
+  shell: shellTexts,
+  server: serverTexts,
+  signIn: signInTexts,
+  languages: languageTexts,
+  forms: formTexts,
+  designer: designerTexts,
+  conditions: conditionTexts,
+  publishing: publishingTexts,
+  inboxes: inboxTexts,
+  settings: settingsTexts,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'ui';
+    resources: { [Feature in keyof typeof texts]: (typeof texts)[Feature]['en'] };
+  }
+}
+
+export function createTranslator(services: Services): i18n {
+  const translator = createInstance();
+  translator.on('languageChanged', (language) => services.declareLanguage?.(language));
+  void translator.init({
+    lng: interfaceLanguageFor(services.languages),
+    fallbackLng: 'en',
+    defaultNS: 'ui',
+    resources: {},
+    // React escapes what it draws.
+    interpolation: { escapeValue: false },
+  });
+  for (const [feature, own] of Object.entries(texts)) {
+    for (const language of interfaceLanguages) translator.addResourceBundle(language, feature, own[language]);
+  }
+  return translator;
+}

@@ -1,0 +1,72 @@
+import { limits } from '@intray/core/limits';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../platform/services';
+import { useErrorText } from '../server/errors';
+import { Button, type ButtonProps } from '../ui/button';
+import { Dialog } from '../ui/dialog';
+import { Hint } from '../ui/labelled';
+import { TextField, type TextFieldProps } from '../ui/text-field';
+import { useSignOut } from './queries';
+import { useSession } from './session';
+import { Welcome } from './welcome';
+
+/** Only the name is asked for; language and time zone are the device's. */
+function useFounding(): { field: TextFieldProps; button: ButtonProps } {
+  const { t, i18n } = useTranslation('signIn');
+  const { timeZone } = useServices();
+  const session = useSession();
+  const [name, setName] = useState('');
+  const [wasTried, setWasTried] = useState(false);
+  const founding = useMutation({
+    async mutationFn() {
+      const body = { name, timeZone, defaultLanguage: i18n.language };
+      await session.enter((await session.api('POST /organisations', { body })).id);
+    },
+  });
+  const failure = useErrorText(founding.error);
+
+  function create(): void {
+    setWasTried(true);
+    if (name.trim() && !founding.isPending) founding.mutate();
+  }
+
+  return {
+    field: {
+      label: t('organisationName'),
+      hint: t('organisationHint'),
+      error: wasTried && !name.trim() ? t('nameMissing') : failure,
+      value: name,
+      onChange: setName,
+      onSubmitEditing: create,
+      maxLength: limits.nameLength,
+      autoFocus: true,
+    },
+    button: { label: t('create'), variant: 'primary', isBusy: founding.isPending, onPress: create },
+  };
+}
+
+export function FirstOrganisation({ email }: { email: string }): ReactNode {
+  const { t } = useTranslation(['signIn', 'shell']);
+  const { field, button } = useFounding();
+  const signOut = useSignOut();
+  return (
+    <Welcome title={t('foundTitle')} lead={t('foundLead')}>
+      <TextField {...field} />
+      <Button {...button} />
+      <Hint>{t('joinInstead', { email })}</Hint>
+      <Button variant="link" label={t('shell:signOut')} onPress={() => signOut.mutate()} />
+    </Welcome>
+  );
+}
+
+export function NewOrganisationDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation('shell');
+  const { field, button } = useFounding();
+  return (
+    <Dialog title={t('newOrganisation')} action={button} onClose={onClose}>
+      <TextField {...field} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,44 @@
+import { may, type Ability } from '@intray/core/access/permissions';
+import type { Me, Member } from '@intray/core/api/routes/sign-in';
+import { useMutation, useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useErrorToast } from '../server/errors';
+import { requiredContext } from '../ui/required-context';
+import { useApi, useSession } from './session';
+
+export const ME = ['me'];
+
+export function useMeQuery(): UseQueryResult<Me> {
+  const api = useApi();
+  return useQuery({ queryKey: ME, queryFn: () => api('GET /me') });
+}
+
+export const [MeProvider, useMe] = requiredContext<Me>('Me');
+
+export function useMember(): Member {
+  const { member } = useMe();
+  if (!member) throw new Error('The office is shown to members only');
+  return member;
+}
+
+export function useMay(ability: Ability): boolean {
+  return may(useMember(), ability);
+}
+
+export function useSetLanguage(): UseMutationResult<unknown, Error, Me['language']> {
+  const api = useApi();
+  const cache = useQueryClient();
+  return useMutation({
+    mutationFn: (language) => api('PATCH /me', { body: { language } }),
+    onSuccess: () => cache.invalidateQueries({ queryKey: ME }),
+    onError: useErrorToast(),
+  });
+}
+
+export function useEnterOrganisation(): UseMutationResult<void, Error, string> {
+  const session = useSession();
+  return useMutation({ mutationFn: (id) => session.enter(id), onError: useErrorToast() });
+}
+
+export function useSignOut(): UseMutationResult<void, Error, void> {
+  return useMutation({ mutationFn: useSession().signOut, onError: useErrorToast() });
+}

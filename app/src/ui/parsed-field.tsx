@@ -1,0 +1,37 @@
+import { useState, type ReactNode } from 'react';
+import { TextField, type TextFieldProps } from './text-field';
+
+export interface ParsedFieldProps<Value> extends Omit<TextFieldProps, 'value' | 'onChange'> {
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+interface Props<Value> extends ParsedFieldProps<Value> {
+  spell: (value: Value) => string;
+  parse: (text: string) => { value: Value } | { error: string };
+}
+
+/** A value that is typed. Text that cannot be read stays in the box, and is faulted on leaving it. */
+export function ParsedField<Value>({ value, onChange, spell, parse, ...field }: Props<Value>): ReactNode {
+  const [typing, setTyping] = useState<{ text: string; value: Value; error?: string }>();
+  const [hasFocus, setHasFocus] = useState(false);
+  // When the value changes from outside, as by Undo, what was typed no longer stands for it.
+  const current = typing?.value === value ? typing : undefined;
+
+  function type(text: string): void {
+    const reading = parse(text);
+    setTyping({ text, value, ...reading });
+    if ('value' in reading && reading.value !== value) onChange(reading.value);
+  }
+
+  return (
+    <TextField
+      {...field}
+      value={current?.text ?? spell(value)}
+      error={(!hasFocus && current?.error) || field.error}
+      onChange={type}
+      onFocus={() => setHasFocus(true)}
+      onBlur={() => setHasFocus(false)}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+/** Finds what is wrong with the answers that `decide` has read. */
+import { ValidationError, type Schema } from 'yup';
+import { answersTo } from '../conditions/scope';
+import type { Definition, Question } from '../forms/schema';
+import type { Notation } from '../notation/notation';
+import type { RuleContext } from '../questions/question-type';
+import { typeOf } from '../questions/question-types';
+import { isEmpty, type Answers, type Given } from './answers';
+import { decide, rowLimits, type Shown, type ShownQuestion, type ShownRepeat } from './decide';
+import type { AnswerProblem, Fault } from './faults';
+
+export type Circumstances = Omit<RuleContext, 'answerTo'>;
+
+const schemas = new WeakMap<Question, Schema | undefined>();
+
+function schemaOf(field: Question): Schema | undefined {
+  if (!schemas.has(field)) schemas.set(field, typeOf(field).rules?.(field));
+  return schemas.get(field);
+}
+
+function faultOf(shown: ShownQuestion, circumstances: Circumstances): Fault | undefined {
+  const { field, value, fault, scope } = shown;
+  if (fault) return fault;
+  if (isEmpty(value)) return field.required ? { code: 'required' } : undefined;
+  const context: RuleContext = { ...circumstances, answerTo: (key) => answersTo(key, scope)[0] };
+  try {
+    schemaOf(field)?.validateSync(value, { strict: true, disableStackTrace: true, context });
+    return undefined;
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    return error.params?.fault as Fault;
+  }
+}
+
+/** Blank rows are passed over, unless the section needs more rows than were filled in. */
+function repeatProblems(shown: ShownRepeat, circumstances: Circumstances): AnswerProblem[] {
+  const { key } = shown.field;
+  if (shown.fault) return [{ ...shown.fault, key }];
+  const { min, max } = rowLimits(shown.field);
+  const filled = shown.rows.filter((row) => !row.isBlank).length;
+  if (filled > max) return [{ code: 'too_many_rows', limit: max, key }];
+
+  const needed = shown.rows.filter((row) => row.isBlank).slice(0, Math.max(0, min - filled));
+  const problems = shown.rows
+    .filter((row) => !row.isBlank || needed.includes(row))
+    .flatMap((row) => problemsIn(row.fields, circumstances));
+  const isShortOfRows = filled < min && problems.length === 0;
+  return isShortOfRows ? [{ code: 'too_few_rows', limit: min, key }] : problems;
+}
+
+export function problemsIn(fields: Shown[], circumstances: Circumstances): AnswerProblem[] {
+  return fields.flatMap((shown): AnswerProblem[] => {
+    if (shown.kind === 'note') return [];
+    if (shown.kind === 'section') return problemsIn(shown.fields, circumstances);
+    if (shown.kind === 'repeat') return repeatProblems(shown, circumstances);
+    const fault = faultOf(shown, circumstances);
+    return fault ? [{ ...fault, key: shown.field.key, row: shown.scope.row?.index }] : [];
+  });
+}
+
+/** Decides and checks a whole form. `values` may be stored if there are no problems. */
+export function checkAnswers(
+  definition: Definition,
+  given: Given,
+  circumstances: Circumstances,
+  notation?: Notation,
+): { values: Answers; problems: AnswerProblem[] } {
+  const { values, pages } = decide(definition, given, notation);
+  return { values, problems: pages.flatMap(({ fields }) => problemsIn(fields, circumstances)) };
+}

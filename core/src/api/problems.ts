@@ -1,0 +1,74 @@
+/** The one catalogue of errors. The server sends a code; clients word it in the reader's language. */
+const catalogue = {
+  malformed_request: { status: 400, title: 'The request cannot be read' },
+  not_signed_in: { status: 401, title: 'Sign in first' },
+  wrong_code: { status: 401, title: 'The code is wrong, used or expired' },
+  forbidden: { status: 403, title: 'You do not have permission to do this' },
+  not_found: { status: 404, title: 'Not found' },
+  stale_revision: { status: 409, title: 'Someone else changed this in the meantime' },
+  id_reused: { status: 409, title: 'This id was already used for other answers' },
+  button_unavailable: { status: 409, title: 'This button does not apply to the item' },
+  version_retired: { status: 410, title: 'This version of the form no longer takes submissions' },
+  too_large: { status: 413, title: 'The request is too large' },
+  unsupported_media_type: { status: 415, title: 'Send the request as application/json' },
+  invalid_request: { status: 422, title: 'The request does not have the expected shape' },
+  invalid_answers: { status: 422, title: 'Some answers are not valid' },
+  form_over_limit: { status: 422, title: 'The form is past a limit' },
+  not_publishable: { status: 422, title: 'The form is not ready to be published' },
+  too_many_codes: { status: 429, title: 'Too many codes were requested for this address' },
+  too_many_requests: { status: 429, title: 'Too many requests' },
+  internal_error: { status: 500, title: 'Something went wrong on the server' },
+  unavailable: { status: 503, title: 'The service is unavailable, try again' },
+} as const;
+
+export type ErrorCode = keyof typeof catalogue;
+
+/** One fault among several: an answer, a field of a draft, or a property of a request. */
+export interface Problem {
+  code: string;
+  /** A field's key or, for a request of the wrong shape, the property's path. */
+  key: string;
+  /** The row, from 0, of a field in a repeating section. */
+  row?: number;
+  /** The bound that was passed. */
+  limit?: number | string;
+  message?: string;
+}
+
+/** RFC 9457. */
+export interface ProblemDocument {
+  type: string;
+  title: string;
+  status: number;
+  code: ErrorCode;
+  detail?: string;
+  problems?: Problem[];
+}
+
+/** Thrown by a handler to refuse a request, and by the client when one was refused. */
+export class ApiError extends Error {
+  readonly code: ErrorCode;
+  readonly document: ProblemDocument;
+
+  constructor(code: ErrorCode, more: Pick<ProblemDocument, 'detail' | 'problems'> = {}, options?: ErrorOptions) {
+    super(more.detail ?? catalogue[code].title, options);
+    this.code = code;
+    this.document = { type: `urn:intray:problem:${code}`, ...catalogue[code], code, ...more };
+  }
+}
+
+export function isProblemDocument(body: unknown): body is ProblemDocument {
+  if (typeof body !== 'object' || body === null || !('code' in body)) return false;
+  return typeof body.code === 'string' && Object.hasOwn(catalogue, body.code);
+}
+
+export function hasCode(error: unknown, code: ErrorCode): error is ApiError {
+  return error instanceof ApiError && error.code === code;
+}
+
+/** Whether the server judged the request itself, so that sending it again would not help. */
+export function isRefusal(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError && error.document.status < 500 && error.code !== 'too_many_requests'
+  );
+}

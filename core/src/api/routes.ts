@@ -1,0 +1,36 @@
+/** The route table. It types the server's handlers and the clients, and yields the OpenAPI document. */
+import type { z } from 'zod';
+import { formRoutes } from './routes/forms';
+import { inboxRoutes } from './routes/inboxes';
+import { organisationRoutes } from './routes/organisations';
+import { respondentRoutes } from './routes/respondents';
+import { signInRoutes } from './routes/sign-in';
+import { submissionRoutes } from './routes/submissions';
+
+export const routes = {
+  ...signInRoutes,
+  ...organisationRoutes,
+  ...formRoutes,
+  ...respondentRoutes,
+  ...inboxRoutes,
+  ...submissionRoutes,
+};
+
+export type Routes = typeof routes;
+export type RouteName = keyof Routes;
+
+type PartOf<Name extends RouteName> = keyof Routes[Name] & ('params' | 'query' | 'body');
+
+/** What a client sends. */
+export type Input<Name extends RouteName> = {
+  [Part in PartOf<Name>]: z.input<Routes[Name][Part]>;
+};
+
+/** What a handler receives, once parsed. */
+export type Parsed<Name extends RouteName> = {
+  [Part in PartOf<Name>]: z.output<Routes[Name][Part]>;
+};
+
+export type Reply<Name extends RouteName> = Routes[Name] extends { reply: infer Schema }
+  ? z.output<Schema>
+  : undefined;

@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { formFile } from '../../forms/form-file';
+import { definition } from '../../forms/schema';
+import { limits } from '../../limits';
+import { workflow } from '../../workflow/schema';
+import type { RouteGroup } from '../route';
+import { byId, id, instant, listOf, name, serial } from '../shapes';
+
+const formSummary = z.object({
+  id,
+  name: z.string(),
+  status: z.enum(['draft', 'published']),
+  version: z.int().describe('The current version; 0 until first published'),
+  languages: z.array(z.string()),
+  updatedAt: instant,
+});
+
+const publishedKey = z.object({ key: z.string(), shape: z.string(), options: z.array(z.string()) });
+
+const form = formSummary.extend({
+  prefix: z.string(),
+  inboxId: id,
+  revision: z.int(),
+  definition,
+  workflow,
+  hasUnpublishedChanges: z.boolean(),
+  publishedKeys: z.array(publishedKey).describe('Keys and option values that publishing has fixed'),
+});
+
+const versionSummary = z.object({ version: z.int(), publishedAt: instant, publishedBy: z.string() });
+
+const formVersion = versionSummary.extend({ definition, workflow });
+
+export type FormSummary = z.infer<typeof formSummary>;
+export type Form = z.infer<typeof form>;
+export type PublishedKey = z.infer<typeof publishedKey>;
+export type VersionSummary = z.infer<typeof versionSummary>;
+export type FormVersion = z.infer<typeof formVersion>;
+
+export const formRoutes = {
+  'GET /forms': {
+    summary: 'List the forms by name; only published ones for members who cannot read drafts',
+    access: 'member',
+    reply: listOf(formSummary),
+  },
+  'POST /forms': {
+    summary: 'Create a form from a form file',
+    access: 'design',
+    body: formFile,
+    bodyLimit: limits.formFileBytes,
+    reply: z.object({ id, inboxId: id, revision: z.int() }),
+    creates: true,
+  },
+  'GET /forms/{id}': {
+    summary: 'Read a form with its draft',
+    access: 'readDrafts',
+    params: byId,
+    reply: form,
+  },
+  'PUT /forms/{id}/draft': {
+    summary: 'Save the draft; a name or workflow that is left out stays as it is',
+    access: 'design',
+    params: byId,
+    body: z.object({
+      revision: serial,
+      name: name.optional(),
+      definition,
+      workflow: workflow.optional(),
+    }),
+    bodyLimit: limits.formFileBytes,
+    reply: z.object({ revision: z.int(), hasUnpublishedChanges: z.boolean() }),
+  },
+  'POST /forms/{id}/publish': {
+    summary: 'Freeze the draft as the next version; the revision stays the same',
+    access: 'publish',
+    params: byId,
+    body: z.object({ revision: serial }),
+    reply: z.object({ version: z.int() }),
+  },
+  'GET /forms/{id}/versions': {
+    summary: 'List the versions, newest first',
+    access: 'readVersions',
+    params: byId,
+    reply: listOf(versionSummary),
+  },
+  'GET /forms/{id}/versions/{version}': {
+    summary: 'Read a version, which never changes',
+    access: 'readVersions',
+    params: z.object({ id, version: z.coerce.number<number>().pipe(serial) }),
+    reply: formVersion,
+  },
+} as const satisfies RouteGroup;

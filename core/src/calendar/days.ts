@@ -1,0 +1,26 @@
+/** Calendar days, written `YYYY-MM-DD`. They have no time zone, and sort as strings. */
+
+export const DAY_MS = 86_400_000;
+
+function midnightUtc(day: string): Date {
+  return new Date(`${day}T00:00:00Z`);
+}
+
+export function isDay(text: string): boolean {
+  if (!/^[1-9]\d{3}-\d{2}-\d{2}$/.test(text)) return false;
+  // A day past the month's end either rolls over or is invalid, depending on the engine.
+  return midnightUtc(text).getUTCDate() === Number(text.slice(8));
+}
+
+export function toDay(year: number, month: number, dayOfMonth: number): string {
+  return [year, month, dayOfMonth].map((part) => String(part).padStart(2, '0')).join('-');
+}
+
+/** The day that this device's calendar shows at an instant. */
+export function localDay(instant: Date): string {
+  return toDay(instant.getFullYear(), instant.getMonth() + 1, instant.getDate());
+}
+
+export function daysBetween(from: string, to: string): number {
+  return (midnightUtc(to).getTime() - midnightUtc(from).getTime()) / DAY_MS;
+}

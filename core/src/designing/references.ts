@@ -1,0 +1,76 @@
+/** Where a design refers to a field, so that a rename carries every reference along. */
+import { clausesOf, mapClauses } from '../conditions/clauses';
+import type { Clause, Condition } from '../conditions/schema';
+import { allFields } from '../forms/fields';
+import type { Design } from '../forms/form-file';
+import type { DateLimit, Field } from '../forms/schema';
+import type { Subject } from '../publishing/problems';
+import { mapFields, mapKeepingIdentity, mapPages } from './tree';
+
+function mapAllClauses(design: Design, change: (clause: Clause) => Clause): Design {
+  function at<Name extends string, Owner extends Partial<Record<Name, Condition>>>(
+    name: Name,
+    owner: Owner,
+  ): Owner {
+    const condition: Condition | undefined = owner[name];
+    const changed = condition && mapClauses(condition, change);
+    return changed === condition ? owner : { ...owner, [name]: changed };
+  }
+  const withPages = mapPages(design.definition, (page) => at('visibleIf', page));
+  const triggers = mapKeepingIdentity(design.workflow.triggers, (one) => at('condition', one));
+  return {
+    definition: mapFields(withPages, (field) => at('visibleIf', field)),
+    workflow: { ...design.workflow, triggers },
+  };
+}
+
+export function followKey(design: Design, from: string, to: string): Design {
+  const follow = (limit: DateLimit | undefined): DateLimit | undefined =>
+    typeof limit === 'object' && limit.fieldKey === from ? { fieldKey: to } : limit;
+  const definition = mapFields(design.definition, (field) =>
+    field.type === 'date' && keysReadBy(field).includes(from)
+      ? { ...field, min: follow(field.min), max: follow(field.max) }
+      : field,
+  );
+  return mapAllClauses({ ...design, definition }, (clause) =>
+    clause.fieldKey === from ? { ...clause, fieldKey: to } : clause,
+  );
+}
+
+export function followOption(design: Design, key: string, from: string, to: string): Design {
+  return mapAllClauses(design, (clause) =>
+    clause.fieldKey === key && clause.value === from ? { ...clause, value: to } : clause,
+  );
+}
+
+function keysIn(condition: Condition | undefined): string[] {
+  return clausesOf(condition).map(({ fieldKey }) => fieldKey);
+}
+
+function keysReadBy(field: Field): string[] {
+  const limits = field.type === 'date' ? [field.min, field.max] : [];
+  const limitKeys = limits.flatMap((limit) => (typeof limit === 'object' ? limit.fieldKey : []));
+  return [...keysIn(field.visibleIf), ...limitKeys];
+}
+
+/** A field's key, and those of all that it contains. */
+export function keysWithin(field: Field): string[] {
+  return [field.key, ...(field.type === 'section' ? field.fields.flatMap(keysWithin) : [])];
+}
+
+/** What would lose something that it reads if these fields went. */
+export function usesOf({ definition, workflow }: Design, fields: Field[]): Subject[] {
+  const leaving = new Set(fields.flatMap(keysWithin));
+  const readsOne = (keys: string[]): boolean => keys.some((key) => leaving.has(key));
+  return [
+    ...definition.pages
+      .filter((page) => readsOne(keysIn(page.visibleIf)))
+      .map(({ key }): Subject => ({ at: 'page', key })),
+    ...allFields(definition)
+      .filter(({ field }) => !leaving.has(field.key) && readsOne(keysReadBy(field)))
+      .map(({ field }): Subject => ({ at: 'field', key: field.key })),
+    ...workflow.triggers
+      .filter((trigger) => readsOne(keysIn(trigger.condition)))
+      .map(({ id }): Subject => ({ at: 'trigger', key: id })),
+  ];
+}

@@ -1,0 +1,46 @@
+import type { Entries } from './entries';
+
+/** What a device remembers of a form between two openings. */
+export interface Draft {
+  language: string;
+  /** Absent once the answers have moved to the outbox. */
+  entries?: Entries;
+  step?: string;
+  /** The outbox entry that these answers became, or came back from. */
+  outboxId?: string;
+}
+
+export interface DraftStore {
+  load(): Draft | undefined;
+  /** Whether it was stored. Filling in goes on where storage is full or forbidden. */
+  save(draft: Draft | undefined): boolean;
+}
+
+/** The part of Web Storage that is needed; phones have the same on SQLite. */
+export interface TextStorage {
+  getItem(key: string): string | null;
+  setItem(key: string, value: string): void;
+  removeItem(key: string): void;
+}
+
+/** `storage` is a function because a browser that forbids storage throws on its very mention. */
+export function draftIn(storage: () => TextStorage, key: string): DraftStore {
+  return {
+    load() {
+      try {
+        return (JSON.parse(storage().getItem(key) ?? 'null') as Draft | null) ?? undefined;
+      } catch {
+        return undefined;
+      }
+    },
+    save(draft) {
+      try {
+        if (draft) storage().setItem(key, JSON.stringify(draft));
+        else storage().removeItem(key);
+        return true;
+      } catch {
+        return false;
+      }
+    },
+  };
+}

@@ -1,0 +1,21 @@
+/** Every stated limit of the product. Past one, the refusal names it. */
+export const limits = {
+  textLength: 5_000,
+  nameLength: 200,
+  emailLength: 254,
+  /** What a double holds exactly, so that a typed number is stored as typed. */
+  significantDigits: 15,
+  decimals: 10,
+  answersBytes: 2 * 1024 * 1024,
+  formFileBytes: 5 * 1024 * 1024,
+  languages: 50,
+  fields: 2_000,
+  levels: 6,
+  rows: 500,
+  clauses: 200,
+  /** Matching takes time in proportion to this times the text's length. */
+  patternProgramSize: 500,
+  patternLength: 1_000,
+  /** Counts of items stop one past this. */
+  counted: 10_000,
+} as const;

@@ -1,0 +1,51 @@
+import type { PatternFault } from '../answers/patterns';
+
+export type ConditionFault =
+  | 'condition_unknown_field'
+  | 'condition_later_field'
+  | 'condition_operator'
+  | 'condition_value';
+
+export type LimitFault = 'too_many_fields' | 'too_deep' | 'repeat_in_repeat' | 'too_many_clauses';
+
+export type PublishCode =
+  | PatternFault
+  | ConditionFault
+  | LimitFault
+  | 'missing_title'
+  | 'no_questions'
+  | 'empty_container'
+  | 'duplicate_key'
+  | 'missing_label'
+  | 'type_changed'
+  | 'min_above_max'
+  | 'limit_field'
+  | 'no_options'
+  | 'missing_option_label'
+  | 'duplicate_option'
+  | 'initial_state'
+  | 'unknown_state'
+  | 'unknown_role';
+
+/** The part of a form that a problem is about. The form and its workflow have no key. */
+export interface Subject {
+  at: 'form' | 'page' | 'field' | 'workflow' | 'state' | 'trigger';
+  key: string;
+}
+
+export interface PublishProblem extends Subject {
+  code: PublishCode;
+  limit?: number;
+}
+
+/** The outcome of one check: a code if it failed. */
+export type Finding = PublishCode | false | undefined;
+
+export function problemsAt(at: Subject['at'], key: string, findings: Finding[]): PublishProblem[] {
+  return [...new Set(findings)].flatMap((code) => (code ? [{ code, at, key }] : []));
+}
+
+export function duplicatesIn(keys: string[]): Set<string> {
+  const seen = new Set<string>();
+  return new Set(keys.filter((key) => seen.has(key) || !seen.add(key)));
+}

@@ -1,0 +1,49 @@
+/** Puts faults and refusals into a respondent's words. */
+import type { Fault } from '../answers/faults';
+import type { Field } from '../forms/schema';
+import { formatDate, typedDate } from '../notation/dates';
+import type { Notation } from '../notation/notation';
+import { formatNumber, typedNumber } from '../notation/numbers';
+import type { RespondentTexts } from './en';
+
+/** Its day cannot be taken for a month. */
+const EXAMPLE_DAY = '2027-03-27';
+
+export function fillIn(text: string, values: Record<string, string | number>): string {
+  return text.replace(/\{\{(\w+)\}\}/g, (placeholder, name: string) =>
+    Object.hasOwn(values, name) ? String(values[name]) : placeholder,
+  );
+}
+
+/** The text for a special case, such as `required_date`, where there is one. */
+function mostSpecific(texts: RespondentTexts, name: keyof RespondentTexts, special: string): string {
+  const byName: Record<string, string> = texts;
+  return byName[`${name}_${special}`] ?? texts[name];
+}
+
+export function exampleFor(field: Field, notation: Notation): string {
+  if (field.type === 'date') return typedDate(EXAMPLE_DAY, notation);
+  return typedNumber(field.type === 'number' && field.decimals === 0 ? 12 : 1234.5, notation);
+}
+
+function limitOf({ code, limit = 0 }: Fault, field: Field, language: string): string {
+  if (typeof limit === 'string') return formatDate(limit, language);
+  const isAmount = field.type === 'number' && (code === 'too_small' || code === 'too_large');
+  return formatNumber(limit, language, { unit: isAmount ? field.unit : undefined });
+}
+
+export function wordFault(
+  fault: Fault,
+  field: Field,
+  texts: RespondentTexts,
+  notation: Notation,
+): string {
+  return fillIn(mostSpecific(texts, fault.code, field.type), {
+    limit: limitOf(fault, field, notation.language),
+    example: exampleFor(field, notation),
+  });
+}
+
+export function wordRefusal(code: string, texts: RespondentTexts): string {
+  return mostSpecific(texts, 'refused', code);
+}

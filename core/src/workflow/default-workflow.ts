@@ -1,0 +1,29 @@
+import { interfaceLanguageFor } from '../languages/interface-languages';
+import type { Text } from '../languages/text';
+import type { Trigger, Workflow } from './schema';
+
+function button(id: string, label: Text, state: string, fromState?: string): Trigger {
+  return { id, kind: 'manual', label, fromState, actions: [{ type: 'setStatus', params: { state } }] };
+}
+
+/** For a form that brings no workflow of its own. */
+export function defaultWorkflow(defaultLanguage: string): Workflow {
+  // Publishing asks for every label in the form's default language.
+  const label = (en: string, de: string): Text => ({
+    en,
+    de,
+    [defaultLanguage]: { en, de }[interfaceLanguageFor([defaultLanguage])],
+  });
+  return {
+    states: [
+      { key: 'received', label: label('Received', 'Eingegangen'), colour: 'blue', isInitial: true },
+      { key: 'inProgress', label: label('In progress', 'In Bearbeitung'), colour: 'amber' },
+      { key: 'done', label: label('Done', 'Erledigt'), colour: 'green', isFinal: true },
+    ],
+    triggers: [
+      button('start', label('Start', 'Beginnen'), 'inProgress', 'received'),
+      button('finish', label('Mark as done', 'Erledigen'), 'done'),
+      button('reopen', label('Reopen', 'Wieder öffnen'), 'inProgress', 'done'),
+    ],
+  };
+}

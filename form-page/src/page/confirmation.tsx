@@ -1,0 +1,31 @@
+import type { VNode } from 'preact';
+import { Icon } from './icon';
+import { useSurroundings } from './surroundings';
+
+interface Props {
+  title: string;
+  reference: string | undefined;
+}
+
+export function Confirmation({ title, reference }: Props): VNode {
+  const { voice, session } = useSurroundings();
+  const { texts } = voice;
+  return (
+    <div class="confirmation">
+      <span class={reference ? 'seal' : 'seal waiting'}>
+        <Icon name={reference ? 'tick' : 'clock'} />
+      </span>
+      <p class="caption">{title}</p>
+      <h1 tabindex={-1}>{reference ? texts.sentTitle : texts.queuedTitle}</h1>
+      {reference && (
+        <p class="reference">
+          {texts.reference} <strong dir="ltr">{reference}</strong>
+        </p>
+      )}
+      <p>{reference ? texts.sentBody : `${texts.queuedBody} ${texts.keepOpen}`}</p>
+      <button type="button" onClick={session?.startAgain}>
+        {texts.again}
+      </button>
+    </div>
+  );
+}

@@ -1,0 +1,20 @@
+import type { FillingView } from '@intray/core/filling/view';
+import type { VNode } from 'preact';
+import { Icon } from './icon';
+import { useSurroundings } from './surroundings';
+
+export function DraftNotice({ draft }: Pick<FillingView, 'draft'>): VNode | null {
+  const { voice, session } = useSurroundings();
+  const { texts } = voice;
+  if (draft === 'none') return null;
+  const isKept = draft === 'kept';
+  return (
+    <p class="draft">
+      {isKept && <Icon name="tick" />}
+      <span role="status">{isKept ? texts.draftKept : texts.discarded}</span>
+      <button type="button" class="link" onClick={isKept ? session?.discard : session?.undoDiscard}>
+        {isKept ? texts.discard : texts.undo}
+      </button>
+    </p>
+  );
+}

@@ -1,0 +1,20 @@
+import type { Voice } from '@intray/core/filling/items';
+import type { FillingSession } from '@intray/core/filling/session';
+import type { MarkdownNode } from '@intray/core/markdown/markdown';
+import { createContext } from 'preact';
+import { useContext } from 'preact/hooks';
+
+export interface Surroundings {
+  voice: Voice;
+  markdown: ReadonlyMap<string, MarkdownNode[]>;
+  /** Absent on the server, where nothing can be pressed. */
+  session: FillingSession | undefined;
+}
+
+export const SurroundingsContext = createContext<Surroundings | undefined>(undefined);
+
+export function useSurroundings(): Surroundings {
+  const surroundings = useContext(SurroundingsContext);
+  if (!surroundings) throw new Error('This component belongs inside <Page>');
+  return surroundings;
+}

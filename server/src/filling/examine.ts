@@ -1,0 +1,43 @@
+import { checkAnswers } from '@intray/core/answers/check';
+import { matchesPattern } from '@intray/core/answers/patterns';
+import { respondentsToday } from '@intray/core/answers/today';
+import { ApiError } from '@intray/core/api/problems';
+import type { NewSubmission } from '@intray/core/api/routes/respondents';
+import { dayIn } from '@intray/core/calendar/time-zones';
+import { formLanguage } from '@intray/core/forms/form-language';
+import { searchWords } from '@intray/core/inboxes/search-words';
+import { advance, newItem } from '@intray/core/workflow/advance';
+import { isFinal } from '@intray/core/workflow/states';
+import { designOf } from '../forms/versions';
+import type { OrganisationContext } from '../platform/http/context';
+import type { LiveForm } from './live-form';
+import type { Examined } from './store';
+
+/** Checks a new submission by the version it was filled in on, and runs that version's submit rules. */
+export async function examine(
+  context: OrganisationContext,
+  form: LiveForm,
+  { version, language, values: given, filledOn }: NewSubmission,
+): Promise<Examined | ApiError> {
+  if (version < 1 || version > form.version) {
+    return new ApiError('not_found', { detail: `The form has no version ${version}.` });
+  }
+  if (version < form.oldestVersion) return new ApiError('version_retired');
+
+  const design = await designOf(context, form.id, version);
+  const { definition, workflow } = design;
+  const today = respondentsToday(filledOn, dayIn(form.organisation.timeZone, context.now));
+  const { values, problems } = checkAnswers(definition, given, { today, matchesPattern });
+  if (problems.length > 0) return new ApiError('invalid_answers', { problems });
+
+  const { item, effects } = advance(design, newItem(design, values), { kind: 'submit', version });
+  return {
+    version,
+    language: formLanguage(definition, [language]),
+    answers: values,
+    searchText: searchWords({ definition, values }).join(' '),
+    status: item.status,
+    isClosed: isFinal(workflow, item.status),
+    events: effects.map(({ event }) => event),
+  };
+}

@@ -1,0 +1,52 @@
+import { QUEUE_DAYS } from '@intray/core/answers/today';
+import { daysAfter } from '../platform/clock';
+import type { Statement } from '../platform/database/database';
+import type { Context } from '../platform/http/context';
+
+export interface Receipt {
+  id: string;
+  requestHash: string;
+  reference: string;
+}
+
+/** What can change about a published form from one request to the next. */
+export interface LiveForm {
+  id: string;
+  orgId: string;
+  prefix: string;
+  inboxId: string;
+  version: number;
+  /** The oldest version that still takes submissions. */
+  oldestVersion: number;
+  organisation: { name: string; defaultLanguage: string; timeZone: string };
+  /** For those of the ids asked about that were received before. */
+  receipts: Receipt[];
+}
+
+const liveForm: Statement = {
+  name: 'live form',
+  text: /* sql */ `
+    select f.id, f.org_id as "orgId", f.prefix, f.inbox_id as "inboxId", f.version,
+      (select coalesce(max(version), 1) from form_versions
+       where org_id = f.org_id and form_id = f.id and published_at <= $2) as "oldestVersion",
+      json_build_object(
+        'name', o.name, 'defaultLanguage', o.default_language, 'timeZone', o.time_zone
+      ) as organisation,
+      array(
+        select json_build_object('id', id, 'requestHash', encode(request_hash, 'hex'), 'reference', reference)
+        from unnest($3::uuid[]) asked,
+          lateral (select * from receipts where org_id = f.org_id and id = asked limit 1) found
+      ) as receipts
+    from forms f join organisations o on o.id = f.org_id
+    where f.id = $1 and f.version > 0`,
+};
+
+export async function findLiveForm(
+  { services, now }: Context,
+  formId: string,
+  submissionIds: string[] = [],
+): Promise<LiveForm | undefined> {
+  const values = [formId, daysAfter(now, -QUEUE_DAYS), submissionIds];
+  const [form] = await services.database.run<LiveForm>(liveForm, values);
+  return form;
+}

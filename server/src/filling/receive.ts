@@ -1,0 +1,68 @@
+/**
+ * Takes in submissions. References count without gaps, so a form's commits have to take turns; those
+ * that arrive during one turn share the next.
+ */
+import { ApiError } from '@intray/core/api/problems';
+import type { NewSubmission } from '@intray/core/api/routes/respondents';
+import { stringify } from 'safe-stable-stringify';
+import { inBatches } from '../platform/batches';
+import { isUniqueViolation } from '../platform/database/database';
+import { within } from '../platform/http/context';
+import { keyedHash } from '../platform/secret';
+import type { Services } from '../services';
+import { examine } from './examine';
+import { findLiveForm, type Receipt } from './live-form';
+import { storeArrivals, type Arrival } from './store';
+
+const LARGEST_BATCH = 50;
+
+type Result = string | ApiError;
+
+/** Keyed, so that the receipt of an erased item cannot confirm a guess at its answers. */
+function hashOf({ settings }: Services, formId: string, { version, values }: NewSubmission): string {
+  return keyedHash(settings.SECRET, 'submission', formId, version, stringify(values)).toString('hex');
+}
+
+async function receiveBatch(services: Services, formId: string, batch: NewSubmission[]): Promise<Result[]> {
+  const outer = { services, now: services.clock.now() };
+  const form = await findLiveForm(outer, formId, batch.map(({ id }) => id));
+  if (!form) return batch.map(() => new ApiError('not_found'));
+  const context = within(outer, form.orgId);
+
+  const known = new Set(form.receipts.map(({ id }) => id));
+  const arrivals: Arrival[] = [];
+  const claims: (Omit<Receipt, 'reference'> | ApiError)[] = [];
+  for (const submission of batch) {
+    const claim = { id: submission.id, requestHash: hashOf(services, form.id, submission) };
+    const examined = known.has(claim.id) ? undefined : await examine(context, form, submission);
+    claims.push(examined instanceof ApiError ? examined : claim);
+    if (!examined || examined instanceof ApiError) continue;
+    arrivals.push({ ...claim, ...examined });
+    known.add(claim.id);
+  }
+
+  const receipts = [...form.receipts, ...(await storeArrivals(context, form, arrivals))];
+  return claims.map((claim) => {
+    if (claim instanceof ApiError) return claim;
+    const receipt = receipts.find(({ id }) => id === claim.id);
+    return receipt?.requestHash === claim.requestHash ? receipt.reference : new ApiError('id_reused');
+  });
+}
+
+const receivers = new WeakMap<Services, (formId: string, submission: NewSubmission) => Promise<string>>();
+
+/** Resolves with the reference once the submission is committed. */
+export function receive(services: Services, formId: string, submission: NewSubmission): Promise<string> {
+  let receiver = receivers.get(services);
+  if (!receiver) {
+    receiver = inBatches<NewSubmission, string>(LARGEST_BATCH, (id, batch) =>
+      receiveBatch(services, id, batch).catch((error: unknown) => {
+        // Another instance stored one of these ids meanwhile. This time its receipt is found.
+        if (isUniqueViolation(error)) return receiveBatch(services, id, batch);
+        throw error;
+      }),
+    );
+    receivers.set(services, receiver);
+  }
+  return receiver(formId, submission);
+}

@@ -1,0 +1,30 @@
+import { ApiError } from '@intray/core/api/problems';
+import { checkDesign } from '@intray/core/publishing/check-design';
+import { withKeysOf } from '@intray/core/publishing/published-keys';
+import { inTransaction, type MemberContext } from '../platform/http/context';
+import { lockDraft, storable } from './drafts';
+
+export function publish(outer: MemberContext, formId: string, revision: number): Promise<{ version: number }> {
+  return inTransaction(outer, async (context) => {
+    const { db, orgId, member, now } = context;
+    const form = await lockDraft(context, formId, revision);
+    const roles = await db.selectFrom('roles').select('id').execute();
+
+    const roleIds = roles.map(({ id }) => id);
+    const problems = checkDesign(form, { publishedKeys: form.publishedKeys, roleIds });
+    if (problems.length > 0) throw new ApiError('not_publishable', { problems });
+
+    const version = form.version + 1;
+    const publishedKeys = JSON.stringify(withKeysOf(form.definition, form.publishedKeys));
+    await db
+      .insertInto('formVersions')
+      .values({ ...storable(form), orgId, formId, version, publishedBy: member.id, publishedAt: now })
+      .execute();
+    await db
+      .updateTable('forms')
+      .set({ version, publishedKeys, updatedAt: now })
+      .where('id', '=', formId)
+      .execute();
+    return { version };
+  });
+}

@@ -1,0 +1,5 @@
+/** What an entry point needs to start a server. */
+export { readSettings } from './platform/settings';
+export { StartupError } from './platform/startup-error';
+export { createServer } from './server';
+export { realServices } from './services';

@@ -1,0 +1,57 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import { StartupError } from '../startup-error';
+import { migrate } from './migrate';
+import { organisationScope } from './organisation-scope';
+import type { Tables } from './tables';
+
+export type Queries = Kysely<Tables>;
+
+/** Plain SQL that each connection plans only once, for the few statements on hot paths. */
+export interface Statement {
+  name: string;
+  text: string;
+}
+
+export interface Database {
+  /** Queries that see only one organisation's rows. */
+  within(orgId: string): Queries;
+  /** For what precedes knowing the organisation: accounts, sessions and public links. */
+  acrossOrganisations: Queries;
+  run<Row extends pg.QueryResultRow>(statement: Statement, values: unknown[]): Promise<Row[]>;
+  close(): Promise<void>;
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '23505';
+}
+
+/** Why a connection failed, without the address's password. */
+export function connectionFault(error: unknown): string {
+  const { message, code } = error as NodeJS.ErrnoException;
+  return message || (code ?? 'no answer');
+}
+
+/** Connects, and brings the schema up to date. */
+export async function openDatabase(url: string): Promise<Database> {
+  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 5_000 });
+  // A lost connection fails the query that is using it, and the pool replaces it. Unheard, the
+  // same error would end the process.
+  const ignore = (): void => undefined;
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+
+  await pool.query('select').catch((error: unknown) => {
+    throw new StartupError(`Cannot connect to DATABASE_URL: ${connectionFault(error)}.`);
+  });
+  const connection = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  await migrate(connection);
+
+  const queries = connection.withPlugin(new CamelCasePlugin({ maintainNestedObjectKeys: true }));
+  return {
+    within: (orgId) => queries.withPlugin(organisationScope(orgId)),
+    acrossOrganisations: queries,
+    run: async <Row extends pg.QueryResultRow>(statement: Statement, values: unknown[]) =>
+      (await pool.query<Row>({ ...statement, values })).rows,
+    close: () => queries.destroy(),
+  };
+}

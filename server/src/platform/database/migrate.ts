@@ -1,0 +1,30 @@
+import { Migrator, sql, type Kysely, type Migration } from 'kysely';
+import { signIn } from './migrations/001-sign-in';
+import { organisations } from './migrations/002-organisations';
+import { inboxes } from './migrations/003-inboxes';
+import { forms } from './migrations/004-forms';
+import { submissions } from './migrations/005-submissions';
+import type { Tables } from './tables';
+
+function running(statements: string): Migration {
+  return {
+    async up(database) {
+      await sql.raw(statements).execute(database);
+    },
+  };
+}
+
+const migrations: Record<string, Migration> = {
+  '001-sign-in': running(signIn),
+  '002-organisations': running(organisations),
+  '003-inboxes': running(inboxes),
+  '004-forms': running(forms),
+  '005-submissions': running(submissions),
+};
+
+/** Kysely migrates in one transaction under a lock, so instances may start together. */
+export async function migrate(db: Kysely<Tables>): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(migrations) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw new Error('The database could not be migrated', { cause: error });
+}

@@ -1,0 +1,18 @@
+export const inboxes = /* sql */ `
+  create table inboxes (
+    org_id uuid not null references organisations on delete cascade,
+    id uuid not null default gen_random_uuid(),
+    name text not null,
+    created_at timestamptz not null,
+    primary key (org_id, id)
+  );
+
+  create table inbox_owners (
+    org_id uuid not null,
+    inbox_id uuid not null,
+    group_id uuid not null,
+    primary key (org_id, group_id, inbox_id),
+    foreign key (org_id, inbox_id) references inboxes on delete cascade,
+    foreign key (org_id, group_id) references groups on delete cascade
+  );
+`;

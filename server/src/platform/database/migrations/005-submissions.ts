@@ -1,0 +1,58 @@
+export const submissions = /* sql */ `
+  create table reference_counters (
+    org_id uuid not null references organisations on delete cascade,
+    -- Year and prefix, as in 2027-CLM.
+    series text not null,
+    last_number integer not null,
+    primary key (org_id, series)
+  );
+
+  -- What was answered to each submission's id. It holds no answer, so it can outlive the item.
+  create table receipts (
+    org_id uuid not null,
+    id uuid not null,
+    request_hash bytea not null,
+    reference text not null,
+    primary key (org_id, id)
+  );
+
+  create table submissions (
+    org_id uuid not null,
+    id uuid not null,
+    -- Orders items that arrive in the same instant.
+    serial bigint generated always as identity,
+    form_id uuid not null,
+    version integer not null,
+    workflow_version integer not null,
+    inbox_id uuid not null,
+    reference text not null,
+    language text not null,
+    answers jsonb not null,
+    search_text text not null,
+    status text not null,
+    unread boolean not null default true,
+    action_failed boolean not null default false,
+    revision integer not null default 1,
+    submitted_at timestamptz not null,
+    -- When it reached the final status that it is in.
+    closed_at timestamptz,
+    primary key (org_id, id),
+    foreign key (org_id, form_id, version) references form_versions,
+    foreign key (org_id, inbox_id) references inboxes
+  );
+  create index on submissions (org_id, inbox_id, submitted_at, serial);
+  create index on submissions (org_id, inbox_id, status, submitted_at, serial);
+  create index on submissions (org_id, inbox_id, submitted_at, serial) where unread;
+
+  create table history (
+    org_id uuid not null,
+    submission_id uuid not null,
+    serial bigint generated always as identity,
+    at timestamptz not null,
+    actor_id uuid,
+    event jsonb not null,
+    primary key (org_id, submission_id, serial),
+    foreign key (org_id, submission_id) references submissions on delete cascade,
+    foreign key (org_id, actor_id) references users
+  );
+`;

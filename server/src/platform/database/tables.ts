@@ -1,0 +1,102 @@
+/** The tables as queries see them, in camel case. The migrations explain the columns. */
+import type { Permission } from '@intray/core/access/permissions';
+import type { Answers } from '@intray/core/answers/answers';
+import type { PublishedKey } from '@intray/core/api/routes/forms';
+import type { Definition } from '@intray/core/forms/schema';
+import type { InterfaceLanguage } from '@intray/core/languages/interface-languages';
+import type { HistoryEvent, Workflow } from '@intray/core/workflow/schema';
+import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
+
+/** Read parsed; written as text, since the driver would take an array for a PostgreSQL array. */
+type Json<Value, Insert = string> = ColumnType<Value, Insert, string>;
+
+interface Owned {
+  orgId: string;
+}
+
+interface Named extends Owned {
+  id: Generated<string>;
+  name: string;
+}
+
+export interface Tables {
+  accounts: { id: Generated<string>; email: string; language: InterfaceLanguage | null };
+  signInCodes: {
+    id: Generated<string>;
+    email: string;
+    hash: Buffer;
+    tries: Generated<number>;
+    createdAt: Date;
+  };
+  sessions: {
+    id: Generated<string>;
+    accountId: string;
+    generation: Generated<number>;
+    refreshedAt: Date;
+  };
+
+  organisations: {
+    id: string;
+    name: string;
+    slug: string;
+    defaultLanguage: string;
+    languages: string[];
+    timeZone: string;
+    trialEndsAt: Date | null;
+    createdAt: Date;
+  };
+  users: Named & { accountId: string; lastSeenAt: Date | null };
+  roles: Named & { permissions: Permission[] };
+  groups: Named;
+  userRoles: Owned & { userId: string; roleId: string };
+  groupMembers: Owned & { userId: string; groupId: string };
+
+  inboxes: Named & { createdAt: Date };
+  inboxOwners: Owned & { inboxId: string; groupId: string };
+
+  forms: Named & {
+    prefix: string;
+    inboxId: string;
+    revision: Generated<number>;
+    definition: Json<Definition>;
+    workflow: Json<Workflow>;
+    languages: GeneratedAlways<string[]>;
+    version: Generated<number>;
+    publishedKeys: Json<PublishedKey[], undefined>;
+    updatedAt: Date;
+  };
+  formVersions: Owned & {
+    formId: string;
+    version: number;
+    definition: Json<Definition>;
+    workflow: Json<Workflow>;
+    publishedBy: string;
+    publishedAt: Date;
+  };
+
+  submissions: Owned & {
+    id: string;
+    serial: GeneratedAlways<string>;
+    formId: string;
+    version: number;
+    workflowVersion: number;
+    inboxId: string;
+    reference: string;
+    language: string;
+    answers: Json<Answers>;
+    searchText: string;
+    status: string;
+    unread: Generated<boolean>;
+    actionFailed: Generated<boolean>;
+    revision: Generated<number>;
+    submittedAt: Date;
+    closedAt: Date | null;
+  };
+  history: Owned & {
+    submissionId: string;
+    serial: GeneratedAlways<string>;
+    at: Date;
+    actorId: string | null;
+    event: Json<HistoryEvent>;
+  };
+}

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { StartupError } from './startup-error';
+
+const settings = z.object({
+  DATABASE_URL: z.string('the address of PostgreSQL, as postgres://user:password@host/database'),
+  SECRET: z.string('32 or more random characters, the same on every instance').min(32),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'the address that people open, as https://forms.example.org' })
+    .transform((url) => new URL(url).origin),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'the mail server for sign-in codes, as smtps://user:password@host',
+  }),
+  MAIL_FROM: z.string().optional(),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number('a port number').int().min(0).max(65_535).default(3000),
+  SUBMITS_PER_MINUTE: z.coerce.number('a number above 0').int().positive().default(600),
+  LOG_LEVEL: z
+    .enum(['info', 'warn', 'error', 'silent'], 'info, warn, error or silent')
+    .default('info'),
+});
+
+export type Settings = z.infer<typeof settings> & { MAIL_FROM: string };
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).filter(([, value]) => value !== '');
+  const { data, error } = settings.safeParse(Object.fromEntries(given));
+  if (error) {
+    const advice = error.issues.map(({ path, message }) => `Set ${path.join('')} to ${message}.`);
+    throw new StartupError(advice.join('\n'));
+  }
+  return { MAIL_FROM: `Intray <intray@${new URL(data.PUBLIC_URL).hostname}>`, ...data };
+}

@@ -1,0 +1,31 @@
+import compress from '@fastify/compress';
+import { API_ROOT } from '@intray/core/api/client';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { formPages } from './filling/form-pages';
+import { handlers } from './handlers';
+import { api } from './platform/http/api';
+import { logging } from './platform/http/logging';
+import { sendProblem } from './platform/http/problems';
+import { addSecurityHeaders } from './platform/http/security-headers';
+import type { Services } from './services';
+import { admit } from './sign-in/admit';
+
+export async function createServer(services: Services): Promise<FastifyInstance> {
+  const { settings, database } = services;
+  const server = Fastify({
+    logger: logging(settings.LOG_LEVEL),
+    disableRequestLogging: true,
+    frameworkErrors: sendProblem,
+  });
+  server.setErrorHandler(sendProblem);
+  server.addHook('onClose', () => database.close());
+
+  await addSecurityHeaders(server, settings.PUBLIC_URL);
+  await server.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+
+  server.get('/healthz', () => ({ status: 'ok' }));
+  await server.register(api, { prefix: API_ROOT, services, handlers, admit });
+  await server.register(formPages, { prefix: '/f', services });
+  await server.register(services.site);
+  return server;
+}
