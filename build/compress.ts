@@ -6,7 +6,9 @@ import { brotliCompress, gzip } from 'node:zlib';
 /** Puts a .br and a .gz beside each text file, for the server to choose from. */
 export async function compressFolder(folder: string): Promise<void> {
   const names = await readdir(folder, { recursive: true });
-  const paths = names.filter((name) => /\.(js|css|html|svg)$/.test(name)).map((name) => join(folder, name));
+  const paths = names
+    .filter((name) => /\.(js|css|html|svg)$/.test(name))
+    .map((name) => join(folder, name));
   await Promise.all(
     paths.map(async (path) => {
       const content = await readFile(path);

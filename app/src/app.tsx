@@ -12,7 +12,10 @@ import { DeviceTheme } from './ui/theme';
 export function App({ services }: { services: Services }): ReactNode {
   const [session] = useState(() => createSession(services));
   const [translator] = useState(() => createTranslator(services));
-  useEffect(() => onlineManager.setEventListener((report) => services.watchConnection(report)), [services]);
+  useEffect(
+    () => onlineManager.setEventListener((report) => services.watchConnection(report)),
+    [services],
+  );
 
   return (
     <ServicesProvider value={services}>

@@ -40,7 +40,9 @@
 body {
   background: var(--surface);
   color: var(--ink);
-  font: 1rem/1.5 system-ui, sans-serif;
+  font:
+    1rem/1.5 system-ui,
+    sans-serif;
   overflow-wrap: anywhere;
 }
 

@@ -6,7 +6,11 @@ import { allFields } from '@intray/core/forms/fields';
 import type { Definition } from '@intray/core/forms/schema';
 import { directionOf } from '@intray/core/languages/choose-language';
 import { parseMarkdown } from '@intray/core/markdown/markdown';
-import { builtInLanguage, builtInTexts, respondentTexts } from '@intray/core/respondent-texts/catalogue';
+import {
+  builtInLanguage,
+  builtInTexts,
+  respondentTexts,
+} from '@intray/core/respondent-texts/catalogue';
 import type { ComponentChildren } from 'preact';
 import { renderToString } from 'preact-render-to-string';
 import { DATA_ID, ROOT_ID, textsIn, type PageData } from './page-data';
@@ -49,7 +53,12 @@ function pageDataFor(form: PublicForm, language: string): PageData {
   return { form, language, languages, markdown };
 }
 
-function renderDocument(title: string, language: string, assets: PageAssets, body: ComponentChildren): string {
+function renderDocument(
+  title: string,
+  language: string,
+  assets: PageAssets,
+  body: ComponentChildren,
+): string {
   const document = (
     <html lang={language} dir={directionOf(language)}>
       <head>
@@ -70,7 +79,10 @@ function renderDocument(title: string, language: string, assets: PageAssets, bod
 
 export function renderFormPage(form: PublicForm, language: string, assets: PageAssets): string {
   const data = pageDataFor(form, language);
-  const view = firstView(form.definition, voiceOf(form.definition, language, textsIn(data, language)));
+  const view = firstView(
+    form.definition,
+    voiceOf(form.definition, language, textsIn(data, language)),
+  );
   // With no "<" in it, no text of the form can end the script element.
   const json = JSON.stringify(data).replaceAll('<', '\\u003c');
   return renderDocument(

@@ -2,9 +2,11 @@ import { createServer, readSettings, realServices, StartupError } from './index'
 
 try {
   const settings = readSettings(process.env);
-  const server = await createServer(await realServices(settings));
+  const services = await realServices(settings);
+  const server = await createServer(services);
+  const stop = (): void => void server.close().then(() => services.database.close());
   await server.listen({ host: settings.HOST, port: settings.PORT });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
 } catch (error) {
   if (!(error instanceof StartupError)) throw error;
   console.error(error.message);

@@ -1,6 +1,6 @@
 import compress from '@fastify/compress';
 import { API_ROOT } from '@intray/core/api/client';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { formPages } from './filling/form-pages';
 import { handlers } from './handlers';
 import { api } from './platform/http/api';
@@ -11,14 +11,13 @@ import type { Services } from './services';
 import { admit } from './sign-in/admit';
 
 export async function createServer(services: Services): Promise<FastifyInstance> {
-  const { settings, database } = services;
+  const { settings } = services;
   const server = Fastify({
     logger: logging(settings.LOG_LEVEL),
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: sendProblem,
   });
   server.setErrorHandler(sendProblem);
-  server.addHook('onClose', () => database.close());
 
   await addSecurityHeaders(server, settings.PUBLIC_URL);
   await server.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });

@@ -25,7 +25,8 @@ export function LanguageList({ languages, defaultLanguage, onChange }: Props): R
   const { controlHeight } = useTheme();
   const nameOf = useLanguageName();
   const all = useMemo(() => allLanguages(i18n.language), [i18n.language]);
-  const setLanguages = (changed: string[]): void => onChange({ defaultLanguage, languages: changed });
+  const setLanguages = (changed: string[]): void =>
+    onChange({ defaultLanguage, languages: changed });
 
   return (
     <Stack gap={1}>
@@ -39,7 +40,11 @@ export function LanguageList({ languages, defaultLanguage, onChange }: Props): R
             <MoreMenu
               label={t('actionsFor', { language: nameOf(tag) })}
               items={[
-                { label: t('makeDefault'), icon: Star, onPress: () => onChange({ languages, defaultLanguage: tag }) },
+                {
+                  label: t('makeDefault'),
+                  icon: Star,
+                  onPress: () => onChange({ languages, defaultLanguage: tag }),
+                },
                 {
                   label: t('remove'),
                   icon: Trash,

@@ -5,7 +5,8 @@ import type { SelectOption } from '../ui/select';
 
 /** Phones lack `Intl.DisplayNames`, so there a language goes by its own name for itself. */
 export function languageName(tag: string, inLanguage: string): string {
-  if ('DisplayNames' in Intl) return new Intl.DisplayNames(inLanguage, { type: 'language' }).of(tag) ?? tag;
+  if ('DisplayNames' in Intl)
+    return new Intl.DisplayNames(inLanguage, { type: 'language' }).of(tag) ?? tag;
   const name = iso.getNativeName(baseLanguage(tag)) || tag;
   return tag.includes('-') ? `${name} (${tag})` : name;
 }

@@ -26,6 +26,9 @@ export function browserServices(): Services {
     },
     pickFile: async (type) => (await getDocumentAsync({ type, base64: false })).assets?.[0]?.file,
     declareLanguage: (language) => document.documentElement.setAttribute('lang', language),
+    warnOnLeaving(hasUnsavedWork) {
+      window.onbeforeunload = hasUnsavedWork ? (event) => event.preventDefault() : null;
+    },
     newId: uuid,
   };
 }

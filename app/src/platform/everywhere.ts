@@ -4,7 +4,10 @@ import { setStringAsync } from 'expo-clipboard';
 import { getCalendars, getLocales } from 'expo-localization';
 import type { Services } from './services';
 
-type Everywhere = Pick<Services, 'serverUrl' | 'transport' | 'copy' | 'toast' | 'languages' | 'timeZone'>;
+type Everywhere = Pick<
+  Services,
+  'serverUrl' | 'transport' | 'copy' | 'toast' | 'languages' | 'timeZone'
+>;
 
 /** The services that are the same on phones and in browsers. */
 export function servicesEverywhere(serverUrl: string): Everywhere {
@@ -13,7 +16,8 @@ export function servicesEverywhere(serverUrl: string): Everywhere {
     transport: (path, request) =>
       fetch(serverUrl + path, { ...request, signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) }),
     copy: setStringAsync,
-    toast: (title, preset = 'done') => void toast({ title, preset, duration: preset === 'done' ? 3 : 6 }),
+    toast: (title, preset = 'done') =>
+      void toast({ title, preset, duration: preset === 'done' ? 3 : 6 }),
     languages: getLocales().map(({ languageTag }) => languageTag),
     timeZone: getCalendars()[0].timeZone ?? 'UTC',
   };

@@ -18,9 +18,11 @@ export function phoneServices(): Services {
     ...sqliteStorage(openDatabaseSync('intray.db')),
     refreshToken: {
       load: () => getItemAsync(REFRESH_TOKEN),
-      save: (token) => (token ? setItemAsync(REFRESH_TOKEN, token) : deleteItemAsync(REFRESH_TOKEN)),
+      save: (token) =>
+        token ? setItemAsync(REFRESH_TOKEN, token) : deleteItemAsync(REFRESH_TOKEN),
     },
-    watchConnection: (listener) => addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    watchConnection: (listener) =>
+      addEventListener(({ isConnected }) => listener(isConnected !== false)),
     async pickFile(type) {
       const picked = (await getDocumentAsync({ type })).assets?.[0];
       if (!picked) return undefined;

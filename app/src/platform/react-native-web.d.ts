@@ -5,6 +5,8 @@ declare module 'react-native' {
   interface ViewProps {
     href?: string;
     inert?: boolean;
+    lang?: string;
+    dir?: 'ltr' | 'rtl';
     dataSet?: Record<string, string>;
     onKeyDown?: (event: WebKeyboardEvent) => void;
   }

@@ -25,6 +25,8 @@ export interface Services {
   toast(message: string, kind?: 'done' | 'error'): void;
   /** Tells screen readers and spelling checkers. */
   declareLanguage?(language: string): void;
+  /** Has a browser ask before the tab is closed. */
+  warnOnLeaving?(hasUnsavedWork: boolean): void;
   newId(): string;
   languages: string[];
   timeZone: string;

@@ -18,17 +18,25 @@ export function sqliteStorage(db: Sqlite): Pick<Services, 'storage' | 'outboxOf'
   return {
     storage: {
       getItem: (key) =>
-        db.getAllSync<{ value: string }>('select value from texts where key = ?', [key])[0]?.value ?? null,
+        db.getAllSync<{ value: string }>('select value from texts where key = ?', [key])[0]
+          ?.value ?? null,
       setItem: (key, value) => db.runSync('replace into texts values (?, ?)', [key, value]),
       removeItem: (key) => db.runSync('delete from texts where key = ?', [key]),
     },
     outboxOf: (owner) => ({
       async all() {
-        const rows = await db.getAllAsync<{ entry: string }>('select entry from outbox where owner = ?', [owner]);
+        const rows = await db.getAllAsync<{ entry: string }>(
+          'select entry from outbox where owner = ?',
+          [owner],
+        );
         return rows.map(({ entry }) => JSON.parse(entry) as OutboxEntry);
       },
       async put(entry) {
-        await db.runAsync('replace into outbox values (?, ?, ?)', [entry.id, owner, JSON.stringify(entry)]);
+        await db.runAsync('replace into outbox values (?, ?, ?)', [
+          entry.id,
+          owner,
+          JSON.stringify(entry),
+        ]);
       },
       async remove(id) {
         await db.runAsync('delete from outbox where id = ?', [id]);

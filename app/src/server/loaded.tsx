@@ -12,7 +12,8 @@ import { codeOf } from './errors';
 export function Failure({ code, onRetry }: { code: ErrorCode; onRetry?: () => void }): ReactNode {
   const { t } = useTranslation(['server', 'ui']);
   const message = t(`errors.${code}`);
-  if (code === 'forbidden') return <EmptyState icon={Lock} title={t('noPermission')} message={message} />;
+  if (code === 'forbidden')
+    return <EmptyState icon={Lock} title={t('noPermission')} message={message} />;
   if (code === 'not_found' || code === 'invalid_request') {
     return <EmptyState icon={SearchX} title={t('notFound')} message={t('errors.not_found')} />;
   }
@@ -24,14 +25,24 @@ export function Failure({ code, onRetry }: { code: ErrorCode; onRetry?: () => vo
 }
 
 interface Props<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & { refetch(): Promise<unknown> };
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & {
+    refetch(): Promise<unknown>;
+  };
+  /** Goes around the other states, for children that bring their own. */
+  frame?: (state: ReactNode) => ReactNode;
   children: (data: Data) => ReactNode;
 }
 
 /** Shows a query's data, or else its loading, offline, error or no-permission state. */
-export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
+export function Loaded<Data>({
+  query,
+  frame = (state) => state,
+  children,
+}: Props<Data>): ReactNode {
   const { data, error, isPaused } = query;
   if (data !== undefined && !isRefusal(error)) return children(data);
-  if (!error && !isPaused) return <Loading />;
-  return <Failure code={error ? codeOf(error) : 'unavailable'} onRetry={() => void query.refetch()} />;
+  if (!error && !isPaused) return frame(<Loading />);
+  return frame(
+    <Failure code={error ? codeOf(error) : 'unavailable'} onRetry={() => void query.refetch()} />,
+  );
 }

@@ -21,7 +21,8 @@ const en = {
     invalid_answers: 'Some answers are not valid.',
     form_over_limit: 'The form is past one of its limits.',
     not_publishable: 'The form is not ready to be published.',
-    too_many_codes: 'Too many codes were asked for. Use one that you have, or try again in an hour.',
+    too_many_codes:
+      'Too many codes were asked for. Use one that you have, or try again in an hour.',
     too_many_requests: 'Too many requests. Wait a minute and try again.',
     internal_error: 'Something went wrong on our side. Try again.',
     unavailable: 'The server cannot be reached. Check your connection and try again.',
@@ -34,11 +35,14 @@ const de: typeof en = {
   notFound: 'Nicht gefunden',
   notLoaded: 'Das konnte nicht geladen werden',
   errors: {
-    malformed_request: 'Der Server konnte das nicht lesen. Laden Sie neu und versuchen Sie es erneut.',
+    malformed_request:
+      'Der Server konnte das nicht lesen. Laden Sie neu und versuchen Sie es erneut.',
     not_signed_in: 'Sie wurden abgemeldet. Melden Sie sich erneut an.',
-    wrong_code: 'Dieser Code ist falsch oder abgelaufen. Prüfen Sie ihn oder fordern Sie einen neuen an.',
+    wrong_code:
+      'Dieser Code ist falsch oder abgelaufen. Prüfen Sie ihn oder fordern Sie einen neuen an.',
     forbidden: 'Dafür fehlt Ihnen die Berechtigung. Wenden Sie sich an die Administration.',
-    not_found: 'Das gibt es nicht, oder es gehört zu einem anderen Postfach oder einer anderen Organisation.',
+    not_found:
+      'Das gibt es nicht, oder es gehört zu einem anderen Postfach oder einer anderen Organisation.',
     stale_revision: 'Jemand hat das inzwischen geändert. Sehen Sie es sich zuerst noch einmal an.',
     id_reused: 'Das wurde bereits mit anderen Angaben gesendet.',
     button_unavailable: 'Diese Schaltfläche gilt für den Vorgang nicht mehr.',
@@ -49,10 +53,12 @@ const de: typeof en = {
     invalid_answers: 'Einige Angaben sind ungültig.',
     form_over_limit: 'Das Formular überschreitet eine seiner Grenzen.',
     not_publishable: 'Das Formular kann noch nicht veröffentlicht werden.',
-    too_many_codes: 'Es wurden zu viele Codes angefordert. Nutzen Sie einen davon oder versuchen Sie es in einer Stunde erneut.',
+    too_many_codes:
+      'Es wurden zu viele Codes angefordert. Nutzen Sie einen davon oder versuchen Sie es in einer Stunde erneut.',
     too_many_requests: 'Zu viele Anfragen. Warten Sie eine Minute und versuchen Sie es erneut.',
     internal_error: 'Bei uns ist etwas schiefgegangen. Versuchen Sie es erneut.',
-    unavailable: 'Der Server ist nicht erreichbar. Prüfen Sie Ihre Verbindung und versuchen Sie es erneut.',
+    unavailable:
+      'Der Server ist nicht erreichbar. Prüfen Sie Ihre Verbindung und versuchen Sie es erneut.',
   },
 };
 

@@ -18,13 +18,18 @@ export function SettingsScreen(): ReactNode {
   const { trial } = useMember().organisation;
   const setLanguage = useSetLanguage();
   const signOut = useSignOut();
-  const languages = interfaceLanguages.map((value) => ({ value, label: languageName(value, value) }));
+  const languages = interfaceLanguages.map((value) => ({
+    value,
+    label: languageName(value, value),
+  }));
   return (
     <Screen title={t('shell:settings')}>
       <Pane ground="canvas">
         <Scroll maxWidth={560}>
           <Card>
-            <Text variant="strong" level={2}>{t('account')}</Text>
+            <Text variant="strong" level={2}>
+              {t('account')}
+            </Text>
             <Text>{me.email}</Text>
             <Select
               label={t('language')}
@@ -37,7 +42,9 @@ export function SettingsScreen(): ReactNode {
             </Row>
           </Card>
           <Card gap={2}>
-            <Text variant="strong" level={2}>{t('organisation')}</Text>
+            <Text variant="strong" level={2}>
+              {t('organisation')}
+            </Text>
             <OrganisationMenu />
             <Hint>{trial && t('shell:trial', { count: trial.daysLeft })}</Hint>
           </Card>

@@ -51,7 +51,10 @@ export function AccountMenu(): ReactNode {
   const { name } = useMember();
   const signOut = useSignOut();
   return (
-    <Menu label={email} items={[{ label: t('signOut'), icon: LogOut, onPress: () => signOut.mutate() }]}>
+    <Menu
+      label={email}
+      items={[{ label: t('signOut'), icon: LogOut, onPress: () => signOut.mutate() }]}
+    >
       {(opener) => (
         <Touchable {...opener} style={styles.opener}>
           <Avatar name={name} />

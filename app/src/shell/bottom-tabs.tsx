@@ -38,6 +38,11 @@ export function BottomTabs({ state }: { state: NavigationState }): ReactNode {
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colours.line, backgroundColor: colours.surface },
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.surface,
+  },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 60 },
 }));

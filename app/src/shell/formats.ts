@@ -19,9 +19,14 @@ const STYLES = {
 
 const cached = new Map<string, Intl.DateTimeFormat>();
 
-function formatFor(language: string, timeZone: string, style: keyof typeof STYLES): Intl.DateTimeFormat {
+function formatFor(
+  language: string,
+  timeZone: string,
+  style: keyof typeof STYLES,
+): Intl.DateTimeFormat {
   const key = `${language} ${timeZone} ${style}`;
-  const format = cached.get(key) ?? new Intl.DateTimeFormat(localeOf(language), { ...STYLES[style], timeZone });
+  const format =
+    cached.get(key) ?? new Intl.DateTimeFormat(localeOf(language), { ...STYLES[style], timeZone });
   cached.set(key, format);
   return format;
 }
@@ -45,7 +50,11 @@ export function useFormats(): Formats {
     const [then, now] = [new Date(instant), new Date()];
     const [day, today] = [dayIn(timeZone, then), dayIn(timeZone, now)];
     const minutes = Math.floor((now.getTime() - then.getTime()) / 60_000);
-    return { minutes, days: daysBetween(day, today), isThisYear: day.slice(0, 4) === today.slice(0, 4) };
+    return {
+      minutes,
+      days: daysBetween(day, today),
+      isThisYear: day.slice(0, 4) === today.slice(0, 4),
+    };
   }
 
   return {
@@ -54,7 +63,9 @@ export function useFormats(): Formats {
       if (days === 1) return t('yesterday');
       if (days !== 0) return format(isThisYear ? 'day' : 'date', instant);
       if (minutes < 1) return t('now');
-      return minutes < 60 ? t('minutes', { minutes }) : t('hours', { hours: Math.floor(minutes / 60) });
+      return minutes < 60
+        ? t('minutes', { minutes })
+        : t('hours', { hours: Math.floor(minutes / 60) });
     },
     moment(instant) {
       const { days, isThisYear } = distanceTo(instant);
@@ -63,6 +74,7 @@ export function useFormats(): Formats {
     },
     dateAndTime: (instant) => format('dateAndTime', instant),
     count: (count) =>
-      formatNumber(Math.min(count, limits.counted), i18n.language) + (count > limits.counted ? '+' : ''),
+      formatNumber(Math.min(count, limits.counted), i18n.language) +
+      (count > limits.counted ? '+' : ''),
   };
 }

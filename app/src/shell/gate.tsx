@@ -24,7 +24,9 @@ function SignedIn(): ReactNode {
   const { languages } = useServices();
   const { data: me, isFetching, refetch } = useMeQuery();
 
-  const language = me && interfaceLanguageFor([me.language, ...languages, me.member?.organisation.defaultLanguage]);
+  const language =
+    me &&
+    interfaceLanguageFor([me.language, ...languages, me.member?.organisation.defaultLanguage]);
   useLayoutEffect(() => {
     if (language && language !== i18n.language) void i18n.changeLanguage(language);
   }, [i18n, language]);

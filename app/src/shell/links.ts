@@ -6,8 +6,7 @@ type Action = Parameters<typeof useLinkProps>[0]['action'];
 
 /** Makes something pressable a link. `action` replaces how the screen is reached, not its address. */
 export function useLink(destination: Destination, action?: Action): Press {
-  const { href, onPress } = useLinkProps<TabRoutes>({ ...destination, action });
-  return { href, onPress };
+  return useLinkProps<TabRoutes>({ ...destination, action });
 }
 
 export function useGoTo(): (destination: Destination) => void {

@@ -10,7 +10,13 @@ import { SettingsScreen } from '../settings/settings-screen';
 import { Loading } from '../ui/empty-state';
 import { useTheme } from '../ui/theme';
 import { BottomTabs } from './bottom-tabs';
-import { linking, type FormsRoutes, type InboxesRoutes, type SettingsRoutes, type TabRoutes } from './routes';
+import {
+  linking,
+  type FormsRoutes,
+  type InboxesRoutes,
+  type SettingsRoutes,
+  type TabRoutes,
+} from './routes';
 import { useSections } from './sections';
 import { Sidebar } from './sidebar';
 
@@ -57,11 +63,15 @@ export function Navigator(): ReactNode {
     <NavigationContainer
       linking={linking}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colours.surface } }}
-      documentTitle={{ formatter: (options) => [options?.title, 'Intray'].filter(Boolean).join(' · ') }}
+      documentTitle={{
+        formatter: (options) => [options?.title, 'Intray'].filter(Boolean).join(' · '),
+      }}
     >
       <Tabs.Navigator
         backBehavior="fullHistory"
-        tabBar={({ state }) => (isCompact ? <BottomTabs state={state} /> : <Sidebar state={state} />)}
+        tabBar={({ state }) =>
+          isCompact ? <BottomTabs state={state} /> : <Sidebar state={state} />
+        }
         screenOptions={{ headerShown: false, tabBarPosition: isCompact ? 'bottom' : 'left' }}
       >
         {sections.map(({ home: { screen } }) => (

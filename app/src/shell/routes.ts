@@ -40,7 +40,9 @@ export const linking: LinkingOptions<TabRoutes> = {
   },
 };
 
-export type Destination = { [Tab in keyof TabRoutes]: { screen: Tab; params: TabRoutes[Tab] } }[keyof TabRoutes];
+export type Destination = {
+  [Tab in keyof TabRoutes]: { screen: Tab; params: TabRoutes[Tab] };
+}[keyof TabRoutes];
 
 /** A tab's first screen stays beneath the others, and going to an open screen returns to it. */
 const ON_TOP = { initial: false, pop: true } as const;
@@ -60,5 +62,8 @@ export const to = {
     screen: 'InboxesTab',
     params: { ...ON_TOP, screen: 'Inbox', params },
   }),
-  settings: (): Destination => ({ screen: 'SettingsTab', params: { screen: 'Settings', pop: true } }),
+  settings: (): Destination => ({
+    screen: 'SettingsTab',
+    params: { screen: 'Settings', pop: true },
+  }),
 };

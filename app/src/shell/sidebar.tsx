@@ -34,12 +34,20 @@ export function Sidebar({ state }: { state: NavigationState }): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const here = whereaboutsIn(state);
   return (
-    <View role="navigation" aria-label={t('mainNavigation')} style={[styles.sidebar, { paddingTop: 12 + top, paddingBottom: 12 + bottom }]}>
+    <View
+      role="navigation"
+      aria-label={t('mainNavigation')}
+      style={[styles.sidebar, { paddingTop: 12 + top, paddingBottom: 12 + bottom }]}
+    >
       <OrganisationMenu />
       <ScrollView>
         {useSections().map(({ label, icon, home }) => (
           <Fragment key={home.screen}>
-            <NavLink {...{ label, icon }} destination={home} isCurrent={home.screen === here.tab && !here.inboxId} />
+            <NavLink
+              {...{ label, icon }}
+              destination={home}
+              isCurrent={home.screen === here.tab && !here.inboxId}
+            />
             {home.screen === 'InboxesTab' && <InboxLinks currentId={here.inboxId} />}
           </Fragment>
         ))}

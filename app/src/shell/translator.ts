@@ -1,8 +1,13 @@
 /** Each feature keeps its own texts. The German ones are typed by the English, and model-translated. */
-import { interfaceLanguageFor, interfaceLanguages } from '@intray/core/languages/interface-languages';
+import {
+  interfaceLanguageFor,
+  interfaceLanguages,
+} from '@intray/core/languages/interface-languages';
 import { createInstance, type i18n } from 'i18next';
 import { conditionTexts } from '../conditions/texts';
 import { designerTexts } from '../designer/texts';
+import { draftingTexts } from '../drafting/texts';
+import { submissionTexts } from '../submissions/texts';
 import { formTexts } from '../forms/texts';
 import { inboxTexts } from '../inboxes/texts';
 import { languageTexts } from '../languages/texts';
@@ -24,7 +29,9 @@ export const texts = {
   designer: designerTexts,
   conditions: conditionTexts,
   publishing: publishingTexts,
+  drafting: draftingTexts,
   inboxes: inboxTexts,
+  submissions: submissionTexts,
   settings: settingsTexts,
 };
 
@@ -47,7 +54,8 @@ export function createTranslator(services: Services): i18n {
     interpolation: { escapeValue: false },
   });
   for (const [feature, own] of Object.entries(texts)) {
-    for (const language of interfaceLanguages) translator.addResourceBundle(language, feature, own[language]);
+    for (const language of interfaceLanguages)
+      translator.addResourceBundle(language, feature, own[language]);
   }
   return translator;
 }

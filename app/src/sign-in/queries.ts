@@ -1,6 +1,12 @@
 import { may, type Ability } from '@intray/core/access/permissions';
 import type { Me, Member } from '@intray/core/api/routes/sign-in';
-import { useMutation, useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useErrorToast } from '../server/errors';
 import { requiredContext } from '../ui/required-context';
 import { useApi, useSession } from './session';

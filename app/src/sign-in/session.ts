@@ -57,11 +57,15 @@ export function createSession({ transport, storage, refreshToken: keeper }: Serv
     become({ status: 'signedOut' });
   }
 
-  async function refresh(organisationId = storage.getItem(ORGANISATION) ?? undefined): Promise<void> {
+  async function refresh(
+    organisationId = storage.getItem(ORGANISATION) ?? undefined,
+  ): Promise<void> {
     const refreshToken = await keeper?.load();
     if (refreshToken === null) return forget();
     try {
-      await adopt(await signedOutApi('POST /auth/refresh', { body: { refreshToken, organisationId } }));
+      await adopt(
+        await signedOutApi('POST /auth/refresh', { body: { refreshToken, organisationId } }),
+      );
     } catch (error) {
       if (!hasCode(error, 'not_signed_in')) throw error;
       await forget();

@@ -15,7 +15,9 @@ import { Welcome } from './welcome';
 function useRequestCode(): UseMutationResult<unknown, Error, string> {
   const api = useApi();
   const { language } = useTranslation().i18n;
-  return useMutation({ mutationFn: (email) => api('POST /auth/code', { body: { email, language } }) });
+  return useMutation({
+    mutationFn: (email) => api('POST /auth/code', { body: { email, language } }),
+  });
 }
 
 function Trouble({ error }: { error: Error | null }): ReactNode {
@@ -24,7 +26,13 @@ function Trouble({ error }: { error: Error | null }): ReactNode {
   return error && <Banner tone="red" message={reason ?? t('unavailable')} />;
 }
 
-function AddressStep({ known, onSent }: { known: string; onSent: (email: string) => void }): ReactNode {
+function AddressStep({
+  known,
+  onSent,
+}: {
+  known: string;
+  onSent: (email: string) => void;
+}): ReactNode {
   const { t } = useTranslation('signIn');
   const request = useRequestCode();
   const [typed, setTyped] = useState(known);
@@ -33,7 +41,8 @@ function AddressStep({ known, onSent }: { known: string; onSent: (email: string)
 
   function send(): void {
     setWasTried(true);
-    if (isEmailAddress(email) && !request.isPending) request.mutate(email, { onSuccess: () => onSent(email) });
+    if (isEmailAddress(email) && !request.isPending)
+      request.mutate(email, { onSuccess: () => onSent(email) });
   }
 
   return (
@@ -51,7 +60,9 @@ function AddressStep({ known, onSent }: { known: string; onSent: (email: string)
         autoFocus
       />
       <Button variant="primary" label={t('sendCode')} isBusy={request.isPending} onPress={send} />
-      {hasCode(request.error, 'too_many_codes') && <Button label={t('haveCode')} onPress={() => onSent(email)} />}
+      {hasCode(request.error, 'too_many_codes') && (
+        <Button label={t('haveCode')} onPress={() => onSent(email)} />
+      )}
     </Welcome>
   );
 }
@@ -84,7 +95,12 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }): Rea
         maxLength={16}
         autoFocus
       />
-      <Button variant="primary" label={t('signIn')} isBusy={signIn.isPending} onPress={() => signIn.mutate()} />
+      <Button
+        variant="primary"
+        label={t('signIn')}
+        isBusy={signIn.isPending}
+        onPress={() => signIn.mutate()}
+      />
       <Row wrap gap={0} justify="space-between">
         <Button variant="link" label={t('resend')} onPress={resend} />
         <Button variant="link" label={t('otherAddress')} onPress={onBack} />

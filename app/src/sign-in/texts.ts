@@ -43,7 +43,8 @@ const de: typeof en = {
   organisationHint: 'Er steht über Ihren Formularen.',
   nameMissing: 'Geben Sie einen Namen ein',
   create: 'Organisation anlegen',
-  joinInstead: 'Um einer bestehenden beizutreten, bitten Sie deren Administration, {{email}} einzuladen.',
+  joinInstead:
+    'Um einer bestehenden beizutreten, bitten Sie deren Administration, {{email}} einzuladen.',
 };
 
 export const signInTexts = { en, de };

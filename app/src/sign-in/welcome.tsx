@@ -40,7 +40,14 @@ export function Welcome({ title, lead, children }: Props): ReactNode {
 
 const useStyles = themedStyles(({ colours, isCompact }) => ({
   screen: { flex: 1, backgroundColor: colours.canvas },
-  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 24, paddingHorizontal: 16, paddingVertical: 64 },
+  centre: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 24,
+    paddingHorizontal: 16,
+    paddingVertical: 64,
+  },
   mark: { padding: 8, borderRadius: radius.control, backgroundColor: colours.accent },
   card: { width: '100%', maxWidth: 400, padding: isCompact ? 20 : 28 },
 }));

@@ -4,16 +4,29 @@ import { Text } from './text';
 import { radius, themedStyles } from './theme';
 
 function initialsOf(name: string): string {
-  const words = name.replace(/@.*/, '').split(/[\s._-]+/).filter(Boolean);
+  const words = name
+    .replace(/@.*/, '')
+    .split(/[\s._-]+/)
+    .filter(Boolean);
   const letters = words.length > 1 ? words.map((word) => [...word][0]) : [...(words[0] ?? '')];
   return letters.slice(0, 2).join('').toUpperCase();
 }
 
-export function Avatar({ name, isOrganisation }: { name: string; isOrganisation?: boolean }): ReactNode {
+export function Avatar({
+  name,
+  isOrganisation,
+}: {
+  name: string;
+  isOrganisation?: boolean;
+}): ReactNode {
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.avatar, isOrganisation && styles.organisation]}>
-      <Text ink={isOrganisation ? 'onAccent' : 'ink'} allowFontScaling={false} style={styles.initials}>
+      <Text
+        ink={isOrganisation ? 'onAccent' : 'ink'}
+        allowFontScaling={false}
+        style={styles.initials}
+      >
         {initialsOf(name)}
       </Text>
     </View>

@@ -36,7 +36,13 @@ export function Button(props: ButtonProps): ReactNode {
       aria-busy={isBusy}
       dataSet={{ ring: 'outside' }}
       onPress={isBusy ? () => undefined : onPress}
-      style={[styles.button, styles[variant], isIconOnly && styles.square, rest.isSelected && styles.selected, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        isIconOnly && styles.square,
+        rest.isSelected && styles.selected,
+        style,
+      ]}
       {...rest}
     >
       {isBusy ? (

@@ -21,7 +21,15 @@ interface Props {
   children: ReactNode;
 }
 
-export function Dialog({ title, onClose, action, aside, error, width = 460, children }: Props): ReactNode {
+export function Dialog({
+  title,
+  onClose,
+  action,
+  aside,
+  error,
+  width = 460,
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { isCompact, gutter } = useTheme();
   const stretch = isCompact && styles.stretch;

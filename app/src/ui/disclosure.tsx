@@ -36,6 +36,12 @@ export function Disclosure({ title, startsOpen = false, children }: Props): Reac
 
 const useStyles = themedStyles(({ colours }) => ({
   frame: { borderTopWidth: 1, borderColor: colours.line },
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: 48, marginHorizontal: -6, paddingHorizontal: 6 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 48,
+    marginHorizontal: -6,
+    paddingHorizontal: 6,
+  },
   content: { paddingTop: 4, paddingBottom: 16 },
 }));

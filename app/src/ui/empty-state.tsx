@@ -48,7 +48,12 @@ export function Loading(): ReactNode {
 
 const useStyles = themedStyles(({ colours }) => ({
   frame: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 32 },
-  disc: { marginBottom: 8, padding: 14, borderRadius: radius.round, backgroundColor: colours.selection },
+  disc: {
+    marginBottom: 8,
+    padding: 14,
+    borderRadius: radius.round,
+    backgroundColor: colours.selection,
+  },
   text: { maxWidth: 400, textAlign: 'center' },
   actions: { marginTop: 8 },
 }));

@@ -17,14 +17,28 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
-export function Header({ title, level = 1, isSmall, onBack, badges, actions }: HeaderProps): ReactNode {
+export function Header({
+  title,
+  level = 1,
+  isSmall,
+  onBack,
+  badges,
+  actions,
+}: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Bar>
-      {onBack && <IconButton label={t('back')} icon={ChevronLeft} onPress={onBack} style={styles.back} />}
+      {onBack && (
+        <IconButton label={t('back')} icon={ChevronLeft} onPress={onBack} style={styles.back} />
+      )}
       <Row fill>
-        <Text variant={isSmall ? 'subtitle' : 'title'} level={level} numberOfLines={1} style={flex.shrink}>
+        <Text
+          variant={isSmall ? 'subtitle' : 'title'}
+          level={level}
+          numberOfLines={1}
+          style={flex.shrink}
+        >
           {title}
         </Text>
         {badges}
@@ -52,7 +66,13 @@ export function Bar({ isAtBottom, wrap, children }: BarProps): ReactNode {
 }
 
 const useStyles = themedStyles(({ colours, gutter }) => ({
-  bar: { minHeight: 58, paddingHorizontal: gutter, borderColor: colours.line, backgroundColor: colours.surface },
+  bar: {
+    alignContent: 'center',
+    minHeight: 58,
+    paddingHorizontal: gutter,
+    borderColor: colours.line,
+    backgroundColor: colours.surface,
+  },
   top: { paddingVertical: 6, borderBottomWidth: 1 },
   bottom: { paddingVertical: 12, borderTopWidth: 1 },
   back: { marginStart: -10, marginEnd: -4 },

@@ -1,6 +1,13 @@
 /** Arranging things. Gaps count in steps of the 4 px grid. */
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 import { radius, themedStyles } from './theme';
 
 interface BoxProps extends ViewProps {
@@ -36,7 +43,7 @@ export function Card({ style, ...props }: BoxProps): ReactNode {
   return <Stack gap={4} style={[useStyles().card, style]} {...props} />;
 }
 
-interface ScrollProps {
+interface ScrollProps extends Pick<ScrollViewProps, 'onScroll'> {
   children: ReactNode;
   gap?: number;
   /** Keeps lines readable on a wide screen. */
@@ -46,10 +53,21 @@ interface ScrollProps {
 }
 
 /** A pane's scrolling content. It takes the focus, so that the keyboard can scroll it. */
-export function Scroll({ children, gap = 4, maxWidth, isCentred, ref }: ScrollProps): ReactNode {
+export function Scroll({
+  children,
+  gap = 4,
+  maxWidth,
+  isCentred,
+  ...props
+}: ScrollProps): ReactNode {
   const styles = useStyles();
   return (
-    <ScrollView ref={ref} tabIndex={0} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      {...props}
+    >
       <Stack gap={gap} style={[styles.content, { maxWidth }, isCentred && styles.centred]}>
         {children}
       </Stack>
@@ -71,7 +89,12 @@ export function Panes({ children }: { children: ReactNode }): ReactNode {
 
 export function Pane({ width, ground = 'surface', line, ...props }: PaneProps): ReactNode {
   const styles = useStyles();
-  return <View style={[width ? { width } : flex.fill, styles[ground], line && styles[line]]} {...props} />;
+  return (
+    <View
+      style={[width ? { width } : flex.fill, styles[ground], line && styles[line]]}
+      {...props}
+    />
+  );
 }
 
 const useStyles = themedStyles(({ colours, gutter }) => ({

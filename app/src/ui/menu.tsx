@@ -29,7 +29,12 @@ export function Menu({ label, items, children }: Props): ReactNode {
   if (picks.length === 0) return null;
   return (
     <>
-      {children({ ref: anchor, 'aria-haspopup': 'dialog', 'aria-expanded': isOpen, onPress: () => setIsOpen(true) })}
+      {children({
+        ref: anchor,
+        'aria-haspopup': 'dialog',
+        'aria-expanded': isOpen,
+        onPress: () => setIsOpen(true),
+      })}
       {isOpen && (
         <Popover label={label} anchor={anchor} onClose={close}>
           <OptionList role="menu" label={label} picks={picks} onClose={close} />

@@ -12,7 +12,13 @@ interface Props<Value> extends ParsedFieldProps<Value> {
 }
 
 /** A value that is typed. Text that cannot be read stays in the box, and is faulted on leaving it. */
-export function ParsedField<Value>({ value, onChange, spell, parse, ...field }: Props<Value>): ReactNode {
+export function ParsedField<Value>({
+  value,
+  onChange,
+  spell,
+  parse,
+  ...field
+}: Props<Value>): ReactNode {
   const [typing, setTyping] = useState<{ text: string; value: Value; error?: string }>();
   const [hasFocus, setHasFocus] = useState(false);
   // When the value changes from outside, as by Undo, what was typed no longer stands for it.

@@ -1,5 +1,11 @@
 import { useLayoutEffect, useState, type ReactNode, type RefObject } from 'react';
-import { useWindowDimensions, type LayoutRectangle, type ScaledSize, type View, type ViewStyle } from 'react-native';
+import {
+  useWindowDimensions,
+  type LayoutRectangle,
+  type ScaledSize,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { Overlay } from './overlay';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -40,7 +46,11 @@ export function Popover({ label, anchor, onClose, children }: Props): ReactNode 
   }, [anchor, window]);
 
   return (
-    <Overlay label={label} onClose={onClose} placement={frame ? beside(frame, window) : { opacity: 0 }}>
+    <Overlay
+      label={label}
+      onClose={onClose}
+      placement={frame ? beside(frame, window) : { opacity: 0 }}
+    >
       {isCompact && (
         <Text variant="subtitle" numberOfLines={3} style={{ margin: gutter, marginBottom: 4 }}>
           {label}

@@ -62,7 +62,11 @@ export function Select<Value>(props: Props<Value>): ReactNode {
           <OptionList
             role="listbox"
             label={label}
-            picks={options.map((option) => ({ ...option, isChosen: option === chosen, onPress: () => onChange(option.value) }))}
+            picks={options.map((option) => ({
+              ...option,
+              isChosen: option === chosen,
+              onPress: () => onChange(option.value),
+            }))}
             onClose={close}
           />
         </Popover>

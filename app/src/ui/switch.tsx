@@ -18,7 +18,13 @@ interface Props {
 export function Switch({ label, hint, isOn, onChange, disabled }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable role="switch" aria-checked={isOn} disabled={disabled} onPress={() => onChange(!isOn)} style={styles.row}>
+    <Touchable
+      role="switch"
+      aria-checked={isOn}
+      disabled={disabled}
+      onPress={() => onChange(!isOn)}
+      style={styles.row}
+    >
       <Stack fill>
         <Text variant="label">{label}</Text>
         <Hint>{hint}</Hint>
@@ -40,7 +46,17 @@ const useStyles = themedStyles(({ colours, controlHeight, textSize }) => ({
     paddingHorizontal: 6,
     borderRadius: radius.control,
   },
-  track: { width: textSize > 14 ? 46 : 34, padding: 2, borderRadius: radius.round, backgroundColor: colours.border },
+  track: {
+    width: textSize > 14 ? 46 : 34,
+    padding: 2,
+    borderRadius: radius.round,
+    backgroundColor: colours.border,
+  },
   on: { alignItems: 'flex-end', backgroundColor: colours.accent },
-  thumb: { width: textSize > 14 ? 24 : 16, aspectRatio: 1, borderRadius: radius.round, backgroundColor: colours.surface },
+  thumb: {
+    width: textSize > 14 ? 24 : 16,
+    aspectRatio: 1,
+    borderRadius: radius.round,
+    backgroundColor: colours.surface,
+  },
 }));

@@ -12,6 +12,7 @@ export interface Column {
   width?: number;
   share?: number;
   isNumeric?: boolean;
+  isQuiet?: boolean;
 }
 
 function sizeOf({ width, share = 1, isNumeric }: Column): ViewStyle {
@@ -79,7 +80,15 @@ function inText(content: ReactNode, props: Parameters<typeof Text>[0] = {}): Rea
   );
 }
 
-export function TableRow({ columns, cells, compact, isSelected, onPress, href }: TableRowProps): ReactNode {
+export function TableRow({
+  columns,
+  cells,
+  compact,
+  isSelected,
+  onPress,
+  href,
+  role,
+}: TableRowProps): ReactNode {
   const { isCompact } = useTheme();
   const style = [useStyles().row, { height: useRowHeight() }];
   const quiet = { variant: 'caption', ink: 'muted' } as const;
@@ -97,13 +106,13 @@ export function TableRow({ columns, cells, compact, isSelected, onPress, href }:
   ) : (
     columns.map((column, index) => (
       <Row key={index} gap={1} style={sizeOf(column)}>
-        {inText(cells[index])}
+        {inText(cells[index], { ink: column.isQuiet ? 'muted' : 'ink' })}
       </Row>
     ))
   );
   if (!onPress) return <Row style={style}>{content}</Row>;
   return (
-    <Touchable {...{ onPress, href, isSelected, style }} aria-current={isSelected}>
+    <Touchable {...{ onPress, href, role, isSelected, style }} aria-current={isSelected}>
       {content}
     </Touchable>
   );

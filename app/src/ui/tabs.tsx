@@ -14,7 +14,11 @@ export function Tabs<Value>({ tabs, value, onChange }: Props<Value>): ReactNode 
   const styles = useStyles();
   return (
     <View style={styles.bar}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
         <View role="tablist" style={styles.list}>
           {tabs.map((tab) => {
             const isCurrent = tab.value === value;
@@ -43,5 +47,12 @@ const useStyles = themedStyles(({ colours, gutter, controlHeight }) => ({
   bar: { borderBottomWidth: 1, borderColor: colours.line },
   list: { flexDirection: 'row', paddingHorizontal: gutter - 10 },
   tab: { justifyContent: 'center', minHeight: Math.max(40, controlHeight), paddingHorizontal: 10 },
-  underline: { position: 'absolute', start: 10, end: 10, bottom: 0, height: 2, backgroundColor: colours.accent },
+  underline: {
+    position: 'absolute',
+    start: 10,
+    end: 10,
+    bottom: 0,
+    height: 2,
+    backgroundColor: colours.accent,
+  },
 }));

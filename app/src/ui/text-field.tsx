@@ -27,7 +27,13 @@ export function TextField(props: TextFieldProps): ReactNode {
           accessibilityHint={error}
           autoComplete="off"
           onChangeText={onChange}
-          style={[control.box, control.text, flex.fill, input.multiline && styles.tall, !!error && control.invalid]}
+          style={[
+            control.box,
+            control.text,
+            flex.fill,
+            input.multiline && styles.tall,
+            !!error && control.invalid,
+          ]}
           {...input}
         />
         {after}

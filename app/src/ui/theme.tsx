@@ -32,7 +32,9 @@ export function DeviceTheme({ children }: { children: ReactNode }): ReactNode {
   const isSplit = width >= SPLIT_FROM;
   const theme = useMemo((): Theme => {
     const isTouched = isCompact || Platform.OS !== 'web';
-    const sizes = isTouched ? { textSize: 16, controlHeight: 44 } : { textSize: 14, controlHeight: 34 };
+    const sizes = isTouched
+      ? { textSize: 16, controlHeight: 44 }
+      : { textSize: 14, controlHeight: 34 };
     return { colours, isCompact, isSplit, gutter: isCompact ? 16 : 20, ...sizes };
   }, [colours, isCompact, isSplit]);
   return <ThemeProvider value={theme}>{children}</ThemeProvider>;

@@ -16,7 +16,14 @@ interface Props extends TouchableProps {
 }
 
 /** A checkbox or a radio button. */
-export function Tick({ label, remark, isLabelHidden, isChecked, style, ...props }: Props): ReactNode {
+export function Tick({
+  label,
+  remark,
+  isLabelHidden,
+  isChecked,
+  style,
+  ...props
+}: Props): ReactNode {
   const styles = useStyles();
   const isRadio = props.role === 'radio';
   return (
@@ -27,7 +34,8 @@ export function Tick({ label, remark, isLabelHidden, isChecked, style, ...props 
       {...props}
     >
       <View style={[styles.box, isRadio && styles.round, isChecked && styles.checked]}>
-        {isChecked && (isRadio ? <View style={styles.dot} /> : <Icon glyph={Check} ink="onAccent" size={14} />)}
+        {isChecked &&
+          (isRadio ? <View style={styles.dot} /> : <Icon glyph={Check} ink="onAccent" size={14} />)}
       </View>
       {!isLabelHidden && (
         <Text style={flex.shrink}>

@@ -13,9 +13,11 @@ import { themedStyles } from './theme';
 export interface Press {
   onPress: (event?: GestureResponderEvent) => void;
   href?: string;
+  role?: PressableProps['role'];
 }
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'>, Press {
+export interface TouchableProps
+  extends Omit<PressableProps, 'style' | 'onPress' | 'children'>, Press {
   isSelected?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -23,7 +25,12 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 }
 
 /** The ground of everything that can be pressed. It shows hover, press and selection. */
-export function Touchable({ isSelected, style, role, ...props }: TouchableProps): ReactNode {
+export function Touchable({
+  isSelected,
+  style,
+  role = 'button',
+  ...props
+}: TouchableProps): ReactNode {
   const styles = useStyles();
 
   // Browsers press only buttons on Space, but people expect it of boxes, tabs and options too.
@@ -35,8 +42,8 @@ export function Touchable({ isSelected, style, role, ...props }: TouchableProps)
 
   return (
     <Pressable
-      role={role ?? (props.href ? 'link' : 'button')}
-      onKeyDown={role && pressOnSpace}
+      role={role}
+      onKeyDown={role === 'button' || role === 'link' ? undefined : pressOnSpace}
       style={({ hovered, pressed }) => [
         (hovered || pressed) && styles.hovered,
         style,

@@ -37,7 +37,9 @@ function linesOf(fields: Shown[], reader: Reader): Line[] {
       case 'note':
         return [];
       case 'question':
-        return [{ kind: 'answer', key, label, text: displayAnswer(shown.field, shown.value, reader) }];
+        return [
+          { kind: 'answer', key, label, text: displayAnswer(shown.field, shown.value, reader) },
+        ];
       case 'section': {
         const lines = linesOf(shown.fields, reader);
         return label && lines.length > 0 ? [{ kind: 'group', key, label, lines }] : lines;

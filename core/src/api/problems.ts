@@ -50,7 +50,11 @@ export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly document: ProblemDocument;
 
-  constructor(code: ErrorCode, more: Pick<ProblemDocument, 'detail' | 'problems'> = {}, options?: ErrorOptions) {
+  constructor(
+    code: ErrorCode,
+    more: Pick<ProblemDocument, 'detail' | 'problems'> = {},
+    options?: ErrorOptions,
+  ) {
     super(more.detail ?? catalogue[code].title, options);
     this.code = code;
     this.document = { type: `urn:intray:problem:${code}`, ...catalogue[code], code, ...more };
@@ -62,7 +66,7 @@ export function isProblemDocument(body: unknown): body is ProblemDocument {
   return typeof body.code === 'string' && Object.hasOwn(catalogue, body.code);
 }
 
-export function hasCode(error: unknown, code: ErrorCode): error is ApiError {
+export function hasCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
 

@@ -26,6 +26,8 @@ export const emailAddress = z
 /** Answers that were checked when they were stored. */
 export const storedAnswers = z.record(z.string(), z.unknown()) as z.ZodType<Answers, Answers>;
 
-export function listOf<Item extends z.ZodType>(item: Item): z.ZodObject<{ items: z.ZodArray<Item> }> {
+export function listOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item> }> {
   return z.object({ items: z.array(item) });
 }

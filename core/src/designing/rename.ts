@@ -11,8 +11,14 @@ import { replaceField } from './tree';
 export type Published = readonly PublishedKey[];
 
 /** The keys that `field` cannot take: those of other fields, and all that were ever published. */
-export function takenKeys(definition: Definition, published: Published, field?: Field): Set<string> {
-  const others = allFields(definition).flatMap((placed) => (placed.field === field ? [] : placed.field));
+export function takenKeys(
+  definition: Definition,
+  published: Published,
+  field?: Field,
+): Set<string> {
+  const others = allFields(definition).flatMap((placed) =>
+    placed.field === field ? [] : placed.field,
+  );
   return new Set([...others, ...published].map(({ key }) => key));
 }
 
@@ -44,9 +50,15 @@ export function changeOption(
   return followOption(replaced, field.key, old.value, changed.value);
 }
 
-export function relabelField(design: Design, field: Field, label: Text, published: Published): Design {
+export function relabelField(
+  design: Design,
+  field: Field,
+  label: Text,
+  published: Published,
+): Design {
   const { definition } = design;
-  const stem = (text?: Text): string => stemOf(text?.[definition.defaultLanguage] ?? '', field.type);
+  const stem = (text?: Text): string =>
+    stemOf(text?.[definition.defaultLanguage] ?? '', field.type);
   const follows =
     stem(label) !== stem(field.label) &&
     isMadeFrom(stem(field.label), field.key) &&
@@ -61,7 +73,8 @@ export function relabelOption(
   label: Text,
   published: Published,
 ): Design {
-  const stem = (text: Text): string => stemOf(text[design.definition.defaultLanguage] ?? '', 'option');
+  const stem = (text: Text): string =>
+    stemOf(text[design.definition.defaultLanguage] ?? '', 'option');
   const fixed = publishedOptions(published, field);
   const others = field.options.flatMap((other) => (other === option ? [] : other.value));
   const follows =

@@ -14,7 +14,11 @@ export function startTimeline<Value>(present: Value): Timeline<Value> {
   return { past: [], present, future: [] };
 }
 
-export function record<Value>(timeline: Timeline<Value>, next: Value, topic?: string): Timeline<Value> {
+export function record<Value>(
+  timeline: Timeline<Value>,
+  next: Value,
+  topic?: string,
+): Timeline<Value> {
   const continues = topic !== undefined && topic === timeline.topic;
   const past = continues ? timeline.past : [...timeline.past, timeline.present].slice(-MOST_STEPS);
   return { past, present: next, future: [], topic };

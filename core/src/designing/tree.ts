@@ -23,7 +23,11 @@ export function mapPages(definition: Definition, change: (page: Page) => Page): 
 type ListChange = (fields: Field[], page: Page, section: Section | undefined) => Field[];
 
 function mapFieldLists(definition: Definition, change: ListChange): Definition {
-  function within<Parent extends Page | Section>(parent: Parent, page: Page, section?: Section): Parent {
+  function within<Parent extends Page | Section>(
+    parent: Parent,
+    page: Page,
+    section?: Section,
+  ): Parent {
     const fields = mapKeepingIdentity(change(parent.fields, page, section), (field) =>
       field.type === 'section' ? within(field, page, field) : field,
     );

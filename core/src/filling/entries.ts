@@ -15,7 +15,12 @@ function rowsOf(entries: Entries, key: string): Entries[] {
   return (answerAt(entries, key) ?? []) as Entries[];
 }
 
-export function withEntry(definition: Definition, entries: Entries, slot: Slot, entry: Entry): Entries {
+export function withEntry(
+  definition: Definition,
+  entries: Entries,
+  slot: Slot,
+  entry: Entry,
+): Entries {
   const repeat = findField(definition, slot.key)?.repeat;
   if (!repeat) return { ...entries, [slot.key]: entry };
   const rows = rowsOf(entries, repeat.key).map((row, index) =>

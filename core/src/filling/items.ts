@@ -48,7 +48,8 @@ export interface SectionItem extends AnyItem {
   items: Item[];
 }
 
-export type Item = QuestionItem | RepeatItem | SectionItem | (AnyItem & { kind: 'note'; field: Note });
+export type Item =
+  QuestionItem | RepeatItem | SectionItem | (AnyItem & { kind: 'note'; field: Note });
 
 /** All that depends on the language alone. */
 export interface Voice {
@@ -77,12 +78,17 @@ export function questionsIn(items: Item[]): QuestionItem[] {
 }
 
 function hintFor(field: Question, { texts, notation }: Voice): string {
-  if (field.type === 'date') return fillIn(texts.dateExample, { example: exampleFor(field, notation) });
+  if (field.type === 'date')
+    return fillIn(texts.dateExample, { example: exampleFor(field, notation) });
   return field.type === 'choice' && field.multiple ? texts.selectAll : '';
 }
 
 /** `messages` holds the problems' wordings by slot id. */
-export function itemsOf(shown: Shown[], voice: Voice, messages: ReadonlyMap<string, string>): Item[] {
+export function itemsOf(
+  shown: Shown[],
+  voice: Voice,
+  messages: ReadonlyMap<string, string>,
+): Item[] {
   function common({ field }: Shown, row?: number): AnyItem {
     const id = slotId({ key: field.key, row });
     return { id, label: voice.localise(field.label), help: voice.localise(field.help) };
@@ -114,7 +120,12 @@ export function itemsOf(shown: Shown[], voice: Voice, messages: ReadonlyMap<stri
       if (one.kind === 'question') return question(one, row);
       if (one.kind === 'repeat') return repeat(one);
       if (one.kind === 'note') return { ...common(one, row), ...one };
-      return { ...common(one, row), kind: 'section', field: one.field, items: list(one.fields, row) };
+      return {
+        ...common(one, row),
+        kind: 'section',
+        field: one.field,
+        items: list(one.fields, row),
+      };
     });
   }
 

@@ -79,7 +79,11 @@ export function createFillingSession(
   function keep(state: filling.FillingState, change: Partial<Progress> = {}): void {
     const { entries, step } = state;
     const { outboxId } = { ...now, ...change };
-    show({ ...change, state, draft: remember({ language: state.language, entries, step, outboxId }) });
+    show({
+      ...change,
+      state,
+      draft: remember({ language: state.language, entries, step, outboxId }),
+    });
   }
 
   /** Moving about starts no draft, but one that exists follows. */

@@ -44,7 +44,11 @@ export function isLastStep(definition: Definition, { step }: FillingState): bool
   return step === REVIEW || definition.pages.length === 1;
 }
 
-export function inLanguage(definition: Definition, state: FillingState, language: string): FillingState {
+export function inLanguage(
+  definition: Definition,
+  state: FillingState,
+  language: string,
+): FillingState {
   const from = notationOf(state.language);
   const entries = carryOver(definition, state.entries, from, notationOf(language));
   return { ...state, language, entries };
@@ -65,7 +69,8 @@ export function withProblems(
   state: FillingState,
   found: AnswerProblem[],
 ): FillingState {
-  const pageOf = ({ key }: AnswerProblem): string | undefined => findField(definition, key)?.page.key;
+  const pageOf = ({ key }: AnswerProblem): string | undefined =>
+    findField(definition, key)?.page.key;
   const step = found.map(pageOf).find(Boolean);
   const problems = found.filter((problem) => step !== undefined && pageOf(problem) === step);
   return { ...atStep(state, step ?? state.step), problems };
@@ -87,6 +92,8 @@ export function blockingProblems(
 export function stepForward(definition: Definition, state: FillingState): FillingState {
   const { pages } = decideEntries(definition, state);
   const keys = pages.map(({ page }) => page.key);
-  const next = keys.slice(stepIndex(pages, state) + 1).find((key) => !state.reviewed?.includes(key));
+  const next = keys
+    .slice(stepIndex(pages, state) + 1)
+    .find((key) => !state.reviewed?.includes(key));
   return next ? atStep(state, next) : { ...atStep(state, REVIEW), reviewed: keys };
 }

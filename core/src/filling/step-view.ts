@@ -42,7 +42,6 @@ function messagesOf(definition: Definition, state: FillingState, voice: Voice): 
   });
 }
 
-
 /** A problem whose field has been hidden since is left out: its link would lead nowhere. */
 function summaryOf(messages: Message[], items: Item[], { texts }: Voice): Summary | undefined {
   if (messages.length === 0) return undefined;
@@ -65,7 +64,8 @@ export function stepView(definition: Definition, state: FillingState, voice: Voi
 
   const title = localise(definition.title);
   const ownHeading = isReview ? texts.review : localise(current?.page.label);
-  const count = hasSteps && !isReview && fillIn(texts.step, { step: index + 1, steps: pages.length });
+  const count =
+    hasSteps && !isReview && fillIn(texts.step, { step: index + 1, steps: pages.length });
 
   const messages = messagesOf(definition, state, voice);
   const byId = new Map(messages.map(({ id, message }) => [id, message]));

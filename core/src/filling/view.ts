@@ -19,7 +19,12 @@ export interface FillingView extends StepView, Delivery {
   title: string;
 }
 
-export const NOT_STARTED: Delivery = { isSending: false, draft: 'none', confirmation: undefined, turn: 0 };
+export const NOT_STARTED: Delivery = {
+  isSending: false,
+  draft: 'none',
+  confirmation: undefined,
+  turn: 0,
+};
 
 export function viewOf(
   definition: Definition,
@@ -28,7 +33,15 @@ export function viewOf(
   { isSending, draft, confirmation, turn }: Delivery,
 ): FillingView {
   const title = voice.localise(definition.title);
-  return { ...stepView(definition, state, voice), voice, title, isSending, draft, confirmation, turn };
+  return {
+    ...stepView(definition, state, voice),
+    voice,
+    title,
+    isSending,
+    draft,
+    confirmation,
+    turn,
+  };
 }
 
 /** A form as it looks before anyone has touched it. */

@@ -5,7 +5,11 @@ import { notationOf } from '../notation/notation';
 import type { RespondentTexts } from '../respondent-texts/en';
 import type { Voice } from './items';
 
-export function voiceOf(definition: Definition, language: string, texts: RespondentTexts): Voice {
+export function voiceOf(
+  definition: Pick<Definition, 'defaultLanguage'>,
+  language: string,
+  texts: RespondentTexts,
+): Voice {
   return {
     language,
     direction: directionOf(language),

@@ -4,10 +4,11 @@
  */
 import { z } from 'zod';
 import { condition } from '../conditions/schema';
+import { KEY_PATTERN } from '../designing/keys';
 import { languageTag, storableString, text } from '../languages/schema';
 import { limits } from '../limits';
 
-export const key = z.string().regex(/^[A-Za-z][A-Za-z0-9_]{0,63}$/);
+export const key = z.string().regex(KEY_PATTERN);
 
 const count = z.int().nonnegative();
 

@@ -4,9 +4,9 @@ import { allQuestions } from '../forms/fields';
 import type { Question } from '../forms/schema';
 import { fold } from '../languages/fold';
 
-/** The distinct folded words of a text. Items and searches are split alike. */
+/** The distinct folded words of a text. A reference or an address stays one word. */
 export function wordsOf(text: string): string[] {
-  return [...new Set(fold(text).match(/[\p{L}\p{M}\p{N}]+/gu))];
+  return [...new Set(fold(text).match(/[\p{L}\p{M}\p{N}]+(?:[-./@][\p{L}\p{M}\p{N}]+)*/gu))];
 }
 
 /** A choice is found by its label in any language, since that is what people saw. */

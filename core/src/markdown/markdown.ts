@@ -54,5 +54,7 @@ function nodeOf(token: MarkedToken): MarkdownNode | MarkdownNode[] {
 
 export function parseMarkdown(source: string): MarkdownNode[] {
   const nodes = nodesOf(Lexer.lex(source, { gfm: true, breaks: true }));
-  return nodes.map((node) => (typeof node === 'string' ? { tag: 'p', children: [node.trim()] } : node));
+  return nodes.map((node) =>
+    typeof node === 'string' ? { tag: 'p', children: [node.trim()] } : node,
+  );
 }

@@ -29,7 +29,11 @@ function dateOrderOf(language: string): Notation['dateOrder'] {
 
 function monthNamesOf(language: string): string[][] {
   // Many languages decline the month's name once a day stands beside it.
-  const styles = [{ month: 'long' }, { month: 'short' }, { month: 'long', day: 'numeric' }] as const;
+  const styles = [
+    { month: 'long' },
+    { month: 'short' },
+    { month: 'long', day: 'numeric' },
+  ] as const;
   const formats = styles.map(
     (style) => new Intl.DateTimeFormat(localeOf(language), { ...style, timeZone: 'UTC' }),
   );

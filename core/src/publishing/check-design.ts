@@ -43,17 +43,25 @@ function checkFields(definition: Definition, published: readonly PublishedKey[])
   });
 }
 
-/** Everything that stands in the way of publishing. */
-export function checkDesign(design: Design, surroundings: Surroundings): PublishProblem[] {
-  const { definition } = design;
+export function checkDefinition(
+  definition: Definition,
+  published: readonly PublishedKey[],
+): PublishProblem[] {
   return [
-    ...checkLimits(design),
     ...problemsAt('form', '', [
       !isWritten(definition.title, definition.defaultLanguage) && 'missing_title',
       allQuestions(definition).length === 0 && 'no_questions',
     ]),
     ...checkPages(definition),
-    ...checkFields(definition, surroundings.publishedKeys),
+    ...checkFields(definition, published),
+  ];
+}
+
+/** Everything that stands in the way of publishing. */
+export function checkDesign(design: Design, surroundings: Surroundings): PublishProblem[] {
+  return [
+    ...checkLimits(design),
+    ...checkDefinition(design.definition, surroundings.publishedKeys),
     ...checkWorkflow(design, surroundings.roleIds),
   ];
 }

@@ -20,7 +20,8 @@ export function checkLimits({ definition, workflow }: Design): PublishProblem[] 
 
   for (const { field, level, repeat } of fields) {
     const subject: Subject = { at: 'field', key: field.key };
-    if (level > limits.levels) problems.push({ ...subject, code: 'too_deep', limit: limits.levels });
+    if (level > limits.levels)
+      problems.push({ ...subject, code: 'too_deep', limit: limits.levels });
     if (repeat && isRepeat(field)) problems.push({ ...subject, code: 'repeat_in_repeat' });
     checkClauses(subject, field.visibleIf);
   }

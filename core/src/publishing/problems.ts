@@ -1,10 +1,7 @@
 import type { PatternFault } from '../answers/patterns';
 
 export type ConditionFault =
-  | 'condition_unknown_field'
-  | 'condition_later_field'
-  | 'condition_operator'
-  | 'condition_value';
+  'condition_unknown_field' | 'condition_later_field' | 'condition_operator' | 'condition_value';
 
 export type LimitFault = 'too_many_fields' | 'too_deep' | 'repeat_in_repeat' | 'too_many_clauses';
 

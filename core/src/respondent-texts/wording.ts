@@ -16,7 +16,11 @@ export function fillIn(text: string, values: Record<string, string | number>): s
 }
 
 /** The text for a special case, such as `required_date`, where there is one. */
-function mostSpecific(texts: RespondentTexts, name: keyof RespondentTexts, special: string): string {
+function mostSpecific(
+  texts: RespondentTexts,
+  name: keyof RespondentTexts,
+  special: string,
+): string {
   const byName: Record<string, string> = texts;
   return byName[`${name}_${special}`] ?? texts[name];
 }

@@ -11,8 +11,7 @@ export interface Item {
 }
 
 export type WorkflowEvent =
-  | { kind: 'submit'; version: number }
-  | { kind: 'press'; triggerId: string; actorId: string };
+  { kind: 'submit'; version: number } | { kind: 'press'; triggerId: string; actorId: string };
 
 export interface Effect {
   kind: 'record';
@@ -43,7 +42,11 @@ export function newItem({ workflow }: Design, values: Answers): Item {
   return { status: initialState(workflow).key, values };
 }
 
-export function advance({ definition, workflow }: Design, item: Item, event: WorkflowEvent): Outcome {
+export function advance(
+  { definition, workflow }: Design,
+  item: Item,
+  event: WorkflowEvent,
+): Outcome {
   const start: Outcome = { item, effects: [] };
   const scope = { definition, values: item.values };
 

@@ -2,8 +2,14 @@ import { interfaceLanguageFor } from '../languages/interface-languages';
 import type { Text } from '../languages/text';
 import type { Trigger, Workflow } from './schema';
 
-function button(id: string, label: Text, state: string, fromState?: string): Trigger {
-  return { id, kind: 'manual', label, fromState, actions: [{ type: 'setStatus', params: { state } }] };
+export function statusButton(id: string, label: Text, state: string, fromState?: string): Trigger {
+  return {
+    id,
+    kind: 'manual',
+    label,
+    fromState,
+    actions: [{ type: 'setStatus', params: { state } }],
+  };
 }
 
 /** For a form that brings no workflow of its own. */
@@ -21,9 +27,9 @@ export function defaultWorkflow(defaultLanguage: string): Workflow {
       { key: 'done', label: label('Done', 'Erledigt'), colour: 'green', isFinal: true },
     ],
     triggers: [
-      button('start', label('Start', 'Beginnen'), 'inProgress', 'received'),
-      button('finish', label('Mark as done', 'Erledigen'), 'done'),
-      button('reopen', label('Reopen', 'Wieder öffnen'), 'inProgress', 'done'),
+      statusButton('start', label('Start', 'Beginnen'), 'inProgress', 'received'),
+      statusButton('finish', label('Mark as done', 'Erledigen'), 'done'),
+      statusButton('reopen', label('Reopen', 'Wieder öffnen'), 'inProgress', 'done'),
     ],
   };
 }

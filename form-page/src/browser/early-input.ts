@@ -16,7 +16,10 @@ export function readEarlyInput(root: HTMLElement, session: FillingSession): () =
       const [first] = values;
       if (!first) continue;
       const isList = field.type === 'choice' && field.multiple;
-      session.enter({ key: field.key, row }, field.type === 'checkbox' || (isList ? values : first));
+      session.enter(
+        { key: field.key, row },
+        field.type === 'checkbox' || (isList ? values : first),
+      );
     }
     if (language && language !== voice.language) session.setLanguage(language);
   };

@@ -8,7 +8,8 @@ export interface QuestionProps<Type extends Question['type'] = Question['type']>
   onEnter: (entry: Entry) => void;
 }
 
-export type Described = Pick<QuestionItem, 'id' | 'help'> & Partial<Pick<QuestionItem, 'hint' | 'message'>>;
+export type Described = Pick<QuestionItem, 'id' | 'help'> &
+  Partial<Pick<QuestionItem, 'hint' | 'message'>>;
 
 export function controlId(itemId: string): string {
   return `field-${itemId}`;

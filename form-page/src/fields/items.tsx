@@ -41,7 +41,12 @@ function Repeat({ item }: { item: RepeatItem }): VNode {
   }
 
   return (
-    <fieldset id={controlId(item.id)} class="section" tabindex={-1} aria-describedby={describedBy(item)}>
+    <fieldset
+      id={controlId(item.id)}
+      class="section"
+      tabindex={-1}
+      aria-describedby={describedBy(item)}
+    >
       <legend>
         <h2>{item.label}</h2>
       </legend>

@@ -11,7 +11,10 @@ interface TypedAttributes extends ReturnType<typeof controlAttributes> {
   onInput: (event: TargetedEvent<HTMLInputElement | HTMLTextAreaElement>) => void;
 }
 
-function typedAttributes({ item, onEnter }: Pick<QuestionProps, 'item' | 'onEnter'>): TypedAttributes {
+function typedAttributes({
+  item,
+  onEnter,
+}: Pick<QuestionProps, 'item' | 'onEnter'>): TypedAttributes {
   return {
     ...controlAttributes(item),
     value: String(item.entry ?? ''),
@@ -51,7 +54,13 @@ export function EmailQuestion(props: QuestionProps<'email'>): VNode {
   const { autocomplete } = props.item.field;
   return (
     <Labelled item={props.item}>
-      <input type="email" dir="ltr" spellcheck={false} autocomplete={autocomplete} {...typedAttributes(props)} />
+      <input
+        type="email"
+        dir="ltr"
+        spellcheck={false}
+        autocomplete={autocomplete}
+        {...typedAttributes(props)}
+      />
     </Labelled>
   );
 }

@@ -27,7 +27,11 @@ export function Page({ data, view, session }: Props): VNode {
         {data.languages.length > 1 && <LanguagePicker languages={data.languages} />}
       </header>
       <main>
-        {confirmation ? <Confirmation title={view.title} {...confirmation} /> : <Step view={view} />}
+        {confirmation ? (
+          <Confirmation title={view.title} {...confirmation} />
+        ) : (
+          <Step view={view} />
+        )}
       </main>
     </SurroundingsContext.Provider>
   );

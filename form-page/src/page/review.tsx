@@ -12,7 +12,9 @@ function Lines({ lines }: { lines: Line[] }): VNode {
           <dd>
             {line.kind === 'group' && <Lines lines={line.lines} />}
             {line.kind === 'answer' && (
-              <bdi class={line.text === undefined ? 'muted' : undefined}>{line.text ?? texts.notAnswered}</bdi>
+              <bdi class={line.text === undefined ? 'muted' : undefined}>
+                {line.text ?? texts.notAnswered}
+              </bdi>
             )}
           </dd>
         </div>

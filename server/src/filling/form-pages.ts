@@ -16,19 +16,27 @@ interface PageRequest {
   Querystring: { lang?: string | string[] };
 }
 
-export async function formPages(server: FastifyInstance, { services }: { services: Services }): Promise<void> {
+export async function formPages(
+  server: FastifyInstance,
+  { services }: { services: Services },
+): Promise<void> {
   const manifest = await readFile(join(services.formPageFolder, 'assets.json'), 'utf8');
   const assets = JSON.parse(manifest) as PageAssets;
 
   await server.register(accepts);
-  await server.register(fastifyStatic, { ...bundleIn(services.formPageFolder), prefix: '/assets/' });
+  await server.register(fastifyStatic, {
+    ...bundleIn(services.formPageFolder),
+    prefix: '/assets/',
+  });
 
   server.get<PageRequest>('/:formId', async (request, reply) => {
     const formId = id.safeParse(request.params.formId).data;
     const form = formId && (await findPublicForm({ services, now: services.clock.now() }, formId));
     const wishes = [request.query.lang ?? [], request.languages()].flat();
 
-    reply.type('text/html; charset=utf-8').headers({ 'cache-control': 'no-cache', vary: 'accept-language' });
+    reply
+      .type('text/html; charset=utf-8')
+      .headers({ 'cache-control': 'no-cache', vary: 'accept-language' });
     if (!form) return reply.code(404).send(renderMissingPage(wishes, assets));
     const language = formLanguage(form.definition, [...wishes, form.organisation.defaultLanguage]);
     return reply.send(renderFormPage(form, language, assets));

@@ -3,10 +3,18 @@ import { designOf } from '../forms/versions';
 import { within, type Context } from '../platform/http/context';
 import { findLiveForm } from './live-form';
 
-export async function findPublicForm(context: Context, id: string): Promise<PublicForm | undefined> {
+export async function findPublicForm(
+  context: Context,
+  id: string,
+): Promise<PublicForm | undefined> {
   const form = await findLiveForm(context, id);
   if (!form) return undefined;
   const { name, defaultLanguage } = form.organisation;
   const { definition } = await designOf(within(context, form.orgId), form.id, form.version);
-  return { id: form.id, version: form.version, definition, organisation: { name, defaultLanguage } };
+  return {
+    id: form.id,
+    version: form.version,
+    definition,
+    organisation: { name, defaultLanguage },
+  };
 }

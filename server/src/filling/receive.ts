@@ -19,13 +19,27 @@ const LARGEST_BATCH = 50;
 type Result = string | ApiError;
 
 /** Keyed, so that the receipt of an erased item cannot confirm a guess at its answers. */
-function hashOf({ settings }: Services, formId: string, { version, values }: NewSubmission): string {
-  return keyedHash(settings.SECRET, 'submission', formId, version, stringify(values)).toString('hex');
+function hashOf(
+  { settings }: Services,
+  formId: string,
+  { version, values }: NewSubmission,
+): string {
+  return keyedHash(settings.SECRET, 'submission', formId, version, stringify(values)).toString(
+    'hex',
+  );
 }
 
-async function receiveBatch(services: Services, formId: string, batch: NewSubmission[]): Promise<Result[]> {
+async function receiveBatch(
+  services: Services,
+  formId: string,
+  batch: NewSubmission[],
+): Promise<Result[]> {
   const outer = { services, now: services.clock.now() };
-  const form = await findLiveForm(outer, formId, batch.map(({ id }) => id));
+  const form = await findLiveForm(
+    outer,
+    formId,
+    batch.map(({ id }) => id),
+  );
   if (!form) return batch.map(() => new ApiError('not_found'));
   const context = within(outer, form.orgId);
 
@@ -45,14 +59,23 @@ async function receiveBatch(services: Services, formId: string, batch: NewSubmis
   return claims.map((claim) => {
     if (claim instanceof ApiError) return claim;
     const receipt = receipts.find(({ id }) => id === claim.id);
-    return receipt?.requestHash === claim.requestHash ? receipt.reference : new ApiError('id_reused');
+    return receipt?.requestHash === claim.requestHash
+      ? receipt.reference
+      : new ApiError('id_reused');
   });
 }
 
-const receivers = new WeakMap<Services, (formId: string, submission: NewSubmission) => Promise<string>>();
+const receivers = new WeakMap<
+  Services,
+  (formId: string, submission: NewSubmission) => Promise<string>
+>();
 
 /** Resolves with the reference once the submission is committed. */
-export function receive(services: Services, formId: string, submission: NewSubmission): Promise<string> {
+export function receive(
+  services: Services,
+  formId: string,
+  submission: NewSubmission,
+): Promise<string> {
   let receiver = receivers.get(services);
   if (!receiver) {
     receiver = inBatches<NewSubmission, string>(LARGEST_BATCH, (id, batch) =>

@@ -13,7 +13,10 @@ import { hasUnpublishedChanges } from './read';
 export function storable(design: Design): Record<keyof Design, string> {
   const problems = checkLimits(design);
   if (problems.length > 0) throw new ApiError('form_over_limit', { problems });
-  return { definition: JSON.stringify(design.definition), workflow: JSON.stringify(design.workflow) };
+  return {
+    definition: JSON.stringify(design.definition),
+    workflow: JSON.stringify(design.workflow),
+  };
 }
 
 /** Holds a form until the transaction ends, provided that nobody has saved since `revision`. */

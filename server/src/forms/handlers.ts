@@ -10,7 +10,8 @@ export const formHandlers: Handlers<typeof formRoutes> = {
   'POST /forms': ({ body }, context) => createForm(context, body),
   'GET /forms/{id}': ({ params }, context) => readForm(context, params.id),
   'PUT /forms/{id}/draft': ({ params, body }, context) => saveDraft(context, params.id, body),
-  'POST /forms/{id}/publish': ({ params, body }, context) => publish(context, params.id, body.revision),
+  'POST /forms/{id}/publish': ({ params, body }, context) =>
+    publish(context, params.id, body.revision),
   'GET /forms/{id}/versions': async ({ params }, context) => ({
     items: await listVersions(context, params.id),
   }),

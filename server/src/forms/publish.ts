@@ -4,7 +4,11 @@ import { withKeysOf } from '@intray/core/publishing/published-keys';
 import { inTransaction, type MemberContext } from '../platform/http/context';
 import { lockDraft, storable } from './drafts';
 
-export function publish(outer: MemberContext, formId: string, revision: number): Promise<{ version: number }> {
+export function publish(
+  outer: MemberContext,
+  formId: string,
+  revision: number,
+): Promise<{ version: number }> {
   return inTransaction(outer, async (context) => {
     const { db, orgId, member, now } = context;
     const form = await lockDraft(context, formId, revision);
@@ -18,7 +22,14 @@ export function publish(outer: MemberContext, formId: string, revision: number):
     const publishedKeys = JSON.stringify(withKeysOf(form.definition, form.publishedKeys));
     await db
       .insertInto('formVersions')
-      .values({ ...storable(form), orgId, formId, version, publishedBy: member.id, publishedAt: now })
+      .values({
+        ...storable(form),
+        orgId,
+        formId,
+        version,
+        publishedBy: member.id,
+        publishedAt: now,
+      })
       .execute();
     await db
       .updateTable('forms')

@@ -5,5 +5,6 @@ import { listItems } from './items';
 
 export const inboxHandlers: Handlers<typeof inboxRoutes> = {
   'GET /inboxes': async (_, context) => ({ items: await listInboxes(context) }),
-  'GET /inboxes/{id}/submissions': ({ params, query }, context) => listItems(context, params.id, query),
+  'GET /inboxes/{id}/submissions': ({ params, query }, context) =>
+    listItems(context, params.id, query),
 };

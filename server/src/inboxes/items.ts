@@ -23,13 +23,17 @@ const VIEWS: Record<NonNullable<Query['view']>, Expression<SqlBool>> = {
 function after(cursor: string): Expression<SqlBool> {
   const [, time, serial] = /^(\d{1,14})-(\d{1,18})$/.exec(cursor) ?? [];
   if (!serial) {
-    throw new ApiError('invalid_request', { problems: [{ code: 'invalid_format', key: 'cursor' }] });
+    throw new ApiError('invalid_request', {
+      problems: [{ code: 'invalid_format', key: 'cursor' }],
+    });
   }
   return eb(eb.refTuple('submittedAt', 'serial'), '<', eb.tuple(new Date(Number(time)), serial));
 }
 
 function matching({ status, view, q = '', cursor }: Query): Expression<SqlBool> {
-  const conditions: Expression<SqlBool>[] = wordsOf(q).map((word) => eb('searchText', 'like', `%${word}%`));
+  const conditions: Expression<SqlBool>[] = wordsOf(q).map((word) =>
+    eb('searchText', 'like', `%${word}%`),
+  );
   if (status) conditions.push(eb('status', '=', status));
   if (view) conditions.push(VIEWS[view]);
   if (cursor) conditions.push(after(cursor));
@@ -57,7 +61,11 @@ export async function listItems(
     const { definition } = await designOf(context, row.formId, row.version);
     const shown = headlineFields(definition).map(({ key }) => key);
     const values = Object.entries(row.values).filter(([key]) => shown.includes(key));
-    items.push({ ...row, submittedAt: row.submittedAt.toISOString(), values: Object.fromEntries(values) });
+    items.push({
+      ...row,
+      submittedAt: row.submittedAt.toISOString(),
+      values: Object.fromEntries(values),
+    });
   }
   const last = rows.length > query.limit ? rows[query.limit - 1] : undefined;
   return { items, next: last ? `${last.submittedAt.getTime()}-${last.serial}` : null };

@@ -5,7 +5,12 @@ import { fold } from '@intray/core/languages/fold';
 import { interfaceLanguageFor } from '@intray/core/languages/interface-languages';
 import { addUser } from '../people/add-user';
 import { daysAfter } from '../platform/clock';
-import { inTransaction, within, type AccountContext, type OrganisationContext } from '../platform/http/context';
+import {
+  inTransaction,
+  within,
+  type AccountContext,
+  type OrganisationContext,
+} from '../platform/http/context';
 
 type NewOrganisation = Parsed<'POST /organisations'>['body'];
 
@@ -18,7 +23,9 @@ async function insertWithSlug(
   { db, orgId, now }: OrganisationContext,
   organisation: NewOrganisation,
 ): Promise<string> {
-  const words = fold(organisation.name).slice(0, 40).match(/[a-z0-9]+/g);
+  const words = fold(organisation.name)
+    .slice(0, 40)
+    .match(/[a-z0-9]+/g);
   const stem = words?.join('-') ?? 'organisation';
   const row = {
     ...organisation,

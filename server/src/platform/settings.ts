@@ -5,7 +5,10 @@ const settings = z.object({
   DATABASE_URL: z.string('the address of PostgreSQL, as postgres://user:password@host/database'),
   SECRET: z.string('32 or more random characters, the same on every instance').min(32),
   PUBLIC_URL: z
-    .url({ protocol: /^https?$/, error: 'the address that people open, as https://forms.example.org' })
+    .url({
+      protocol: /^https?$/,
+      error: 'the address that people open, as https://forms.example.org',
+    })
     .transform((url) => new URL(url).origin),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,

@@ -1,7 +1,12 @@
 import { may } from '@intray/core/access/permissions';
 import { ApiError } from '@intray/core/api/problems';
 import type { Access } from '@intray/core/api/route';
-import { within, type AccountContext, type Context, type MemberContext } from '../platform/http/context';
+import {
+  within,
+  type AccountContext,
+  type Context,
+  type MemberContext,
+} from '../platform/http/context';
 import { findCaller } from './caller';
 import { readToken } from './tokens';
 

@@ -31,7 +31,11 @@ function forAddress<Result>(
 
 function storeCode(context: Context, email: string, code: string): Promise<{ id: string }> {
   return forAddress(context, email, async (db) => {
-    const unused = await db.selectFrom('signInCodes').select('id').where('email', '=', email).execute();
+    const unused = await db
+      .selectFrom('signInCodes')
+      .select('id')
+      .where('email', '=', email)
+      .execute();
     if (unused.length >= UNUSED_PER_HOUR) {
       const detail = `The limit is ${UNUSED_PER_HOUR} unused codes an hour.`;
       throw new ApiError('too_many_codes', { detail });

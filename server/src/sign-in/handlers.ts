@@ -38,7 +38,10 @@ export const signInHandlers: Handlers<typeof signInRoutes> = {
 
   'POST /auth/refresh': async ({ body: { refreshToken, organisationId } }, context, reply) => {
     const session = await refreshSession(context, refreshToken ?? reply.request.cookies[COOKIE]);
-    return handOver(context, session, { organisationId, cookieOn: refreshToken === undefined && reply });
+    return handOver(context, session, {
+      organisationId,
+      cookieOn: refreshToken === undefined && reply,
+    });
   },
 
   'POST /auth/sign-out': async (_, context, reply) => {

@@ -66,7 +66,8 @@ export async function refreshSession(context: Context, token = ''): Promise<Sess
     .where('refreshedAt', '>', oldestLive)
     .executeTakeFirst();
 
-  const isCopy = session && given < session.generation - 1 && session.refreshedAt < minutesAfter(now, -1);
+  const isCopy =
+    session && given < session.generation - 1 && session.refreshedAt < minutesAfter(now, -1);
   if (!session || isCopy) {
     await endSession(context, id);
     throw new ApiError('not_signed_in');

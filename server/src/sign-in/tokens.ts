@@ -45,7 +45,11 @@ async function enterOrganisation(
   return user.orgId;
 }
 
-export async function issueToken(context: Context, session: Holder, wish?: string): Promise<Issued> {
+export async function issueToken(
+  context: Context,
+  session: Holder,
+  wish?: string,
+): Promise<Issued> {
   const orgId = await enterOrganisation(context, session.accountId, wish);
   const caller = await findCaller(context, session.id, orgId);
   const claims: Claims = { sid: session.id, orgId, roleIds: caller?.member?.roleIds ?? [] };

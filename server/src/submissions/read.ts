@@ -28,7 +28,10 @@ export async function designFor(
   return { definition, workflow };
 }
 
-async function historyOf({ db }: OrganisationContext, submissionId: string): Promise<HistoryEntry[]> {
+async function historyOf(
+  { db }: OrganisationContext,
+  submissionId: string,
+): Promise<HistoryEntry[]> {
   const rows = await db
     .selectFrom('history')
     .leftJoin('users', 'users.id', 'actorId')

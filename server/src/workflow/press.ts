@@ -27,7 +27,11 @@ export function pressButton(
     const isOffered = buttonsFor(design, before, member.roleIds).some(({ id }) => id === triggerId);
     if (!isOffered) throw new ApiError('button_unavailable');
 
-    const { item, effects } = advance(design, before, { kind: 'press', triggerId, actorId: member.id });
+    const { item, effects } = advance(design, before, {
+      kind: 'press',
+      triggerId,
+      actorId: member.id,
+    });
     const closedAt = isFinal(design.workflow, item.status) ? (before.closedAt ?? now) : null;
     await db
       .updateTable('submissions')

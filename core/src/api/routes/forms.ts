@@ -27,7 +27,11 @@ const form = formSummary.extend({
   publishedKeys: z.array(publishedKey).describe('Keys and option values that publishing has fixed'),
 });
 
-const versionSummary = z.object({ version: z.int(), publishedAt: instant, publishedBy: z.string() });
+const versionSummary = z.object({
+  version: z.int(),
+  publishedAt: instant,
+  publishedBy: z.string(),
+});
 
 const formVersion = versionSummary.extend({ definition, workflow });
 

@@ -50,12 +50,18 @@ class OrganisationScope extends OperationNodeTransformer {
     return { ...join, on: condition && OnNode.create(condition) };
   }
 
-  #confine<Query extends { where?: WhereNode }>(query: Query, sources: readonly OperationNode[]): Query {
+  #confine<Query extends { where?: WhereNode }>(
+    query: Query,
+    sources: readonly OperationNode[],
+  ): Query {
     const condition = this.#narrow(query.where?.where, sources);
     return { ...query, where: condition && WhereNode.create(condition) };
   }
 
-  #narrow(own: OperationNode | undefined, sources: readonly OperationNode[]): OperationNode | undefined {
+  #narrow(
+    own: OperationNode | undefined,
+    sources: readonly OperationNode[],
+  ): OperationNode | undefined {
     const conditions = sources.flatMap((source) => this.#conditionFor(source) ?? []);
     if (own) conditions.push(ParensNode.create(own));
     return conditions.length > 0 ? conditions.reduce((all, one) => AndNode.create(all, one)) : own;

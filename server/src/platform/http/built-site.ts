@@ -11,7 +11,11 @@ export function bundleIn(root: string): FastifyStaticOptions {
 /** Serves the exported management site. Every screen's address gives the same page. */
 export function builtSite(folder: string): FastifyPluginAsync {
   return async (server) => {
-    await server.register(fastifyStatic, { ...bundleIn(folder), wildcard: false, globIgnore: ['index.html*'] });
+    await server.register(fastifyStatic, {
+      ...bundleIn(folder),
+      wildcard: false,
+      globIgnore: ['index.html*'],
+    });
     server.setNotFoundHandler(({ method, url }, reply) => {
       const isScreen = ['GET', 'HEAD'].includes(method) && extname(url.replace(/\?.*/, '')) === '';
       if (!isScreen) throw new ApiError('not_found');

@@ -47,7 +47,10 @@ export type Handlers<Group> = {
 };
 
 /** The same context, confined to an organisation. */
-export function within<Outer extends Context>(context: Outer, orgId: string): Outer & OrganisationContext {
+export function within<Outer extends Context>(
+  context: Outer,
+  orgId: string,
+): Outer & OrganisationContext {
   return { ...context, orgId, db: context.services.database.within(orgId) };
 }
 

@@ -11,5 +11,7 @@ function isDeeperThan(levels: number, value: unknown): boolean {
 /** Schemas and rules recurse, and a body nested thousands deep would overflow the stack. */
 export const refuseDeepNesting: preValidationHookHandler = (request, _reply, done) => {
   const detail = `JSON may be nested ${DEEPEST} levels deep.`;
-  done(isDeeperThan(DEEPEST, request.body) ? new ApiError('malformed_request', { detail }) : undefined);
+  done(
+    isDeeperThan(DEEPEST, request.body) ? new ApiError('malformed_request', { detail }) : undefined,
+  );
 };

@@ -27,8 +27,13 @@ function asApiError(error: FastifyError, request: FastifyRequest): ApiError {
   return new ApiError('internal_error');
 }
 
-export function sendProblem(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+export function sendProblem(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
   const { document } = asApiError(error, request);
-  if (error instanceof ApiError && error.cause) request.log.warn({ err: error.cause }, error.message);
+  if (error instanceof ApiError && error.cause)
+    request.log.warn({ err: error.cause }, error.message);
   void reply.code(document.status).type('application/problem+json').send(JSON.stringify(document));
 }

@@ -1,7 +1,10 @@
 import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 
-export async function addSecurityHeaders(server: FastifyInstance, publicUrl: string): Promise<void> {
+export async function addSecurityHeaders(
+  server: FastifyInstance,
+  publicUrl: string,
+): Promise<void> {
   await server.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,

@@ -1,0 +1,27 @@
+import type { FieldKind } from '@intray/core/designing/new-parts';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import Calendar from 'lucide-react-native/icons/calendar';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Hash from 'lucide-react-native/icons/hash';
+import Info from 'lucide-react-native/icons/info';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import PanelTop from 'lucide-react-native/icons/panel-top';
+import Repeat from 'lucide-react-native/icons/repeat';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import TextAlignStart from 'lucide-react-native/icons/text-align-start';
+import Type from 'lucide-react-native/icons/type';
+import type { Glyph } from '../ui/icon';
+
+export const fieldIcons: Record<FieldKind, Glyph> = {
+  text: Type,
+  longText: TextAlignStart,
+  email: AtSign,
+  number: Hash,
+  date: Calendar,
+  choice: CircleDot,
+  multipleChoice: ListChecks,
+  checkbox: SquareCheck,
+  note: Info,
+  section: PanelTop,
+  repeat: Repeat,
+};

@@ -1,0 +1,71 @@
+import { pageOf } from '@intray/core/designing/add';
+import { voiceOf } from '@intray/core/filling/voice';
+import { formLanguage } from '@intray/core/forms/form-language';
+import { respondentTexts } from '@intray/core/respondent-texts/catalogue';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Tablet from 'lucide-react-native/icons/tablet';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDefinition, useEditorState } from '../../drafting/editor-context';
+import { LanguageMenu } from '../../filling/language-menu';
+import { Sheet, SurroundingsProvider, type Surroundings } from '../../filling/surroundings';
+import { Button } from '../../ui/button';
+import { Pane, Row } from '../../ui/layout';
+import { RevealingScroll } from '../../ui/revealing-scroll';
+import { useTheme } from '../../ui/theme';
+import { PreviewPage } from './preview-page';
+
+const WIDTHS = { phone: 390, tablet: 768 };
+
+export function Preview(): ReactNode {
+  const { t, i18n } = useTranslation('designer');
+  const { isCompact, gutter } = useTheme();
+  const definition = useDefinition();
+  const page =
+    useEditorState(({ draft, selection }) => pageOf(draft.definition, selection)) ??
+    definition.pages[0];
+  const [device, setDevice] = useState<keyof typeof WIDTHS>('tablet');
+  const [chosenLanguage, setLanguage] = useState<string>();
+
+  const language = formLanguage(definition, [chosenLanguage, i18n.language]);
+  const { defaultLanguage } = definition;
+  const texts = respondentTexts(definition, language);
+  const isNarrow = isCompact || device === 'phone';
+  const surroundings = useMemo(
+    (): Surroundings => ({ voice: voiceOf({ defaultLanguage }, language, texts), isNarrow }),
+    [defaultLanguage, language, texts, isNarrow],
+  );
+
+  return (
+    <Pane ground="canvas" role="region" aria-label={t('preview')}>
+      <RevealingScroll isCentred maxWidth={WIDTHS[device] + 2 * gutter}>
+        <Row wrap justify="center">
+          {!isCompact && (
+            <>
+              <Button
+                label={t('phone')}
+                icon={Smartphone}
+                isSelected={device === 'phone'}
+                onPress={() => setDevice('phone')}
+              />
+              <Button
+                label={t('tablet')}
+                icon={Tablet}
+                isSelected={device === 'tablet'}
+                onPress={() => setDevice('tablet')}
+              />
+            </>
+          )}
+          <LanguageMenu
+            languages={definition.languages}
+            language={language}
+            onChange={setLanguage}
+          />
+        </Row>
+        <SurroundingsProvider value={surroundings}>
+          <Sheet>{page && <PreviewPage definition={definition} page={page} />}</Sheet>
+        </SurroundingsProvider>
+      </RevealingScroll>
+    </Pane>
+  );
+}

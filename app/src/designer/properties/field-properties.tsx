@@ -1,0 +1,121 @@
+import { canStepField } from '@intray/core/designing/move';
+import { kindOf } from '@intray/core/designing/new-parts';
+import { relabelField } from '@intray/core/designing/rename';
+import { allFields, isQuestion, isRepeat, type Placed } from '@intray/core/forms/fields';
+import type { Field } from '@intray/core/forms/schema';
+import { isWritten, type Text } from '@intray/core/languages/text';
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConditionEditor } from '../../conditions/condition-editor';
+import { useDefinition, useEditor } from '../../drafting/editor-context';
+import { Disclosure } from '../../ui/disclosure';
+import { Divider, Stack } from '../../ui/layout';
+import { Switch } from '../../ui/switch';
+import { useCommands } from '../commands';
+import { fieldIcons } from '../field-icons';
+import { ChoicePanel } from './choice-panel';
+import { DatePanel } from './date-panel';
+import { DeleteButton } from './delete-button';
+import { useSetter, type PanelProps } from './field-edit';
+import { KeyPanel } from './key-panel';
+import { LayoutPanel } from './layout-panel';
+import { NumberPanel } from './number-panel';
+import { MoveButtons, PanelHeading } from './panel-heading';
+import { RepeatPanel } from './repeat-panel';
+import { TextFields } from './text-fields';
+import { TextPanel } from './text-panel';
+
+interface Panels<Type extends Field['type']> {
+  /** What a field of this type cannot do without. It follows the label. */
+  Essentials?: ComponentType<PanelProps<Type>>;
+  /** Folded away, under the condition. */
+  Details?: ComponentType<PanelProps<Type>>;
+}
+
+const panels: { [Type in Field['type']]: Panels<Type> } = {
+  text: { Details: TextPanel },
+  email: {},
+  number: { Details: NumberPanel },
+  date: { Details: DatePanel },
+  choice: { Essentials: ChoicePanel },
+  checkbox: {},
+  note: {},
+  section: { Essentials: RepeatPanel },
+};
+
+export function FieldProperties({ placed }: { placed: Placed }): ReactNode {
+  const { t } = useTranslation('designer');
+  const editor = useEditor();
+  const commands = useCommands();
+  const definition = useDefinition();
+  const { field, position } = placed;
+  const set = useSetter(field);
+  const kind = kindOf(field);
+  const isNote = kind === 'note';
+  const { Essentials, Details } = panels[field.type] as Panels<Field['type']>;
+
+  function relabel(label: Text): void {
+    const { draft, form } = editor.state();
+    const design = relabelField(draft, field, label, form.publishedKeys);
+    editor.change(design, {
+      topic: 'label',
+      renamedTo: allFields(design.definition)[position]?.field.key,
+    });
+  }
+
+  return (
+    <>
+      <PanelHeading title={t(`kinds.${kind}`)} icon={fieldIcons[kind]}>
+        <MoveButtons
+          canMove={(step) => canStepField(definition, placed, step)}
+          onMove={(step) => commands.moveField(placed, step)}
+        />
+        <DeleteButton
+          label={t('deleteField')}
+          fields={[field]}
+          onDelete={() => commands.removeField(field)}
+        />
+      </PanelHeading>
+      <TextFields
+        label={isNote ? t('noteText') : t('label')}
+        hint={isNote ? t('markdownHint') : undefined}
+        multiline={isNote}
+        autoFocus={!isWritten(field.label, definition.defaultLanguage)}
+        text={field.label}
+        onChange={relabel}
+      />
+      {Essentials && <Essentials placed={placed} />}
+      {isQuestion(field) && (
+        <Switch
+          label={t('required')}
+          isOn={Boolean(field.required)}
+          onChange={(required) => set({ required })}
+        />
+      )}
+      <Divider />
+      <ConditionEditor
+        title={field.type === 'section' ? t('showSectionWhen') : t('showFieldWhen')}
+        condition={field.visibleIf}
+        definition={definition}
+        before={position}
+        onChange={(visibleIf) => set({ visibleIf })}
+      />
+      <Stack>
+        {!isNote && (
+          <Disclosure title={t('help')} startsOpen={Boolean(field.help)}>
+            <TextFields
+              label={t('help')}
+              hint={t('markdownHint')}
+              multiline
+              text={field.help}
+              onChange={(help) => set({ help })}
+            />
+          </Disclosure>
+        )}
+        {Details && <Details placed={placed} />}
+        {field.type !== 'section' && <LayoutPanel field={field} />}
+        <KeyPanel field={field} isExported={isQuestion(field) || isRepeat(field)} />
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Form } from '@intray/core/api/routes/forms';
+import type { Definition } from '@intray/core/forms/schema';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { FORMS } from '../forms/queries';
+import { useServices } from '../platform/services';
+import { useApi } from '../sign-in/session';
+import { requiredContext } from '../ui/required-context';
+import { createEditor, type Editor, type EditorState } from './editor';
+
+const [Provider, useEditor] = requiredContext<Editor>('Editor');
+export { useEditor };
+
+/** A component is drawn again only when the part that it picks changes. */
+export function useEditorState<Part>(pick: (state: EditorState) => Part): Part {
+  const editor = useEditor();
+  return useSyncExternalStore(editor.subscribe, () => pick(editor.state()));
+}
+
+export function useDefinition(): Definition {
+  return useEditorState((state) => state.draft.definition);
+}
+
+/** Editors that hold unsaved work, by form. Leaving the screen while offline loses none of it. */
+const unsaved = new WeakMap<object, Map<string, Editor>>();
+
+export function EditorProvider({ form, children }: { form: Form; children: ReactNode }): ReactNode {
+  const api = useApi();
+  const cache = useQueryClient();
+  const services = useServices();
+
+  const [editor] = useState(() => {
+    const waiting = unsaved.get(cache) ?? new Map<string, Editor>();
+    unsaved.set(cache, waiting);
+    const earlier = waiting.get(form.id);
+    if (earlier) return earlier;
+
+    const created = createEditor(
+      form,
+      api,
+      () => void cache.invalidateQueries({ queryKey: FORMS }),
+    );
+    created.subscribe(() => {
+      if (created.state().isSaved) waiting.delete(form.id);
+      else waiting.set(form.id, created);
+      services.warnOnLeaving?.(waiting.size > 0);
+    });
+    return created;
+  });
+
+  useEffect(() => {
+    const stopWatching = services.watchConnection((isOnline) => isOnline && void editor.save());
+    return () => {
+      stopWatching();
+      void editor.save();
+    };
+  }, [editor, services]);
+
+  return <Provider value={editor}>{children}</Provider>;
+}

@@ -1,0 +1,150 @@
+/** One open form: its draft with undo and redo, what is selected, and saving. */
+import type { Api } from '@intray/core/api/client';
+import type { Form } from '@intray/core/api/routes/forms';
+import { record, redo, startTimeline, undo, type Timeline } from '@intray/core/designing/timeline';
+import type { Design } from '@intray/core/forms/form-file';
+import type { Subject } from '@intray/core/publishing/problems';
+
+const AUTOSAVE_AFTER_MS = 1_500;
+
+export interface Draft extends Design {
+  name: string;
+}
+
+export interface Selection extends Subject {
+  /** Stays the same while a key follows its label, so that the panel is not drawn anew. */
+  serial: number;
+}
+
+interface Moment {
+  draft: Draft;
+  selection: Selection | undefined;
+}
+
+export interface EditorState extends Moment {
+  /** The form as the server last confirmed it. */
+  form: Form;
+  canUndo: boolean;
+  canRedo: boolean;
+  isSaved: boolean;
+  saveError: unknown;
+  /** Problems are marked only once publishing was tried; until then a draft may be unfinished. */
+  showsProblems: boolean;
+}
+
+export interface ChangeOptions {
+  /** Changes in a row with one topic, to one selection, undo together. */
+  topic?: string;
+  /** What to select afterwards; null for nothing. */
+  select?: Subject | null;
+  /** The selection's new key, if the change renamed it. */
+  renamedTo?: string;
+}
+
+export interface Editor {
+  state: () => EditorState;
+  subscribe: (listener: () => void) => () => void;
+  change: (change: Partial<Draft>, options?: ChangeOptions) => void;
+  select: (subject: Subject | undefined) => void;
+  undo: () => void;
+  redo: () => void;
+  /** Never rejects: a failure shows in `saveError`. */
+  save: () => Promise<void>;
+  /** Takes what is on the server. Undo brings the own draft back. */
+  reload: () => Promise<void>;
+  publish: () => Promise<number>;
+}
+
+function draftOf({ name, definition, workflow }: Form): Draft {
+  return { name, definition, workflow };
+}
+
+export function createEditor(opened: Form, api: Api, onSaved: () => void): Editor {
+  const params = { id: opened.id };
+  const listeners = new Set<() => void>();
+  let saved = draftOf(opened);
+  let timeline = startTimeline<Moment>({ draft: saved, selection: undefined });
+  let state = stateWith({ form: opened, saveError: undefined, showsProblems: false });
+  let serial = 0;
+  let autosave: ReturnType<typeof setTimeout> | undefined;
+  let lastSave = Promise.resolve();
+
+  function stateWith(rest: Pick<EditorState, 'form' | 'saveError' | 'showsProblems'>): EditorState {
+    const { past, present, future } = timeline;
+    const isSaved = present.draft === saved;
+    return { ...rest, ...present, isSaved, canUndo: past.length > 0, canRedo: future.length > 0 };
+  }
+
+  function announce(change: Partial<EditorState> = {}): void {
+    state = stateWith({ ...state, ...change });
+    for (const listener of listeners) listener();
+  }
+
+  function travel(next: Timeline<Moment>): void {
+    timeline = next;
+    clearTimeout(autosave);
+    autosave = setTimeout(() => void save(), AUTOSAVE_AFTER_MS);
+    announce();
+  }
+
+  async function send(): Promise<void> {
+    const { draft, form } = state;
+    if (draft === saved) return announce({ saveError: undefined });
+    const body = { ...draft, revision: form.revision };
+    const confirmed = await api('PUT /forms/{id}/draft', { params, body });
+    saved = draft;
+    announce({ form: { ...state.form, ...draft, ...confirmed }, saveError: undefined });
+    onSaved();
+  }
+
+  function save(): Promise<void> {
+    clearTimeout(autosave);
+    lastSave = lastSave.then(send).catch((saveError: unknown) => announce({ saveError }));
+    return lastSave;
+  }
+
+  function selectionAfter({ select, renamedTo }: ChangeOptions): Selection | undefined {
+    if (select !== undefined) return select ? { ...select, serial: ++serial } : undefined;
+    return state.selection && renamedTo ? { ...state.selection, key: renamedTo } : state.selection;
+  }
+
+  return {
+    state: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    change(change, options = {}) {
+      const moment = { draft: { ...state.draft, ...change }, selection: selectionAfter(options) };
+      travel(record(timeline, moment, options.topic && `${options.topic} ${serial}`));
+    },
+    select(subject) {
+      const selection = selectionAfter({ select: subject ?? null });
+      timeline = { ...timeline, present: { draft: state.draft, selection } };
+      announce();
+    },
+    undo: () => travel(undo(timeline)),
+    redo: () => travel(redo(timeline)),
+    save,
+    async reload() {
+      const form = await api('GET /forms/{id}', { params });
+      saved = draftOf(form);
+      timeline = record(timeline, { draft: saved, selection: undefined });
+      announce({ form, saveError: undefined });
+    },
+    async publish() {
+      await save();
+      if (state.saveError instanceof Error) throw state.saveError;
+      announce({ showsProblems: true });
+      const { revision } = state.form;
+      const { version } = await api('POST /forms/{id}/publish', { params, body: { revision } });
+      const published = await api('GET /forms/{id}', { params });
+      announce({
+        form: { ...published, ...saved, revision: state.form.revision },
+        showsProblems: false,
+      });
+      onSaved();
+      return version;
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../ui/button';
+import { Icon } from '../ui/icon';
+import { Hint } from '../ui/labelled';
+import { Stack } from '../ui/layout';
+import { Text } from '../ui/text';
+import { radius, themedStyles, useTheme } from '../ui/theme';
+import { Spotlight } from './spotlight';
+import { useSurroundings } from './surroundings';
+
+interface Props {
+  title: string;
+  reference: string | undefined;
+  turn: number;
+}
+
+export function Confirmation({ title, reference, turn }: Props): ReactNode {
+  const { colours } = useTheme();
+  const styles = useStyles();
+  const { voice, session } = useSurroundings();
+  const { texts } = voice;
+  const tone = reference ? 'teal' : 'amber';
+  return (
+    <Spotlight turn={turn} style={styles.frame}>
+      <View style={[styles.seal, { backgroundColor: colours.tones[tone].ground }]}>
+        <Icon glyph={reference ? Check : Clock} tone={tone} size={28} />
+      </View>
+      <Stack align="center">
+        <Hint>{title}</Hint>
+        <Text variant="display" level={2} style={styles.centred}>
+          {reference ? texts.sentTitle : texts.queuedTitle}
+        </Text>
+      </Stack>
+      {reference ? (
+        <View style={styles.reference}>
+          <Text>{texts.reference}</Text>
+          <Text variant="title" selectable>
+            {reference}
+          </Text>
+        </View>
+      ) : null}
+      <Text style={styles.centred}>{reference ? texts.sentBody : texts.queuedBody}</Text>
+      <Button label={texts.again} onPress={() => session?.startAgain()} />
+    </Spotlight>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  frame: { alignItems: 'center', gap: 16, paddingVertical: 24 },
+  seal: { padding: 14, borderRadius: radius.round },
+  centred: { textAlign: 'center' },
+  reference: {
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    padding: 16,
+    borderRadius: radius.card,
+    backgroundColor: colours.canvas,
+  },
+}));

@@ -1,0 +1,79 @@
+/** A page's fields, and the two kinds that hold further fields. */
+import type { Item, RepeatItem } from '@intray/core/filling/items';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, type ReactNode } from 'react';
+import { Button } from '../ui/button';
+import { Card, flex, Row, Stack } from '../ui/layout';
+import { Text } from '../ui/text';
+import { Cell, Grid } from './grid';
+import { Markdown } from './markdown';
+import { Question } from './questions/question';
+import { SectionHeading } from './section-heading';
+import { useControlRef, useSurroundings } from './surroundings';
+
+function Repeat(item: RepeatItem): ReactNode {
+  const { voice, session } = useSurroundings();
+  const { texts } = voice;
+  const { key } = item.field;
+  const ref = useControlRef(item.id);
+  return (
+    <Stack gap={3}>
+      <SectionHeading {...item} />
+      {item.rows.map(({ id, label, items }, row) => (
+        <Card key={id} gap={2} role="group" aria-label={label}>
+          <Row>
+            <Text variant="strong" ink="muted" style={flex.fill}>
+              {label}
+            </Text>
+            {item.canRemove && (
+              <Button
+                variant="link"
+                label={texts.removeRow}
+                aria-label={`${texts.removeRow} ${label}`}
+                onPress={() => session?.removeRow(key, row)}
+              />
+            )}
+          </Row>
+          <Items items={items} />
+        </Card>
+      ))}
+      {item.canAdd && (
+        <Row>
+          <Button
+            ref={ref}
+            label={item.rows.length > 0 ? texts.addAnotherRow : texts.addRow}
+            icon={Plus}
+            onPress={() => session?.addRow(key)}
+          />
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+/** A question's properties are flat, so a keystroke draws only its own question again. */
+const ItemCell = memo(function ItemCell(item: Item): ReactNode {
+  return (
+    <Cell field={item.field}>
+      {item.kind === 'question' && <Question {...item} />}
+      {item.kind === 'note' && <Markdown source={item.label} />}
+      {item.kind === 'repeat' && <Repeat {...item} />}
+      {item.kind === 'section' && (
+        <Stack gap={3}>
+          <SectionHeading {...item} />
+          <Items items={item.items} />
+        </Stack>
+      )}
+    </Cell>
+  );
+});
+
+export function Items({ items }: { items: Item[] }): ReactNode {
+  return (
+    <Grid>
+      {items.map((item) => (
+        <ItemCell key={item.id} {...item} />
+      ))}
+    </Grid>
+  );
+}

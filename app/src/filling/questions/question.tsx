@@ -1,0 +1,45 @@
+import type { QuestionItem } from '@intray/core/filling/items';
+import type { Question as QuestionField } from '@intray/core/forms/schema';
+import type { ComponentType, ReactNode } from 'react';
+import { Hint } from '../../ui/labelled';
+import { Markdown } from '../markdown';
+import { useControlRef, useSurroundings } from '../surroundings';
+import { CheckboxQuestion } from './checkbox';
+import { ChoiceQuestion } from './choice';
+import type { QuestionProps } from './question-props';
+import { DateQuestion, EmailQuestion, NumberQuestion, TextQuestion } from './typed';
+
+const views: { [Type in QuestionField['type']]: ComponentType<QuestionProps<Type>> } = {
+  text: TextQuestion,
+  email: EmailQuestion,
+  number: NumberQuestion,
+  date: DateQuestion,
+  choice: ChoiceQuestion,
+  checkbox: CheckboxQuestion,
+};
+
+export function Question(item: QuestionItem): ReactNode {
+  const { voice, session } = useSurroundings();
+  const controlRef = useControlRef(item.id);
+  const { field, row, label, help, message } = item;
+  const View = views[field.type] as ComponentType<QuestionProps>;
+  const hint = (
+    <>
+      {help ? <Markdown source={help} isHelp /> : null}
+      <Hint>{item.hint}</Hint>
+    </>
+  );
+  return (
+    <View
+      item={item}
+      labelling={{
+        label,
+        hint,
+        error: message,
+        remark: field.required ? undefined : voice.texts.optional,
+      }}
+      controlRef={controlRef}
+      onEnter={(entry) => session?.enter({ key: field.key, row }, entry)}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import type { Form } from '@intray/core/api/routes/forms';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Designer } from '../designer/designer';
+import { DraftActions, DraftBadges } from '../drafting/draft-actions';
+import { EditorProvider, useEditorState } from '../drafting/editor-context';
+import { SaveTrouble } from '../drafting/save-trouble';
+import { PublishButton } from '../publishing/publish-button';
+import { Loaded } from '../server/loaded';
+import type { FormsRoutes } from '../shell/routes';
+import { Screen } from '../shell/screen';
+import { Bar } from '../ui/header';
+import { Pane } from '../ui/layout';
+import { Tabs } from '../ui/tabs';
+import { useTheme } from '../ui/theme';
+import { useForm } from './queries';
+import { ShareTab } from './share-tab';
+import { VersionsTab } from './versions-tab';
+
+const TABS = { design: Designer, versions: VersionsTab, share: ShareTab };
+const tabNames = Object.keys(TABS) as (keyof typeof TABS)[];
+
+type Props = NativeStackScreenProps<FormsRoutes, 'Form'>;
+
+function OpenForm({ route, navigation }: Props): ReactNode {
+  const { t } = useTranslation('forms');
+  const { isCompact, isSplit } = useTheme();
+  const name = useEditorState((state) => state.draft.name);
+  const tab = tabNames.find((one) => one === route.params.tab) ?? 'design';
+  const Content = TABS[tab];
+  const showTab = (chosen: string): void => navigation.setParams({ tab: chosen });
+  const actions = (
+    <>
+      <DraftActions />
+      <PublishButton onShowTab={showTab} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={name}
+      isSmall={isCompact}
+      onBack={isCompact ? () => navigation.popTo('Forms') : undefined}
+      badges={<DraftBadges />}
+      actions={isSplit && actions}
+    >
+      <Tabs
+        tabs={tabNames.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+        value={tab}
+        onChange={showTab}
+      />
+      <SaveTrouble />
+      <Pane>
+        <Content />
+      </Pane>
+      {!isSplit && <Bar isAtBottom>{actions}</Bar>}
+    </Screen>
+  );
+}
+
+export default function FormScreen(props: Props): ReactNode {
+  const { t } = useTranslation('shell');
+  return (
+    <Loaded<Form>
+      query={useForm(props.route.params.formId)}
+      frame={(state) => (
+        <Screen title={t('forms')} onBack={() => props.navigation.popTo('Forms')}>
+          {state}
+        </Screen>
+      )}
+    >
+      {(form) => (
+        <EditorProvider key={form.id} form={form}>
+          <OpenForm {...props} />
+        </EditorProvider>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,61 @@
+import type { VersionSummary } from '@intray/core/api/routes/forms';
+import Layers from 'lucide-react-native/icons/layers';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEditorState } from '../drafting/editor-context';
+import { Loaded } from '../server/loaded';
+import { useFormats } from '../shell/formats';
+import { Badge } from '../ui/badge';
+import { EmptyState } from '../ui/empty-state';
+import { Row } from '../ui/layout';
+import { Table, TableRow, type Column } from '../ui/table';
+import { Text } from '../ui/text';
+import { useVersions } from './queries';
+
+interface RowProps extends VersionSummary {
+  columns: Column[];
+  isLive: boolean;
+}
+
+function VersionRow({ version, publishedAt, publishedBy, isLive, columns }: RowProps): ReactNode {
+  const { t } = useTranslation('forms');
+  const date = useFormats().dateAndTime(publishedAt);
+  const title = (
+    <Row>
+      <Text variant="label">{t('versionNumber', { version })}</Text>
+      {isLive && <Badge label={t('versions.live')} tone="green" />}
+    </Row>
+  );
+  return (
+    <TableRow
+      columns={columns}
+      cells={[title, date, publishedBy]}
+      compact={{ title, titleEnd: date, detail: publishedBy }}
+    />
+  );
+}
+
+export function VersionsTab(): ReactNode {
+  const { t } = useTranslation('forms');
+  const form = useEditorState((state) => state.form);
+  const columns: Column[] = [
+    { title: t('columns.version'), width: 180 },
+    { title: t('versions.published'), width: 180 },
+    { title: t('versions.by') },
+  ];
+  return (
+    <Loaded query={useVersions(form.id)}>
+      {(versions) =>
+        versions.length === 0 ? (
+          <EmptyState icon={Layers} title={t('versions.none')} message={t('versions.noneHint')} />
+        ) : (
+          <Table
+            columns={columns}
+            items={versions}
+            row={(one) => <VersionRow {...one} columns={columns} isLive={one === versions[0]} />}
+          />
+        )
+      }
+    </Loaded>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Inbox } from '@intray/core/api/routes/inboxes';
+import InboxIcon from 'lucide-react-native/icons/inbox';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '../server/loaded';
+import { useFormats } from '../shell/formats';
+import { useLink } from '../shell/links';
+import { to } from '../shell/routes';
+import { Screen } from '../shell/screen';
+import { Badge } from '../ui/badge';
+import { EmptyState } from '../ui/empty-state';
+import { Hint } from '../ui/labelled';
+import { Table, TableRow, type Column } from '../ui/table';
+import { useInboxes } from './queries';
+
+function InboxRow({ inbox, columns }: { inbox: Inbox; columns: Column[] }): ReactNode {
+  const { t } = useTranslation('inboxes');
+  const amount = useFormats().count(inbox.unread);
+  const unread =
+    inbox.unread > 0 ? (
+      <Badge tone="teal" label={t('unreadCount', { amount })} />
+    ) : (
+      <Hint>{t('allRead')}</Hint>
+    );
+  return (
+    <TableRow
+      {...useLink(to.inbox({ inboxId: inbox.id }))}
+      columns={columns}
+      cells={[inbox.name, unread]}
+      compact={{ title: inbox.name, detail: unread }}
+    />
+  );
+}
+
+export function InboxesScreen(): ReactNode {
+  const { t } = useTranslation(['inboxes', 'shell']);
+  const columns: Column[] = [
+    { title: t('columns.name') },
+    { title: t('views.unread'), width: 160 },
+  ];
+  return (
+    <Screen title={t('shell:inboxes')}>
+      <Loaded query={useInboxes()}>
+        {(inboxes) =>
+          inboxes.length === 0 ? (
+            <EmptyState icon={InboxIcon} title={t('noInboxes')} message={t('noInboxesHint')} />
+          ) : (
+            <Table
+              columns={columns}
+              items={inboxes}
+              row={(inbox) => <InboxRow inbox={inbox} columns={columns} />}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,120 @@
+import { answerAt, type Answer } from '@intray/core/answers/answers';
+import { displayAnswer } from '@intray/core/answers/describe';
+import type { SubmissionSummary } from '@intray/core/api/routes/submissions';
+import { headlineFields } from '@intray/core/inboxes/headline';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormats } from '../shell/formats';
+import { useLink } from '../shell/links';
+import { useReader } from '../submissions/reader';
+import { StatusBadge } from '../submissions/status-badge';
+import { Table, TableRow, type Column } from '../ui/table';
+import { Text } from '../ui/text';
+import { radius, themedStyles } from '../ui/theme';
+import { useDesign } from './queries';
+
+/** Where an item's row leads, and how. */
+export type Opening = (id: string) => Parameters<typeof useLink>;
+
+interface RowProps {
+  item: SubmissionSummary;
+  columns: Column[];
+  isSelected: boolean;
+  opening: Opening;
+}
+
+function ItemRow({ item, columns, isSelected, opening }: RowProps): ReactNode {
+  const { t } = useTranslation('inboxes');
+  const styles = useStyles();
+  const link = useLink(...opening(item.id));
+  const age = useFormats().age(item.submittedAt);
+  const readerOf = useReader();
+  const design = useDesign(item);
+  if (!design) return null;
+
+  const reader = readerOf(design.definition);
+  const title = reader.localise(design.definition.title);
+  const headline = headlineFields(design.definition)
+    .flatMap(
+      (field) =>
+        displayAnswer(field, answerAt(item.values, field.key) as Answer | undefined, reader) ?? [],
+    )
+    .join(' · ');
+  const status = (
+    <StatusBadge workflow={design.workflow} status={item.status} localise={reader.staffText} />
+  );
+  const mark = item.unread && (
+    <View role="img" aria-label={t('views.unread')} style={styles.unread} />
+  );
+  const weighted = (text: string): ReactNode => (
+    <Text variant={item.unread ? 'strong' : 'body'} numberOfLines={1}>
+      {text}
+    </Text>
+  );
+
+  return (
+    <TableRow
+      {...link}
+      {...{ columns, isSelected }}
+      cells={[
+        <>
+          {mark}
+          {weighted(item.reference)}
+        </>,
+        weighted(headline),
+        title,
+        status,
+        age,
+      ]}
+      compact={{
+        title: (
+          <>
+            {mark}
+            {weighted(headline || title)}
+          </>
+        ),
+        titleEnd: age,
+        detail: item.reference,
+        detailEnd: status,
+      }}
+    />
+  );
+}
+
+interface Props {
+  items: SubmissionSummary[];
+  selectedId: string | undefined;
+  opening: Opening;
+  onEndReached: () => void;
+}
+
+export function ItemTable({ items, selectedId, opening, onEndReached }: Props): ReactNode {
+  const { t } = useTranslation('inboxes');
+  const columns: Column[] = [
+    { title: t('columns.reference'), width: 144 },
+    { title: t('columns.summary'), share: 3 },
+    { title: t('columns.form'), share: 2, isQuiet: true },
+    { title: t('columns.status'), width: 120 },
+    { title: t('columns.received'), width: 92, isQuiet: true },
+  ];
+  return (
+    <Table
+      {...{ columns, items, onEndReached }}
+      row={(item) => (
+        <ItemRow {...{ item, columns, opening }} isSelected={item.id === selectedId} />
+      )}
+    />
+  );
+}
+
+const useStyles = themedStyles(({ colours, gutter }) => ({
+  unread: {
+    position: 'absolute',
+    start: -gutter / 2 - 3,
+    width: 6,
+    height: 6,
+    borderRadius: radius.round,
+    backgroundColor: colours.accent,
+  },
+}));

@@ -1,0 +1,51 @@
+import { decide } from '@intray/core/answers/decide';
+import { describePages } from '@intray/core/answers/describe';
+import type { Submission } from '@intray/core/api/routes/submissions';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AnswerLines } from '../filling/answer-lines';
+import { useDesign, useMarkRead } from '../inboxes/queries';
+import { Scroll, Stack } from '../ui/layout';
+import { Text } from '../ui/text';
+import { History } from './history';
+import { useReader } from './reader';
+
+function Part({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <Stack gap={2.5}>
+      <Text variant="strong" level={2}>
+        {title}
+      </Text>
+      {children}
+    </Stack>
+  );
+}
+
+export function SubmissionBody({ submission }: { submission: Submission }): ReactNode {
+  const { t } = useTranslation('submissions');
+  const readerOf = useReader();
+  const design = useDesign(submission);
+  const { mutate: markRead } = useMarkRead();
+  const { id, unread } = submission;
+  useEffect(() => {
+    if (unread) markRead(id);
+  }, [id, unread, markRead]);
+  if (!design) return null;
+
+  const pages = describePages(
+    decide(design.definition, submission.values).pages,
+    readerOf(design.definition),
+  );
+  return (
+    <Scroll gap={6}>
+      {pages.map(({ key, label, lines }) => (
+        <Part key={key} title={label || t('answers')}>
+          <AnswerLines lines={lines} notAnswered="–" />
+        </Part>
+      ))}
+      <Part title={t('history')}>
+        <History entries={submission.history} design={design} />
+      </Part>
+    </Scroll>
+  );
+}

@@ -1,0 +1,104 @@
+import type { FormFile } from '@intray/core/forms/form-file';
+import type { Page } from '@intray/core/forms/schema';
+import { statusButton } from '@intray/core/workflow/default-workflow';
+import { declaration, nameAndAddress, option, received, text } from './parts';
+
+const applicant: Page = {
+  key: 'applicant',
+  label: text('Applicant', 'Antragstellende Person'),
+  fields: [
+    {
+      key: 'introduction',
+      type: 'note',
+      label: text(
+        'You can apply if your **main residence** is in a parking zone. Have your vehicle registration ready.',
+        'Sie können den Antrag stellen, wenn Ihr **Hauptwohnsitz** in einer Parkzone liegt. Halten Sie die Zulassungsbescheinigung bereit.',
+      ),
+    },
+    ...nameAndAddress,
+    {
+      key: 'street',
+      type: 'text',
+      label: text('Street and number', 'Straße und Hausnummer'),
+      required: true,
+      autocomplete: 'street-address',
+    },
+    {
+      key: 'postcode',
+      type: 'text',
+      label: text('Postcode', 'Postleitzahl'),
+      required: true,
+      pattern: '[0-9]{5}',
+      autocomplete: 'postal-code',
+      width: 'third',
+    },
+  ],
+};
+
+const vehicle: Page = {
+  key: 'vehicle',
+  label: text('Vehicle and zone', 'Fahrzeug und Zone'),
+  fields: [
+    {
+      key: 'plate',
+      type: 'text',
+      label: text('Number plate', 'Kennzeichen'),
+      required: true,
+      max: 12,
+      width: 'half',
+    },
+    {
+      key: 'validFrom',
+      type: 'date',
+      label: text('Valid from', 'Gültig ab'),
+      required: true,
+      min: 'today',
+      width: 'half',
+    },
+    {
+      key: 'zone',
+      type: 'choice',
+      label: text('Zone', 'Zone'),
+      required: true,
+      options: [
+        option('a', 'A: Old town', 'A: Altstadt'),
+        option('b', 'B: Station', 'B: Bahnhof'),
+        option('c', 'C: Riverside', 'C: Flussufer'),
+      ],
+    },
+    {
+      key: 'years',
+      type: 'number',
+      label: text('Number of years', 'Anzahl der Jahre'),
+      required: true,
+      min: 1,
+      max: 2,
+      decimals: 0,
+      width: 'half',
+    },
+    declaration,
+  ],
+};
+
+export const parkingPermit: FormFile = {
+  format: 1,
+  name: 'Resident parking permit',
+  prefix: 'PRK',
+  definition: {
+    defaultLanguage: 'en',
+    languages: ['en', 'de'],
+    title: text('Resident parking permit', 'Bewohnerparkausweis'),
+    pages: [applicant, vehicle],
+  },
+  workflow: {
+    states: [
+      received,
+      { key: 'granted', label: text('Granted', 'Bewilligt'), colour: 'green', isFinal: true },
+      { key: 'refused', label: text('Refused', 'Abgelehnt'), colour: 'red', isFinal: true },
+    ],
+    triggers: [
+      statusButton('grant', text('Grant', 'Bewilligen'), 'granted'),
+      statusButton('refuse', text('Refuse', 'Ablehnen'), 'refused'),
+    ],
+  },
+};

@@ -1,0 +1,55 @@
+/** What the ready-made forms share. */
+import type { Field, Option } from '@intray/core/forms/schema';
+import type { Text } from '@intray/core/languages/text';
+import type { State } from '@intray/core/workflow/schema';
+
+export function text(en: string, de: string): Text {
+  return { en, de };
+}
+
+export function option(value: string, en: string, de: string): Option {
+  return { value, label: text(en, de) };
+}
+
+export const received: State = {
+  key: 'received',
+  label: text('Received', 'Eingegangen'),
+  colour: 'blue',
+  isInitial: true,
+};
+
+export const nameAndAddress: Field[] = [
+  {
+    key: 'firstName',
+    type: 'text',
+    label: text('First name', 'Vorname'),
+    required: true,
+    autocomplete: 'given-name',
+    width: 'half',
+  },
+  {
+    key: 'lastName',
+    type: 'text',
+    label: text('Last name', 'Nachname'),
+    required: true,
+    autocomplete: 'family-name',
+    width: 'half',
+  },
+  {
+    key: 'email',
+    type: 'email',
+    label: text('E-mail', 'E-Mail-Adresse'),
+    required: true,
+    autocomplete: 'email',
+  },
+];
+
+export const declaration: Field = {
+  key: 'declaration',
+  type: 'checkbox',
+  label: text(
+    'I confirm that these details are true and complete',
+    'Ich bestätige, dass diese Angaben richtig und vollständig sind',
+  ),
+  required: true,
+};

@@ -1,0 +1,61 @@
+/** The server as an operator runs it: `npm start`'s program, in a process of its own. */
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
+import { createApi } from '@intray/core/api/client';
+import { execaNode } from 'execa';
+import getPort from 'get-port';
+import { DIST } from '../../build/folders';
+import { createScratchDatabase } from '../../dev/databases';
+import { startMailCatcher } from '../../dev/mail-catcher';
+import { COMMON_SETTINGS, type TestServer } from './server';
+
+export interface Production extends Omit<TestServer, 'clock' | 'services'> {
+  databaseUrl: string;
+  pid: number | undefined;
+}
+
+/** The first line of a process's output that holds `words`. */
+export function untilPrinted(output: Readable, words: string): Promise<string> {
+  return new Promise((resolve, reject) => {
+    createInterface(output)
+      .on('line', (line) => line.includes(words) && resolve(line))
+      .on('close', () => reject(new Error(`The process ended before it printed "${words}"`)));
+  });
+}
+
+export async function startProduction(settings: Record<string, string> = {}): Promise<Production> {
+  const [database, mail] = await Promise.all([createScratchDatabase(), startMailCatcher()]);
+  const port = await getPort({ host: '127.0.0.1' });
+  const url = `http://127.0.0.1:${port}`;
+  const addresses = {
+    DATABASE_URL: database.url,
+    SMTP_URL: mail.url,
+    PUBLIC_URL: url,
+    PORT: String(port),
+  };
+
+  const child = execaNode(join(DIST, 'server/main.js'), {
+    env: { ...COMMON_SETTINGS, ...addresses, LOG_LEVEL: 'info', ...settings },
+    nodeOptions: [],
+    ipc: false,
+    stderr: 'inherit',
+  });
+  await untilPrinted(child.stdout, 'Server listening');
+
+  const transport: Production['transport'] = (path, request) => fetch(url + path, request);
+  async function stop(): Promise<void> {
+    child.kill();
+    await child;
+    await Promise.all([mail.close(), database.drop()]);
+  }
+  return {
+    url,
+    transport,
+    mail,
+    api: createApi(transport),
+    databaseUrl: database.url,
+    pid: child.pid,
+    stop,
+  };
+}

@@ -1,0 +1,5 @@
+import { execa } from 'execa';
+
+export async function setup() {
+  await execa('npm', ['run', 'build']);
+}
