@@ -19,6 +19,7 @@ function project(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/*.test.{ts,tsx}'],
+    setupFiles: ['<rootDir>/test/setup.js'],
     transform: { '\\.[jt]sx?$': ['babel-jest', babel], '\\.mjs$': ['babel-jest', babel] },
     transformIgnorePatterns: [
       `/node_modules/(?!${transformed.join('|')})`,

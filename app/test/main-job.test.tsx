@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { App } from '../src/app';
 import { codeSentTo, newPhone } from './phone';
 
-configure({ asyncUtilTimeout: 60_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 const user = userEvent.setup();
 const press = async (role: string, name: string | RegExp) =>

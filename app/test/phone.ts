@@ -3,7 +3,7 @@ import { request } from 'node:http';
 import { randomUUID } from 'node:crypto';
 import { text } from 'node:stream/consumers';
 import type { Transport } from '@intray/core/api/client';
-import initSqlJs from 'sql.js/dist/sql-asm.js';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 import type { Services } from '../src/platform/services';
 import { sqliteStorage, type Sqlite } from '../src/platform/sqlite-storage';
 

@@ -16,6 +16,7 @@ import { Navigator } from './navigator';
 /** Whatever was read goes with this component: on signing out, and on changing organisation. */
 function OwnCache({ children }: { children: ReactNode }): ReactNode {
   const [cache] = useState(createCache);
+  useEffect(() => () => cache.clear(), [cache]);
   return <QueryClientProvider client={cache}>{children}</QueryClientProvider>;
 }
 
