@@ -8,8 +8,9 @@ function midnightUtc(day: string): Date {
 
 export function isDay(text: string): boolean {
   if (!/^[1-9]\d{3}-\d{2}-\d{2}$/.test(text)) return false;
-  // A day past the month's end either rolls over or is invalid, depending on the engine.
-  return midnightUtc(text).getUTCDate() === Number(text.slice(8));
+  // Depending on the engine, a day or month that does not exist either rolls over or is invalid.
+  const date = midnightUtc(text);
+  return toDay(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate()) === text;
 }
 
 export function toDay(year: number, month: number, dayOfMonth: number): string {
