@@ -16,7 +16,10 @@ export interface Person {
 }
 
 export function latestCode(mail: MailCatcher, email: string): string {
-  const code = /\d{8}/.exec(mail.to(email).at(-1)?.text ?? '')?.[0];
+  const code = mail
+    .to(email)
+    .flatMap(({ subject }) => /^\d{8}/.exec(subject) ?? [])
+    .at(-1);
   if (!code) throw new Error(`No code was sent to ${email}`);
   return code;
 }
@@ -40,6 +43,25 @@ export async function foundOrganisation(
   const body = { name, defaultLanguage: 'en', timeZone: 'Europe/Berlin' };
   const { id, token } = await founder.api('POST /organisations', { body });
   return { email, token, orgId: id, api: createApi(server.transport, token) };
+}
+
+export interface Colleague {
+  email: string;
+  name: string;
+  /** By name. Without one, they can only fill in forms. */
+  role?: string;
+  groupIds?: string[];
+}
+
+export async function invite(
+  admin: Api,
+  { role, groupIds = [], ...person }: Colleague,
+): Promise<string> {
+  const roleIds = (await admin('GET /roles')).items
+    .filter(({ name }) => name === role)
+    .map(({ id }) => id);
+  const { invited } = await admin('POST /users', { body: { people: [person], roleIds, groupIds } });
+  return invited[0]?.id ?? '';
 }
 
 export type PublishedForm = { id: string; inboxId: string };

@@ -1,8 +1,9 @@
 /** The development entry point: the real server, with stand-ins handed in. */
 import { join } from 'node:path';
-import { createServer, readSettings, realServices } from '@intray/server/index';
+import { createServer, readSettings, realServices, startWorker } from '@intray/server/index';
 import { bundleFormPage } from '../form-page/bundle';
-import { DEMO_PEOPLE, seedDemoOnce } from './demo/seed';
+import { DEMO_PEOPLE } from './demo/office';
+import { seedDemoOnce } from './demo/seed';
 import { startMailCatcher } from './mail-catcher';
 import { metroSite } from './metro-site';
 import { devRoutes, RELOAD_SCRIPT } from './routes';
@@ -14,6 +15,8 @@ const mail = await startMailCatcher();
 const settings = readSettings({
   SECRET: 'only for development, so not a secret',
   PUBLIC_URL: `http://${HOST}:${PORT}`,
+  EDITION: 'hosted',
+  OPERATOR_EMAIL: 'operator@example.org',
   LOG_LEVEL: 'warn',
   ...process.env,
   SMTP_URL: mail.url,
@@ -31,12 +34,15 @@ await server.register(devRoutes, { mail, clock });
 mail.onMail(({ to, subject }) => console.log(`Mail to ${to.join(', ')}: ${subject}`));
 await server.listen({ host: settings.HOST, port: settings.PORT });
 await seedDemoOnce(services);
+await startWorker(services);
 
 console.log(`
 Intray is running at ${settings.PUBLIC_URL}
 
 Sign in with one of these addresses, or with any other to create an organisation:
-${DEMO_PEOPLE.map(({ email, role }) => `  ${email.padEnd(24)}${role}`).join('\n')}
+${Object.values(DEMO_PEOPLE)
+  .map(({ email, role }) => `  ${email.padEnd(24)}${role}`)
+  .join('\n')}
 
 The code appears here, and all mail at ${settings.PUBLIC_URL}/dev/mail
 `);

@@ -34,6 +34,7 @@ test('a form is designed, published, filled in and, after a restart, decided in 
   await press('button', 'Length and pattern');
   await type('Pattern', '[0-9]{5}');
   await press('button', 'Publish');
+  await press('button', 'Publish now');
 
   await press('link', 'Fill in here');
   await type('Postcode', 'x12345y');

@@ -1,6 +1,6 @@
 /** A phone for the app to run on: a real server over HTTP and real SQLite, with the rest in memory. */
-import { request } from 'node:http';
 import { randomUUID } from 'node:crypto';
+import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import type { Transport } from '@intray/core/api/client';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';

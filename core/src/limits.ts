@@ -12,10 +12,21 @@ export const limits = {
   fields: 2_000,
   levels: 6,
   rows: 500,
+  /** Rows times their fields, over all repeating sections. */
+  cells: 20_000,
   clauses: 200,
+  /** A label, a help text or a note. */
+  wordingLength: 20_000,
+  states: 100,
+  triggers: 200,
+  actions: 20,
+  /** The characters of one submission that patterns are matched against. */
+  patternedText: 50_000,
   /** Matching takes time in proportion to this times the text's length. */
   patternProgramSize: 500,
   patternLength: 1_000,
+  invitations: 500,
+  columns: 8,
   /** Counts of items stop one past this. */
   counted: 10_000,
 } as const;

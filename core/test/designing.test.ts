@@ -66,7 +66,7 @@ test('a published key stays when its label changes, and is not given out again',
     'report',
   ]);
 
-  const blank = newField('number', form(), published);
+  const blank = newField('number', design, published);
   const later = relabelField(
     { ...design, definition: form(blank) },
     blank,
@@ -74,6 +74,18 @@ test('a published key stays when its label changes, and is not given out again',
     published,
   );
   expect(keysOf(later.definition)).toEqual(['report_2']);
+});
+
+test("a new field does not inherit a deleted one's conditions", () => {
+  const blank = field('text', 'text', { label: {} });
+  const orphaned = {
+    ...design,
+    definition: form(blank, placed(design.definition, 'report').field),
+  };
+  expect(keysOf(relabelField(orphaned, blank, { en: 'Kind' }, []).definition)).toEqual([
+    'kind_2',
+    'report',
+  ]);
 });
 
 test('deleting a field names what reads it', () => {

@@ -9,7 +9,10 @@ function problemsOf(
   definition: Definition,
   { workflow = defaultWorkflow('en'), earlier = form() } = {},
 ) {
-  const surroundings = { publishedKeys: withKeysOf(earlier, []), roleIds: [] };
+  const surroundings = {
+    publishedKeys: withKeysOf(earlier, []),
+    choices: { roles: [], groups: [], inboxes: [] },
+  };
   return checkDesign({ definition, workflow }, surroundings).map(
     ({ key, code }) => `${key}: ${code}`,
   );

@@ -126,7 +126,7 @@ async function decide(api: Api, id: string, index: number): Promise<void> {
 
 /** Moves the clock forward by a month, in steps that shrink towards the present. */
 export async function liveThroughMonth(
-  clerk: Api,
+  clerks: Api[],
   clock: MovableClock,
   forms: Record<'claim' | 'registration', { id: string }>,
 ): Promise<void> {
@@ -139,6 +139,7 @@ export async function liveThroughMonth(
         ? [forms.registration, registration(index)]
         : [forms.claim, claim(index, clock.now())];
     const id = randomUUID();
+    const clerk = turn(clerks, index);
     await clerk('POST /public/forms/{id}/submissions', {
       params: form,
       body: { id, version: 1, language: 'en', values },
@@ -146,6 +147,6 @@ export async function liveThroughMonth(
     await clock.advance(minutesAgo(index) - minutesAgo(index + 1));
     if (index < SUBMISSIONS - LEFT_OPEN) await decide(clerk, id, index);
     else if (index < SUBMISSIONS - LEFT_UNREAD)
-      await clerk('POST /submissions/{id}/read', { params: { id } });
+      await clerk('POST /submissions/{id}/claim', { params: { id }, body: {} });
   }
 }

@@ -6,6 +6,7 @@ import { allFields } from '@intray/core/forms/fields';
 import type { Definition } from '@intray/core/forms/schema';
 import { directionOf } from '@intray/core/languages/choose-language';
 import { parseMarkdown } from '@intray/core/markdown/markdown';
+import { remembered } from '@intray/core/remembered';
 import {
   builtInLanguage,
   builtInTexts,
@@ -22,9 +23,7 @@ export interface PageAssets {
   scripts: string[];
 }
 
-const parsed = new WeakMap<Definition, PageData['markdown']>();
-
-function markdownOf(definition: Definition): PageData['markdown'] {
+const markdownOf = remembered((definition: Definition): PageData['markdown'] => {
   const sources = allFields(definition).flatMap(({ field }) => [
     ...Object.values(field.help ?? {}),
     ...Object.values((field.type === 'note' && field.label) || {}),
@@ -34,7 +33,7 @@ function markdownOf(definition: Definition): PageData['markdown'] {
     const isPlain = JSON.stringify(nodes) === JSON.stringify([{ tag: 'p', children: [source] }]);
     return isPlain ? [] : [[source, nodes]];
   });
-}
+});
 
 function ownName(tag: string): string {
   const name = new Intl.DisplayNames(tag, { type: 'language' }).of(tag) ?? tag;
@@ -43,8 +42,7 @@ function ownName(tag: string): string {
 
 function pageDataFor(form: PublicForm, language: string): PageData {
   const { definition } = form;
-  const markdown = parsed.get(definition) ?? markdownOf(definition);
-  parsed.set(definition, markdown);
+  const markdown = markdownOf(definition);
   const languages = definition.languages.map((tag) => ({
     tag,
     name: ownName(tag),

@@ -3,6 +3,7 @@ import { respondentHandlers } from './filling/handlers';
 import { formHandlers } from './forms/handlers';
 import { inboxHandlers } from './inboxes/handlers';
 import { organisationHandlers } from './organisations/handlers';
+import { peopleHandlers } from './people/handlers';
 import type { Handlers } from './platform/http/context';
 import { signInHandlers } from './sign-in/handlers';
 import { submissionHandlers } from './submissions/handlers';
@@ -11,6 +12,7 @@ import { submissionHandlers } from './submissions/handlers';
 export const handlers: Handlers<Routes> = {
   ...signInHandlers,
   ...organisationHandlers,
+  ...peopleHandlers,
   ...formHandlers,
   ...respondentHandlers,
   ...inboxHandlers,

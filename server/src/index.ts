@@ -3,3 +3,4 @@ export { readSettings } from './platform/settings';
 export { StartupError } from './platform/startup-error';
 export { createServer } from './server';
 export { realServices } from './services';
+export { drainJobs, startWorker } from './worker';

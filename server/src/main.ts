@@ -1,10 +1,12 @@
-import { createServer, readSettings, realServices, StartupError } from './index';
+import { createServer, readSettings, realServices, StartupError, startWorker } from './index';
 
 try {
   const settings = readSettings(process.env);
   const services = await realServices(settings);
   const server = await createServer(services);
-  const stop = (): void => void server.close().then(() => services.database.close());
+  const worker = await startWorker(services);
+  const stop = (): void =>
+    void Promise.all([server.close(), worker.stop()]).then(() => services.database.close());
   await server.listen({ host: settings.HOST, port: settings.PORT });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
 } catch (error) {

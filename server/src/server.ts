@@ -1,10 +1,9 @@
 import compress from '@fastify/compress';
 import { API_ROOT } from '@intray/core/api/client';
-import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { formPages } from './filling/form-pages';
 import { handlers } from './handlers';
 import { api } from './platform/http/api';
-import { logging } from './platform/http/logging';
 import { sendProblem } from './platform/http/problems';
 import { addSecurityHeaders } from './platform/http/security-headers';
 import type { Services } from './services';
@@ -13,7 +12,7 @@ import { admit } from './sign-in/admit';
 export async function createServer(services: Services): Promise<FastifyInstance> {
   const { settings } = services;
   const server = Fastify({
-    logger: logging(settings.LOG_LEVEL),
+    loggerInstance: services.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: sendProblem,
   });

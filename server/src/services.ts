@@ -3,6 +3,7 @@ import type { FastifyPluginAsync } from 'fastify';
 import { systemClock, type Clock } from './platform/clock';
 import { openDatabase, type Database } from './platform/database/database';
 import { builtSite } from './platform/http/built-site';
+import { createLog, type Log } from './platform/log';
 import { smtpMailer, type Mailer } from './platform/mail/mailer';
 import type { Settings } from './platform/settings';
 
@@ -13,6 +14,7 @@ export interface Services {
   /** The operator's own mail server. */
   mailer: Mailer;
   clock: Clock;
+  log: Log;
   /** Serves the management site at every address that nothing else answers. */
   site: FastifyPluginAsync;
   /** Where the form page's bundle lies. */
@@ -28,6 +30,7 @@ export async function realServices(settings: Settings): Promise<Services> {
     database: await openDatabase(settings.DATABASE_URL),
     mailer: smtpMailer(settings.SMTP_URL),
     clock: systemClock,
+    log: createLog(settings.LOG_LEVEL),
     site: builtSite(join(BUNDLES, 'site')),
     formPageFolder: join(BUNDLES, 'form-page'),
   };

@@ -4,7 +4,7 @@ import type { Api } from '@intray/core/api/client';
 import type { Route } from '@intray/core/api/route';
 import { routes, type Input, type RouteName } from '@intray/core/api/routes';
 import { expect } from 'vitest';
-import { signIn } from '../../dev/errands';
+import { invite, signIn } from '../../dev/errands';
 import { claimForm } from '../../test/support/forms';
 import { newAddress, openOffice, type Office } from '../../test/support/office';
 import { outcomeOf, test } from './support';
@@ -13,9 +13,32 @@ const table = Object.entries(routes) as [RouteName, Route][];
 
 /** A valid request for each route that names something of an organisation's. */
 async function requestsInto(office: Office): Promise<{ [Name in RouteName]?: Input<Name> }> {
-  const form = await office.publish();
+  const { api } = office.admin;
+  const { form } = await office.department('Claims');
   const item = await office.submit(form);
+  const user = { id: await invite(api, { email: newAddress(), name: 'Someone' }) };
+  const spare = {
+    name: 'Spare',
+    permissions: [],
+    groupIds: [],
+    roleId: await office.roleId('Analyst'),
+  };
+  const group = await api('POST /groups', { body: spare });
+  const role = await api('POST /roles', { body: spare });
+  const inbox = await api('POST /inboxes', { body: spare });
+  const token = await api('POST /api-tokens', { body: spare });
+  const [device] = (await api('GET /me/devices')).items;
   return {
+    'PATCH /users/{id}': { params: user, body: spare },
+    'POST /users/{id}/invitation': { params: user },
+    'PATCH /groups/{id}': { params: group, body: spare },
+    'DELETE /groups/{id}': { params: group },
+    'PUT /roles/{id}': { params: role, body: spare },
+    'DELETE /roles/{id}': { params: role },
+    'PUT /inboxes/{id}': { params: inbox, body: spare },
+    'DELETE /inboxes/{id}': { params: inbox },
+    'DELETE /api-tokens/{id}': { params: token },
+    'PATCH /forms/{id}': { params: form, body: { inboxId: form.inboxId } },
     'GET /forms/{id}': { params: form },
     'POST /forms/{id}/publish': { params: form, body: { revision: 1 } },
     'PUT /forms/{id}/draft': {
@@ -27,7 +50,10 @@ async function requestsInto(office: Office): Promise<{ [Name in RouteName]?: Inp
     'GET /inboxes/{id}/submissions': { params: { id: form.inboxId }, query: {} },
     'GET /submissions/{id}': { params: item },
     'POST /submissions/{id}/read': { params: item },
-    'POST /submissions/{id}/press': { params: item, body: { triggerId: 'approve', revision: 1 } },
+    'POST /submissions/{id}/claim': { params: item, body: {} },
+    'POST /submissions/{id}/release': { params: item, body: {} },
+    'POST /submissions/{id}/press': { params: item, body: { triggerId: 'approve' } },
+    'DELETE /me/devices/{id}': { params: device },
   };
 }
 
@@ -92,6 +118,14 @@ test("no route finds another organisation's ids, though each finds its own", asy
   );
   expect(await exceptions(stranger.api, names, requests, 'not_found')).toEqual([]);
   expect(await exceptions(office.admin.api, names, requests, 'ok')).toEqual([]);
+});
+
+test("no route gives an item or a count from someone else's inbox", async ({ office }) => {
+  const requests = await requestsInto(office);
+  const { api } = await office.hire('Processor');
+  const names = namesWhere(({ access, params }) => access === 'processItems' && params);
+  expect(await exceptions(api, names, requests, 'not_found')).toEqual([]);
+  expect(await api('GET /inboxes')).toMatchObject({ items: [{ name: 'General', unread: 0 }] });
 });
 
 test("no list holds anything of another organisation's", async ({ server, office }) => {

@@ -1,6 +1,6 @@
 import { CLAIM_FILE, claimAnswers } from '../support/forms';
 import { newAddress } from '../support/office';
-import { addField, fillClaim, signInByScreens } from './steps';
+import { addField, fillClaim, publish, signInByScreens } from './steps';
 import {
   answer,
   button,
@@ -75,7 +75,7 @@ test('acceptance 3: a second version is listed, and an old item keeps the first'
   await textbox(page, 'Label · English').fill('Surname');
   await button(page, 'Place of incident').click();
   await button(page, 'Delete field').click();
-  await button(page, 'Publish').click();
+  await publish(page);
   await expect(page.getByText('Published v2')).toBeVisible();
 
   await page.getByRole('tab', { name: 'Versions' }).click();
@@ -117,7 +117,7 @@ test('acceptance 5: a claim over 1,000 goes to Review, and a smaller one stays R
 }) => {
   await visit('/');
   await chooseFile(page, button(page, 'Import'), CLAIM_FILE);
-  await button(page, 'Publish').click();
+  await publish(page);
   await page.goto(await textbox(page, 'Link to the form').inputValue());
   for (const amount of ['1500', '500']) {
     await fillClaim(page, { amount });
@@ -139,4 +139,7 @@ test('acceptance 5: a claim over 1,000 goes to Review, and a smaller one stays R
   await button(page, 'Approve').click();
   await expect(link(page, '€1,500.00')).toContainText('Approved');
   await expect(region(page, 'Item')).toContainText('You pressed “Approve”');
+  await page.goBack();
+  await expect(region(page, 'Item')).toBeHidden();
+  await expect(link(page, '€500.00')).toBeVisible();
 });

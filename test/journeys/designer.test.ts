@@ -1,5 +1,5 @@
 import { claimForm, formWith } from '../support/forms';
-import { addField } from './steps';
+import { addField, publish } from './steps';
 import {
   answer,
   button,
@@ -34,7 +34,7 @@ test('rules set in the designer hold on the public page', async ({ page, office,
   await textbox(page, 'Option 2').fill('Rented');
   await textbox(page, 'Label').fill('Your home');
   await expect(region(page, 'Preview')).toContainText('Shown when Your home is Rented');
-  await button(page, 'Publish').click();
+  await publish(page);
 
   await page.goto(await textbox(page, 'Link to the form').inputValue());
   await expect(textbox(page, 'Contract number')).toBeHidden();
@@ -101,7 +101,7 @@ test.describe("at a phone's width, in the dark", () => {
     await addField(page, 'Text', 'Street');
     await page.getByRole('switch', { name: 'Required' }).tap();
     await expectAccessible(page);
-    await button(page, 'Publish').tap();
+    await publish(page);
 
     await link(page, 'Fill in here').tap();
     await button(page, 'Submit').tap();

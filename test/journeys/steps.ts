@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { latestCode } from '../../dev/errands';
 import { claimAnswers } from '../support/forms';
 import type { TestServer } from '../support/server';
-import { button, pickFromMenu, region, textbox } from './support';
+import { button, expect, pickFromMenu, region, textbox } from './support';
 
 export async function signInByScreens(page: Page, server: TestServer, email: string) {
   await textbox(page, 'E-mail address').fill(email);
@@ -15,7 +15,9 @@ export async function signInByScreens(page: Page, server: TestServer, email: str
 
 export async function addField(page: Page, kind: string, label: string) {
   await pickFromMenu(page, 'Add field', kind);
-  await textbox(region(page, 'Properties'), /^Label( · English)?$/).fill(label);
+  const box = textbox(region(page, 'Properties'), /^Label( · English)?$/);
+  await expect(box).toBeFocused();
+  await box.fill(label);
 }
 
 /** Fills in the claim form on the public page, by the inputs' names. */
@@ -26,4 +28,9 @@ export async function fillClaim(page: Page, changes: Record<string, string> = {}
   await page.locator('[name=consent]').setChecked(consent);
   for (const [name, value] of Object.entries(typed))
     await page.locator(`[name=${name}]`).fill(String(value));
+}
+
+export async function publish(page: Page) {
+  await button(page, 'Publish').click();
+  await button(page, 'Publish now').click();
 }

@@ -17,7 +17,7 @@ interface Fixtures {
 export const test = base.extend<Fixtures, { server: TestServer }>({
   server: [
     async ({}, use) => {
-      const server = await startServer(await builtServerCode());
+      const server = await startServer(await builtServerCode(), { hasWorker: true });
       await use(server);
       await server.stop();
     },

@@ -5,19 +5,26 @@ import type { NewSubmission } from '@intray/core/api/routes/respondents';
 import type { Design, FormFile } from '@intray/core/forms/form-file';
 import {
   foundOrganisation,
+  invite,
   publishForm,
   signIn,
   type Person,
   type PublishedForm,
 } from '../../dev/errands';
-import { addColleague, type RoleName } from '../../dev/staff';
 import { claimAnswers, claimForm } from './forms';
 import type { TestServer } from './server';
 
 export interface Office {
   orgId: string;
   admin: Person;
-  hire(role: RoleName): Promise<Person>;
+  /** Invites someone with the role of that name, and signs them in. */
+  hire(role: string | undefined, groupIds?: string[]): Promise<Person & { id: string }>;
+  roleId(name: string): Promise<string>;
+  /** A group with an inbox of its own, and a published form that leads there. */
+  department(
+    name: string,
+    file?: FormFile,
+  ): Promise<Record<'group' | 'inbox', { id: string }> & { form: PublishedForm }>;
   publish(file?: FormFile): Promise<PublishedForm>;
   /** Changes a form's draft in place, and publishes it. */
   revise(form: { id: string }, change: (design: Design) => void): Promise<void>;
@@ -37,10 +44,26 @@ export async function openOffice(server: TestServer, name = 'Example Insurance')
   return {
     orgId,
     admin,
-    async hire(role) {
+    async hire(role, groupIds) {
       const email = newAddress(role);
-      await addColleague(server.services.database, orgId, { email, role, name: `The ${role}` });
-      return signIn(server, email);
+      const id = await invite(admin.api, {
+        email,
+        role,
+        groupIds,
+        name: `The ${role ?? 'Member'}`,
+      });
+      return { ...(await signIn(server, email)), id };
+    },
+    roleId: async (role) =>
+      (await admin.api('GET /roles')).items.find((one) => one.name === role)?.id ?? '',
+    async department(called, file = claimForm) {
+      const group = await admin.api('POST /groups', { body: { name: called } });
+      const inbox = await admin.api('POST /inboxes', {
+        body: { name: called, groupIds: [group.id] },
+      });
+      const form = { ...(await publishForm(admin.api, file)), inboxId: inbox.id };
+      await admin.api('PATCH /forms/{id}', { params: form, body: { inboxId: inbox.id } });
+      return { group, inbox, form };
     },
     publish: (file = claimForm) => publishForm(admin.api, file),
     async revise(params, change) {

@@ -10,7 +10,7 @@ import { createScratchDatabase } from '../../dev/databases';
 import { startMailCatcher } from '../../dev/mail-catcher';
 import { COMMON_SETTINGS, type TestServer } from './server';
 
-export interface Production extends Omit<TestServer, 'clock' | 'services'> {
+export interface Production extends Omit<TestServer, 'clock' | 'services' | 'drainJobs'> {
   databaseUrl: string;
   pid: number | undefined;
 }

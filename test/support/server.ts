@@ -18,6 +18,8 @@ export interface TestServer extends Reachable {
   services: Services;
   /** Calls the API signed out. */
   api: Api;
+  /** Runs the jobs that are due. */
+  drainJobs(): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -26,11 +28,15 @@ export interface ServerOptions {
   services?: Partial<Services>;
   /** For a test in another process, which can reach mail and clock only over HTTP. */
   hasDevRoutes?: boolean;
+  /** Without a worker, jobs wait until the test drains them. */
+  hasWorker?: boolean;
 }
 
 /** What every server under test or measurement is given, besides its addresses. */
 export const COMMON_SETTINGS = {
   SECRET: 'only for testing, so not a secret at all',
+  EDITION: 'hosted',
+  OPERATOR_EMAIL: 'operator@example.org',
   SUBMITS_PER_MINUTE: '100000000',
   LOG_LEVEL: 'error',
 };
@@ -57,10 +63,12 @@ export async function startServer(
   await server.listen({ host: '127.0.0.1', port });
 
   const transport: Reachable['transport'] = (path, request) => fetch(url + path, request);
+  const worker = options.hasWorker ? await code.startWorker(services) : undefined;
+  const drainJobs = () => code.drainJobs(services);
   async function stop(): Promise<void> {
-    await server.close();
+    await Promise.all([server.close(), worker?.stop()]);
     await services.database.close();
     await Promise.all([mail.close(), database.drop()]);
   }
-  return { url, transport, mail, clock, services, api: createApi(transport), stop };
+  return { url, transport, mail, clock, services, api: createApi(transport), drainJobs, stop };
 }

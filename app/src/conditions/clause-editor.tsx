@@ -2,6 +2,7 @@ import { needsOperand } from '@intray/core/conditions/clauses';
 import type { Clause, Operator } from '@intray/core/conditions/schema';
 import { findField, isQuestion } from '@intray/core/forms/fields';
 import type { Definition, Field } from '@intray/core/forms/schema';
+import { typedNumber } from '@intray/core/notation/numbers';
 import { typeOf } from '@intray/core/questions/question-types';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -45,7 +46,9 @@ function Operand({ field, value, onChange }: OperandProps): ReactNode {
       <NumberField
         {...labelling}
         value={number}
-        onChange={(typed) => onChange(typed?.toString())}
+        onChange={(typed) =>
+          onChange(typed === undefined ? typed : typedNumber(typed, { decimalMark: '.' }))
+        }
       />
     );
   }

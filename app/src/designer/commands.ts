@@ -25,8 +25,8 @@ export function useCommands(): Commands {
 
   return {
     addField(kind) {
-      const { form, selection } = editor.state();
-      const field = newField(kind, current(), form.publishedKeys);
+      const { form, selection, draft } = editor.state();
+      const field = newField(kind, draft, form.publishedKeys);
       editor.change(
         { definition: addField(current(), field, selection) },
         { select: { at: 'field', key: field.key } },

@@ -22,7 +22,7 @@ export function DraftBadges(): ReactNode {
   if (version === 0) return <Badge label={t('forms:status.draft')} />;
   return (
     <>
-      <Badge label={t('published', { version })} tone="green" />
+      <Badge label={isCompact ? `v${version}` : t('published', { version })} tone="green" />
       {hasChanges && !isCompact && <Badge label={t('unpublishedChanges')} />}
     </>
   );

@@ -7,6 +7,7 @@ import { useServices } from '../platform/services';
 import { useApi } from '../sign-in/session';
 import { requiredContext } from '../ui/required-context';
 import { createEditor, type Editor, type EditorState } from './editor';
+import { unsavedEditors } from './unsaved';
 
 const [Provider, useEditor] = requiredContext<Editor>('Editor');
 export { useEditor };
@@ -21,17 +22,13 @@ export function useDefinition(): Definition {
   return useEditorState((state) => state.draft.definition);
 }
 
-/** Editors that hold unsaved work, by form. Leaving the screen while offline loses none of it. */
-const unsaved = new WeakMap<object, Map<string, Editor>>();
-
 export function EditorProvider({ form, children }: { form: Form; children: ReactNode }): ReactNode {
   const api = useApi();
   const cache = useQueryClient();
   const services = useServices();
 
   const [editor] = useState(() => {
-    const waiting = unsaved.get(cache) ?? new Map<string, Editor>();
-    unsaved.set(cache, waiting);
+    const waiting = unsavedEditors(cache);
     const earlier = waiting.get(form.id);
     if (earlier) return earlier;
 
@@ -48,13 +45,7 @@ export function EditorProvider({ form, children }: { form: Form; children: React
     return created;
   });
 
-  useEffect(() => {
-    const stopWatching = services.watchConnection((isOnline) => isOnline && void editor.save());
-    return () => {
-      stopWatching();
-      void editor.save();
-    };
-  }, [editor, services]);
+  useEffect(() => () => void editor.save(), [editor]);
 
   return <Provider value={editor}>{children}</Provider>;
 }

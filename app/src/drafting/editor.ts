@@ -1,5 +1,6 @@
 /** One open form: its draft with undo and redo, what is selected, and saving. */
 import type { Api } from '@intray/core/api/client';
+import type { Input } from '@intray/core/api/routes';
 import type { Form } from '@intray/core/api/routes/forms';
 import { record, redo, startTimeline, undo, type Timeline } from '@intray/core/designing/timeline';
 import type { Design } from '@intray/core/forms/form-file';
@@ -52,7 +53,10 @@ export interface Editor {
   save: () => Promise<void>;
   /** Takes what is on the server. Undo brings the own draft back. */
   reload: () => Promise<void>;
+  showProblems: () => void;
   publish: () => Promise<number>;
+  /** Settings are no part of the draft: they take effect at once. */
+  changeSettings: (settings: Input<'PATCH /forms/{id}'>['body']) => Promise<void>;
 }
 
 function draftOf({ name, definition, workflow }: Form): Draft {
@@ -132,12 +136,18 @@ export function createEditor(opened: Form, api: Api, onSaved: () => void): Edito
       timeline = record(timeline, { draft: saved, selection: undefined });
       announce({ form, saveError: undefined });
     },
+    async changeSettings(body) {
+      await api('PATCH /forms/{id}', { params, body });
+      announce({ form: { ...state.form, ...body } });
+    },
+    showProblems: () => announce({ showsProblems: true }),
     async publish() {
       await save();
       if (state.saveError instanceof Error) throw state.saveError;
-      announce({ showsProblems: true });
       const { revision } = state.form;
       const { version } = await api('POST /forms/{id}/publish', { params, body: { revision } });
+      // Undoing past this point could change a key that is now fixed.
+      timeline = startTimeline(timeline.present);
       const published = await api('GET /forms/{id}', { params });
       announce({
         form: { ...published, ...saved, revision: state.form.revision },

@@ -5,16 +5,20 @@ import { draftIn } from '@intray/core/filling/draft';
 import { createFillingSession, type FillingSession } from '@intray/core/filling/session';
 import { formLanguage } from '@intray/core/forms/form-language';
 import { respondentTexts } from '@intray/core/respondent-texts/catalogue';
+import { wordRefusal } from '@intray/core/respondent-texts/wording';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useQuery } from '@tanstack/react-query';
+import Lock from 'lucide-react-native/icons/lock';
 import { useLayoutEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../platform/services';
 import { Loaded } from '../server/loaded';
 import type { FormsRoutes } from '../shell/routes';
 import { Screen } from '../shell/screen';
+import { useUrlMirror } from '../shell/url-state';
 import { useMe, useMember } from '../sign-in/queries';
 import { useApi } from '../sign-in/session';
+import { EmptyState } from '../ui/empty-state';
 import { FillView } from './fill-view';
 import { LanguageMenu } from './language-menu';
 import { useOutbox } from './outbox';
@@ -41,6 +45,8 @@ function Filling({ form, onBack }: { form: PublicForm; onBack: () => void }): Re
   const session = useFillingSession(form);
   const language = useSyncExternalStore(session.subscribe, () => session.view().voice.language);
   const { languages } = form.definition;
+  const step = useSyncExternalStore(session.subscribe, () => session.view().step);
+  useUrlMirror('step', step, (visited) => visited && session.goTo(visited), Boolean);
   return (
     <Screen
       title={form.organisation.name}
@@ -50,7 +56,11 @@ function Filling({ form, onBack }: { form: PublicForm; onBack: () => void }): Re
         <LanguageMenu variant="quiet" {...{ languages, language }} onChange={session.setLanguage} />
       }
     >
-      <FillView session={session} />
+      {form.closed ? (
+        <EmptyState icon={Lock} title={wordRefusal(form.closed, session.view().voice.texts)} />
+      ) : (
+        <FillView session={session} />
+      )}
     </Screen>
   );
 }

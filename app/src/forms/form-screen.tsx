@@ -1,27 +1,45 @@
 import type { Form } from '@intray/core/api/routes/forms';
+import type { Subject } from '@intray/core/publishing/problems';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Designer } from '../designer/designer';
 import { DraftActions, DraftBadges } from '../drafting/draft-actions';
-import { EditorProvider, useEditorState } from '../drafting/editor-context';
+import { EditorProvider, useEditor, useEditorState } from '../drafting/editor-context';
 import { SaveTrouble } from '../drafting/save-trouble';
 import { PublishButton } from '../publishing/publish-button';
 import { Loaded } from '../server/loaded';
 import type { FormsRoutes } from '../shell/routes';
 import { Screen } from '../shell/screen';
+import { useUrlMirror } from '../shell/url-state';
 import { Bar } from '../ui/header';
 import { Pane } from '../ui/layout';
 import { Tabs } from '../ui/tabs';
 import { useTheme } from '../ui/theme';
 import { useForm } from './queries';
+import { SettingsTab } from './settings-tab';
 import { ShareTab } from './share-tab';
 import { VersionsTab } from './versions-tab';
 
-const TABS = { design: Designer, versions: VersionsTab, share: ShareTab };
+const TABS = { design: Designer, versions: VersionsTab, share: ShareTab, settings: SettingsTab };
 const tabNames = Object.keys(TABS) as (keyof typeof TABS)[];
 
 type Props = NativeStackScreenProps<FormsRoutes, 'Form'>;
+
+/** Where a selection fills the screen, Back returns from it. */
+function SelectionInUrl(): ReactNode {
+  const { isSplit } = useTheme();
+  const editor = useEditor();
+  const selected = useEditorState(
+    ({ selection }) => selection && `${selection.at}.${selection.key}`,
+  );
+  function visit(part: string | undefined): void {
+    const [at, ...key] = part?.split('.') ?? [];
+    editor.select(at ? { at: at as Subject['at'], key: key.join('.') } : undefined);
+  }
+  useUrlMirror('part', selected, visit, (from) => !isSplit && !from);
+  return null;
+}
 
 function OpenForm({ route, navigation }: Props): ReactNode {
   const { t } = useTranslation('forms');
@@ -51,6 +69,7 @@ function OpenForm({ route, navigation }: Props): ReactNode {
         onChange={showTab}
       />
       <SaveTrouble />
+      <SelectionInUrl />
       <Pane>
         <Content />
       </Pane>

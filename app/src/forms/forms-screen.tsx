@@ -12,14 +12,16 @@ import { useLink } from '../shell/links';
 import { to, type FormsRoutes } from '../shell/routes';
 import { Screen } from '../shell/screen';
 import { useSearch } from '../shell/search';
-import { useMay } from '../sign-in/queries';
+import { useMay, useMember } from '../sign-in/queries';
 import { Badge } from '../ui/badge';
+import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import type { Tone } from '../ui/palette';
 import { Table, TableRow, type Column } from '../ui/table';
 import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';
+import { FirstSteps } from './first-steps';
 import { ImportButton } from './import-button';
 import { NewFormDialog } from './new-form-dialog';
 import { useForms } from './queries';
@@ -72,6 +74,18 @@ function FormTable({ forms }: { forms: FormSummary[] }): ReactNode {
   );
 }
 
+function TrialEnded(): ReactNode {
+  const { t } = useTranslation(['server', 'settings']);
+  const link = useLink(to.settingsSection('organisation'));
+  const mayUpgrade = useMay('administer');
+  if (useMember().organisation.plan !== 'expired') return null;
+  return (
+    <Banner isFlush tone="amber" message={t('errors.trial_expired')}>
+      {mayUpgrade && <Button label={t('settings:askForUpgrade')} {...link} />}
+    </Banner>
+  );
+}
+
 export function FormsScreen({
   route,
   navigation,
@@ -106,6 +120,8 @@ export function FormsScreen({
   return (
     <Screen title={t('shell:forms')} actions={Boolean(query.data?.length) && actions}>
       {search.underHeader}
+      <TrialEnded />
+      {mayDesign && <FirstSteps onCreate={() => setIsCreating(true)} />}
       <Loaded query={query}>
         {(forms) =>
           forms.length > 0 ? (

@@ -1,7 +1,9 @@
-import type { Reply } from '@intray/core/api/routes';
 import type { Api } from '@intray/core/api/client';
+import type { Reply } from '@intray/core/api/routes';
 import type { Form, FormSummary, FormVersion, VersionSummary } from '@intray/core/api/routes/forms';
+import type { FirstSteps } from '@intray/core/api/routes/organisations';
 import type { FormFile } from '@intray/core/forms/form-file';
+import { useIsFocused } from '@react-navigation/native';
 import {
   useMutation,
   useQuery,
@@ -17,6 +19,15 @@ export const FORMS = ['forms'];
 export function useForms(): UseQueryResult<FormSummary[]> {
   const api = useApi();
   return useQuery({ queryKey: FORMS, queryFn: async () => (await api('GET /forms')).items });
+}
+
+export function useFirstSteps(): UseQueryResult<FirstSteps> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...FORMS, 'first steps'],
+    queryFn: () => api('GET /organisation/first-steps'),
+    subscribed: useIsFocused(),
+  });
 }
 
 /** Read once on opening. From then on the editor holds the draft. */

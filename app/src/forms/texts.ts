@@ -14,7 +14,12 @@ const en = {
   versionNumber: 'Version {{version}}',
   languageCount_one: '1 language',
   languageCount_other: '{{count}} languages',
-  tabs: { design: 'Design', versions: 'Versions', share: 'Share' },
+  tabs: {
+    design: 'Design',
+    versions: 'Versions',
+    share: 'Share',
+    settings: 'Settings',
+  },
   import: {
     button: 'Import',
     done: 'Form imported',
@@ -38,6 +43,20 @@ const en = {
     open: 'Open the page',
     fillIn: 'Fill in here',
   },
+  settings: {
+    inbox: 'Inbox',
+    readers:
+      'Who can read what arrives in “{{inbox}}”: Administrators, and processors in {{groups}}.',
+    readers_none: 'Only Administrators can read what arrives in “{{inbox}}”.',
+  },
+  firstSteps: {
+    title: 'First steps',
+    create: 'Create a form',
+    publish: 'Add fields and publish it',
+    fill: 'Fill it in once, to try it',
+    invite: 'Invite your colleagues',
+    done: 'Done',
+  },
 };
 
 const de: typeof en = {
@@ -57,7 +76,12 @@ const de: typeof en = {
   versionNumber: 'Version {{version}}',
   languageCount_one: '1 Sprache',
   languageCount_other: '{{count}} Sprachen',
-  tabs: { design: 'Gestalten', versions: 'Versionen', share: 'Teilen' },
+  tabs: {
+    design: 'Gestalten',
+    versions: 'Versionen',
+    share: 'Teilen',
+    settings: 'Einstellungen',
+  },
   import: {
     button: 'Importieren',
     done: 'Formular importiert',
@@ -81,6 +105,20 @@ const de: typeof en = {
     linkHint: 'Wer ihn hat, kann das Formular ohne Konto ausfüllen.',
     open: 'Seite öffnen',
     fillIn: 'Hier ausfüllen',
+  },
+  settings: {
+    inbox: 'Postfach',
+    readers:
+      'Wer lesen kann, was in „{{inbox}}“ eingeht: die Administration und die Sachbearbeitung in {{groups}}.',
+    readers_none: 'Nur die Administration kann lesen, was in „{{inbox}}“ eingeht.',
+  },
+  firstSteps: {
+    title: 'Erste Schritte',
+    create: 'Formular anlegen',
+    publish: 'Felder hinzufügen und veröffentlichen',
+    fill: 'Einmal zur Probe ausfüllen',
+    invite: 'Das Team einladen',
+    done: 'Erledigt',
   },
 };
 

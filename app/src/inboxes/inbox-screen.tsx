@@ -2,9 +2,11 @@ import { CommonActions, StackActions } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import Inbox from 'lucide-react-native/icons/inbox';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../platform/services';
 import { Loaded } from '../server/loaded';
+import { loadMore } from '../server/routes';
 import { to, type InboxesRoutes } from '../shell/routes';
 import { Screen } from '../shell/screen';
 import { useSearch } from '../shell/search';
@@ -16,7 +18,7 @@ import { useTheme } from '../ui/theme';
 import { ItemTable, type Opening } from './item-table';
 import { useInboxes, useItems } from './queries';
 
-const VIEWS = [undefined, 'open', 'unread', 'closed'] as const;
+const VIEWS = [undefined, 'open', 'mine', 'unread', 'closed'] as const;
 
 type Props = NativeStackScreenProps<InboxesRoutes, 'Inbox'>;
 
@@ -28,6 +30,14 @@ function ItemList({ route: { params }, navigation }: Props): ReactNode {
   const items = useItems(inboxId, { q, view, status });
   const search = useSearch(t('search'), q, (text) => navigation.setParams({ q: text }));
   const show = (id: string | undefined): void => navigation.setParams({ submissionId: id });
+
+  // This runs before the address changes, so Back closes the item.
+  const { markStep } = useServices();
+  const wasOpen = useRef(submissionId);
+  useLayoutEffect(() => {
+    if (submissionId && !wasOpen.current) markStep?.();
+    wasOpen.current = submissionId;
+  }, [submissionId, markStep]);
 
   const opening: Opening = (id) => {
     const opened = { ...params, submissionId: id };
@@ -73,9 +83,10 @@ function ItemList({ route: { params }, navigation }: Props): ReactNode {
           ) : (
             <ItemTable
               items={found}
+              shown={inbox?.columns ?? []}
               selectedId={submissionId}
               opening={opening}
-              onEndReached={() => items.hasNextPage && void items.fetchNextPage()}
+              onEndReached={() => loadMore(items)}
             />
           )
         }

@@ -1,5 +1,5 @@
-import { answerAt, type Answer } from '@intray/core/answers/answers';
-import { displayAnswer } from '@intray/core/answers/describe';
+import { displayByKey } from '@intray/core/answers/describe';
+import type { InboxColumn } from '@intray/core/api/routes/inboxes';
 import type { SubmissionSummary } from '@intray/core/api/routes/submissions';
 import { headlineFields } from '@intray/core/inboxes/headline';
 import type { ReactNode } from 'react';
@@ -9,9 +9,12 @@ import { useFormats } from '../shell/formats';
 import { useLink } from '../shell/links';
 import { useReader } from '../submissions/reader';
 import { StatusBadge } from '../submissions/status-badge';
+import { Avatar } from '../ui/avatar';
+import { Row } from '../ui/layout';
 import { Table, TableRow, type Column } from '../ui/table';
 import { Text } from '../ui/text';
 import { radius, themedStyles } from '../ui/theme';
+import { useColumnLabel } from './column-label';
 import { useDesign } from './queries';
 
 /** Where an item's row leads, and how. */
@@ -20,11 +23,12 @@ export type Opening = (id: string) => Parameters<typeof useLink>;
 interface RowProps {
   item: SubmissionSummary;
   columns: Column[];
+  shown: InboxColumn[];
   isSelected: boolean;
   opening: Opening;
 }
 
-function ItemRow({ item, columns, isSelected, opening }: RowProps): ReactNode {
+function ItemRow({ item, columns, shown, isSelected, opening }: RowProps): ReactNode {
   const { t } = useTranslation('inboxes');
   const styles = useStyles();
   const link = useLink(...opening(item.id));
@@ -35,12 +39,15 @@ function ItemRow({ item, columns, isSelected, opening }: RowProps): ReactNode {
 
   const reader = readerOf(design.definition);
   const title = reader.localise(design.definition.title);
-  const headline = headlineFields(design.definition)
-    .flatMap(
-      (field) =>
-        displayAnswer(field, answerAt(item.values, field.key) as Answer | undefined, reader) ?? [],
-    )
-    .join(' · ');
+  const answers = (shown.length > 0 ? shown : headlineFields(design.definition)).map(({ key }) =>
+    displayByKey(design.definition, item.values, key, reader),
+  );
+  const headline = answers.filter(Boolean).join(' · ');
+  const assignee = item.assignee && (
+    <View role="img" aria-label={t('claimedBy', item.assignee)}>
+      <Avatar name={item.assignee.name} />
+    </View>
+  );
   const status = (
     <StatusBadge workflow={design.workflow} status={item.status} localise={reader.staffText} />
   );
@@ -62,9 +69,9 @@ function ItemRow({ item, columns, isSelected, opening }: RowProps): ReactNode {
           {mark}
           {weighted(item.reference)}
         </>,
-        weighted(headline),
-        title,
+        ...(shown.length > 0 ? answers.map(weighted) : [weighted(headline), title]),
         status,
+        assignee,
         age,
       ]}
       compact={{
@@ -76,7 +83,12 @@ function ItemRow({ item, columns, isSelected, opening }: RowProps): ReactNode {
         ),
         titleEnd: age,
         detail: item.reference,
-        detailEnd: status,
+        detailEnd: (
+          <Row gap={1}>
+            {assignee}
+            {status}
+          </Row>
+        ),
       }}
     />
   );
@@ -84,25 +96,36 @@ function ItemRow({ item, columns, isSelected, opening }: RowProps): ReactNode {
 
 interface Props {
   items: SubmissionSummary[];
+  /** The inbox's own columns. */
+  shown: InboxColumn[];
   selectedId: string | undefined;
   opening: Opening;
   onEndReached: () => void;
 }
 
-export function ItemTable({ items, selectedId, opening, onEndReached }: Props): ReactNode {
+export function ItemTable({ items, shown, selectedId, opening, onEndReached }: Props): ReactNode {
   const { t } = useTranslation('inboxes');
-  const columns: Column[] = [
-    { title: t('columns.reference'), width: 144 },
+  const labelOf = useColumnLabel();
+  const own = shown.map((column) => ({
+    title: labelOf(column),
+    isNumeric: column.type === 'number',
+  }));
+  const summary = [
     { title: t('columns.summary'), share: 3 },
     { title: t('columns.form'), share: 2, isQuiet: true },
+  ];
+  const columns: Column[] = [
+    { title: t('columns.reference'), width: 144 },
+    ...(own.length > 0 ? own : summary),
     { title: t('columns.status'), width: 120 },
+    { title: '', width: 24 },
     { title: t('columns.received'), width: 92, isQuiet: true },
   ];
   return (
     <Table
       {...{ columns, items, onEndReached }}
       row={(item) => (
-        <ItemRow {...{ item, columns, opening }} isSelected={item.id === selectedId} />
+        <ItemRow {...{ item, columns, shown, opening }} isSelected={item.id === selectedId} />
       )}
     />
   );

@@ -97,15 +97,17 @@ export function useMarkRead(): UseMutationResult<unknown, Error, string> {
   });
 }
 
-export function usePress({
-  id,
-  revision,
-}: Submission): UseMutationResult<Submission, Error, string> {
+export type Deed = 'claim' | 'release' | { triggerId: string };
+
+export function useDeed({ id, revision }: Submission): UseMutationResult<Submission, Error, Deed> {
   const api = useApi();
   const cache = useQueryClient();
+  const params = { id };
   return useMutation({
-    mutationFn: (triggerId) =>
-      api('POST /submissions/{id}/press', { params: { id }, body: { triggerId, revision } }),
+    mutationFn: (deed) =>
+      typeof deed === 'string'
+        ? api(`POST /submissions/{id}/${deed}`, { params, body: { revision } })
+        : api('POST /submissions/{id}/press', { params, body: { ...deed, revision } }),
     onSuccess: (submission) => cache.setQueryData(submissionKey(id), submission),
     onError: () => cache.invalidateQueries({ queryKey: submissionKey(id) }),
     onSettled: () => void cache.invalidateQueries({ queryKey: INBOXES }),

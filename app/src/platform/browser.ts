@@ -1,12 +1,22 @@
 import type { OutboxEntry } from '@intray/core/outbox/outbox';
 import { getDocumentAsync } from 'expo-document-picker';
 import { createStore, del, set, values } from 'idb-keyval';
-import { v4 as uuid } from 'uuid';
+import { validate as isUuid, v4 as uuid } from 'uuid';
 import { servicesEverywhere } from './everywhere';
 import type { Services } from './services';
 
+/** Reads the link's `org` and `email`, and takes them out of the address bar. */
+function takeArrival(): Services['arrival'] {
+  const url = new URL(location.href);
+  const { org = '', email } = Object.fromEntries(url.searchParams);
+  for (const name of ['org', 'email']) url.searchParams.delete(name);
+  history.replaceState(history.state, '', url);
+  return { email, organisationId: isUuid(org) ? org : undefined };
+}
+
 export function browserServices(): Services {
   return {
+    arrival: takeArrival(),
     ...servicesEverywhere(location.origin),
     storage: sessionStorage,
     outboxOf(userId) {
@@ -29,6 +39,8 @@ export function browserServices(): Services {
     warnOnLeaving(hasUnsavedWork) {
       window.onbeforeunload = hasUnsavedWork ? (event) => event.preventDefault() : null;
     },
+    forgetAddress: () => history.replaceState(null, '', '/'),
+    markStep: () => history.pushState(history.state, ''),
     newId: uuid,
   };
 }

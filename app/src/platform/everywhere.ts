@@ -1,4 +1,4 @@
-import { REQUEST_TIMEOUT_MS } from '@intray/core/api/client';
+import { timeoutFor } from '@intray/core/api/client';
 import { toast } from 'burnt';
 import { setStringAsync } from 'expo-clipboard';
 import { getCalendars, getLocales } from 'expo-localization';
@@ -10,11 +10,18 @@ type Everywhere = Pick<
 >;
 
 /** The services that are the same on phones and in browsers. */
-export function servicesEverywhere(serverUrl: string): Everywhere {
+export function servicesEverywhere(
+  serverUrl: string,
+  headers: Record<string, string> = {},
+): Everywhere {
   return {
     serverUrl,
     transport: (path, request) =>
-      fetch(serverUrl + path, { ...request, signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) }),
+      fetch(serverUrl + path, {
+        ...request,
+        headers: { ...headers, ...request.headers },
+        signal: AbortSignal.timeout(timeoutFor(request.body)),
+      }),
     copy: setStringAsync,
     toast: (title, preset = 'done') =>
       void toast({ title, preset, duration: preset === 'done' ? 3 : 6 }),

@@ -4,6 +4,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { openDatabaseSync } from 'expo-sqlite';
+import { Platform } from 'react-native';
 import { servicesEverywhere } from './everywhere';
 import type { Services } from './services';
 import { sqliteStorage } from './sqlite-storage';
@@ -14,7 +15,9 @@ export function phoneServices(): Services {
   const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
   if (!serverUrl) throw new Error('Build the app with EXPO_PUBLIC_SERVER_URL set');
   return {
-    ...servicesEverywhere(serverUrl),
+    ...servicesEverywhere(serverUrl, {
+      'user-agent': `Intray (${Platform.OS === 'ios' ? 'iOS' : 'Android'})`,
+    }),
     ...sqliteStorage(openDatabaseSync('intray.db')),
     refreshToken: {
       load: () => getItemAsync(REFRESH_TOKEN),

@@ -13,6 +13,8 @@ export interface PickedFile {
 export interface Services {
   serverUrl: string;
   transport: Transport;
+  /** What the link that opened the site said about whom and where it is for. */
+  arrival?: { organisationId?: string; email?: string };
   /** A browser has none: its refresh token is a cookie that scripts cannot read. */
   refreshToken?: { load(): Promise<string | null>; save(token: string | null): Promise<void> };
   /** In a browser, it lasts as long as the tab. */
@@ -27,6 +29,10 @@ export interface Services {
   declareLanguage?(language: string): void;
   /** Has a browser ask before the tab is closed. */
   warnOnLeaving?(hasUnsavedWork: boolean): void;
+  /** Sets a browser's address to the start, since one organisation's screens mean nothing in another. */
+  forgetAddress?: () => void;
+  /** Makes the present address one that a browser's Back returns to, though the screen stays. */
+  markStep?: () => void;
   newId(): string;
   languages: string[];
   timeZone: string;

@@ -1,39 +1,42 @@
-import { hasCode } from '@intray/core/api/problems';
+import { checkDesign } from '@intray/core/publishing/check-design';
 import type { PublishProblem, Subject } from '@intray/core/publishing/problems';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditor, useEditorState } from '../drafting/editor-context';
-import { useServices } from '../platform/services';
-import { problemsOf, useErrorToast } from '../server/errors';
+import { useErrorToast } from '../server/errors';
 import { useMay } from '../sign-in/queries';
+import { useApi } from '../sign-in/session';
 import { Button } from '../ui/button';
 import { ProblemsDialog } from './problems-dialog';
+import { PublishDialog } from './publish-dialog';
 
-export function PublishButton({
-  onShowTab,
-}: {
-  onShowTab: (tab: 'design' | 'share') => void;
-}): ReactNode {
+export function PublishButton({ onShowTab }: { onShowTab: (tab: string) => void }): ReactNode {
   const { t } = useTranslation('publishing');
-  const services = useServices();
-  const showError = useErrorToast();
+  const api = useApi();
   const editor = useEditor();
   const hasChanges = useEditorState(({ form, isSaved }) => form.hasUnpublishedChanges || !isSaved);
-  const { mutate, isPending, error, reset } = useMutation({
-    mutationFn: editor.publish,
-    onSuccess(version) {
-      services.toast(t('published', { version }));
-      if (version === 1) onShowTab('share');
+  const {
+    data: problems,
+    mutate,
+    isPending,
+    reset,
+  } = useMutation({
+    async mutationFn(): Promise<PublishProblem[]> {
+      const [choices] = await Promise.all([api('GET /design-choices'), editor.save()]);
+      const { draft, form } = editor.state();
+      editor.showProblems();
+      return checkDesign(draft, { publishedKeys: form.publishedKeys, choices });
     },
-    onError: (failure) => hasCode(failure, 'not_publishable') || showError(failure),
+    onError: useErrorToast(),
   });
   if (!useMay('publish')) return null;
 
   function show(subject: Subject): void {
     reset();
     onShowTab('design');
-    editor.select(subject);
+    // After the dialog has handed the focus back, so that the faulty box can take it.
+    setTimeout(() => editor.select(subject));
   }
 
   return (
@@ -45,12 +48,11 @@ export function PublishButton({
         isBusy={isPending}
         onPress={() => mutate()}
       />
-      {hasCode(error, 'not_publishable') && (
-        <ProblemsDialog
-          problems={problemsOf(error) as PublishProblem[]}
-          onShow={show}
-          onClose={reset}
-        />
+      {problems?.length === 0 && (
+        <PublishDialog onFirstVersion={() => onShowTab('share')} onClose={reset} />
+      )}
+      {problems && problems.length > 0 && (
+        <ProblemsDialog problems={problems} onShow={show} onClose={reset} />
       )}
     </>
   );

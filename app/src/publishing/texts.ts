@@ -27,6 +27,8 @@ const en = {
     condition_operator: 'Its condition makes a comparison that does not suit the field.',
     condition_value: 'Its condition needs a value that the field can have.',
     too_many_fields: 'A form can have {{limit, number}} fields at most.',
+    too_many_cells:
+      'Repeating sections can hold {{limit, number}} answers in all. Lower the minimum of entries.',
     too_deep: 'Fields can be nested {{limit}} levels deep at most.',
     repeat_in_repeat: 'A repeating section cannot be inside another.',
     too_many_clauses: 'A condition can have {{limit}} parts at most.',
@@ -34,6 +36,8 @@ const en = {
     unknown_state: 'It uses a status that does not exist.',
     unknown_role: 'It names a role that this organisation does not have.',
   } satisfies Record<PublishCode, string>,
+  confirmTitle: 'Publish version {{version}}',
+  confirm: 'Publish now',
 };
 
 const de: typeof en = {
@@ -64,6 +68,8 @@ const de: typeof en = {
     condition_operator: 'Der Vergleich in der Bedingung passt nicht zum Feld.',
     condition_value: 'Die Bedingung braucht einen Wert, den das Feld haben kann.',
     too_many_fields: 'Ein Formular darf höchstens {{limit, number}} Felder haben.',
+    too_many_cells:
+      'Wiederholungsabschnitte fassen zusammen {{limit, number}} Angaben. Senken Sie die Mindestzahl der Einträge.',
     too_deep: 'Felder dürfen höchstens {{limit}} Ebenen tief verschachtelt sein.',
     repeat_in_repeat: 'Ein Wiederholungsabschnitt darf nicht in einem anderen liegen.',
     too_many_clauses: 'Eine Bedingung darf höchstens {{limit}} Teile haben.',
@@ -71,6 +77,8 @@ const de: typeof en = {
     unknown_state: 'Hier wird ein Status verwendet, den es nicht gibt.',
     unknown_role: 'Hier wird eine Rolle genannt, die es in dieser Organisation nicht gibt.',
   },
+  confirmTitle: 'Version {{version}} veröffentlichen',
+  confirm: 'Jetzt veröffentlichen',
 };
 
 export const publishingTexts = { en, de };

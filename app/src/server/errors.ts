@@ -1,4 +1,4 @@
-import { ApiError, type ErrorCode, type Problem } from '@intray/core/api/problems';
+import { ApiError, type ErrorCode, type Problem, type UseKind } from '@intray/core/api/problems';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../platform/services';
 
@@ -13,7 +13,13 @@ export function problemsOf(error: unknown): Problem[] {
 /** An error in words, or nothing if there is none. */
 export function useErrorText(error: unknown): string | undefined {
   const { t } = useTranslation('server');
-  return error ? t(`errors.${codeOf(error)}`) : undefined;
+  if (!error) return undefined;
+  const uses = codeOf(error) === 'in_use' ? problemsOf(error) : [];
+  const places = [...new Set(uses.map(({ code }) => code as UseKind))].map(
+    (kind) =>
+      `${t(`uses.${kind}`)}: ${uses.flatMap(({ code, key }) => (code === kind ? key : [])).join(', ')}`,
+  );
+  return [t(`errors.${codeOf(error)}`), ...places].join('\n');
 }
 
 /** For a failure that has no place of its own on the screen. */

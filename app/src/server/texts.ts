@@ -26,7 +26,26 @@ const en = {
     too_many_requests: 'Too many requests. Wait a minute and try again.',
     internal_error: 'Something went wrong on our side. Try again.',
     unavailable: 'The server cannot be reached. Check your connection and try again.',
+    trial_expired: 'The trial has ended. Upgrade to publish and to receive submissions again.',
+    claimed: 'A colleague has claimed this item.',
+    in_use: 'This cannot be deleted while it is in use.',
+    name_taken: 'This name is taken. Choose another.',
+    last_administrator:
+      'This would leave no Administrator. Make someone else one first, and wait until they have signed in.',
+    last_inbox: 'The organisation needs at least one inbox.',
+    all_staff_is_fixed: 'The group of all staff can only be renamed.',
+    mail_cap:
+      'That is more mail than the organisation may still send today. Try fewer, or try tomorrow.',
   } satisfies Record<ErrorCode, string>,
+  uses: {
+    user: 'People',
+    token: 'API tokens',
+    group: 'Groups',
+    inbox: 'Inboxes',
+    form: 'Forms',
+    workflow: 'Workflows',
+    item: 'Items',
+  },
 };
 
 const de: typeof en = {
@@ -59,6 +78,26 @@ const de: typeof en = {
     internal_error: 'Bei uns ist etwas schiefgegangen. Versuchen Sie es erneut.',
     unavailable:
       'Der Server ist nicht erreichbar. Prüfen Sie Ihre Verbindung und versuchen Sie es erneut.',
+    trial_expired:
+      'Die Testphase ist beendet. Mit einem Upgrade können Sie wieder veröffentlichen und Einsendungen empfangen.',
+    claimed: 'Jemand anderes hat diesen Vorgang übernommen.',
+    in_use: 'Das lässt sich nicht löschen, solange es verwendet wird.',
+    name_taken: 'Dieser Name ist vergeben. Wählen Sie einen anderen.',
+    last_administrator:
+      'Danach gäbe es keine Administration mehr. Geben Sie die Rolle zuerst jemand anderem und warten Sie dessen Anmeldung ab.',
+    last_inbox: 'Die Organisation braucht mindestens ein Postfach.',
+    all_staff_is_fixed: 'Die Gruppe aller Mitarbeitenden lässt sich nur umbenennen.',
+    mail_cap:
+      'So viele E-Mails darf die Organisation heute nicht mehr senden. Versuchen Sie es mit weniger oder morgen.',
+  },
+  uses: {
+    user: 'Personen',
+    token: 'API-Schlüssel',
+    group: 'Gruppen',
+    inbox: 'Postfächer',
+    form: 'Formulare',
+    workflow: 'Abläufe',
+    item: 'Vorgänge',
   },
 };
 

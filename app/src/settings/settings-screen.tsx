@@ -1,55 +1,60 @@
-import { interfaceLanguages } from '@intray/core/languages/interface-languages';
-import LogOut from 'lucide-react-native/icons/log-out';
-import type { ReactNode } from 'react';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { languageName } from '../languages/names';
+import { AuditSection } from '../audit/audit-section';
+import { InboxesSection } from '../inboxes/settings/inboxes-section';
+import { GroupsSection } from '../people/groups-section';
+import { RolesSection } from '../people/roles-section';
+import { TokensSection } from '../people/tokens-section';
+import { UsersSection } from '../people/users-section';
+import { Failure } from '../server/loaded';
 import { OrganisationMenu } from '../shell/account-menus';
+import { NavLink } from '../shell/nav-link';
+import { to, type SettingsRoutes } from '../shell/routes';
 import { Screen } from '../shell/screen';
-import { useMe, useMember, useSetLanguage, useSignOut } from '../sign-in/queries';
-import { Button } from '../ui/button';
-import { Hint } from '../ui/labelled';
-import { Card, Pane, Row, Scroll } from '../ui/layout';
-import { Select } from '../ui/select';
-import { Text } from '../ui/text';
+import { Divider, Scroll } from '../ui/layout';
+import { useTheme } from '../ui/theme';
+import { AccountSection } from './account-section';
+import { OrganisationSection } from './organisation-section';
+import { useSettingsSections, type SectionName } from './sections';
 
-export function SettingsScreen(): ReactNode {
-  const { t } = useTranslation(['settings', 'shell']);
-  const me = useMe();
-  const { trial } = useMember().organisation;
-  const setLanguage = useSetLanguage();
-  const signOut = useSignOut();
-  const languages = interfaceLanguages.map((value) => ({
-    value,
-    label: languageName(value, value),
-  }));
+const screens: Record<SectionName, ComponentType> = {
+  account: AccountSection,
+  organisation: OrganisationSection,
+  users: UsersSection,
+  groups: GroupsSection,
+  roles: RolesSection,
+  inboxes: InboxesSection,
+  api: TokensSection,
+  audit: AuditSection,
+};
+
+/** On a wide screen the sidebar lists the sections. */
+function SectionList(): ReactNode {
   return (
-    <Screen title={t('shell:settings')}>
-      <Pane ground="canvas">
-        <Scroll maxWidth={560}>
-          <Card>
-            <Text variant="strong" level={2}>
-              {t('account')}
-            </Text>
-            <Text>{me.email}</Text>
-            <Select
-              label={t('language')}
-              options={[{ value: null, label: t('deviceLanguage') }, ...languages]}
-              value={me.language}
-              onChange={(language) => setLanguage.mutate(language)}
-            />
-            <Row>
-              <Button label={t('shell:signOut')} icon={LogOut} onPress={() => signOut.mutate()} />
-            </Row>
-          </Card>
-          <Card gap={2}>
-            <Text variant="strong" level={2}>
-              {t('organisation')}
-            </Text>
-            <OrganisationMenu />
-            <Hint>{trial && t('shell:trial', { count: trial.daysLeft })}</Hint>
-          </Card>
-        </Scroll>
-      </Pane>
-    </Screen>
+    <Scroll gap={1}>
+      <OrganisationMenu />
+      <Divider />
+      {useSettingsSections().map(({ name, ...link }) => (
+        <NavLink key={name} {...link} destination={to.settingsSection(name)} isCurrent={false} />
+      ))}
+    </Scroll>
   );
+}
+
+export default function SettingsScreen({
+  route,
+}: NativeStackScreenProps<SettingsRoutes, 'Settings' | 'SettingsSection'>): ReactNode {
+  const { t } = useTranslation('shell');
+  const { isCompact } = useTheme();
+  const asked = route.params?.section ?? (isCompact ? undefined : 'account');
+  const section = useSettingsSections().find(({ name }) => name === asked);
+  if (!section)
+    return (
+      <Screen title={t('settings')}>
+        {asked ? <Failure code="forbidden" /> : <SectionList />}
+      </Screen>
+    );
+  const Section = screens[section.name];
+  return <Section />;
 }

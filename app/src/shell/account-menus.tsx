@@ -24,7 +24,11 @@ export function OrganisationMenu(): ReactNode {
     isChosen: id === organisation.id,
     onPress: () => enter.mutate(id),
   }));
-  const founding = { label: t('newOrganisation'), icon: Plus, onPress: () => setIsFounding(true) };
+  const founding = useMe().mayFound && {
+    label: t('newOrganisation'),
+    icon: Plus,
+    onPress: () => setIsFounding(true),
+  };
 
   return (
     <>

@@ -1,4 +1,4 @@
-/** Times, counts and language names, in the interface's language and the organisation's time zone. */
+/** Times and counts, in the interface's language and the organisation's time zone. */
 import { daysBetween } from '@intray/core/calendar/days';
 import { dayIn } from '@intray/core/calendar/time-zones';
 import { limits } from '@intray/core/limits';

@@ -3,6 +3,7 @@ import { interfaceLanguageFor } from '@intray/core/languages/interface-languages
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { saveDrafts } from '../drafting/unsaved';
 import { OutboxProvider } from '../filling/outbox';
 import { useServices } from '../platform/services';
 import { createCache } from '../server/cache';
@@ -16,7 +17,12 @@ import { Navigator } from './navigator';
 /** Whatever was read goes with this component: on signing out, and on changing organisation. */
 function OwnCache({ children }: { children: ReactNode }): ReactNode {
   const [cache] = useState(createCache);
+  const services = useServices();
   useEffect(() => () => cache.clear(), [cache]);
+  useEffect(
+    () => services.watchConnection((isOnline) => isOnline && void saveDrafts(cache)),
+    [services, cache],
+  );
   return <QueryClientProvider client={cache}>{children}</QueryClientProvider>;
 }
 
@@ -33,7 +39,7 @@ function SignedIn(): ReactNode {
   }, [i18n, language]);
 
   if (!me) return isFetching ? <Loading /> : <SignInUnavailable onRetry={() => void refetch()} />;
-  if (!me.member) return <FirstOrganisation email={me.email} />;
+  if (!me.member) return <FirstOrganisation {...me} />;
   return (
     <MeProvider value={me}>
       <OutboxProvider>

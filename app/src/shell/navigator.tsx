@@ -6,7 +6,6 @@ import { lazy, Suspense, type ComponentType, type ReactElement, type ReactNode }
 import { FormsScreen } from '../forms/forms-screen';
 import { InboxScreen } from '../inboxes/inbox-screen';
 import { InboxesScreen } from '../inboxes/inboxes-screen';
-import { SettingsScreen } from '../settings/settings-screen';
 import { Loading } from '../ui/empty-state';
 import { useTheme } from '../ui/theme';
 import { BottomTabs } from './bottom-tabs';
@@ -21,6 +20,7 @@ import { useSections } from './sections';
 import { Sidebar } from './sidebar';
 
 const FormScreen = lazy(() => import('../forms/form-screen'));
+const SettingsScreen = lazy(() => import('../settings/settings-screen'));
 const FillScreen = lazy(() => import('../filling/fill-screen'));
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -52,6 +52,7 @@ const stacks: Record<keyof TabRoutes, ComponentType> = {
   SettingsTab: () => (
     <Settings.Navigator {...stack}>
       <Settings.Screen name="Settings" component={SettingsScreen} />
+      <Settings.Screen name="SettingsSection" component={SettingsScreen} />
     </Settings.Navigator>
   ),
 };

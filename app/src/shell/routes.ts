@@ -14,7 +14,8 @@ export type InboxesRoutes = {
 };
 
 export type SettingsRoutes = {
-  Settings: undefined;
+  Settings: { section?: undefined } | undefined;
+  SettingsSection: { section: string; q?: string; kind?: string };
 };
 
 export type TabRoutes = {
@@ -35,7 +36,10 @@ export const linking: LinkingOptions<TabRoutes> = {
         initialRouteName: 'Inboxes',
         screens: { Inboxes: 'inboxes', Inbox: 'inboxes/:inboxId/:submissionId?' },
       },
-      SettingsTab: { screens: { Settings: 'settings' } },
+      SettingsTab: {
+        initialRouteName: 'Settings',
+        screens: { Settings: 'settings', SettingsSection: 'settings/:section' },
+      },
     },
   },
 };
@@ -61,6 +65,10 @@ export const to = {
   inbox: (params: InboxesRoutes['Inbox']): Destination => ({
     screen: 'InboxesTab',
     params: { ...ON_TOP, screen: 'Inbox', params },
+  }),
+  settingsSection: (section: string): Destination => ({
+    screen: 'SettingsTab',
+    params: { ...ON_TOP, screen: 'SettingsSection', params: { section } },
   }),
   settings: (): Destination => ({
     screen: 'SettingsTab',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useInboxes } from '../inboxes/queries';
+import { useSettingsSections } from '../settings/sections';
 import { useMember } from '../sign-in/queries';
 import { Text } from '../ui/text';
 import { themedStyles } from '../ui/theme';
@@ -27,6 +28,17 @@ function InboxLinks({ currentId }: { currentId: string | undefined }): ReactNode
   ));
 }
 
+function SettingsLinks({ current }: { current: string | undefined }): ReactNode {
+  return useSettingsSections().map(({ name, label }) => (
+    <NavLink
+      key={name}
+      label={label}
+      destination={to.settingsSection(name)}
+      isCurrent={name === current}
+    />
+  ));
+}
+
 export function Sidebar({ state }: { state: NavigationState }): ReactNode {
   const { t } = useTranslation('shell');
   const styles = useStyles();
@@ -46,9 +58,12 @@ export function Sidebar({ state }: { state: NavigationState }): ReactNode {
             <NavLink
               {...{ label, icon }}
               destination={home}
-              isCurrent={home.screen === here.tab && !here.inboxId}
+              isCurrent={home.screen === here.tab && !here.inboxId && !here.section}
             />
             {home.screen === 'InboxesTab' && <InboxLinks currentId={here.inboxId} />}
+            {home.screen === 'SettingsTab' && here.tab === home.screen && (
+              <SettingsLinks current={here.section} />
+            )}
           </Fragment>
         ))}
       </ScrollView>

@@ -4,18 +4,20 @@ import {
   interfaceLanguages,
 } from '@intray/core/languages/interface-languages';
 import { createInstance, type i18n } from 'i18next';
+import { auditTexts } from '../audit/texts';
 import { conditionTexts } from '../conditions/texts';
 import { designerTexts } from '../designer/texts';
 import { draftingTexts } from '../drafting/texts';
-import { submissionTexts } from '../submissions/texts';
 import { formTexts } from '../forms/texts';
 import { inboxTexts } from '../inboxes/texts';
 import { languageTexts } from '../languages/texts';
+import { peopleTexts } from '../people/texts';
 import type { Services } from '../platform/services';
 import { publishingTexts } from '../publishing/texts';
 import { serverTexts } from '../server/texts';
 import { settingsTexts } from '../settings/texts';
 import { signInTexts } from '../sign-in/texts';
+import { submissionTexts } from '../submissions/texts';
 import { uiTexts } from '../ui/texts';
 import { shellTexts } from './texts';
 
@@ -32,6 +34,8 @@ export const texts = {
   drafting: draftingTexts,
   inboxes: inboxTexts,
   submissions: submissionTexts,
+  people: peopleTexts,
+  audit: auditTexts,
   settings: settingsTexts,
 };
 

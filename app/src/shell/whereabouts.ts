@@ -2,6 +2,7 @@ import type { NavigationState } from '@react-navigation/native';
 import type { InboxesRoutes } from './routes';
 
 export interface Whereabouts extends Partial<InboxesRoutes['Inbox']> {
+  section?: string;
   tab: string | undefined;
   screen: string | undefined;
 }

@@ -1,3 +1,4 @@
+import type { Me } from '@intray/core/api/routes/sign-in';
 import { limits } from '@intray/core/limits';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
@@ -47,14 +48,17 @@ function useFounding(): { field: TextFieldProps; button: ButtonProps } {
   };
 }
 
-export function FirstOrganisation({ email }: { email: string }): ReactNode {
+export function FirstOrganisation({ email, mayFound }: Pick<Me, 'email' | 'mayFound'>): ReactNode {
   const { t } = useTranslation(['signIn', 'shell']);
   const { field, button } = useFounding();
   const signOut = useSignOut();
   return (
-    <Welcome title={t('foundTitle')} lead={t('foundLead')}>
-      <TextField {...field} />
-      <Button {...button} />
+    <Welcome
+      title={mayFound ? t('foundTitle') : t('noOrganisation')}
+      lead={mayFound ? t('foundLead') : undefined}
+    >
+      {mayFound && <TextField {...field} />}
+      {mayFound && <Button {...button} />}
       <Hint>{t('joinInstead', { email })}</Hint>
       <Button variant="link" label={t('shell:signOut')} onPress={() => signOut.mutate()} />
     </Welcome>

@@ -7,6 +7,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { saveDrafts } from '../drafting/unsaved';
 import { useErrorToast } from '../server/errors';
 import { requiredContext } from '../ui/required-context';
 import { useApi, useSession } from './session';
@@ -15,7 +16,7 @@ export const ME = ['me'];
 
 export function useMeQuery(): UseQueryResult<Me> {
   const api = useApi();
-  return useQuery({ queryKey: ME, queryFn: () => api('GET /me') });
+  return useQuery({ queryKey: ME, queryFn: () => api('GET /me'), refetchInterval: 60_000 });
 }
 
 export const [MeProvider, useMe] = requiredContext<Me>('Me');
@@ -30,21 +31,20 @@ export function useMay(ability: Ability): boolean {
   return may(useMember(), ability);
 }
 
-export function useSetLanguage(): UseMutationResult<unknown, Error, Me['language']> {
-  const api = useApi();
+export function useEnterOrganisation(): UseMutationResult<void, Error, string> {
+  const session = useSession();
   const cache = useQueryClient();
   return useMutation({
-    mutationFn: (language) => api('PATCH /me', { body: { language } }),
-    onSuccess: () => cache.invalidateQueries({ queryKey: ME }),
+    mutationFn: (id) => saveDrafts(cache).then(() => session.enter(id)),
     onError: useErrorToast(),
   });
 }
 
-export function useEnterOrganisation(): UseMutationResult<void, Error, string> {
-  const session = useSession();
-  return useMutation({ mutationFn: (id) => session.enter(id), onError: useErrorToast() });
-}
-
 export function useSignOut(): UseMutationResult<void, Error, void> {
-  return useMutation({ mutationFn: useSession().signOut, onError: useErrorToast() });
+  const session = useSession();
+  const cache = useQueryClient();
+  return useMutation({
+    mutationFn: () => saveDrafts(cache).then(session.signOut),
+    onError: useErrorToast(),
+  });
 }

@@ -30,7 +30,14 @@ export function useApi(): Api {
   return useSession().api;
 }
 
-export function createSession({ transport, storage, refreshToken: keeper }: Services): Session {
+export function createSession({
+  transport,
+  storage,
+  refreshToken: keeper,
+  arrival,
+  forgetAddress,
+}: Services): Session {
+  if (arrival?.organisationId) storage.setItem(ORGANISATION, arrival.organisationId);
   const signedOutApi = createApi(transport);
   const listeners = new Set<() => void>();
   let state: SessionState = { status: 'starting' };
@@ -39,6 +46,7 @@ export function createSession({ transport, storage, refreshToken: keeper }: Serv
 
   function become(next: SessionState): void {
     if (next.status === state.status && next.identity === state.identity) return;
+    if (state.identity && next.identity) forgetAddress?.();
     state = next;
     for (const listener of listeners) listener();
   }
@@ -99,7 +107,16 @@ export function createSession({ transport, storage, refreshToken: keeper }: Serv
     },
     async signIn(email, code) {
       const refreshBy = keeper ? 'token' : 'cookie';
-      await adopt(await signedOutApi('POST /auth/verify', { body: { email, code, refreshBy } }));
+      await adopt(
+        await signedOutApi('POST /auth/verify', {
+          body: {
+            email,
+            code,
+            refreshBy,
+            organisationId: storage.getItem(ORGANISATION) ?? undefined,
+          },
+        }),
+      );
     },
     enter: refresh,
     async signOut() {

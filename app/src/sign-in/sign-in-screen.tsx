@@ -110,7 +110,10 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }): Rea
 }
 
 export function SignInScreen(): ReactNode {
-  const [{ email, isSent }, setProgress] = useState({ email: '', isSent: false });
+  const [{ email, isSent }, setProgress] = useState({
+    email: useServices().arrival?.email ?? '',
+    isSent: false,
+  });
   return isSent ? (
     <CodeStep email={email} onBack={() => setProgress({ email, isSent: false })} />
   ) : (

@@ -20,6 +20,7 @@ const en = {
   nameMissing: 'Enter a name',
   create: 'Create organisation',
   joinInstead: 'To join one that exists, ask its Administrator to invite {{email}}.',
+  noOrganisation: 'You are in no organisation',
 };
 
 const de: typeof en = {
@@ -45,6 +46,7 @@ const de: typeof en = {
   create: 'Organisation anlegen',
   joinInstead:
     'Um einer bestehenden beizutreten, bitten Sie deren Administration, {{email}} einzuladen.',
+  noOrganisation: 'Sie gehören zu keiner Organisation',
 };
 
 export const signInTexts = { en, de };

@@ -5,6 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import GitBranch from 'lucide-react-native/icons/git-branch';
 import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
 import Send from 'lucide-react-native/icons/send';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,7 +18,10 @@ import { flex, Row, Stack } from '../ui/layout';
 import { Text } from '../ui/text';
 import { useReader } from './reader';
 
-function useWording({ definition, workflow }: Design): (entry: HistoryEntry) => [Glyph, string] {
+export function useWording({
+  definition,
+  workflow,
+}: Design): (entry: HistoryEntry) => [Glyph, string] {
   const { t } = useTranslation('submissions');
   const { staffText } = useReader()(definition);
   const sentence = useSentence();
@@ -25,14 +29,16 @@ function useWording({ definition, workflow }: Design): (entry: HistoryEntry) => 
 
   return (entry) => {
     if (entry.event === 'submitted') return [Send, t('submitted', { version: entry.version })];
+    const actor = {
+      context: entry.actor?.id === me.id ? ('you' as const) : undefined,
+      name: entry.actor?.name ?? '',
+    };
+    if (entry.event === 'claimed' || entry.event === 'released')
+      return [UserCheck, t(entry.event, actor)];
     const trigger = workflow.triggers.find(({ id }) => id === entry.triggerId);
 
     if (entry.event === 'buttonPressed') {
-      const context = entry.actor?.id === me.id ? 'you' : undefined;
-      return [
-        MousePointerClick,
-        t('pressed', { context, name: entry.actor?.name ?? '', button: staffText(trigger?.label) }),
-      ];
+      return [MousePointerClick, t('pressed', { ...actor, button: staffText(trigger?.label) })];
     }
 
     const status = staffText(findState(workflow, entry.to)?.label) || entry.to;

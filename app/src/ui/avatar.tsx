@@ -6,7 +6,7 @@ import { radius, themedStyles } from './theme';
 function initialsOf(name: string): string {
   const words = name
     .replace(/@.*/, '')
-    .split(/[\s._-]+/)
+    .split(/[\s._&+-]+/)
     .filter(Boolean);
   const letters = words.length > 1 ? words.map((word) => [...word][0]) : [...(words[0] ?? '')];
   return letters.slice(0, 2).join('').toUpperCase();

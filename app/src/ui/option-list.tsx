@@ -43,7 +43,9 @@ export function OptionList({ role, label, picks, onClose }: Props): ReactNode {
   function choose(pick: Pick | undefined): void {
     if (!pick) return;
     onClose();
-    pick.onPress();
+    // Closing hands the focus back to the opener. A command comes after that, and may move it on.
+    if (role === 'menu') setTimeout(pick.onPress);
+    else pick.onPress();
   }
 
   function moveFocus(key: string, from: number, event: { preventDefault(): void }): void {

@@ -20,24 +20,25 @@ export function ParsedField<Value>({
   ...field
 }: Props<Value>): ReactNode {
   const [typing, setTyping] = useState<{ text: string; value: Value; error?: string }>();
-  const [hasFocus, setHasFocus] = useState(false);
+  const [atFocus, setAtFocus] = useState<{ value: Value }>();
   // When the value changes from outside, as by Undo, what was typed no longer stands for it.
   const current = typing?.value === value ? typing : undefined;
 
   function type(text: string): void {
-    const reading = parse(text);
-    setTyping({ text, value, ...reading });
-    if ('value' in reading && reading.value !== value) onChange(reading.value);
+    // On the way to a refused 6000 lies 600, which must not be what stays.
+    const reading = { text, value, ...atFocus, ...parse(text) };
+    setTyping(reading);
+    if (reading.value !== value) onChange(reading.value);
   }
 
   return (
     <TextField
       {...field}
       value={current?.text ?? spell(value)}
-      error={(!hasFocus && current?.error) || field.error}
+      error={(!atFocus && current?.error) || field.error}
       onChange={type}
-      onFocus={() => setHasFocus(true)}
-      onBlur={() => setHasFocus(false)}
+      onFocus={() => setAtFocus({ value })}
+      onBlur={() => setAtFocus(undefined)}
     />
   );
 }

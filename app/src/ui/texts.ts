@@ -11,6 +11,14 @@ const en = {
   retry: 'Try again',
   yes: 'Yes',
   no: 'No',
+  save: 'Save',
+  saved: 'Saved',
+  delete: 'Delete',
+  deleted: 'Deleted',
+  name: 'Name',
+  nameMissing: 'Enter a name',
+  remove: 'Remove {{name}}',
+  moveUp: 'Move {{name}} up',
 };
 
 const de: typeof en = {
@@ -26,6 +34,14 @@ const de: typeof en = {
   retry: 'Erneut versuchen',
   yes: 'Ja',
   no: 'Nein',
+  save: 'Speichern',
+  saved: 'Gespeichert',
+  delete: 'Löschen',
+  deleted: 'Gelöscht',
+  name: 'Name',
+  nameMissing: 'Geben Sie einen Namen ein',
+  remove: '{{name}} entfernen',
+  moveUp: '{{name}} nach oben',
 };
 
 export const uiTexts = { en, de };

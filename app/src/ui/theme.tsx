@@ -1,3 +1,4 @@
+import { remembered } from '@intray/core/remembered';
 import { useMemo, type ReactNode } from 'react';
 import { Platform, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { dark, light, type Palette } from './palette';
@@ -44,11 +45,8 @@ export function DeviceTheme({ children }: { children: ReactNode }): ReactNode {
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   describe: (theme: Theme) => Styles,
 ): () => Styles {
-  const sheets = new WeakMap<Theme, Styles>();
+  const sheetFor = remembered((theme: Theme) => StyleSheet.create(describe(theme)));
   return function useStyles() {
-    const theme = useTheme();
-    const sheet = sheets.get(theme) ?? StyleSheet.create(describe(theme));
-    sheets.set(theme, sheet);
-    return sheet;
+    return sheetFor(useTheme());
   };
 }

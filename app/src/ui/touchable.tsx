@@ -24,6 +24,11 @@ export interface TouchableProps
   ref?: Ref<View>;
 }
 
+/** The second click of a double click, which may land on whatever the first one brought up. */
+export function isSecondClick(event: GestureResponderEvent | undefined): boolean {
+  return ((event?.nativeEvent as { detail?: number } | undefined)?.detail ?? 1) > 1;
+}
+
 /** The ground of everything that can be pressed. It shows hover, press and selection. */
 export function Touchable({
   isSelected,

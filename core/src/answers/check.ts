@@ -5,18 +5,14 @@ import type { Definition, Question } from '../forms/schema';
 import type { Notation } from '../notation/notation';
 import type { RuleContext } from '../questions/question-type';
 import { typeOf } from '../questions/question-types';
+import { remembered } from '../remembered';
 import { isEmpty, type Answers, type Given } from './answers';
 import { decide, rowLimits, type Shown, type ShownQuestion, type ShownRepeat } from './decide';
 import type { AnswerProblem, Fault } from './faults';
 
 export type Circumstances = Omit<RuleContext, 'answerTo'>;
 
-const schemas = new WeakMap<Question, Schema | undefined>();
-
-function schemaOf(field: Question): Schema | undefined {
-  if (!schemas.has(field)) schemas.set(field, typeOf(field).rules?.(field));
-  return schemas.get(field);
-}
+const schemaOf = remembered((field: Question): Schema | undefined => typeOf(field).rules?.(field));
 
 function faultOf(shown: ShownQuestion, circumstances: Circumstances): Fault | undefined {
   const { field, value, fault, scope } = shown;

@@ -4,6 +4,7 @@
  */
 import { holds } from '../conditions/holds';
 import type { Scope } from '../conditions/scope';
+import { countFields } from '../forms/fields';
 import type { Definition, Field, Note, Page, Question, Section } from '../forms/schema';
 import { limits } from '../limits';
 import type { Notation } from '../notation/notation';
@@ -52,12 +53,17 @@ export interface Decision {
 interface Pass extends Scope {
   given: Given;
   notation: Notation | undefined;
+  room: { cells: number };
 }
 
-export function rowLimits({ repeat, required }: Section): { min: number; max: number } {
+export function rowLimits({ repeat, required, fields }: Section): { min: number; max: number } {
   return {
     min: Math.max(repeat?.min ?? 0, required ? 1 : 0),
-    max: Math.min(repeat?.max ?? Infinity, limits.rows),
+    max: Math.min(
+      repeat?.max ?? Infinity,
+      limits.rows,
+      Math.floor(limits.cells / countFields(fields)),
+    ),
   };
 }
 
@@ -92,9 +98,12 @@ function decideRepeat(field: Section, pass: Pass): ShownRepeat {
   const refused = (fault: Fault): ShownRepeat => ({ kind: 'repeat', field, rows: [], fault });
   const givenRows = answerAt(pass.given, field.key) ?? [];
   if (!isRowList(givenRows)) return refused({ code: 'wrong_type' });
-  if (givenRows.length > limits.rows) {
-    return refused({ code: 'too_many_rows', limit: rowLimits(field).max });
+  const width = countFields(field.fields) || 1;
+  const mostRows = Math.min(limits.rows, Math.floor(pass.room.cells / width));
+  if (givenRows.length > mostRows) {
+    return refused({ code: 'too_many_rows', limit: Math.min(mostRows, rowLimits(field).max) });
   }
+  pass.room.cells -= givenRows.length * width;
 
   const stored: Answers[] = [];
   const rows = givenRows.map((given, index) => {
@@ -127,7 +136,7 @@ function decideFields(fields: Field[], pass: Pass): Shown[] {
 
 /** With a notation, numbers and dates are read as typed in it; without, as JSON values. */
 export function decide(definition: Definition, given: Given, notation?: Notation): Decision {
-  const pass: Pass = { definition, values: {}, given, notation };
+  const pass: Pass = { definition, values: {}, given, notation, room: { cells: limits.cells } };
   const pages: ShownPage[] = [];
   for (const page of definition.pages) {
     const fields = holds(page.visibleIf, pass) ? decideFields(page.fields, pass) : [];

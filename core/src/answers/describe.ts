@@ -1,8 +1,10 @@
 /** Answers written out for people, for "Check your answers" and for the clerk alike. */
-import type { Question } from '../forms/schema';
+import { answersTo } from '../conditions/scope';
+import { findField, isQuestion } from '../forms/fields';
+import type { Definition, Question } from '../forms/schema';
 import type { Reader } from '../questions/question-type';
 import { typeOf } from '../questions/question-types';
-import type { Answer } from './answers';
+import type { Answer, Answers } from './answers';
 import type { Shown, ShownPage } from './decide';
 
 export type Line =
@@ -23,6 +25,22 @@ export function displayAnswer(
   const type = typeOf(field);
   const value = answer ?? type.unanswered;
   return value === undefined ? undefined : type.display(value, field, reader);
+}
+
+/** One line for a key: empty if this version lacks it, and the rows' answers in turn if it repeats. */
+export function displayByKey(
+  definition: Definition,
+  values: Answers,
+  key: string,
+  reader: Reader,
+): string {
+  const field = findField(definition, key)?.field;
+  if (!field || !isQuestion(field)) return '';
+  const answers = answersTo(key, { definition, values }).filter((answer) => answer !== undefined);
+  return answers
+    .map((answer) => displayAnswer(field, answer, reader))
+    .join('\n')
+    .replace(/\n+/g, ', ');
 }
 
 export function rowLabel(sectionLabel: string, index: number): string {
@@ -58,11 +76,16 @@ function linesOf(fields: Shown[], reader: Reader): Line[] {
   });
 }
 
-export function describePages(pages: ShownPage[], reader: Reader): DescribedPage[] {
+/** `standIn` names a page that has no heading. */
+export function describePages(
+  pages: ShownPage[],
+  reader: Reader,
+  standIn: (index: number) => string = () => '',
+): DescribedPage[] {
   return pages
-    .map(({ page, fields }) => ({
+    .map(({ page, fields }, index) => ({
       key: page.key,
-      label: reader.localise(page.label),
+      label: reader.localise(page.label) || standIn(index),
       lines: linesOf(fields, reader),
     }))
     .filter(({ lines }) => lines.length > 0);

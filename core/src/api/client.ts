@@ -4,7 +4,10 @@ import type { Input, Reply, RouteName } from './routes';
 
 export const API_ROOT = '/api/v1';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+/** Ten seconds, and as long again as the body takes at 20 KB a second. */
+export function timeoutFor(body: { length: number } = ''): number {
+  return 10_000 + Math.ceil(body.length / 20);
+}
 
 /** The part of `fetch` that the client needs. The caller adds the server's address and a time-out. */
 export type Transport = (

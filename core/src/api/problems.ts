@@ -1,11 +1,23 @@
+import type { HistoryEntry } from './routes/submissions';
+
 /** The one catalogue of errors. The server sends a code; clients word it in the reader's language. */
 const catalogue = {
   malformed_request: { status: 400, title: 'The request cannot be read' },
   not_signed_in: { status: 401, title: 'Sign in first' },
   wrong_code: { status: 401, title: 'The code is wrong, used or expired' },
+  trial_expired: {
+    status: 402,
+    title: 'The trial has ended. Upgrade to publish and to receive submissions',
+  },
   forbidden: { status: 403, title: 'You do not have permission to do this' },
   not_found: { status: 404, title: 'Not found' },
   stale_revision: { status: 409, title: 'Someone else changed this in the meantime' },
+  claimed: { status: 409, title: 'Someone else has claimed this item' },
+  in_use: { status: 409, title: 'This is in use' },
+  name_taken: { status: 409, title: 'This name is taken' },
+  last_administrator: { status: 409, title: 'The organisation would have no Administrator left' },
+  last_inbox: { status: 409, title: 'The organisation would have no inbox left' },
+  all_staff_is_fixed: { status: 409, title: 'The group of all staff can only be renamed' },
   id_reused: { status: 409, title: 'This id was already used for other answers' },
   button_unavailable: { status: 409, title: 'This button does not apply to the item' },
   version_retired: { status: 410, title: 'This version of the form no longer takes submissions' },
@@ -16,10 +28,13 @@ const catalogue = {
   form_over_limit: { status: 422, title: 'The form is past a limit' },
   not_publishable: { status: 422, title: 'The form is not ready to be published' },
   too_many_codes: { status: 429, title: 'Too many codes were requested for this address' },
+  mail_cap: { status: 429, title: "The organisation has reached today's limit for mail" },
   too_many_requests: { status: 429, title: 'Too many requests' },
   internal_error: { status: 500, title: 'Something went wrong on the server' },
   unavailable: { status: 503, title: 'The service is unavailable, try again' },
 } as const;
+
+const MOST_PROBLEMS = 500;
 
 export type ErrorCode = keyof typeof catalogue;
 
@@ -35,6 +50,9 @@ export interface Problem {
   message?: string;
 }
 
+/** The codes of an `in_use` error's problems. Each one's key is the name of what uses it. */
+export type UseKind = 'user' | 'token' | 'group' | 'inbox' | 'form' | 'workflow' | 'item';
+
 /** RFC 9457. */
 export interface ProblemDocument {
   type: string;
@@ -43,6 +61,8 @@ export interface ProblemDocument {
   code: ErrorCode;
   detail?: string;
   problems?: Problem[];
+  /** What happened to an item after the revision that the request named. */
+  changes?: HistoryEntry[];
 }
 
 /** Thrown by a handler to refuse a request, and by the client when one was refused. */
@@ -52,12 +72,13 @@ export class ApiError extends Error {
 
   constructor(
     code: ErrorCode,
-    more: Pick<ProblemDocument, 'detail' | 'problems'> = {},
+    more: Pick<ProblemDocument, 'detail' | 'problems' | 'changes'> = {},
     options?: ErrorOptions,
   ) {
     super(more.detail ?? catalogue[code].title, options);
     this.code = code;
     this.document = { type: `urn:intray:problem:${code}`, ...catalogue[code], code, ...more };
+    this.document.problems &&= this.document.problems.slice(0, MOST_PROBLEMS);
   }
 }
 

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { formRoutes } from './routes/forms';
 import { inboxRoutes } from './routes/inboxes';
 import { organisationRoutes } from './routes/organisations';
+import { peopleRoutes } from './routes/people';
 import { respondentRoutes } from './routes/respondents';
 import { signInRoutes } from './routes/sign-in';
 import { submissionRoutes } from './routes/submissions';
@@ -10,6 +11,7 @@ import { submissionRoutes } from './routes/submissions';
 export const routes = {
   ...signInRoutes,
   ...organisationRoutes,
+  ...peopleRoutes,
   ...formRoutes,
   ...respondentRoutes,
   ...inboxRoutes,

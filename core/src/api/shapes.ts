@@ -7,6 +7,8 @@ import { limits } from '../limits';
 
 export const id = z.guid().toLowerCase();
 
+export const ids = z.array(id).max(1_000);
+
 export const byId = z.object({ id });
 
 export const instant = z.iso.datetime();
@@ -25,6 +27,23 @@ export const emailAddress = z
 
 /** Answers that were checked when they were stored. */
 export const storedAnswers = z.record(z.string(), z.unknown()) as z.ZodType<Answers, Answers>;
+
+export const search = storableString.trim().max(limits.nameLength);
+
+export const named = z.object({ id, name: z.string() });
+
+export type Named = z.infer<typeof named>;
+
+export const paging = z.object({
+  limit: z.coerce.number<number>().int().min(1).max(200).default(50),
+  cursor: z.string().max(4_000).optional().describe("The previous page's `next`"),
+});
+
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), next: z.string().nullable() });
+}
 
 export function listOf<Item extends z.ZodType>(
   item: Item,

@@ -1,5 +1,5 @@
 /** What a form, a page, a field and an option look like when they are first added. */
-import type { FormFile } from '../forms/form-file';
+import type { Design, FormFile } from '../forms/form-file';
 import type { Definition, Field, FieldOf, Option, Page } from '../forms/schema';
 import { freeKey } from './keys';
 import { publishedOptions, takenKeys, type Published } from './rename';
@@ -35,9 +35,9 @@ export function kindOf(field: Field): FieldKind {
   return field.type;
 }
 
-export function newField(kind: FieldKind, definition: Definition, published: Published): Field {
+export function newField(kind: FieldKind, design: Design, published: Published): Field {
   const blank = blanks[kind];
-  return { key: freeKey(blank.type, takenKeys(definition, published)), ...blank };
+  return { key: freeKey(blank.type, takenKeys(design, published)), ...blank };
 }
 
 export function newOption(field: FieldOf<'choice'>, published: Published): Option {

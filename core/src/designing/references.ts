@@ -53,6 +53,20 @@ function keysReadBy(field: Field): string[] {
   return [...keysIn(field.visibleIf), ...limitKeys];
 }
 
+export function allClauses({ definition, workflow }: Design): Clause[] {
+  const owners = [...definition.pages, ...allFields(definition).map(({ field }) => field)];
+  return [
+    ...owners.map(({ visibleIf }) => visibleIf),
+    ...workflow.triggers.map(({ condition }) => condition),
+  ].flatMap(clausesOf);
+}
+
+/** Includes the keys of deleted fields, whose references a new field must not inherit. */
+export function referencedKeys(design: Design): string[] {
+  const read = allFields(design.definition).flatMap(({ field }) => keysReadBy(field));
+  return [...read, ...allClauses(design).map(({ fieldKey }) => fieldKey)];
+}
+
 /** A field's key, and those of all that it contains. */
 export function keysWithin(field: Field): string[] {
   return [field.key, ...(field.type === 'section' ? field.fields.flatMap(keysWithin) : [])];

@@ -2,28 +2,30 @@
 import type { PublishedKey } from '../api/routes/forms';
 import { allFields, findField } from '../forms/fields';
 import type { Design } from '../forms/form-file';
-import type { Definition, Field, FieldOf, Option } from '../forms/schema';
+import type { Field, FieldOf, Option } from '../forms/schema';
 import type { Text } from '../languages/text';
 import { freeKey, isMadeFrom, stemOf } from './keys';
-import { followKey, followOption } from './references';
+import { allClauses, followKey, followOption, referencedKeys } from './references';
 import { replaceField } from './tree';
 
 export type Published = readonly PublishedKey[];
 
-/** The keys that `field` cannot take: those of other fields, and all that were ever published. */
-export function takenKeys(
-  definition: Definition,
-  published: Published,
-  field?: Field,
-): Set<string> {
-  const others = allFields(definition).flatMap((placed) =>
+/** The keys that `field` cannot take: those of other fields, those still read, and all ever published. */
+export function takenKeys(design: Design, published: Published, field?: Field): Set<string> {
+  const stillRead = referencedKeys(design).filter((key) => key !== field?.key);
+  const others = allFields(design.definition).flatMap((placed) =>
     placed.field === field ? [] : placed.field,
   );
-  return new Set([...others, ...published].map(({ key }) => key));
+  return new Set([...others, ...published].map(({ key }) => key).concat(stillRead));
 }
 
 export function publishedOptions(published: Published, { key }: Field): string[] {
   return published.find((candidate) => candidate.key === key)?.options ?? [];
+}
+
+export function takenValues(design: Design, { key, options }: FieldOf<'choice'>): string[] {
+  const compared = allClauses(design).filter(({ fieldKey }) => fieldKey === key);
+  return [...options, ...compared].map(({ value }) => value ?? '');
 }
 
 export function isPublished(published: Published, { key }: Field): boolean {
@@ -63,7 +65,7 @@ export function relabelField(
     stem(label) !== stem(field.label) &&
     isMadeFrom(stem(field.label), field.key) &&
     !isPublished(published, field);
-  const key = follows ? freeKey(stem(label), takenKeys(definition, published, field)) : field.key;
+  const key = follows ? freeKey(stem(label), takenKeys(design, published, field)) : field.key;
   return changeField(design, field, { ...field, key, label });
 }
 
@@ -76,7 +78,7 @@ export function relabelOption(
   const stem = (text: Text): string =>
     stemOf(text[design.definition.defaultLanguage] ?? '', 'option');
   const fixed = publishedOptions(published, field);
-  const others = field.options.flatMap((other) => (other === option ? [] : other.value));
+  const others = takenValues(design, field).filter((value) => value !== option.value);
   const follows =
     stem(label) !== stem(option.label) &&
     isMadeFrom(stem(option.label), option.value) &&

@@ -88,6 +88,7 @@ export function createFillingSession(
 
   /** Moving about starts no draft, but one that exists follows. */
   function move(state: filling.FillingState, turn = now.turn + 1): void {
+    if (now.isSending) return;
     if (now.draft === 'kept') keep(state, { turn });
     else show({ state, turn });
   }
@@ -137,11 +138,10 @@ export function createFillingSession(
     }
   }
 
+  /** Only the draft's own entry: on a shared computer, the others are other people's. */
   async function followUnsent(outboxId: string | undefined): Promise<void> {
     const entries = await outbox.entries().catch(() => []);
-    const entry =
-      entries.find(({ id }) => id === outboxId) ??
-      entries.find(({ formId, state }) => formId === form.id && state !== 'sent');
+    const entry = entries.find(({ id }) => id === outboxId);
     const isUntouched = now.draft === 'none' && !now.confirmation && !now.isSending;
     if (entry && isUntouched) follow(entry);
   }
@@ -187,6 +187,7 @@ export function createFillingSession(
       else move(filling.stepForward(definition, now.state));
     },
     discard() {
+      if (now.isSending) return;
       remember(undefined);
       dropRefused(now.outboxId);
       show({ ...fresh(now.state.language, now.turn), draft: 'discarded', discarded: now.state });

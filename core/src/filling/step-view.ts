@@ -64,8 +64,8 @@ export function stepView(definition: Definition, state: FillingState, voice: Voi
 
   const title = localise(definition.title);
   const ownHeading = isReview ? texts.review : localise(current?.page.label);
-  const count =
-    hasSteps && !isReview && fillIn(texts.step, { step: index + 1, steps: pages.length });
+  const stepOf = (at: number): string => fillIn(texts.step, { step: at + 1, steps: pages.length });
+  const count = hasSteps && !isReview && stepOf(index);
 
   const messages = messagesOf(definition, state, voice);
   const byId = new Map(messages.map(({ id, message }) => [id, message]));
@@ -80,7 +80,9 @@ export function stepView(definition: Definition, state: FillingState, voice: Voi
       ? { title: texts.notSent, explanation: wordRefusal(state.refusal, texts), links: [] }
       : summaryOf(messages, items, voice),
     items,
-    review: isReview ? describePages(pages, { ...voice, yes: texts.yes, no: texts.no }) : undefined,
+    review: isReview
+      ? describePages(pages, { ...voice, yes: texts.yes, no: texts.no }, (at) => stepOf(at))
+      : undefined,
     canGoBack: index > 0,
     isLast: isLastStep(definition, state),
   };

@@ -1,4 +1,5 @@
 /** Finding fields in a definition's tree. */
+import { remembered } from '../remembered';
 import type { Definition, Field, Page, Question, Section } from './schema';
 
 /** A field with its place in the form. */
@@ -19,9 +20,7 @@ interface FieldIndex {
   byKey: Map<string, Placed>;
 }
 
-const indexes = new WeakMap<Definition, FieldIndex>();
-
-function buildIndex(definition: Definition): FieldIndex {
+const indexOf = remembered((definition: Definition): FieldIndex => {
   const inOrder: Placed[] = [];
   const visit = (page: Page, parent: Page | Section, level: number, repeat?: Section): void => {
     for (const field of parent.fields) {
@@ -31,15 +30,13 @@ function buildIndex(definition: Definition): FieldIndex {
   };
   for (const page of definition.pages) visit(page, page, 1);
   return { inOrder, byKey: new Map(inOrder.map((placed) => [placed.field.key, placed])) };
-}
+});
 
-function indexOf(definition: Definition): FieldIndex {
-  let index = indexes.get(definition);
-  if (!index) {
-    index = buildIndex(definition);
-    indexes.set(definition, index);
-  }
-  return index;
+export function countFields(fields: Field[]): number {
+  return fields.reduce(
+    (count, field) => count + (field.type === 'section' ? countFields(field.fields) : 1),
+    0,
+  );
 }
 
 /** Every field in reading order, a section before its contents. */

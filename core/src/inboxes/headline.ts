@@ -1,5 +1,6 @@
 import { allQuestions } from '../forms/fields';
 import type { Definition, Question } from '../forms/schema';
+import { remembered } from '../remembered';
 
 const NAME_KEY = /^(name|(last|family|full|sur|nach|familien)_?name|nom)$/i;
 
@@ -8,15 +9,18 @@ function namesSomeone(field: Question): boolean {
   return ['family-name', 'name'].includes(field.autocomplete ?? '') || NAME_KEY.test(field.key);
 }
 
+/** The questions that have one answer per item, and so can be a column. */
+export function listableFields(definition: Definition): Question[] {
+  return allQuestions(definition).flatMap(({ field, repeat }) => (repeat ? [] : field));
+}
+
 /** The answers that tell items apart in a list until someone picks columns: who, and how much. */
-export function headlineFields(definition: Definition): Question[] {
-  const fields = allQuestions(definition)
-    .filter(({ repeat }) => !repeat)
-    .map(({ field }) => field);
+export const headlineFields = remembered((definition: Definition): Question[] => {
+  const fields = listableFields(definition);
   const amount = fields.find((field) => field.type === 'number' && field.unit);
   const who =
     fields.find(namesSomeone) ??
     fields.find((field) => field.type === 'text' && !field.multiline) ??
     fields.find((field) => field !== amount);
   return [who, amount].filter((field) => field !== undefined);
-}
+});

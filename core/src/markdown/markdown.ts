@@ -9,11 +9,18 @@ export type MarkdownNode =
 
 const SAFE_LINK = /^(https?:\/\/|mailto:)/i;
 
-function nodesOf(tokens: Token[]): MarkdownNode[] {
-  return (tokens as MarkedToken[]).flatMap(nodeOf);
+const DEEPEST = 20;
+
+function nodesOf(tokens: Token[], levels: number): MarkdownNode[] {
+  return (tokens as MarkedToken[]).flatMap((token) =>
+    levels > 0 ? nodeOf(token, (inner) => nodesOf(inner, levels - 1)) : token.raw,
+  );
 }
 
-function nodeOf(token: MarkedToken): MarkdownNode | MarkdownNode[] {
+function nodeOf(
+  token: MarkedToken,
+  within: (tokens: Token[]) => MarkdownNode[],
+): MarkdownNode | MarkdownNode[] {
   switch (token.type) {
     case 'space':
     case 'def':
@@ -22,26 +29,26 @@ function nodeOf(token: MarkedToken): MarkdownNode | MarkdownNode[] {
     case 'br':
       return '\n';
     case 'paragraph':
-      return { tag: 'p', children: nodesOf(token.tokens) };
+      return { tag: 'p', children: within(token.tokens) };
     case 'heading':
     case 'strong':
     case 'em':
-      return { tag: token.type, children: nodesOf(token.tokens) };
+      return { tag: token.type, children: within(token.tokens) };
     case 'list':
       return token.ordered
-        ? { tag: 'ol', start: Number(token.start), children: nodesOf(token.items) }
-        : { tag: 'ul', children: nodesOf(token.items) };
+        ? { tag: 'ol', start: Number(token.start), children: within(token.items) }
+        : { tag: 'ul', children: within(token.items) };
     case 'list_item':
-      return { tag: 'li', children: nodesOf(token.tokens) };
+      return { tag: 'li', children: within(token.tokens) };
     case 'link':
-      if (!SAFE_LINK.test(token.href)) return nodesOf(token.tokens);
-      return { tag: 'a', href: token.href, children: nodesOf(token.tokens) };
+      if (!SAFE_LINK.test(token.href)) return within(token.tokens);
+      return { tag: 'a', href: token.href, children: within(token.tokens) };
     case 'codespan':
       return { tag: 'code', children: [token.text] };
     case 'blockquote':
-      return nodesOf(token.tokens);
+      return within(token.tokens);
     case 'text':
-      return token.tokens ? nodesOf(token.tokens) : token.text;
+      return token.tokens ? within(token.tokens) : token.text;
     case 'escape':
     case 'image':
       return token.text;
@@ -52,9 +59,18 @@ function nodeOf(token: MarkedToken): MarkdownNode | MarkdownNode[] {
   }
 }
 
+function blocksOf(source: string): MarkdownNode[] {
+  try {
+    return nodesOf(Lexer.lex(source, { gfm: true, breaks: true }), DEEPEST);
+  } catch (error) {
+    // The lexer recurses, so marks nested thousands deep overflow the stack.
+    if (error instanceof RangeError) return [source];
+    throw error;
+  }
+}
+
 export function parseMarkdown(source: string): MarkdownNode[] {
-  const nodes = nodesOf(Lexer.lex(source, { gfm: true, breaks: true }));
-  return nodes.map((node) =>
+  return blocksOf(source).map((node) =>
     typeof node === 'string' ? { tag: 'p', children: [node.trim()] } : node,
   );
 }

@@ -4,6 +4,7 @@ import { fold } from '../languages/fold';
 export interface Notation {
   language: string;
   decimalMark: '.' | ',';
+  groupMark: string;
   /** What comes first in 03/04/2027. It is `unsettled` where writers of the language differ. */
   dateOrder: 'day' | 'month' | 'unsettled';
   /** For each month, its folded spellings. */
@@ -53,6 +54,7 @@ export function notationOf(language: string): Notation {
     notation = {
       language,
       decimalMark: new Intl.NumberFormat(localeOf(language)).format(0.5).includes(',') ? ',' : '.',
+      groupMark: new Intl.NumberFormat(localeOf(language)).format(10_000).charAt(2),
       dateOrder: dateOrderOf(language),
       monthNames: monthNamesOf(language),
     };

@@ -23,16 +23,27 @@ function plainWith(mark: string, text: string): string | undefined {
   return wellFormed ? `${whole.replace(/\D/g, '')}.${fraction}` : undefined;
 }
 
+/** A lone mark before three digits means what it does in the language, unless the field suggests otherwise. */
+function isSettled(
+  text: string,
+  { decimalMark, groupMark }: Notation,
+  decimals: number | undefined,
+): boolean {
+  if (text.includes(decimalMark)) return (decimals ?? 3) >= 3;
+  return text.includes(groupMark) ? (decimals ?? 0) < 3 : (decimals ?? 3) < 3;
+}
+
 /**
  * Reads a number by the language's decimal mark. The other mark is taken where nothing else can be
  * meant, because a phone's keypad offers only the mark of the phone's own language.
  */
 export function parseNumber(
   typed: string,
-  { decimalMark }: Notation,
-  { decimals = 0, unit = '' }: NumberStyle = {},
+  notation: Notation,
+  { decimals, unit = '' }: NumberStyle = {},
 ): Reading<number> {
   if (typed.trim() === '') return {};
+  const { decimalMark } = notation;
   const signed = withLatinDigits(typed.replace(unit, ''))
     .replace('\u066b', decimalMark)
     .replace(/\u066c/g, ' ');
@@ -43,8 +54,7 @@ export function parseNumber(
   if (plain === undefined) return faulty('not_a_number');
 
   const readsBothWays = foreign !== undefined && Number(foreign) !== Number(plain);
-  const couldBeDecimals = decimals >= 3 && !text.includes(decimalMark);
-  if (readsBothWays && couldBeDecimals) return faulty('ambiguous_number');
+  if (readsBothWays && !isSettled(text, notation, decimals)) return faulty('ambiguous_number');
 
   const digits = plain.replace(/0+$/, '').replace('.', '').replace(/^0+/, '');
   if (digits.length > limits.significantDigits) {
@@ -59,7 +69,7 @@ export function decimalPlaces(value: number): number {
 }
 
 /** A number as it would be typed: without groups, so that it reads back exactly. */
-export function typedNumber(value: number, { decimalMark }: Notation): string {
+export function typedNumber(value: number, { decimalMark }: Pick<Notation, 'decimalMark'>): string {
   return value.toFixed(Math.min(decimalPlaces(value), 100)).replace('.', decimalMark);
 }
 

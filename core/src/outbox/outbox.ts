@@ -3,11 +3,14 @@
  * sending again harmless, so after any doubt it is simply sent again.
  */
 import type { Api } from '../api/client';
-import { isRefusal, type ErrorCode, type Problem } from '../api/problems';
+import { ApiError, isRefusal, type ErrorCode, type Problem } from '../api/problems';
 import type { NewSubmission } from '../api/routes/respondents';
 
 /** How often a host calls `flush`, besides when the network returns. */
 export const RESEND_INTERVAL_MS = 15_000;
+
+/** An entry that the server keeps failing on is set aside, so that it holds up no other. */
+const MOST_SERVER_FAULTS = 20;
 
 interface AnyEntry {
   id: string;
@@ -21,7 +24,7 @@ export interface Refusal {
   problems?: Problem[];
 }
 
-type Queued = AnyEntry & { state: 'queued'; submission: NewSubmission };
+type Queued = AnyEntry & { state: 'queued'; submission: NewSubmission; serverFaults?: number };
 
 export type OutboxEntry =
   | Queued
@@ -62,7 +65,9 @@ export function createOutbox(store: OutboxStore, api: Api): Outbox {
       });
       return { ...identity, state: 'sent', reference };
     } catch (error) {
-      if (!isRefusal(error)) return entry;
+      if (!(error instanceof ApiError)) return entry;
+      const serverFaults = (entry.serverFaults ?? 0) + Number(error.code === 'internal_error');
+      if (serverFaults < MOST_SERVER_FAULTS && !isRefusal(error)) return { ...entry, serverFaults };
       const { code, problems } = error.document;
       return { ...entry, state: 'refused', refusal: { code, problems } };
     }
@@ -71,8 +76,9 @@ export function createOutbox(store: OutboxStore, api: Api): Outbox {
   async function sendQueued(): Promise<void> {
     for (const entry of await entries()) {
       const outcome = entry.state === 'queued' ? await send(entry) : entry;
-      if (outcome.state === 'queued') return;
-      if (outcome !== entry) await store.put(outcome);
+      const isStuck = outcome.state === 'queued';
+      if (outcome !== entry && (!isStuck || outcome.serverFaults)) await store.put(outcome);
+      if (isStuck) return;
       // Settled entries are announced too, since another tab may have sent them.
       for (const listener of listeners) listener(outcome);
     }

@@ -1,4 +1,4 @@
-import type { PublishedKey } from '../api/routes/forms';
+import type { DesignChoices, PublishedKey } from '../api/routes/forms';
 import { allFields, allQuestions, positionOfPage } from '../forms/fields';
 import type { Design } from '../forms/form-file';
 import type { Definition } from '../forms/schema';
@@ -13,7 +13,7 @@ import { shapeOf } from './published-keys';
 /** What a design is measured against besides itself. */
 export interface Surroundings {
   publishedKeys: readonly PublishedKey[];
-  roleIds: readonly string[];
+  choices: DesignChoices;
 }
 
 function checkPages(definition: Definition): PublishProblem[] {
@@ -52,8 +52,8 @@ export function checkDefinition(
       !isWritten(definition.title, definition.defaultLanguage) && 'missing_title',
       allQuestions(definition).length === 0 && 'no_questions',
     ]),
-    ...checkPages(definition),
     ...checkFields(definition, published),
+    ...checkPages(definition),
   ];
 }
 
@@ -62,6 +62,6 @@ export function checkDesign(design: Design, surroundings: Surroundings): Publish
   return [
     ...checkLimits(design),
     ...checkDefinition(design.definition, surroundings.publishedKeys),
-    ...checkWorkflow(design, surroundings.roleIds),
+    ...checkWorkflow(design, surroundings.choices),
   ];
 }

@@ -1,6 +1,7 @@
+import { rowLimits } from '../answers/decide';
 import { clausesOf } from '../conditions/clauses';
 import type { Condition } from '../conditions/schema';
-import { allFields, isRepeat } from '../forms/fields';
+import { allFields, countFields, isRepeat } from '../forms/fields';
 import type { Design } from '../forms/form-file';
 import { limits } from '../limits';
 import type { PublishProblem, Subject } from './problems';
@@ -13,6 +14,7 @@ export function checkLimits({ definition, workflow }: Design): PublishProblem[] 
   }
 
   const problems: PublishProblem[] = [];
+  let cells = 0;
   const checkClauses = (subject: Subject, condition: Condition | undefined): void => {
     if (clausesOf(condition).length <= limits.clauses) return;
     problems.push({ ...subject, code: 'too_many_clauses', limit: limits.clauses });
@@ -23,6 +25,11 @@ export function checkLimits({ definition, workflow }: Design): PublishProblem[] 
     if (level > limits.levels)
       problems.push({ ...subject, code: 'too_deep', limit: limits.levels });
     if (repeat && isRepeat(field)) problems.push({ ...subject, code: 'repeat_in_repeat' });
+    if (field.type === 'section' && field.repeat) {
+      cells += rowLimits(field).min * countFields(field.fields);
+      if (cells > limits.cells)
+        problems.push({ ...subject, code: 'too_many_cells', limit: limits.cells });
+    }
     checkClauses(subject, field.visibleIf);
   }
   for (const { key, visibleIf } of definition.pages) checkClauses({ at: 'page', key }, visibleIf);

@@ -1,3 +1,4 @@
+import type { DesignChoices } from '../api/routes/forms';
 import type { Design } from '../forms/form-file';
 import { isWritten } from '../languages/text';
 import { checkCondition } from './check-condition';
@@ -5,8 +6,9 @@ import { duplicatesIn, problemsAt, type Finding, type PublishProblem } from './p
 
 export function checkWorkflow(
   { definition, workflow: { states, triggers } }: Design,
-  roleIds: readonly string[],
+  choices: DesignChoices,
 ): PublishProblem[] {
+  const roleIds = choices.roles.map(({ id }) => id);
   const language = definition.defaultLanguage;
   const stateKeys = states.map(({ key }) => key);
   const repeatedStates = duplicatesIn(stateKeys);

@@ -3,7 +3,8 @@ import type { PatternFault } from '../answers/patterns';
 export type ConditionFault =
   'condition_unknown_field' | 'condition_later_field' | 'condition_operator' | 'condition_value';
 
-export type LimitFault = 'too_many_fields' | 'too_deep' | 'repeat_in_repeat' | 'too_many_clauses';
+export type LimitFault =
+  'too_many_fields' | 'too_many_cells' | 'too_deep' | 'repeat_in_repeat' | 'too_many_clauses';
 
 export type PublishCode =
   | PatternFault

@@ -45,6 +45,8 @@ export const de: RespondentTexts = {
     'Es wurde nicht angenommen. Ihre Angaben bleiben erhalten. Versuchen Sie es später erneut oder wenden Sie sich an uns.',
   refused_not_stored:
     'Es besteht keine Verbindung, und auf diesem Gerät ist kein Platz für das Formular. Lassen Sie es geöffnet und versuchen Sie es erneut.',
+  refused_trial_expired:
+    'Dieses Formular nimmt zurzeit nichts an: Die Testphase der Organisation ist beendet, sie benötigt ein Upgrade.',
   refused_not_found: 'Dieses Formular ist nicht mehr verfügbar.',
   refused_version_retired:
     'Dieses Formular wurde geändert. Öffnen Sie es erneut und prüfen Sie Ihre Angaben.',

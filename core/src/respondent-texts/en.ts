@@ -42,6 +42,8 @@ export const en = {
   refused: 'It was not accepted. Your answers are kept. Try again later, or contact us.',
   refused_not_stored:
     'There is no connection, and this device has no room to store the form. Keep it open and try again.',
+  refused_trial_expired:
+    'This form cannot take submissions at the moment: the organisation’s trial has ended, and it needs to upgrade.',
   refused_not_found: 'This form is no longer available.',
   refused_version_retired: 'This form has changed. Open it again and check your answers.',
   refused_too_large: 'Together the answers are over 2 MB. Shorten them and try again.',

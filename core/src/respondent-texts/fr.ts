@@ -45,6 +45,8 @@ export const fr: RespondentTexts = {
     'Il n’a pas été accepté. Vos réponses sont conservées. Réessayez plus tard ou contactez-nous.',
   refused_not_stored:
     'Il n’y a pas de connexion et cet appareil manque de place pour enregistrer le formulaire. Gardez-le ouvert et réessayez.',
+  refused_trial_expired:
+    'Ce formulaire n’accepte aucun envoi pour le moment : la période d’essai de l’organisme est terminée et doit être convertie en abonnement.',
   refused_not_found: 'Ce formulaire n’est plus disponible.',
   refused_version_retired: 'Ce formulaire a changé. Ouvrez-le à nouveau et vérifiez vos réponses.',
   refused_too_large: 'Les réponses dépassent 2 Mo au total. Raccourcissez-les et réessayez.',

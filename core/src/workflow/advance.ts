@@ -7,11 +7,14 @@ import { initialState } from './states';
 
 export interface Item {
   status: string;
+  assigneeId: string | null;
   values: Answers;
 }
 
 export type WorkflowEvent =
-  { kind: 'submit'; version: number } | { kind: 'press'; triggerId: string; actorId: string };
+  | { kind: 'submit'; version: number }
+  | { kind: 'assign'; assigneeId: string | null; actorId: string }
+  | { kind: 'press'; triggerId: string; actorId: string };
 
 export interface Effect {
   kind: 'record';
@@ -39,7 +42,7 @@ function fire(start: Outcome, trigger: Trigger, actorId: string | null): Outcome
 }
 
 export function newItem({ workflow }: Design, values: Answers): Item {
-  return { status: initialState(workflow).key, values };
+  return { status: initialState(workflow).key, assigneeId: null, values };
 }
 
 export function advance(
@@ -57,6 +60,16 @@ export function advance(
         (outcome, trigger) => fire(outcome, trigger, null),
         record(start, { event: 'submitted', version: event.version }, null),
       );
+  }
+
+  if (event.kind === 'assign') {
+    const { assigneeId, actorId } = event;
+    if (assigneeId === item.assigneeId) return start;
+    return record(
+      { ...start, item: { ...item, assigneeId } },
+      { event: assigneeId ? 'claimed' : 'released' },
+      actorId,
+    );
   }
 
   const { triggerId, actorId } = event;

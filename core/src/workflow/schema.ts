@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { condition } from '../conditions/schema';
 import { key } from '../forms/schema';
 import { storableString, text } from '../languages/schema';
+import { limits } from '../limits';
 
 const state = z.strictObject({
   key,
@@ -26,16 +27,21 @@ const trigger = z.strictObject({
   fromState: key.optional(),
   condition: condition.optional(),
   allowedRoleIds: z.array(storableString).optional(),
-  actions: z.array(action),
+  actions: z.array(action).max(limits.actions),
 });
 
 export const workflow = z
-  .strictObject({ states: z.array(state), triggers: z.array(trigger) })
+  .strictObject({
+    states: z.array(state).max(limits.states),
+    triggers: z.array(trigger).max(limits.triggers),
+  })
   .meta({ id: 'Workflow' });
 
 /** What happened to an item, as data. It is worded when shown, in the reader's language. */
 export const historyEvent = z.discriminatedUnion('event', [
   z.object({ event: z.literal('submitted'), version: z.int() }),
+  z.object({ event: z.literal('claimed') }),
+  z.object({ event: z.literal('released') }),
   z.object({ event: z.literal('buttonPressed'), triggerId }),
   z.object({ event: z.literal('statusChanged'), triggerId, from: key, to: key }),
 ]);

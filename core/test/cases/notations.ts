@@ -6,6 +6,7 @@ const months = (names: string) => names.split(' ').map((name) => [name]);
 export const ENGLISH: Notation = {
   language: 'en',
   decimalMark: '.',
+  groupMark: ',',
   dateOrder: 'unsettled',
   monthNames: months(
     'january february march april may june july august september october november december',
@@ -17,6 +18,7 @@ export const AMERICAN: Notation = { ...ENGLISH, language: 'en-US', dateOrder: 'm
 export const GERMAN: Notation = {
   language: 'de',
   decimalMark: ',',
+  groupMark: '.',
   dateOrder: 'day',
   monthNames: months(
     'januar februar marz april mai juni juli august september oktober november dezember',

@@ -1,5 +1,5 @@
 import type { Circumstances } from '@intray/core/answers/check';
-import { createApi, REQUEST_TIMEOUT_MS } from '@intray/core/api/client';
+import { createApi, timeoutFor } from '@intray/core/api/client';
 import { localDay } from '@intray/core/calendar/days';
 import { draftIn } from '@intray/core/filling/draft';
 import type { FillingServices } from '@intray/core/filling/session';
@@ -24,7 +24,7 @@ function browserOutbox(): Outbox {
       remove: (id) => del(id, store),
     },
     createApi((path, request) =>
-      fetch(path, { ...request, signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) }),
+      fetch(path, { ...request, signal: AbortSignal.timeout(timeoutFor(request.body)) }),
     ),
   );
   const flush = (): void => void outbox.flush();

@@ -1,4 +1,4 @@
-import { isDropdown } from '@intray/core/filling/controls';
+import { canClear, isDropdown } from '@intray/core/filling/controls';
 import { toggled } from '@intray/core/filling/entries';
 import type { VNode } from 'preact';
 import { useSurroundings } from '../page/surroundings';
@@ -28,7 +28,7 @@ function Dropdown({ item, onEnter }: QuestionProps<'choice'>): VNode {
 
 function OptionList({ item, onEnter }: QuestionProps<'choice'>): VNode {
   const { texts, localise } = useSurroundings().voice;
-  const { options, multiple, required } = item.field;
+  const { options, multiple } = item.field;
   const chosen = [item.entry].flat();
 
   function clear(): void {
@@ -55,7 +55,7 @@ function OptionList({ item, onEnter }: QuestionProps<'choice'>): VNode {
           {localise(label)}
         </label>
       ))}
-      {!multiple && !required && item.entry && (
+      {canClear(item) && (
         <button type="button" class="link" onClick={clear}>
           {texts.clearChoice}
         </button>

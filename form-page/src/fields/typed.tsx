@@ -50,12 +50,15 @@ export function TextQuestion(props: QuestionProps<'text'>): VNode {
   );
 }
 
+/** A text input: one of type "email" turns müller.example into xn--mller-kva.example. */
 export function EmailQuestion(props: QuestionProps<'email'>): VNode {
   const { autocomplete } = props.item.field;
   return (
     <Labelled item={props.item}>
       <input
-        type="email"
+        type="text"
+        inputmode="email"
+        autocapitalize="none"
         dir="ltr"
         spellcheck={false}
         autocomplete={autocomplete}

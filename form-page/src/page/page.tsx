@@ -1,5 +1,6 @@
 import type { FillingSession } from '@intray/core/filling/session';
 import type { FillingView } from '@intray/core/filling/view';
+import { wordRefusal } from '@intray/core/respondent-texts/wording';
 import type { VNode } from 'preact';
 import { useMemo } from 'preact/hooks';
 import type { PageData } from '../page-data';
@@ -14,8 +15,19 @@ interface Props {
   session?: FillingSession;
 }
 
+function Content({ data: { form }, view }: Props): VNode {
+  if (view.confirmation) return <Confirmation title={view.title} {...view.confirmation} />;
+  if (!form.closed) return <Step view={view} />;
+  return (
+    <>
+      <h1>{view.title}</h1>
+      <p>{wordRefusal(form.closed, view.voice.texts)}</p>
+    </>
+  );
+}
+
 export function Page({ data, view, session }: Props): VNode {
-  const { voice, confirmation } = view;
+  const { voice } = view;
   const surroundings = useMemo(
     () => ({ voice, session, markdown: new Map(data.markdown) }),
     [voice, session, data],
@@ -27,11 +39,7 @@ export function Page({ data, view, session }: Props): VNode {
         {data.languages.length > 1 && <LanguagePicker languages={data.languages} />}
       </header>
       <main>
-        {confirmation ? (
-          <Confirmation title={view.title} {...confirmation} />
-        ) : (
-          <Step view={view} />
-        )}
+        <Content data={data} view={view} />
       </main>
     </SurroundingsContext.Provider>
   );

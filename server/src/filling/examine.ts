@@ -6,11 +6,12 @@ import type { NewSubmission } from '@intray/core/api/routes/respondents';
 import { dayIn } from '@intray/core/calendar/time-zones';
 import { formLanguage } from '@intray/core/forms/form-language';
 import { searchWords } from '@intray/core/inboxes/search-words';
+import { limits } from '@intray/core/limits';
 import { advance, newItem } from '@intray/core/workflow/advance';
 import { isFinal } from '@intray/core/workflow/states';
 import { designOf } from '../forms/versions';
 import type { OrganisationContext } from '../platform/http/context';
-import type { LiveForm } from './live-form';
+import { whyClosed, type LiveForm } from './live-form';
 import type { Examined } from './store';
 
 /** Checks a new submission by the version it was filled in on, and runs that version's submit rules. */
@@ -23,11 +24,22 @@ export async function examine(
     return new ApiError('not_found', { detail: `The form has no version ${version}.` });
   }
   if (version < form.oldestVersion) return new ApiError('version_retired');
+  const closed = whyClosed(context, form);
+  if (closed) return new ApiError(closed);
 
   const design = await designOf(context, form.id, version);
   const { definition, workflow } = design;
   const today = respondentsToday(filledOn, dayIn(form.organisation.timeZone, context.now));
-  const { values, problems } = checkAnswers(definition, given, { today, matchesPattern });
+  let room: number = limits.patternedText;
+  const { values, problems } = checkAnswers(definition, given, {
+    today,
+    matchesPattern: (pattern, text) => (room -= text.length) >= 0 && matchesPattern(pattern, text),
+  });
+  if (room < 0) {
+    return new ApiError('too_large', {
+      detail: `Answers with a pattern may have ${limits.patternedText} characters in all.`,
+    });
+  }
   if (problems.length > 0) return new ApiError('invalid_answers', { problems });
 
   const { item, effects } = advance(design, newItem(design, values), { kind: 'submit', version });

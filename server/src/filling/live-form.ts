@@ -1,4 +1,6 @@
 import { QUEUE_DAYS } from '@intray/core/answers/today';
+import type { PublicForm } from '@intray/core/api/routes/respondents';
+import { planOf } from '../organisations/editions';
 import { daysAfter } from '../platform/clock';
 import type { Statement } from '../platform/database/database';
 import type { Context } from '../platform/http/context';
@@ -19,6 +21,7 @@ export interface LiveForm {
   /** The oldest version that still takes submissions. */
   oldestVersion: number;
   organisation: { name: string; defaultLanguage: string; timeZone: string };
+  trialEndsAt: Date | null;
   /** For those of the ids asked about that were received before. */
   receipts: Receipt[];
 }
@@ -32,6 +35,7 @@ const liveForm: Statement = {
       json_build_object(
         'name', o.name, 'defaultLanguage', o.default_language, 'timeZone', o.time_zone
       ) as organisation,
+      o.trial_ends_at as "trialEndsAt",
       array(
         select json_build_object('id', id, 'requestHash', encode(request_hash, 'hex'), 'reference', reference)
         from unnest($3::uuid[]) asked,
@@ -40,6 +44,10 @@ const liveForm: Statement = {
     from forms f join organisations o on o.id = f.org_id
     where f.id = $1 and f.version > 0`,
 };
+
+export function whyClosed(context: Context, form: LiveForm): PublicForm['closed'] {
+  return planOf(context, form.trialEndsAt) === 'expired' ? 'trial_expired' : undefined;
+}
 
 export async function findLiveForm(
   { services, now }: Context,

@@ -1,7 +1,7 @@
 import type { PublicForm } from '@intray/core/api/routes/respondents';
 import { designOf } from '../forms/versions';
 import { within, type Context } from '../platform/http/context';
-import { findLiveForm } from './live-form';
+import { findLiveForm, whyClosed } from './live-form';
 
 export async function findPublicForm(
   context: Context,
@@ -15,6 +15,7 @@ export async function findPublicForm(
     id: form.id,
     version: form.version,
     definition,
+    closed: whyClosed(context, form),
     organisation: { name, defaultLanguage },
   };
 }

@@ -4,6 +4,7 @@
  */
 import { ApiError } from '@intray/core/api/problems';
 import type { NewSubmission } from '@intray/core/api/routes/respondents';
+import { remembered } from '@intray/core/remembered';
 import { stringify } from 'safe-stable-stringify';
 import { inBatches } from '../platform/batches';
 import { isUniqueViolation } from '../platform/database/database';
@@ -65,10 +66,15 @@ async function receiveBatch(
   });
 }
 
-const receivers = new WeakMap<
-  Services,
-  (formId: string, submission: NewSubmission) => Promise<string>
->();
+const receiverOf = remembered((services: Services) =>
+  inBatches<NewSubmission, string>(LARGEST_BATCH, (formId, batch) =>
+    receiveBatch(services, formId, batch).catch((error: unknown) => {
+      // Another instance stored one of these ids meanwhile. This time its receipt is found.
+      if (isUniqueViolation(error)) return receiveBatch(services, formId, batch);
+      throw error;
+    }),
+  ),
+);
 
 /** Resolves with the reference once the submission is committed. */
 export function receive(
@@ -76,16 +82,5 @@ export function receive(
   formId: string,
   submission: NewSubmission,
 ): Promise<string> {
-  let receiver = receivers.get(services);
-  if (!receiver) {
-    receiver = inBatches<NewSubmission, string>(LARGEST_BATCH, (id, batch) =>
-      receiveBatch(services, id, batch).catch((error: unknown) => {
-        // Another instance stored one of these ids meanwhile. This time its receipt is found.
-        if (isUniqueViolation(error)) return receiveBatch(services, id, batch);
-        throw error;
-      }),
-    );
-    receivers.set(services, receiver);
-  }
-  return receiver(formId, submission);
+  return receiverOf(services)(formId, submission);
 }

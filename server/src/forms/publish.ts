@@ -1,8 +1,12 @@
 import { ApiError } from '@intray/core/api/problems';
 import { checkDesign } from '@intray/core/publishing/check-design';
 import { withKeysOf } from '@intray/core/publishing/published-keys';
+import { audit } from '../audit/log';
+import { describeOrganisation } from '../organisations/describe';
+import { refuseIfExpired } from '../organisations/editions';
 import { inTransaction, type MemberContext } from '../platform/http/context';
 import { lockDraft, storable } from './drafts';
+import { designChoices } from './settings';
 
 export function publish(
   outer: MemberContext,
@@ -12,10 +16,9 @@ export function publish(
   return inTransaction(outer, async (context) => {
     const { db, orgId, member, now } = context;
     const form = await lockDraft(context, formId, revision);
-    const roles = await db.selectFrom('roles').select('id').execute();
-
-    const roleIds = roles.map(({ id }) => id);
-    const problems = checkDesign(form, { publishedKeys: form.publishedKeys, roleIds });
+    refuseIfExpired(await describeOrganisation(context));
+    const choices = await designChoices(context);
+    const problems = checkDesign(form, { publishedKeys: form.publishedKeys, choices });
     if (problems.length > 0) throw new ApiError('not_publishable', { problems });
 
     const version = form.version + 1;
@@ -36,6 +39,7 @@ export function publish(
       .set({ version, publishedKeys, updatedAt: now })
       .where('id', '=', formId)
       .execute();
+    await audit(context, 'formPublished', form.name, [`v${version}`]);
     return { version };
   });
 }

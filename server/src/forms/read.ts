@@ -1,6 +1,7 @@
 import { may } from '@intray/core/access/permissions';
 import type { Form, FormSummary } from '@intray/core/api/routes/forms';
 import type { AliasedExpression, ExpressionBuilder, Selectable } from 'kysely';
+import { BY_NAME } from '../platform/database/expressions';
 import type { Tables } from '../platform/database/tables';
 import type { MemberContext, OrganisationContext } from '../platform/http/context';
 
@@ -28,7 +29,7 @@ export async function listForms({ db, member }: MemberContext): Promise<FormSumm
     .selectFrom('forms')
     .select(SUMMARY)
     .$if(!may(member, 'readDrafts'), (query) => query.where('version', '>', 0))
-    .orderBy((eb) => eb.fn('lower', ['name']))
+    .orderBy(BY_NAME)
     .orderBy('id')
     .execute();
   return rows.map(summaryOf);

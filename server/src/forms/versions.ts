@@ -1,6 +1,6 @@
+import { ApiError } from '@intray/core/api/problems';
 import type { FormVersion, VersionSummary } from '@intray/core/api/routes/forms';
 import type { Design } from '@intray/core/forms/form-file';
-import { ApiError } from '@intray/core/api/problems';
 import { LRUCache } from 'lru-cache';
 import type { OrganisationContext } from '../platform/http/context';
 

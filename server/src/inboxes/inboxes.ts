@@ -1,6 +1,8 @@
 import type { Inbox } from '@intray/core/api/routes/inboxes';
 import { limits } from '@intray/core/limits';
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import { BY_NAME } from '../platform/database/expressions';
+import { linkedIds } from '../platform/database/links';
 import type { MemberContext } from '../platform/http/context';
 import { readableBy } from './access';
 
@@ -12,21 +14,24 @@ function cappedCount(rows: Expression<unknown>): RawBuilder<number> {
 export function listInboxes({ db, member }: MemberContext): Promise<Inbox[]> {
   return db
     .selectFrom('inboxes')
-    .select(['id', 'name'])
+    .select(['id', 'name', 'columns', linkedIds('ownersOfInbox', 'inboxes').as('groupIds')])
     .select((eb) => {
       const items = eb.selectFrom('submissions').whereRef('inboxId', '=', 'inboxes.id');
       return cappedCount(items.where('unread', '=', true)).as('unread');
     })
     .where(readableBy(member, 'id'))
-    .orderBy((eb) => eb.fn('lower', ['name']))
+    .orderBy(BY_NAME)
     .execute();
 }
 
 /** An inbox that the member may not read is as unknown to them as one that does not exist. */
-export async function requireInbox({ db, member }: MemberContext, id: string): Promise<void> {
-  await db
+export function requireInbox(
+  { db, member }: MemberContext,
+  id: string,
+): Promise<Pick<Inbox, 'name' | 'columns'>> {
+  return db
     .selectFrom('inboxes')
-    .select('id')
+    .select(['name', 'columns'])
     .where('id', '=', id)
     .where(readableBy(member, 'id'))
     .executeTakeFirstOrThrow();

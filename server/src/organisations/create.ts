@@ -1,9 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { staffRoles } from '@intray/core/access/staff-roles';
+import { ApiError } from '@intray/core/api/problems';
 import type { Parsed } from '@intray/core/api/routes';
 import { fold } from '@intray/core/languages/fold';
 import { interfaceLanguageFor } from '@intray/core/languages/interface-languages';
-import { addUser } from '../people/add-user';
+import { addPeople } from '../people/add-people';
 import { daysAfter } from '../platform/clock';
 import {
   inTransaction,
@@ -11,16 +12,17 @@ import {
   type AccountContext,
   type OrganisationContext,
 } from '../platform/http/context';
+import { mayFound } from './editions';
 
 type NewOrganisation = Parsed<'POST /organisations'>['body'];
 
-const TRIAL_DAYS = 30;
+export const TRIAL_DAYS = 30;
 const ALL_STAFF = { en: 'All staff', de: 'Alle Mitarbeitenden' };
 const FIRST_INBOX = { en: 'General', de: 'Allgemein' };
 
 /** The slug comes from the name, with a random ending if it is taken. */
 async function insertWithSlug(
-  { db, orgId, now }: OrganisationContext,
+  { db, orgId, now, services }: OrganisationContext,
   organisation: NewOrganisation,
 ): Promise<string> {
   const words = fold(organisation.name)
@@ -31,7 +33,7 @@ async function insertWithSlug(
     ...organisation,
     id: orgId,
     languages: [organisation.defaultLanguage],
-    trialEndsAt: daysAfter(now, TRIAL_DAYS),
+    trialEndsAt: services.settings.EDITION === 'hosted' ? daysAfter(now, TRIAL_DAYS) : null,
     createdAt: now,
   };
   for (let slug = stem; ; slug = `${stem}-${randomBytes(3).toString('hex')}`) {
@@ -58,13 +60,16 @@ async function furnish(context: OrganisationContext, email: string, wish: string
   }));
 
   await db.insertInto('roles').values(roles).execute();
-  await db.insertInto('groups').values({ orgId, id: groupId, name: ALL_STAFF[language] }).execute();
+  await db
+    .insertInto('groups')
+    .values({ orgId, id: groupId, name: ALL_STAFF[language], isAllStaff: true })
+    .execute();
   await db
     .insertInto('inboxes')
     .values({ orgId, id: inboxId, name: FIRST_INBOX[language], createdAt: now })
     .execute();
   await db.insertInto('inboxOwners').values({ orgId, inboxId, groupId }).execute();
-  await addUser(context, { email, name: email, roleId: administratorId, groupId });
+  await addPeople(context, { people: [{ email }], roleIds: [administratorId], groupIds: [] });
 }
 
 export function createOrganisation(
@@ -78,6 +83,11 @@ export function createOrganisation(
       .select('email')
       .where('id', '=', founder.session.accountId)
       .executeTakeFirstOrThrow();
+    if (!mayFound(context, email)) {
+      throw new ApiError('forbidden', {
+        detail: 'On this server, only the operator creates organisations.',
+      });
+    }
     const slug = await insertWithSlug(context, organisation);
     await furnish(context, email, organisation.defaultLanguage);
     return { id: orgId, slug };

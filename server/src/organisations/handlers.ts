@@ -1,7 +1,10 @@
 import type { organisationRoutes } from '@intray/core/api/routes/organisations';
+import { readAuditLog } from '../audit/log';
 import type { Handlers } from '../platform/http/context';
 import { issueToken } from '../sign-in/tokens';
+import { changeOrganisation, requestUpgrade } from './change';
 import { createOrganisation } from './create';
+import { firstStepsOf } from './describe';
 
 export const organisationHandlers: Handlers<typeof organisationRoutes> = {
   'POST /organisations': async ({ body }, context) => {
@@ -9,4 +12,8 @@ export const organisationHandlers: Handlers<typeof organisationRoutes> = {
     const { token } = await issueToken(context, context.session, id);
     return { id, slug, token };
   },
+  'PUT /organisation': ({ body }, context) => changeOrganisation(context, body),
+  'POST /organisation/upgrade-request': (_, context) => requestUpgrade(context),
+  'GET /organisation/first-steps': (_, context) => firstStepsOf(context),
+  'GET /audit-log': ({ query }, context) => readAuditLog(context, query),
 };

@@ -1,3 +1,4 @@
+import { isEmailAddress } from '@intray/core/answers/email-address';
 import { z } from 'zod';
 import { StartupError } from './startup-error';
 
@@ -14,6 +15,15 @@ const settings = z.object({
     protocol: /^smtps?$/,
     error: 'the mail server for sign-in codes, as smtps://user:password@host',
   }),
+  EDITION: z.enum(
+    ['hosted', 'self-hosted'],
+    'hosted, where anyone can start a trial, or self-hosted',
+  ),
+  OPERATOR_EMAIL: z
+    .string("the operator's e-mail addresses, with commas between them")
+    .transform((list) => list.split(',').map((email) => email.trim().toLowerCase()))
+    .refine((emails) => emails.every(isEmailAddress), 'e-mail addresses, with commas between them'),
+  MAILS_PER_DAY: z.coerce.number('a number above 0').int().positive().default(1_000),
   MAIL_FROM: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('a port number').int().min(0).max(65_535).default(3000),

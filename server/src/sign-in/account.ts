@@ -1,18 +1,10 @@
 /** An account is an address. A user is its membership in one organisation. */
+import type { Parsed } from '@intray/core/api/routes';
 import type { Me, Member } from '@intray/core/api/routes/sign-in';
 import { describeOrganisation } from '../organisations/describe';
-import type { Queries } from '../platform/database/database';
+import { mayFound } from '../organisations/editions';
+import { changeUser } from '../people/users';
 import type { AccountContext, MemberContext } from '../platform/http/context';
-
-export async function accountIdFor(db: Queries, email: string): Promise<string> {
-  const { id } = await db
-    .insertInto('accounts')
-    .values({ email })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return id;
-}
 
 async function describeMember(context: MemberContext): Promise<Member> {
   const { id, permissions } = context.member;
@@ -38,18 +30,21 @@ export async function describeAccount(
       .selectFrom('users')
       .innerJoin('organisations', 'organisations.id', 'users.orgId')
       .select(['organisations.id', 'organisations.name'])
-      .where('accountId', '=', accountId)
+      .where((eb) => eb.and({ accountId, active: true }))
       .orderBy('organisations.name')
       .execute(),
     'member' in context ? describeMember(context) : null,
   ]);
-  return { ...account, organisations, member };
+  return { ...account, organisations, member, mayFound: mayFound(context, account.email) };
 }
 
-export async function setLanguage(
-  { services, session }: AccountContext,
-  language: Me['language'],
+export async function changeAccount(
+  context: AccountContext | (AccountContext & MemberContext),
+  { language, name }: Parsed<'PATCH /me'>['body'],
 ): Promise<void> {
+  const { services, session } = context;
+  if (name && 'member' in context) await changeUser(context, context.member.id, { name });
+  if (language === undefined) return;
   await services.database.acrossOrganisations
     .updateTable('accounts')
     .set({ language })

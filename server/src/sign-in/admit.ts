@@ -7,8 +7,20 @@ import {
   type Context,
   type MemberContext,
 } from '../platform/http/context';
-import { findCaller } from './caller';
+import { isApiToken } from './api-token';
+import { findApiCaller, findCaller, type Caller } from './caller';
 import { readToken } from './tokens';
+
+async function callerWith(context: Context, token: string): Promise<Caller | undefined> {
+  if (isApiToken(token)) return findApiCaller(context, token);
+  const claims = await readToken(context, token);
+  return claims && findCaller(context, claims.sid, claims.orgId);
+}
+
+function hasAccess({ session, member }: Caller, access: Exclude<Access, 'anyone'>): boolean {
+  if (access === 'account') return session !== undefined;
+  return member !== null && (access === 'member' || may(member, access));
+}
 
 /** The one gate in front of every route. */
 export async function admit(
@@ -18,20 +30,12 @@ export async function admit(
 ): Promise<Context | AccountContext | MemberContext> {
   if (access === 'anyone') return context;
 
-  const claims = await readToken(context, authorization.replace(/^Bearer /i, ''));
-  const caller = claims && (await findCaller(context, claims.sid, claims.orgId));
-  if (!caller) throw new ApiError('not_signed_in');
+  const caller = await callerWith(context, authorization.replace(/^Bearer /i, ''));
+  const wasDeactivated = caller?.orgId && !caller.member;
+  if (!caller || wasDeactivated) throw new ApiError('not_signed_in');
+  if (!hasAccess(caller, access)) throw new ApiError('forbidden');
 
-  const { orgId } = claims;
-  const { accountId, member } = caller;
-  const signedIn = { ...context, session: { id: claims.sid, accountId } };
-  if (!orgId) {
-    if (access === 'account') return signedIn;
-    throw new ApiError('forbidden', { detail: 'This token belongs to no organisation.' });
-  }
-
-  if (!member) throw new ApiError('not_signed_in');
-  const isAllowed = access === 'account' || access === 'member' || may(member, access);
-  if (!isAllowed) throw new ApiError('forbidden');
-  return within({ ...signedIn, member }, orgId);
+  const { session, orgId, member } = caller;
+  const signedIn = { ...context, session };
+  return orgId ? within({ ...signedIn, member }, orgId) : signedIn;
 }

@@ -1,34 +1,49 @@
+/** Every request pays for these, so sign-in, roles and inboxes come in one indexed statement. */
 import { daysAfter } from '../platform/clock';
 import type { Statement } from '../platform/database/database';
 import type { Context, Member } from '../platform/http/context';
+import { hashOfApiToken } from './api-token';
 import { SESSION_DAYS } from './sessions';
 
-interface Caller {
-  accountId: string;
+export interface Caller {
+  /** Absent for an API token. */
+  session?: { id: string; accountId: string };
+  orgId: string | null;
   member: Member | null;
 }
 
-/** Every request pays for this, so session, roles and inboxes come in one indexed statement. */
-const callerOfSession: Statement = {
+/** The user `u` as a `Member`. */
+const MEMBER = /* sql */ `(
+  select json_build_object(
+    'id', u.id,
+    'roleIds', held.role_ids,
+    'permissions', array(
+      select distinct unnest(permissions) from roles where org_id = u.org_id and id = any(held.role_ids)),
+    'inboxIds', array(
+      select inbox_id from inbox_owners where org_id = u.org_id and group_id = any(array(
+        select group_id from memberships where org_id = u.org_id and user_id = u.id))))
+  from (
+    select coalesce(array_agg(distinct role_id), '{}') from held_roles
+    where org_id = u.org_id and user_id = u.id
+  ) held (role_ids))`;
+
+export const callerOfSession: Statement = {
   name: 'caller of session',
   text: /* sql */ `
-    select s.account_id as "accountId", (
-      select json_build_object(
-        'id', u.id,
-        'roleIds', held.role_ids,
-        'permissions', array(
-          select distinct unnest(permissions) from roles
-          where org_id = u.org_id and id = any(held.role_ids)),
-        'inboxIds', array(
-          select inbox_id from group_members join inbox_owners using (org_id, group_id)
-          where org_id = u.org_id and user_id = u.id))
-      from users u, lateral (
-        select array(select role_id from user_roles where org_id = u.org_id and user_id = u.id)
-      ) held (role_ids)
-      where u.account_id = s.account_id and u.org_id = $2
-    ) as member
+    select json_build_object('id', s.id, 'accountId', s.account_id) as session, $2::uuid as "orgId",
+      (select ${MEMBER} from users u where u.account_id = s.account_id and u.org_id = $2 and u.active) as member
     from sessions s
     where s.id = $1 and s.refreshed_at > $3`,
+};
+
+const callerOfApiToken: Statement = {
+  name: 'caller of API token',
+  text: /* sql */ `
+    with used as (
+      update users set last_seen_at = $2
+      where token_hash = $1 and (last_seen_at > $2::timestamptz - interval '1 hour') is not true
+    )
+    select u.org_id as "orgId", ${MEMBER} as member from users u where u.token_hash = $1`,
 };
 
 /** Who holds a live session, and what they are in an organisation right now. */
@@ -37,7 +52,21 @@ export async function findCaller(
   sessionId: string,
   orgId: string | null,
 ): Promise<Caller | undefined> {
-  const values = [sessionId, orgId, daysAfter(now, -SESSION_DAYS)];
-  const [caller] = await services.database.run<Caller>(callerOfSession, values);
+  const [caller] = await services.database.run<Caller>(callerOfSession, [
+    sessionId,
+    orgId,
+    daysAfter(now, -SESSION_DAYS),
+  ]);
+  return caller;
+}
+
+export async function findApiCaller(
+  { services, now }: Context,
+  token: string,
+): Promise<Caller | undefined> {
+  const [caller] = await services.database.run<Caller>(callerOfApiToken, [
+    hashOfApiToken(token),
+    now,
+  ]);
   return caller;
 }

@@ -1,9 +1,9 @@
 /** One-time codes by e-mail. A row exists only while its code is unused. */
 import { randomInt } from 'node:crypto';
 import { ApiError } from '@intray/core/api/problems';
-import { sql } from 'kysely';
 import { minutesAfter } from '../platform/clock';
 import type { Queries } from '../platform/database/database';
+import { takeTurns } from '../platform/database/expressions';
 import type { Context } from '../platform/http/context';
 import { keyedHash } from '../platform/secret';
 import { codeMail } from './code-mail';
@@ -24,7 +24,7 @@ function forAddress<Result>(
   work: (db: Queries) => Promise<Result>,
 ): Promise<Result> {
   return services.database.acrossOrganisations.transaction().execute(async (db) => {
-    await sql`select pg_advisory_xact_lock(hashtextextended(${email}, 0))`.execute(db);
+    await takeTurns(`codes ${email}`).execute(db);
     return work(db);
   });
 }

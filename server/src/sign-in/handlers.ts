@@ -3,8 +3,9 @@ import type { Reply } from '@intray/core/api/routes';
 import type { signInRoutes } from '@intray/core/api/routes/sign-in';
 import type { FastifyReply } from 'fastify';
 import type { Context, Handlers } from '../platform/http/context';
-import { describeAccount, setLanguage } from './account';
+import { changeAccount, describeAccount } from './account';
 import { redeemCode, sendCode } from './codes';
+import { deviceName, listDevices, signOutDevice } from './devices';
 import { endSession, refreshSession, SESSION_DAYS, startSession, type Session } from './sessions';
 import { issueToken } from './tokens';
 
@@ -32,8 +33,15 @@ export const signInHandlers: Handlers<typeof signInRoutes> = {
 
   'POST /auth/verify': async ({ body }, context, reply) => {
     await redeemCode(context, body.email, body.code);
-    const session = await startSession(context, body.email);
-    return handOver(context, session, { cookieOn: body.refreshBy === 'cookie' && reply });
+    const session = await startSession(
+      context,
+      body.email,
+      deviceName(reply.request.headers['user-agent']),
+    );
+    return handOver(context, session, {
+      organisationId: body.organisationId,
+      cookieOn: body.refreshBy === 'cookie' && reply,
+    });
   },
 
   'POST /auth/refresh': async ({ body: { refreshToken, organisationId } }, context, reply) => {
@@ -51,5 +59,9 @@ export const signInHandlers: Handlers<typeof signInRoutes> = {
 
   'GET /me': (_, context) => describeAccount(context),
 
-  'PATCH /me': ({ body }, context) => setLanguage(context, body.language),
+  'PATCH /me': ({ body }, context) => changeAccount(context, body),
+
+  'GET /me/devices': async (_, context) => ({ items: await listDevices(context) }),
+
+  'DELETE /me/devices/{id}': ({ params }, context) => signOutDevice(context, params.id),
 };

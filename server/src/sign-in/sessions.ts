@@ -3,10 +3,11 @@ import { ApiError } from '@intray/core/api/problems';
 import { daysAfter, minutesAfter } from '../platform/clock';
 import type { Context } from '../platform/http/context';
 import { isSameSecret, keyedHash } from '../platform/secret';
-import { accountIdFor } from './account';
 
 /** A session that is not refreshed for this long ends. */
 export const SESSION_DAYS = 60;
+
+const RACING_TABS = 5;
 
 export interface Session {
   id: string;
@@ -19,9 +20,18 @@ function refreshTokenOf({ services }: Context, id: string, generation: number): 
   return `${id}.${generation}.${signature.toString('base64url')}`;
 }
 
-export async function startSession(context: Context, email: string): Promise<Session> {
+export async function startSession(
+  context: Context,
+  email: string,
+  device: string,
+): Promise<Session> {
   const db = context.services.database.acrossOrganisations;
-  const accountId = await accountIdFor(db, email);
+  const { id: accountId } = await db
+    .insertInto('accounts')
+    .values({ email })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
   await db
     .deleteFrom('sessions')
     .where('accountId', '=', accountId)
@@ -29,7 +39,7 @@ export async function startSession(context: Context, email: string): Promise<Ses
     .execute();
   const { id, generation } = await db
     .insertInto('sessions')
-    .values({ accountId, refreshedAt: context.now })
+    .values({ accountId, device, refreshedAt: context.now })
     .returning(['id', 'generation'])
     .executeTakeFirstOrThrow();
   return { id, accountId, refreshToken: refreshTokenOf(context, id, generation) };
@@ -41,7 +51,7 @@ export async function endSession({ services }: Context, id: string): Promise<voi
 
 /**
  * The current token gives the next. So does the one before, since a reply can be lost, and for a
- * minute any older one, since tabs race. After that an old token is a copy, and ends the session.
+ * minute a few before that, since tabs race. Any older token is a copy, and ends the session.
  */
 export async function refreshSession(context: Context, token = ''): Promise<Session> {
   const { now, services } = context;
@@ -66,9 +76,8 @@ export async function refreshSession(context: Context, token = ''): Promise<Sess
     .where('refreshedAt', '>', oldestLive)
     .executeTakeFirst();
 
-  const isCopy =
-    session && given < session.generation - 1 && session.refreshedAt < minutesAfter(now, -1);
-  if (!session || isCopy) {
+  const lagAllowed = session && session.refreshedAt > minutesAfter(now, -1) ? RACING_TABS : 1;
+  if (!session || given < session.generation - lagAllowed) {
     await endSession(context, id);
     throw new ApiError('not_signed_in');
   }

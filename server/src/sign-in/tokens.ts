@@ -1,19 +1,18 @@
-/** The bearer token: a short-lived JWT that names a session and an organisation. */
+/**
+ * The bearer token: a JWT that names a session and an organisation. Its hour runs by real time, as
+ * any JWT library expects; the session behind it goes by the server's clock.
+ */
 import { errors, jwtVerify, SignJWT } from 'jose';
-import type { Context } from '../platform/http/context';
+import type { AccountContext, Context } from '../platform/http/context';
 import { keyedHash } from '../platform/secret';
 import { findCaller } from './caller';
+import { enterOrganisation } from './enter';
 
 export interface Claims {
   sid: string;
   orgId: string | null;
   /** For clients to read. The server looks up the current roles on every request. */
   roleIds: string[];
-}
-
-interface Holder {
-  id: string;
-  accountId: string;
 }
 
 interface Issued {
@@ -26,31 +25,12 @@ function keyOf({ services }: Context): Buffer {
   return keyedHash(services.settings.SECRET, 'bearer token');
 }
 
-/** The organisation wished for if the account belongs to it, else the one it used last. */
-async function enterOrganisation(
-  { services, now }: Context,
-  accountId: string,
-  wish: string | undefined,
-): Promise<string | null> {
-  const memberships = await services.database.acrossOrganisations
-    .selectFrom('users')
-    .select(['orgId', 'id'])
-    .where('accountId', '=', accountId)
-    .orderBy('lastSeenAt', (order) => order.desc().nullsLast())
-    .execute();
-  const user = memberships.find(({ orgId }) => orgId === wish) ?? memberships[0];
-  if (!user) return null;
-  const db = services.database.within(user.orgId);
-  await db.updateTable('users').set({ lastSeenAt: now }).where('id', '=', user.id).execute();
-  return user.orgId;
-}
-
 export async function issueToken(
   context: Context,
-  session: Holder,
+  session: AccountContext['session'],
   wish?: string,
 ): Promise<Issued> {
-  const orgId = await enterOrganisation(context, session.accountId, wish);
+  const orgId = await enterOrganisation(context, session, wish);
   const caller = await findCaller(context, session.id, orgId);
   const claims: Claims = { sid: session.id, orgId, roleIds: caller?.member?.roleIds ?? [] };
   const token = await new SignJWT({ ...claims })

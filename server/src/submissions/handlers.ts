@@ -1,15 +1,25 @@
-import type { submissionRoutes } from '@intray/core/api/routes/submissions';
-import type { Handlers } from '../platform/http/context';
-import { pressButton } from '../workflow/press';
+import type { Submission, submissionRoutes } from '@intray/core/api/routes/submissions';
+import type { Handlers, MemberContext } from '../platform/http/context';
+import { act, claim, press, release, type Deed } from './act';
 import { markRead, readSubmission } from './read';
+
+async function actAndRead(
+  context: MemberContext,
+  id: string,
+  deed: Deed,
+  revision?: number,
+): Promise<Submission> {
+  await act(context, id, deed, revision);
+  return readSubmission(context, id);
+}
 
 export const submissionHandlers: Handlers<typeof submissionRoutes> = {
   'GET /submissions/{id}': ({ params }, context) => readSubmission(context, params.id),
-
   'POST /submissions/{id}/read': ({ params }, context) => markRead(context, params.id),
-
-  'POST /submissions/{id}/press': async ({ params, body }, context) => {
-    await pressButton(context, params.id, body);
-    return readSubmission(context, params.id);
-  },
+  'POST /submissions/{id}/claim': ({ params, body }, context) =>
+    actAndRead(context, params.id, claim, body.revision),
+  'POST /submissions/{id}/release': ({ params, body }, context) =>
+    actAndRead(context, params.id, release, body.revision),
+  'POST /submissions/{id}/press': ({ params, body }, context) =>
+    actAndRead(context, params.id, press(body.triggerId), body.revision),
 };

@@ -1,9 +1,14 @@
-import type { HistoryEntry, Submission } from '@intray/core/api/routes/submissions';
+import { mayChangeItem } from '@intray/core/access/claims';
+import type { Submission } from '@intray/core/api/routes/submissions';
+import type { Named } from '@intray/core/api/shapes';
 import type { Design } from '@intray/core/forms/form-file';
 import { buttonsFor } from '@intray/core/workflow/buttons';
+import { sql } from 'kysely';
+import { auditOpening } from '../audit/log';
 import { designOf } from '../forms/versions';
 import { readableBy } from '../inboxes/access';
 import type { MemberContext, OrganisationContext } from '../platform/http/context';
+import { historyOf } from './history';
 
 export const SUMMARY = [
   'id',
@@ -18,6 +23,10 @@ export const SUMMARY = [
   'answers as values',
 ] as const;
 
+export const ASSIGNEE = sql<Named | null>`(
+  select json_build_object('id', id, 'name', name) from users
+  where org_id = submissions.org_id and id = submissions.assignee_id)`.as('assignee');
+
 /** An item is read by the version it was filled in on, and follows a workflow that may be another's. */
 export async function designFor(
   context: OrganisationContext,
@@ -28,37 +37,26 @@ export async function designFor(
   return { definition, workflow };
 }
 
-async function historyOf(
-  { db }: OrganisationContext,
-  submissionId: string,
-): Promise<HistoryEntry[]> {
-  const rows = await db
-    .selectFrom('history')
-    .leftJoin('users', 'users.id', 'actorId')
-    .select(['at', 'event', 'users.id', 'users.name'])
-    .where('submissionId', '=', submissionId)
-    .orderBy('serial')
-    .execute();
-  return rows.map(({ at, event, id, name }) => ({
-    ...event,
-    at: at.toISOString(),
-    actor: id && name ? { id, name } : null,
-  }));
-}
-
 export async function readSubmission(context: MemberContext, id: string): Promise<Submission> {
   const { db, member } = context;
   const item = await db
     .selectFrom('submissions')
-    .select([...SUMMARY, 'inboxId', 'language', 'revision'])
+    .select([...SUMMARY, ASSIGNEE, 'assigneeId', 'inboxId', 'language', 'revision'])
     .where('id', '=', id)
     .where(readableBy(member, 'inboxId'))
     .executeTakeFirstOrThrow();
-  const [design, history] = await Promise.all([designFor(context, item), historyOf(context, id)]);
+  const [design, history] = await Promise.all([
+    designFor(context, item),
+    historyOf(context, id),
+    auditOpening(context, item.reference),
+  ]);
+  const buttons = mayChangeItem(member, item.assigneeId)
+    ? buttonsFor(design, item, member.roleIds)
+    : [];
   return {
     ...item,
     submittedAt: item.submittedAt.toISOString(),
-    buttons: buttonsFor(design, item, member.roleIds).map((button) => button.id),
+    buttons: buttons.map((button) => button.id),
     history,
     documents: [],
   };

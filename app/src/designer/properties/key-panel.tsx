@@ -18,7 +18,7 @@ export function KeyPanel({ field, isExported }: { field: Field; isExported: bool
   function parse(text: string): { value: string } | { error: string } {
     const key = text.trim();
     if (!KEY_PATTERN.test(key)) return { error: t('keyInvalid') };
-    const isTaken = takenKeys(editor.state().draft.definition, published, field).has(key);
+    const isTaken = takenKeys(editor.state().draft, published, field).has(key);
     return isTaken ? { error: t('keyTaken') } : { value: key };
   }
 

@@ -1,6 +1,6 @@
-import { isDropdown } from '@intray/core/filling/controls';
+import { canClear, isDropdown } from '@intray/core/filling/controls';
 import { toggled } from '@intray/core/filling/entries';
-import { useId, type ReactNode } from 'react';
+import { useId, useRef, type KeyboardEvent, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../ui/button';
 import { Labelled } from '../../ui/labelled';
@@ -17,12 +17,14 @@ export function ChoiceQuestion({
 }: QuestionProps<'choice'>): ReactNode {
   const { texts, localise } = useSurroundings().voice;
   const descriptionId = useId();
+  const ticks = useRef<(View | null)[]>([]);
   const { field, entry } = item;
   const options = field.options.map(({ value, label }) => ({ value, label: localise(label) }));
-  const canClear = !field.multiple && !field.required && Boolean(entry);
 
   if (isDropdown(field)) {
-    const offered = canClear ? [{ value: '', label: texts.clearChoice }, ...options] : options;
+    const offered = canClear(item)
+      ? [{ value: '', label: texts.clearChoice }, ...options]
+      : options;
     return (
       <Select
         {...labelling}
@@ -36,17 +38,32 @@ export function ChoiceQuestion({
   }
 
   const chosen = [entry].flat();
+
+  function stepByArrow(event: KeyboardEvent): void {
+    const step = { ArrowDown: 1, ArrowUp: -1 }[event.key];
+    if (!step || field.multiple) return;
+    event.preventDefault();
+    const next =
+      (options.findIndex(({ value }) => value === entry) + step + options.length) % options.length;
+    onEnter(options[next]?.value ?? '');
+    ticks.current[next]?.focus();
+  }
+
   return (
     <Labelled {...labelling} descriptionId={descriptionId}>
       <View
         role={field.multiple ? 'group' : 'radiogroup'}
         aria-label={item.label}
         aria-describedby={descriptionId}
+        onKeyDown={stepByArrow}
       >
         {options.map(({ value, label }, index) => (
           <Tick
             key={index}
-            ref={index === 0 ? controlRef : undefined}
+            ref={(tick) => {
+              ticks.current[index] = tick;
+              if (index === 0) controlRef(tick);
+            }}
             role={field.multiple ? 'checkbox' : 'radio'}
             label={label}
             isChecked={chosen.includes(value)}
@@ -54,7 +71,9 @@ export function ChoiceQuestion({
           />
         ))}
       </View>
-      {canClear && <Button variant="link" label={texts.clearChoice} onPress={() => onEnter('')} />}
+      {canClear(item) && (
+        <Button variant="link" label={texts.clearChoice} onPress={() => onEnter('')} />
+      )}
     </Labelled>
   );
 }

@@ -4,7 +4,7 @@ import { definition } from '../../forms/schema';
 import { limits } from '../../limits';
 import { workflow } from '../../workflow/schema';
 import type { RouteGroup } from '../route';
-import { byId, id, instant, listOf, name, serial } from '../shapes';
+import { byId, id, ids, instant, listOf, name, named, serial } from '../shapes';
 
 const formSummary = z.object({
   id,
@@ -35,6 +35,13 @@ const versionSummary = z.object({
 
 const formVersion = versionSummary.extend({ definition, workflow });
 
+const designChoices = z.object({
+  inboxes: z.array(named.extend({ groupIds: ids })),
+  groups: z.array(named),
+  roles: z.array(named),
+});
+
+export type DesignChoices = z.infer<typeof designChoices>;
 export type FormSummary = z.infer<typeof formSummary>;
 export type Form = z.infer<typeof form>;
 export type PublishedKey = z.infer<typeof publishedKey>;
@@ -60,6 +67,17 @@ export const formRoutes = {
     access: 'readDrafts',
     params: byId,
     reply: form,
+  },
+  'PATCH /forms/{id}': {
+    summary: "Change a form's settings, which take effect at once",
+    access: 'publish',
+    params: byId,
+    body: z.object({ inboxId: id }),
+  },
+  'GET /design-choices': {
+    summary: 'Name what a form can refer to in this organisation',
+    access: 'readVersions',
+    reply: designChoices,
   },
   'PUT /forms/{id}/draft': {
     summary: 'Save the draft; a name or workflow that is left out stays as it is',

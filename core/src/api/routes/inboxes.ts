@@ -1,24 +1,42 @@
 import { z } from 'zod';
 import { key } from '../../forms/schema';
-import { storableString } from '../../languages/schema';
+import { text } from '../../languages/schema';
 import { limits } from '../../limits';
 import type { RouteGroup } from '../route';
-import { byId, id, listOf } from '../shapes';
+import { byId, id, ids, listOf, name, pageOf, paging, search } from '../shapes';
 import { submissionSummary } from './submissions';
+
+const column = z.object({ key, label: text, type: z.string() });
+const offeredColumn = column.extend({
+  forms: z.array(z.object({ name: z.string(), inboxId: id })),
+});
 
 const inbox = z.object({
   id,
   name: z.string(),
+  groupIds: ids.describe('The groups that own it'),
+  columns: z.array(column).describe("Without any, the list shows each item's headline"),
   unread: z.int().describe('Counted up to 10,001'),
+});
+
+const inboxInput = z.object({
+  name,
+  groupIds: ids,
+  columns: z.array(key).max(limits.columns).default([]),
 });
 
 const inboxFilter = z.object({
   status: key.optional(),
-  view: z.enum(['open', 'unread', 'closed']).optional().describe('Closed: in a final status'),
-  q: storableString.max(limits.nameLength).optional().describe('Words of the answers or reference'),
+  view: z
+    .enum(['open', 'mine', 'unread', 'closed'])
+    .optional()
+    .describe('Closed: in a final status'),
+  q: search.optional().describe('Words of the answers or reference'),
 });
 
 export type Inbox = z.infer<typeof inbox>;
+export type InboxColumn = z.infer<typeof column>;
+export type OfferedColumn = z.infer<typeof offeredColumn>;
 export type InboxFilter = z.infer<typeof inboxFilter>;
 
 export const inboxRoutes = {
@@ -27,14 +45,34 @@ export const inboxRoutes = {
     access: 'processItems',
     reply: listOf(inbox),
   },
+  'POST /inboxes': {
+    summary: 'Create an inbox',
+    access: 'administer',
+    body: inboxInput,
+    reply: byId,
+    creates: true,
+  },
+  'PUT /inboxes/{id}': {
+    summary: 'Change an inbox',
+    access: 'administer',
+    params: byId,
+    body: inboxInput,
+  },
+  'DELETE /inboxes/{id}': {
+    summary: 'Delete an inbox that is not in use',
+    access: 'administer',
+    params: byId,
+  },
+  'GET /inbox-columns': {
+    summary: "List the published forms' fields that an inbox can show as columns",
+    access: 'administer',
+    reply: listOf(offeredColumn),
+  },
   'GET /inboxes/{id}/submissions': {
     summary: "List an inbox's items, newest first, with only the answers that the list shows",
     access: 'processItems',
     params: byId,
-    query: inboxFilter.extend({
-      limit: z.coerce.number<number>().int().min(1).max(200).default(50),
-      cursor: z.string().max(200).optional(),
-    }),
-    reply: listOf(submissionSummary).extend({ next: z.string().nullable() }),
+    query: inboxFilter.extend(paging.shape),
+    reply: pageOf(submissionSummary),
   },
 } as const satisfies RouteGroup;

@@ -1,27 +1,74 @@
 import { z } from 'zod';
+import { auditActions, auditKinds } from '../../access/audit';
 import { isTimeZone } from '../../calendar/time-zones';
 import { languageTag } from '../../languages/schema';
+import { limits } from '../../limits';
 import type { RouteGroup } from '../route';
-import { id, instant, name } from '../shapes';
+import { id, instant, name, pageOf, paging, search } from '../shapes';
 
 const timeZone = z.string().refine(isTimeZone, 'Not an IANA time zone');
 
-export const organisation = z.object({
+const founding = z.object({ name, defaultLanguage: languageTag, timeZone });
+const particulars = founding.extend({ languages: z.array(languageTag).max(limits.languages) });
+
+export const organisation = particulars.extend({
   id,
-  name: z.string(),
   slug: z.string(),
-  defaultLanguage: z.string(),
-  languages: z.array(z.string()),
-  timeZone: z.string(),
+  plan: z.enum(['trial', 'paid', 'expired']).nullable().describe('Null in the self-hosted edition'),
   trial: z.object({ endsAt: instant, daysLeft: z.int() }).nullable(),
+  upgradeRequestedAt: instant.nullable(),
 });
+
+const firstSteps = z.object({
+  form: z
+    .object({ id, isPublished: z.boolean() })
+    .nullable()
+    .describe('The one that is furthest along'),
+  hasColleagues: z.boolean(),
+  hasSubmissions: z.boolean(),
+});
+
+const auditEntry = z.object({
+  id: z.string(),
+  at: instant,
+  actor: z.string().nullable().describe('Null for the operator'),
+  action: z.enum(Object.values(auditActions).flat()),
+  subject: z.string(),
+  details: z
+    .array(z.string())
+    .describe('What the subject had afterwards, such as roles and groups'),
+});
+
+export type Organisation = z.infer<typeof organisation>;
+export type FirstSteps = z.infer<typeof firstSteps>;
+export type AuditEntry = z.infer<typeof auditEntry>;
 
 export const organisationRoutes = {
   'POST /organisations': {
     summary: 'Create an organisation and become its Administrator',
     access: 'account',
-    body: z.object({ name, defaultLanguage: languageTag, timeZone }),
+    body: founding,
     reply: z.object({ id, slug: z.string(), token: z.string() }),
     creates: true,
+  },
+  'PUT /organisation': {
+    summary: "Change the organisation's name, languages and time zone",
+    access: 'administer',
+    body: particulars,
+  },
+  'POST /organisation/upgrade-request': {
+    summary: 'Ask the operator for a paid plan',
+    access: 'administer',
+  },
+  'GET /organisation/first-steps': {
+    summary: 'How far the organisation is on the way to its first live form',
+    access: 'design',
+    reply: firstSteps,
+  },
+  'GET /audit-log': {
+    summary: 'Read the audit log, newest first',
+    access: 'administer',
+    query: paging.extend({ kind: z.enum(auditKinds).optional(), q: search.optional() }),
+    reply: pageOf(auditEntry),
   },
 } as const satisfies RouteGroup;

@@ -10,6 +10,7 @@ const publicForm = z.object({
   id,
   version: z.int(),
   definition,
+  closed: z.enum(['trial_expired']).optional().describe('Why it takes no submissions now'),
   organisation: z.object({ name: z.string(), defaultLanguage: z.string() }),
 });
 

@@ -3,7 +3,7 @@ import { permissions } from '../../access/permissions';
 import { interfaceLanguages } from '../../languages/interface-languages';
 import { languageTag } from '../../languages/schema';
 import type { RouteGroup } from '../route';
-import { emailAddress, id } from '../shapes';
+import { byId, emailAddress, id, instant, listOf, name, named } from '../shapes';
 import { organisation } from './organisations';
 
 const tokens = z.object({
@@ -12,6 +12,8 @@ const tokens = z.object({
   organisationId: id.nullable(),
   refreshToken: z.string().optional().describe('Only for a client that keeps it itself'),
 });
+
+const organisationId = id.optional().describe('If absent or not yours: the one used last');
 
 const member = z.object({
   id,
@@ -23,10 +25,14 @@ const member = z.object({
 const me = z.object({
   email: z.string(),
   language: z.enum(interfaceLanguages).nullable().describe('Null follows the device'),
-  organisations: z.array(z.object({ id, name: z.string() })),
+  organisations: z.array(named),
+  mayFound: z.boolean().describe('Whether this address may create organisations'),
   member: member.nullable().describe("The membership in the token's organisation"),
 });
 
+const device = named.extend({ lastSeenAt: instant, isCurrent: z.boolean() });
+
+export type Device = z.infer<typeof device>;
 export type Member = z.infer<typeof member>;
 export type Me = z.infer<typeof me>;
 
@@ -37,11 +43,12 @@ export const signInRoutes = {
     body: z.object({ email: emailAddress, language: languageTag.optional() }),
   },
   'POST /auth/verify': {
-    summary: 'Trade a code for a token, in the organisation used last',
+    summary: 'Trade a code for a token',
     access: 'anyone',
     body: z.object({
       email: emailAddress,
       code: z.string().max(32),
+      organisationId,
       refreshBy: z
         .enum(['cookie', 'token'])
         .default('cookie')
@@ -54,7 +61,7 @@ export const signInRoutes = {
     access: 'anyone',
     body: z.object({
       refreshToken: z.string().max(200).optional(),
-      organisationId: id.optional().describe('If absent or not yours: the one used last'),
+      organisationId,
     }),
     reply: tokens,
   },
@@ -68,8 +75,14 @@ export const signInRoutes = {
     reply: me,
   },
   'PATCH /me': {
-    summary: 'Choose the interface language',
+    summary: 'Choose the interface language, or the name that colleagues see',
     access: 'account',
-    body: me.pick({ language: true }),
+    body: me.pick({ language: true }).extend({ name }).partial(),
   },
+  'GET /me/devices': {
+    summary: 'List the devices that are signed in',
+    access: 'account',
+    reply: listOf(device),
+  },
+  'DELETE /me/devices/{id}': { summary: 'Sign a device out', access: 'account', params: byId },
 } as const satisfies RouteGroup;

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { historyEvent, triggerId } from '../../workflow/schema';
 import type { RouteGroup } from '../route';
-import { byId, id, instant, serial, storedAnswers } from '../shapes';
-
-const person = z.object({ id, name: z.string() });
+import { byId, id, instant, named, serial, storedAnswers } from '../shapes';
 
 export const submissionSummary = z.object({
   id,
@@ -14,13 +12,14 @@ export const submissionSummary = z.object({
   status: z.string(),
   actionFailed: z.boolean(),
   unread: z.boolean(),
+  assignee: named.nullable(),
   submittedAt: instant,
   values: storedAnswers,
 });
 
 const historyEntry = z.intersection(
   historyEvent,
-  z.object({ at: instant, actor: person.nullable().describe('Null for a respondent or a rule') }),
+  z.object({ at: instant, actor: named.nullable().describe('Null for a respondent or a rule') }),
 );
 
 const submission = submissionSummary.extend({
@@ -36,6 +35,13 @@ export type SubmissionSummary = z.infer<typeof submissionSummary>;
 export type Submission = z.infer<typeof submission>;
 export type HistoryEntry = z.infer<typeof historyEntry>;
 
+const deed = {
+  access: 'processItems',
+  params: byId,
+  body: z.object({ revision: serial.optional().describe('Refuses if the item has changed since') }),
+  reply: submission,
+} as const;
+
 export const submissionRoutes = {
   'GET /submissions/{id}': {
     summary: 'Read an item with its answers and history',
@@ -48,11 +54,11 @@ export const submissionRoutes = {
     access: 'processItems',
     params: byId,
   },
+  'POST /submissions/{id}/claim': { ...deed, summary: 'Claim an item that nobody else has' },
+  'POST /submissions/{id}/release': { ...deed, summary: 'Release a claimed item' },
   'POST /submissions/{id}/press': {
-    summary: 'Press a manual button on the revision that was seen',
-    access: 'processItems',
-    params: byId,
-    body: z.object({ triggerId, revision: serial }),
-    reply: submission,
+    ...deed,
+    summary: 'Press a manual button',
+    body: deed.body.extend({ triggerId }),
   },
 } as const satisfies RouteGroup;

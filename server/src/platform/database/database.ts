@@ -19,11 +19,17 @@ export interface Database {
   /** For what precedes knowing the organisation: accounts, sessions and public links. */
   acrossOrganisations: Queries;
   run<Row extends pg.QueryResultRow>(statement: Statement, values: unknown[]): Promise<Row[]>;
+  /** For the job queue, which brings its own queries. */
+  pool: pg.Pool;
   close(): Promise<void>;
 }
 
-export function isUniqueViolation(error: unknown): boolean {
+export function isUniqueViolation(error: unknown): error is pg.DatabaseError {
   return error instanceof pg.DatabaseError && error.code === '23505';
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '23503';
 }
 
 /** Why a connection failed, without the address's password. */
@@ -44,7 +50,7 @@ export async function openDatabase(url: string): Promise<Database> {
     throw new StartupError(`Cannot connect to DATABASE_URL: ${connectionFault(error)}.`);
   });
   const connection = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
-  await migrate(connection);
+  await migrate(connection, pool);
 
   const queries = connection.withPlugin(new CamelCasePlugin({ maintainNestedObjectKeys: true }));
   return {
@@ -52,6 +58,7 @@ export async function openDatabase(url: string): Promise<Database> {
     acrossOrganisations: queries,
     run: async <Row extends pg.QueryResultRow>(statement: Statement, values: unknown[]) =>
       (await pool.query<Row>({ ...statement, values })).rows,
+    pool,
     close: () => queries.destroy(),
   };
 }

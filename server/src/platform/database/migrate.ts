@@ -1,4 +1,7 @@
+import { Logger, runMigrations } from 'graphile-worker';
 import { Migrator, sql, type Kysely, type Migration } from 'kysely';
+import type { Pool } from 'pg';
+import { takeTurns } from './expressions';
 import { signIn } from './migrations/001-sign-in';
 import { organisations } from './migrations/002-organisations';
 import { inboxes } from './migrations/003-inboxes';
@@ -22,8 +25,12 @@ const migrations: Record<string, Migration> = {
   '005-submissions': running(submissions),
 };
 
-/** Kysely migrates in one transaction under a lock, so instances may start together. */
-export async function migrate(db: Kysely<Tables>): Promise<void> {
+/** Both schemas are migrated under a lock, so instances may start together. */
+export async function migrate(db: Kysely<Tables>, pgPool: Pool): Promise<void> {
+  await db.transaction().execute(async (turn) => {
+    await takeTurns('job queue migration').execute(turn);
+    await runMigrations({ pgPool, logger: new Logger(() => () => undefined) });
+  });
   const provider = { getMigrations: () => Promise.resolve(migrations) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error) throw new Error('The database could not be migrated', { cause: error });

@@ -1,7 +1,9 @@
 /** The tables as queries see them, in camel case. The migrations explain the columns. */
+import type { AuditAction } from '@intray/core/access/audit';
 import type { Permission } from '@intray/core/access/permissions';
 import type { Answers } from '@intray/core/answers/answers';
 import type { PublishedKey } from '@intray/core/api/routes/forms';
+import type { InboxColumn } from '@intray/core/api/routes/inboxes';
 import type { Definition } from '@intray/core/forms/schema';
 import type { InterfaceLanguage } from '@intray/core/languages/interface-languages';
 import type { HistoryEvent, Workflow } from '@intray/core/workflow/schema';
@@ -32,6 +34,8 @@ export interface Tables {
     id: Generated<string>;
     accountId: string;
     generation: Generated<number>;
+    device: string;
+    enteredOrgIds: Generated<string[]>;
     refreshedAt: Date;
   };
 
@@ -43,15 +47,35 @@ export interface Tables {
     languages: string[];
     timeZone: string;
     trialEndsAt: Date | null;
+    upgradeRequestedAt: Date | null;
     createdAt: Date;
   };
-  users: Named & { accountId: string; lastSeenAt: Date | null };
+  mailCounts: Owned & { day: string; count: number };
+  users: Named & {
+    source: 'local' | 'directory' | 'token';
+    accountId: string | null;
+    tokenHash: Buffer | null;
+    sortName: string;
+    active: Generated<boolean>;
+    lastSeenAt: Date | null;
+  };
   roles: Named & { permissions: Permission[] };
-  groups: Named;
+  groups: Named & { isAllStaff: Generated<boolean> };
+  groupRoles: Owned & { groupId: string; roleId: string };
   userRoles: Owned & { userId: string; roleId: string };
   groupMembers: Owned & { userId: string; groupId: string };
+  heldRoles: Tables['userRoles'];
+  memberships: Tables['groupMembers'];
+  auditLog: Owned & {
+    id: GeneratedAlways<string>;
+    at: Date;
+    actorId: string | null;
+    action: AuditAction;
+    subject: string;
+    details: string[];
+  };
 
-  inboxes: Named & { createdAt: Date };
+  inboxes: Named & { columns: Json<InboxColumn[], undefined>; createdAt: Date };
   inboxOwners: Owned & { inboxId: string; groupId: string };
 
   forms: Named & {
@@ -74,6 +98,7 @@ export interface Tables {
     publishedAt: Date;
   };
 
+  referenceCounters: Owned & { series: string; lastNumber: number };
   submissions: Owned & {
     id: string;
     serial: GeneratedAlways<string>;
@@ -86,6 +111,7 @@ export interface Tables {
     answers: Json<Answers>;
     searchText: string;
     status: string;
+    assigneeId: string | null;
     unread: Generated<boolean>;
     actionFailed: Generated<boolean>;
     revision: Generated<number>;
@@ -97,6 +123,7 @@ export interface Tables {
     serial: GeneratedAlways<string>;
     at: Date;
     actorId: string | null;
+    revision: number;
     event: Json<HistoryEvent>;
   };
 }

@@ -39,7 +39,7 @@ function addRoute(server: FastifyInstance, name: RouteName, options: Options): v
   server.route({
     method,
     url: path.replace(/\{(\w+)\}/g, ':$1'),
-    schema: schemaOf(route),
+    schema: schemaOf(path, route),
     bodyLimit: route.bodyLimit ?? USUAL_BODY_LIMIT,
     config: { rateLimit: max !== undefined && { max, timeWindow: '1 minute' } },
     // This comes before the body is read, so a stranger's upload costs nothing.

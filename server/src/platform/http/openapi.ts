@@ -1,4 +1,5 @@
 import swagger from '@fastify/swagger';
+import swaggerUi from '@fastify/swagger-ui';
 import { abilities } from '@intray/core/access/permissions';
 import { API_ROOT } from '@intray/core/api/client';
 import type { ProblemDocument } from '@intray/core/api/problems';
@@ -15,6 +16,7 @@ const problemDocument = z
     code: z.string(),
     detail: z.string().optional(),
     problems: z.array(z.looseObject({ code: z.string(), key: z.string() })).optional(),
+    changes: z.array(z.looseObject({ event: z.string() })).optional(),
   } satisfies Record<keyof ProblemDocument, z.ZodType>)
   .meta({ id: 'Problem', description: 'An RFC 9457 problem document' });
 
@@ -30,10 +32,11 @@ export function statusOf({ reply, creates }: Route): number {
   return creates ? 201 : 200;
 }
 
-export function schemaOf(route: Route): FastifySchema {
+export function schemaOf(path: string, route: Route): FastifySchema {
   const { summary, access, params, query, body, reply = z.undefined() } = route;
   return {
     summary,
+    tags: path.split('/').slice(1, 2),
     description: whoMayCall(access),
     security: access === 'anyone' ? [] : [{ token: [] }],
     ...(params && { params }),
@@ -46,7 +49,7 @@ export function schemaOf(route: Route): FastifySchema {
   };
 }
 
-/** Serves an OpenAPI document of the routes that are added after this. */
+/** Serves an OpenAPI document and a browsable reference of the routes that are added after this. */
 export async function describeApi(server: FastifyInstance): Promise<void> {
   await server.register(swagger, {
     openapi: {
@@ -59,4 +62,10 @@ export async function describeApi(server: FastifyInstance): Promise<void> {
     transformObject: jsonSchemaTransformObject,
   });
   server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());
+  await server.register(swaggerUi, {
+    routePrefix: '/docs',
+    indexPrefix: API_ROOT,
+    theme: { title: 'Intray API' },
+    uiConfig: { layout: 'BaseLayout' },
+  });
 }

@@ -3,11 +3,15 @@ import { ApiError } from '@intray/core/api/problems';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { NoResultError } from 'kysely';
+import { isForeignKeyViolation, isUniqueViolation } from '../database/database';
 
 function asApiError(error: FastifyError, request: FastifyRequest): ApiError {
   const { statusCode = 500, message } = error;
   if (error instanceof ApiError) return error;
-  if (error instanceof NoResultError) return new ApiError('not_found');
+  if (error instanceof NoResultError || isForeignKeyViolation(error))
+    return new ApiError('not_found');
+  if (isUniqueViolation(error) && error.constraint?.endsWith('_name_taken'))
+    return new ApiError('name_taken');
   if (hasZodFastifySchemaValidationErrors(error)) {
     const problems = error.validation.map((issue) => ({
       code: issue.keyword,

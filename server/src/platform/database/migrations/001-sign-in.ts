@@ -19,6 +19,9 @@ export const signIn = /* sql */ `
     id uuid primary key default gen_random_uuid(),
     account_id uuid not null references accounts on delete cascade,
     generation integer not null default 1,
+    device text not null,
+    -- Each of these has the sign-in in its audit log.
+    entered_org_ids uuid[] not null default '{}',
     refreshed_at timestamptz not null
   );
   create index on sessions (account_id);

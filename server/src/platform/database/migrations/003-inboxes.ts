@@ -3,9 +3,11 @@ export const inboxes = /* sql */ `
     org_id uuid not null references organisations on delete cascade,
     id uuid not null default gen_random_uuid(),
     name text not null,
+    columns jsonb not null default '[]',
     created_at timestamptz not null,
     primary key (org_id, id)
   );
+  create unique index inboxes_name_taken on inboxes (org_id, lower(name));
 
   create table inbox_owners (
     org_id uuid not null,

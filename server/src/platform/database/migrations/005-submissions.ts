@@ -30,6 +30,7 @@ export const submissions = /* sql */ `
     answers jsonb not null,
     search_text text not null,
     status text not null,
+    assignee_id uuid,
     unread boolean not null default true,
     action_failed boolean not null default false,
     revision integer not null default 1,
@@ -38,8 +39,11 @@ export const submissions = /* sql */ `
     closed_at timestamptz,
     primary key (org_id, id),
     foreign key (org_id, form_id, version) references form_versions,
-    foreign key (org_id, inbox_id) references inboxes
+    foreign key (org_id, inbox_id) references inboxes,
+    foreign key (org_id, assignee_id) references users
   );
+  create index on submissions (org_id, assignee_id, inbox_id, submitted_at, serial)
+    where assignee_id is not null;
   create index on submissions (org_id, inbox_id, submitted_at, serial);
   create index on submissions (org_id, inbox_id, status, submitted_at, serial);
   create index on submissions (org_id, inbox_id, submitted_at, serial) where unread;
@@ -49,6 +53,8 @@ export const submissions = /* sql */ `
     submission_id uuid not null,
     serial bigint generated always as identity,
     at timestamptz not null,
+    -- The item's revision once this had happened.
+    revision integer not null default 1,
     actor_id uuid,
     event jsonb not null,
     primary key (org_id, submission_id, serial),

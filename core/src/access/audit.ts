@@ -1,0 +1,28 @@
+/** What the audit log records, by the kind that it can be filtered by. */
+export const auditActions = {
+  signIns: ['signedIn'],
+  items: ['itemOpened'],
+  forms: ['formPublished', 'formSettingsChanged'],
+  settings: [
+    'organisationChanged',
+    'planChanged',
+    'upgradeRequested',
+    'userInvited',
+    'userChanged',
+    'userDeactivated',
+    'userReactivated',
+    'groupSaved',
+    'groupDeleted',
+    'roleSaved',
+    'roleDeleted',
+    'inboxSaved',
+    'inboxDeleted',
+    'tokenCreated',
+    'tokenRevoked',
+  ],
+} as const;
+
+export type AuditKind = keyof typeof auditActions;
+export type AuditAction = (typeof auditActions)[AuditKind][number];
+
+export const auditKinds = Object.keys(auditActions) as AuditKind[];

@@ -1,0 +1,9 @@
+import { may, type Permission } from './permissions';
+
+/** A claimed item is changed only by its assignee or an Administrator. */
+export function mayChangeItem(
+  member: { id: string; permissions: readonly Permission[] },
+  assigneeId: string | null | undefined,
+): boolean {
+  return !assigneeId || assigneeId === member.id || may(member, 'administer');
+}

@@ -1,0 +1,45 @@
+import type { Parsed } from '@intray/core/api/routes';
+import type { DesignChoices } from '@intray/core/api/routes/forms';
+import { audit } from '../audit/log';
+import { BY_NAME } from '../platform/database/expressions';
+import { linkedIds } from '../platform/database/links';
+import {
+  inTransaction,
+  type MemberContext,
+  type OrganisationContext,
+} from '../platform/http/context';
+
+export function changeSettings(
+  outer: MemberContext,
+  id: string,
+  change: Parsed<'PATCH /forms/{id}'>['body'],
+): Promise<void> {
+  return inTransaction(outer, async (context) => {
+    const { db } = context;
+    const form = await db
+      .updateTable('forms')
+      .set(change)
+      .where('id', '=', id)
+      .returning(['name', 'inboxId'])
+      .executeTakeFirstOrThrow();
+    const inbox = await db
+      .selectFrom('inboxes')
+      .select('name')
+      .where('id', '=', form.inboxId)
+      .executeTakeFirstOrThrow();
+    await audit(context, 'formSettingsChanged', form.name, [inbox.name]);
+  });
+}
+
+export async function designChoices({ db }: OrganisationContext): Promise<DesignChoices> {
+  const [inboxes, groups, roles] = await Promise.all([
+    db
+      .selectFrom('inboxes')
+      .select(['id', 'name', linkedIds('ownersOfInbox', 'inboxes').as('groupIds')])
+      .orderBy(BY_NAME)
+      .execute(),
+    db.selectFrom('groups').select(['id', 'name']).orderBy(BY_NAME).execute(),
+    db.selectFrom('roles').select(['id', 'name']).orderBy(BY_NAME).execute(),
+  ]);
+  return { inboxes, groups, roles };
+}

@@ -1,0 +1,44 @@
+import { ApiError } from '@intray/core/api/problems';
+import type { Parsed } from '@intray/core/api/routes';
+import { audit } from '../audit/log';
+import { findPerson } from '../people/users';
+import { daysAfter } from '../platform/clock';
+import { inTransaction, type MemberContext } from '../platform/http/context';
+import { letter } from '../platform/mail/letter';
+import { describeOrganisation } from './describe';
+
+export function changeOrganisation(
+  outer: MemberContext,
+  change: Parsed<'PUT /organisation'>['body'],
+): Promise<void> {
+  return inTransaction(outer, async (context) => {
+    const languages = [...new Set([change.defaultLanguage, ...change.languages])];
+    await context.db
+      .updateTable('organisations')
+      .set({ ...change, languages })
+      .execute();
+    await audit(context, 'organisationChanged', change.name, [...languages, change.timeZone]);
+  });
+}
+
+/** The operator hears of it once a day at most. */
+export async function requestUpgrade(context: MemberContext): Promise<void> {
+  const { db, now, member, services } = context;
+  const { name, slug, trial, upgradeRequestedAt } = await describeOrganisation(context);
+  if (!trial) throw new ApiError('forbidden', { detail: 'The organisation is not on a trial.' });
+  if (upgradeRequestedAt && new Date(upgradeRequestedAt) > daysAfter(now, -1)) return;
+
+  const { email } = await findPerson(context, member.id);
+  const { MAIL_FROM, OPERATOR_EMAIL } = services.settings;
+  const body = letter([
+    `${email} asks for a paid plan for ${name}.`,
+    `To grant it, run: npm run plan -- ${slug} paid`,
+  ]);
+  await services.mailer
+    .send({ from: MAIL_FROM, to: OPERATOR_EMAIL, subject: `Upgrade request from ${name}`, ...body })
+    .catch((cause: unknown) => {
+      throw new ApiError('unavailable', { detail: 'The request could not be sent.' }, { cause });
+    });
+  await db.updateTable('organisations').set({ upgradeRequestedAt: now }).execute();
+  await audit(context, 'upgradeRequested', name);
+}

@@ -1,0 +1,46 @@
+import { ApiError } from '@intray/core/api/problems';
+import { sql } from 'kysely';
+import { takeTurns } from '../platform/database/expressions';
+import { inTransaction, type OrganisationContext } from '../platform/http/context';
+
+/** Someone who was only invited does not count: the address may be mistyped. */
+async function requireAdministrator({ db }: OrganisationContext): Promise<void> {
+  await db
+    .selectFrom('roles')
+    .innerJoin('heldRoles', 'heldRoles.roleId', 'roles.id')
+    .innerJoin('users', 'users.id', 'heldRoles.userId')
+    .select('users.id')
+    .where(sql<boolean>`'manage_users' = any(permissions)`)
+    .where('active', '=', true)
+    .where('source', '!=', 'token')
+    .where('lastSeenAt', 'is not', null)
+    .limit(1)
+    .executeTakeFirstOrThrow(() => new ApiError('last_administrator'));
+}
+
+/** Changes to who may do what take turns, and are undone if they would leave no Administrator. */
+export function changeAccess<Outer extends OrganisationContext, Result>(
+  outer: Outer,
+  change: (context: Outer) => Promise<Result>,
+): Promise<Result> {
+  return inTransaction(outer, async (context) => {
+    await takeTurns(`access ${context.orgId}`).execute(context.db);
+    const result = await change(context);
+    await requireAdministrator(context);
+    return result;
+  });
+}
+
+/** The names of roles, groups or users, for the audit log. */
+export async function namesOf(
+  { db }: OrganisationContext,
+  ids: Partial<Record<'roles' | 'groups' | 'users', string[]>>,
+): Promise<string[]> {
+  const names: string[] = [];
+  for (const table of ['roles', 'groups', 'users'] as const) {
+    if (!ids[table]?.length) continue;
+    const rows = await db.selectFrom(table).select('name').where('id', 'in', ids[table]).execute();
+    names.push(...rows.map(({ name }) => name));
+  }
+  return names;
+}

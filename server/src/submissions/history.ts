@@ -1,0 +1,23 @@
+import type { HistoryEntry } from '@intray/core/api/routes/submissions';
+import type { OrganisationContext } from '../platform/http/context';
+
+/** Oldest first; with `since`, only what came after that revision. */
+export async function historyOf(
+  { db }: OrganisationContext,
+  submissionId: string,
+  since = 0,
+): Promise<HistoryEntry[]> {
+  const rows = await db
+    .selectFrom('history')
+    .leftJoin('users', 'users.id', 'actorId')
+    .select(['at', 'event', 'users.id', 'users.name'])
+    .where('submissionId', '=', submissionId)
+    .where('revision', '>', since)
+    .orderBy('serial')
+    .execute();
+  return rows.map(({ at, event, id, name }) => ({
+    ...event,
+    at: at.toISOString(),
+    actor: id && name ? { id, name } : null,
+  }));
+}

@@ -1,0 +1,15 @@
+import { invitationTask } from './people/invitations';
+import { runDueTasks, runTasks, type Worker } from './platform/jobs/runner';
+import type { Services } from './services';
+
+const tasks = [invitationTask];
+
+/** Runs jobs as they fall due, until it is stopped. */
+export function startWorker(services: Services): Promise<Worker> {
+  return runTasks(services, tasks);
+}
+
+/** Runs the jobs that are due, and those that they cause, and then returns. */
+export function drainJobs(services: Services): Promise<void> {
+  return runDueTasks(services, tasks);
+}
