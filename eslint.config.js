@@ -10,7 +10,7 @@ export default defineConfig(
   { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.strict] },
   {
-    files: ['{core,server,app,form-page}/src/**/*.{ts,tsx}', '{bench,build,dev}/**/*.ts'],
+    files: ['{core,device,server,app,form-page}/src/**/*.{ts,tsx}', '{bench,build,dev}/**/*.ts'],
     extends: [typescript.configs.recommendedTypeCheckedOnly],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {

@@ -1,13 +1,23 @@
 import { build } from 'esbuild';
 import { ROOT } from './folders';
 
-/** These libraries read files of their own, or share one that does. */
-const UNBUNDLED = ['@fastify/swagger-ui', 'graphile-worker', 'pg'];
+/** These libraries read files of their own, share one that does, or are loaded only by threads. */
+const UNBUNDLED = [
+  '@fastify/swagger-ui',
+  'graphile-worker',
+  'pg',
+  'piscina',
+  'read-excel-file',
+  'write-excel-file',
+];
 
-export async function bundleServer(outdir: string): Promise<void> {
+export async function bundleServer(
+  outdir: string,
+  entries = ['main', 'plan', 'index', 'thread'],
+): Promise<void> {
   await build({
     absWorkingDir: ROOT,
-    entryPoints: ['server/src/main.ts', 'server/src/plan.ts', 'server/src/index.ts'],
+    entryPoints: entries.map((name) => `server/src/${name}.ts`),
     external: UNBUNDLED,
     outdir,
     bundle: true,

@@ -1,12 +1,11 @@
 /** `npm run dev`: prepares the database, then runs Metro and the server, which restarts on changes. */
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { rm } from 'node:fs/promises';
 import { execa } from 'execa';
 import getPort, { portNumbers } from 'get-port';
 import { expo } from '../build/expo';
 import { ROOT } from '../build/folders';
 import { createDatabaseIfMissing, DATABASE_URL } from './databases';
+import { scratchFolder } from './scratch';
 
 const HOST = '127.0.0.1';
 
@@ -18,7 +17,7 @@ await createDatabaseIfMissing(DATABASE_URL).catch((error: unknown) => {
 const port =
   process.env.PORT ?? String(await getPort({ host: HOST, port: portNumbers(3000, 3099) }));
 const metroPort = String(await getPort());
-const scratch = await mkdtemp(join(tmpdir(), 'intray-dev-'));
+const scratch = await scratchFolder();
 
 const stopping = new AbortController();
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopping.abort());
@@ -37,7 +36,7 @@ const metro = expo(['start', '--localhost', '--port', metroPort], {
 });
 const server = execa(
   'tsx',
-  ['watch', '--clear-screen=false', '--include', '{core,form-page}/src/**', 'dev/server.ts'],
+  ['watch', '--clear-screen=false', '--include', '{core,device,form-page}/src/**', 'dev/server.ts'],
   {
     ...untilStopped,
     stdout: 'inherit',

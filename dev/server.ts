@@ -1,7 +1,6 @@
 /** The development entry point: the real server, with stand-ins handed in. */
-import { join } from 'node:path';
 import { createServer, readSettings, realServices, startWorker } from '@intray/server/index';
-import { bundleFormPage } from '../form-page/bundle';
+import { bundleBesideSource } from './bundles';
 import { DEMO_PEOPLE } from './demo/office';
 import { seedDemoOnce } from './demo/seed';
 import { startMailCatcher } from './mail-catcher';
@@ -21,13 +20,12 @@ const settings = readSettings({
   ...process.env,
   SMTP_URL: mail.url,
 });
-const formPageFolder = join(SCRATCH, 'form-page');
 const [real] = await Promise.all([
-  realServices(settings),
-  bundleFormPage(formPageFolder, [RELOAD_SCRIPT]),
+  realServices(settings, SCRATCH),
+  bundleBesideSource(SCRATCH, [RELOAD_SCRIPT]),
 ]);
 const clock = await storedClock(real.database);
-const services = { ...real, clock, formPageFolder, site: metroSite(Number(METRO_PORT)) };
+const services = { ...real, clock, site: metroSite(Number(METRO_PORT)) };
 
 const server = await createServer(services);
 await server.register(devRoutes, { mail, clock });

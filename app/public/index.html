@@ -29,6 +29,10 @@
       html [data-ring='none']:focus-visible {
         outline: none;
       }
+      html [data-gesture='own'] {
+        touch-action: none;
+        user-select: none;
+      }
     </style>
   </head>
   <body>

@@ -32,6 +32,8 @@ test('a form is designed, published, filled in and, after a restart, decided in 
   await type('Label', 'Postcode');
   await press('switch', 'Required');
   await press('button', 'Length and pattern');
+  await press('button', /^Format/);
+  await press('radio', 'A pattern of your own');
   await type('Pattern', '[0-9]{5}');
   await press('button', 'Publish');
   await press('button', 'Publish now');

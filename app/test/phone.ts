@@ -14,7 +14,11 @@ const transport: Transport = (path, { body, ...options }) =>
   new Promise((resolve, reject) => {
     request(serverUrl + path, { ...options, agent: false }, async (response) => {
       const content = await text(response);
-      resolve({ status: response.statusCode ?? 0, json: async () => JSON.parse(content) });
+      resolve({
+        status: response.statusCode ?? 0,
+        headers: new Map(),
+        json: async () => JSON.parse(content),
+      });
     })
       .on('error', reject)
       .end(body);
@@ -47,7 +51,8 @@ export async function newPhone(): Promise<Services> {
     transport,
     refreshToken: { load: async () => keychain, save: async (token) => void (keychain = token) },
     watchConnection: () => () => {},
-    pickFile: async () => undefined,
+    pickFiles: async () => [],
+    saveFile: async () => {},
     copy: async () => {},
     toast: () => {},
     newId: randomUUID,

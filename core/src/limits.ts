@@ -1,3 +1,5 @@
+export const MEGABYTE = 1024 * 1024;
+
 /** Every stated limit of the product. Past one, the refusal names it. */
 export const limits = {
   textLength: 5_000,
@@ -6,8 +8,13 @@ export const limits = {
   /** What a double holds exactly, so that a typed number is stored as typed. */
   significantDigits: 15,
   decimals: 10,
-  answersBytes: 2 * 1024 * 1024,
-  formFileBytes: 5 * 1024 * 1024,
+  answersBytes: 2 * MEGABYTE,
+  fileBytes: 10 * MEGABYTE,
+  filesPerField: 5,
+  filesBytes: 100 * MEGABYTE,
+  logoBytes: MEGABYTE / 2,
+  formFileBytes: 5 * MEGABYTE,
+  formulaLength: 1_000,
   languages: 50,
   fields: 2_000,
   levels: 6,

@@ -7,6 +7,8 @@ const both = [
 ];
 
 test.each([
+  ['names in brackets', 'ada@example.org (Ada Okafor), jo@example.org (Jo Müller)'],
+  ['numbered rows', '1\tada@example.org\tAda Okafor\n2\tjo@example.org\tJo Müller'],
   ['recipients of a mail', '"Ada Okafor" <Ada@Example.org>; Jo Müller <jo@example.org>'],
   [
     'spreadsheet rows',
@@ -23,7 +25,7 @@ test.each([
 test('what is no address is named, not dropped', () => {
   expect(parseAddressList('a@example.org, b@example c@example.org\nd.example.org')).toEqual({
     people: [{ email: 'a@example.org' }, { email: 'c@example.org' }],
-    invalid: ['b@example'],
+    invalid: ['b@example', 'example.org'],
     skipped: ['d.example.org'],
   });
 });

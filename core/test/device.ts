@@ -2,21 +2,21 @@
 import type { Api } from '../src/api/client';
 import { ApiError } from '../src/api/problems';
 import type { NewSubmission } from '../src/api/routes/respondents';
-import type { OutboxEntry, OutboxStore } from '../src/outbox/outbox';
+import type { OutboxStore } from '../src/outbox/entries';
+import { memoryStore } from '../src/outbox/memory-store';
 
 export type Weather = 'fine' | 'offline' | 'reply lost' | ApiError;
 
 export function device() {
-  const entries = new Map<string, OutboxEntry>();
+  const disk = memoryStore();
   const world = { weather: 'fine' as Weather, isFull: false, received: [] as NewSubmission[] };
 
   const store: OutboxStore = {
-    all: async () => structuredClone([...entries.values()]),
+    ...disk,
     async put(entry) {
       if (world.isFull) throw new Error('The disk is full');
-      entries.set(entry.id, structuredClone(entry));
+      await disk.put(structuredClone(entry));
     },
-    remove: async (id) => void entries.delete(id),
   };
 
   async function api(_route: string, { body }: { body: NewSubmission }) {

@@ -34,7 +34,8 @@ function respondent(language = 'en') {
       outbox,
       draft: { load: () => kept, save: (draft) => ((kept = structuredClone(draft)), true) },
       textsIn: (wish) => builtInTexts([wish]),
-      circumstances: async () => ({ today: TODAY, matchesPattern }),
+      patternEngine: async () => matchesPattern,
+      today: () => TODAY,
       newId: () => crypto.randomUUID(),
     });
     session.resume();

@@ -5,6 +5,7 @@ import { createOutbox } from '../src/outbox/outbox';
 import { device } from './device';
 
 const submission = (id: string) => ({ id, version: 1, language: 'en', values: { secret: id } });
+const parcel = (id: string) => ({ formId: 'form', submission: submission(id), fileIds: [] });
 
 test('whatever the network does, and across restarts, each submission arrives once and in order', async () => {
   const weathers = fc.array(fc.constantFrom('fine', 'offline', 'reply lost'), { maxLength: 12 });
@@ -13,7 +14,7 @@ test('whatever the network does, and across restarts, each submission arrives on
       const { world, store, api } = device();
       for (const [index, weather] of spells.entries()) {
         world.weather = weather;
-        await createOutbox(store, api).submit('form', submission(String(index)));
+        await createOutbox(store, api).submit(parcel(String(index)));
       }
       world.weather = 'fine';
       await createOutbox(store, api).flush();
@@ -24,7 +25,7 @@ test('whatever the network does, and across restarts, each submission arrives on
 
 test('a sent entry keeps its reference and no answer', async () => {
   const { store, api } = device();
-  await createOutbox(store, api).submit('form', submission('a'));
+  await createOutbox(store, api).submit(parcel('a'));
   expect(await store.all()).toMatchObject([{ state: 'sent', reference: 'REF-1' }]);
   expect(JSON.stringify(await store.all())).not.toContain('secret');
 });
@@ -33,9 +34,9 @@ test('a refused entry is kept with its reason, and holds up nothing behind it', 
   const { world, store, api } = device();
   const outbox = createOutbox(store, api);
   world.weather = new ApiError('version_retired');
-  await outbox.submit('form', submission('a'));
+  await outbox.submit(parcel('a'));
   world.weather = 'fine';
-  await outbox.submit('form', submission('b'));
+  await outbox.submit(parcel('b'));
   expect(await outbox.entries()).toMatchObject([
     { state: 'refused', refusal: { code: 'version_retired' }, submission: submission('a') },
     { state: 'sent' },
@@ -45,7 +46,7 @@ test('a refused entry is kept with its reason, and holds up nothing behind it', 
 test('being told to slow down is no refusal', async () => {
   const { world, store, api } = device();
   world.weather = new ApiError('too_many_requests');
-  expect(await createOutbox(store, api).submit('form', submission('a'))).toMatchObject({
+  expect(await createOutbox(store, api).submit(parcel('a'))).toMatchObject({
     state: 'queued',
   });
 });

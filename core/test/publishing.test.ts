@@ -3,7 +3,7 @@ import type { Definition, Field } from '../src/forms/schema';
 import { checkDesign } from '../src/publishing/check-design';
 import { withKeysOf } from '../src/publishing/published-keys';
 import { defaultWorkflow, statusButton } from '../src/workflow/default-workflow';
-import { choice, field, form, paged, repeat, when } from './support';
+import { choice, field, form, NO_CHOICES, paged, repeat, when } from './support';
 
 function problemsOf(
   definition: Definition,
@@ -11,7 +11,7 @@ function problemsOf(
 ) {
   const surroundings = {
     publishedKeys: withKeysOf(earlier, []),
-    choices: { roles: [], groups: [], inboxes: [] },
+    choices: NO_CHOICES,
   };
   return checkDesign({ definition, workflow }, surroundings).map(
     ({ key, code }) => `${key}: ${code}`,

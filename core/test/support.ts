@@ -53,3 +53,5 @@ export function check(definition: Definition, given: Given, notation?: Notation)
     ),
   };
 }
+
+export const NO_CHOICES = { inboxes: [], groups: [], roles: [] };

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Answers } from '@intray/core/answers/answers';
 import type { Api } from '@intray/core/api/client';
 import { localDay } from '@intray/core/calendar/days';
+import { drawnTo } from '@intray/core/questions/signature';
 import { daysAfter } from '@intray/server/platform/clock';
 import type { MovableClock } from '../movable-clock';
 
@@ -85,6 +86,18 @@ function person(index: number): Answers {
   };
 }
 
+function scribble(seed: number): string {
+  return Array.from({ length: 160 }, (_, step) => step / 160).reduce((path, along) => {
+    const turn = along * (38 + (seed % 9));
+    return drawnTo(
+      path,
+      0.1 + along * 0.6 + Math.cos(turn) * 0.04,
+      0.5 + Math.sin(turn) * 0.35 * (1 - along) * Math.cos(along * 5),
+      path === '',
+    );
+  }, '');
+}
+
 function claim(index: number, now: Date): Answers {
   const { item, ...incident } = turn(INCIDENTS, index);
   const amount = turn(AMOUNTS, index);
@@ -96,6 +109,7 @@ function claim(index: number, now: Date): Answers {
     amount,
     items: [{ item, price: amount }],
     declaration: true,
+    signature: { path: scribble(index) },
   };
 }
 

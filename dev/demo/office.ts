@@ -1,5 +1,8 @@
 /** The demo organisation. It is built through the API, so it holds only what users could make. */
 import type { Api } from '@intray/core/api/client';
+import { eventRegistration } from '@intray/core/templates/event-registration';
+import { insuranceClaim } from '@intray/core/templates/insurance-claim';
+import { parkingPermit } from '@intray/core/templates/parking-permit';
 import {
   foundOrganisation,
   invite,
@@ -9,9 +12,6 @@ import {
   type Reachable,
 } from '../errands';
 import type { MovableClock } from '../movable-clock';
-import { eventRegistration } from './forms/event-registration';
-import { insuranceClaim } from './forms/insurance-claim';
-import { parkingPermit } from './forms/parking-permit';
 import { liveThroughMonth, MONTH_MINUTES } from './month';
 
 export const DEMO_PEOPLE = {

@@ -10,7 +10,7 @@ import { buildDemoOffice, DEMO_PEOPLE } from './office';
 function injecting(server: FastifyInstance): Transport {
   return async (url, request) => {
     const response = await server.inject({ ...request, url } as InjectOptions);
-    return { status: response.statusCode, json: () => Promise.resolve(response.json()) };
+    return new Response(response.body || null, { status: response.statusCode });
   };
 }
 
@@ -19,7 +19,7 @@ export async function seedDemoOnce(real: Services): Promise<void> {
   const accounts = real.database.acrossOrganisations.selectFrom('accounts').select('id');
   if (await accounts.where('email', '=', DEMO_PEOPLE.admin.email).executeTakeFirst()) return;
 
-  const clock = movableClock();
+  const clock = movableClock(real.database);
   const mail = await startMailCatcher();
   const settings = {
     ...real.settings,

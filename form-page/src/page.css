@@ -8,7 +8,7 @@
   --canvas: #f6f7f9;
   --accent: #0f766e;
   --on-accent: #fff;
-  --selection: #e3f0ee;
+  --selection: color-mix(in srgb, var(--accent) 12%, var(--surface));
   --danger: #a8231b;
   --waiting: #7a4b00;
   --waiting-ground: #fdf0d5;
@@ -23,8 +23,7 @@
     --surface: #171d26;
     --canvas: #10151c;
     --accent: #4fd1c0;
-    --on-accent: #06231f;
-    --selection: #15332f;
+    --on-accent: #10151c;
     --danger: #ff9d94;
     --waiting: #f5c86b;
     --waiting-ground: #3b2e10;
@@ -46,7 +45,8 @@ body {
   overflow-wrap: anywhere;
 }
 
-:focus-visible {
+:focus-visible,
+.picker:focus-within {
   outline: 3px solid var(--accent);
   outline-offset: 2px;
 }
@@ -66,6 +66,18 @@ header {
   padding: 4px 20px;
   border-bottom: 1px solid var(--line);
   background: var(--surface);
+}
+
+header strong {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
+
+header img {
+  max-width: 120px;
+  height: 36px;
+  object-fit: contain;
 }
 
 main {
@@ -269,6 +281,83 @@ textarea {
   margin-inline: -6px;
   padding: 0 6px;
   color: var(--muted);
+}
+
+output {
+  display: block;
+  margin-top: 6px;
+  padding: 12px;
+  border-radius: 8px;
+  background: var(--canvas);
+  font-weight: 600;
+}
+
+.file {
+  display: grid;
+  grid-template-columns: 48px 1fr auto;
+  align-items: center;
+  gap: 12px;
+  margin-top: 8px;
+  padding: 6px 12px 6px 6px;
+  border: 1px solid var(--line);
+  border-radius: 8px;
+}
+
+.file > :first-child {
+  justify-self: center;
+}
+
+.file img {
+  width: 48px;
+  height: 48px;
+  border-radius: 4px;
+  object-fit: cover;
+}
+
+.file progress {
+  margin: 4px 0;
+}
+
+.picker:not([hidden]) {
+  position: relative;
+  display: inline-block;
+  margin-top: 8px;
+  padding: 11px 20px;
+  border: 1px solid var(--border);
+  border-radius: 8px;
+  font-weight: 500;
+}
+
+.picker input {
+  position: absolute;
+  inset: 0;
+  margin: 0;
+  opacity: 0;
+  cursor: pointer;
+}
+
+.drawing {
+  display: block;
+  max-width: 240px;
+  fill: none;
+  stroke: currentcolor;
+  stroke-width: 3;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+.pad {
+  max-width: none;
+  margin: 6px 0 8px;
+  border: 1px solid var(--border);
+  border-radius: 8px;
+  cursor: crosshair;
+  touch-action: none;
+  user-select: none;
+}
+
+.confirmation .prose {
+  margin-top: 12px;
 }
 
 .prose {

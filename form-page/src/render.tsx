@@ -28,6 +28,7 @@ const markdownOf = remembered((definition: Definition): PageData['markdown'] => 
     ...Object.values(field.help ?? {}),
     ...Object.values((field.type === 'note' && field.label) || {}),
   ]);
+  sources.push(...Object.values(definition.confirmation ?? {}));
   return [...new Set(sources.map((source) => source.trim()))].flatMap((source) => {
     const nodes = parseMarkdown(source);
     const isPlain = JSON.stringify(nodes) === JSON.stringify([{ tag: 'p', children: [source] }]);
@@ -40,7 +41,7 @@ function ownName(tag: string): string {
   return name.charAt(0).toLocaleUpperCase(tag) + name.slice(1);
 }
 
-function pageDataFor(form: PublicForm, language: string): PageData {
+export function pageDataFor(form: PublicForm, language: string): PageData {
   const { definition } = form;
   const markdown = markdownOf(definition);
   const languages = definition.languages.map((tag) => ({
@@ -75,8 +76,14 @@ function renderDocument(
   return `<!doctype html>${renderToString(document)}`;
 }
 
-export function renderFormPage(form: PublicForm, language: string, assets: PageAssets): string {
-  const data = pageDataFor(form, language);
+function withAccent(assets: PageAssets, { accent }: PublicForm['organisation']): PageAssets {
+  if (!accent) return assets;
+  const styles = `:root{--accent:${accent.light}}@media(prefers-color-scheme:dark){:root{--accent:${accent.dark}}}`;
+  return { ...assets, styles: assets.styles + styles };
+}
+
+export function renderFormPage(data: PageData, assets: PageAssets): string {
+  const { form, language } = data;
   const view = firstView(
     form.definition,
     voiceOf(form.definition, language, textsIn(data, language)),
@@ -86,7 +93,7 @@ export function renderFormPage(form: PublicForm, language: string, assets: PageA
   return renderDocument(
     view.title,
     language,
-    assets,
+    withAccent(assets, form.organisation),
     <>
       <div id={ROOT_ID}>
         <Page data={data} view={view} />

@@ -2,5 +2,5 @@
 export { readSettings } from './platform/settings';
 export { StartupError } from './platform/startup-error';
 export { createServer } from './server';
-export { realServices } from './services';
+export { closeServices, realServices } from './services';
 export { drainJobs, startWorker } from './worker';

@@ -1,4 +1,11 @@
-import { createServer, readSettings, realServices, StartupError, startWorker } from './index';
+import {
+  closeServices,
+  createServer,
+  readSettings,
+  realServices,
+  StartupError,
+  startWorker,
+} from './index';
 
 try {
   const settings = readSettings(process.env);
@@ -6,7 +13,7 @@ try {
   const server = await createServer(services);
   const worker = await startWorker(services);
   const stop = (): void =>
-    void Promise.all([server.close(), worker.stop()]).then(() => services.database.close());
+    void Promise.all([server.close(), worker.stop()]).then(() => closeServices(services));
   await server.listen({ host: settings.HOST, port: settings.PORT });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
 } catch (error) {

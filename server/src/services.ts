@@ -2,10 +2,12 @@ import { join } from 'node:path';
 import type { FastifyPluginAsync } from 'fastify';
 import { systemClock, type Clock } from './platform/clock';
 import { openDatabase, type Database } from './platform/database/database';
+import { folderStorage, type FileStorage } from './platform/files/storage';
 import { builtSite } from './platform/http/built-site';
 import { createLog, type Log } from './platform/log';
 import { smtpMailer, type Mailer } from './platform/mail/mailer';
 import type { Settings } from './platform/settings';
+import { workerThreads, type Threads } from './platform/threads/threads';
 
 /** All that the server uses of the outside world. An entry point hands it in. */
 export interface Services {
@@ -17,21 +19,29 @@ export interface Services {
   log: Log;
   /** Serves the management site at every address that nothing else answers. */
   site: FastifyPluginAsync;
-  /** Where the form page's bundle lies. */
-  formPageFolder: string;
+  files: FileStorage;
+  threads: Threads;
+  /** The folder that holds the bundles of the server, the site and the form page. */
+  bundles: string;
 }
 
-/** The server's bundle lies beside those of the site and the form page. */
-const BUNDLES = join(import.meta.dirname, '..');
+export async function closeServices({ database, threads }: Services): Promise<void> {
+  await Promise.all([database.close(), threads.close()]);
+}
 
-export async function realServices(settings: Settings): Promise<Services> {
+export async function realServices(
+  settings: Settings,
+  bundles = join(import.meta.dirname, '..'),
+): Promise<Services> {
   return {
     settings,
     database: await openDatabase(settings.DATABASE_URL),
     mailer: smtpMailer(settings.SMTP_URL),
     clock: systemClock,
     log: createLog(settings.LOG_LEVEL),
-    site: builtSite(join(BUNDLES, 'site')),
-    formPageFolder: join(BUNDLES, 'form-page'),
+    site: builtSite(join(bundles, 'site')),
+    files: folderStorage(settings.FILES_DIR),
+    threads: workerThreads(join(bundles, 'server/thread.js')),
+    bundles,
   };
 }

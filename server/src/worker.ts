@@ -1,8 +1,9 @@
+import { sweepTask } from './filling/uploads';
 import { invitationTask } from './people/invitations';
 import { runDueTasks, runTasks, type Worker } from './platform/jobs/runner';
 import type { Services } from './services';
 
-const tasks = [invitationTask];
+const tasks = [invitationTask, sweepTask];
 
 /** Runs jobs as they fall due, until it is stopped. */
 export function startWorker(services: Services): Promise<Worker> {

@@ -5,7 +5,7 @@ import type { Route } from '@intray/core/api/route';
 import { routes, type Input, type RouteName } from '@intray/core/api/routes';
 import { expect } from 'vitest';
 import { invite, signIn } from '../../dev/errands';
-import { claimForm } from '../../test/support/forms';
+import { claimAnswers, claimForm } from '../../test/support/forms';
 import { newAddress, openOffice, type Office } from '../../test/support/office';
 import { outcomeOf, test } from './support';
 
@@ -14,8 +14,11 @@ const table = Object.entries(routes) as [RouteName, Route][];
 /** A valid request for each route that names something of an organisation's. */
 async function requestsInto(office: Office): Promise<{ [Name in RouteName]?: Input<Name> }> {
   const { api } = office.admin;
-  const { form } = await office.department('Claims');
-  const item = await office.submit(form);
+  const file = structuredClone(claimForm);
+  file.definition.pages[0].fields.push({ key: 'photos', type: 'file', label: { en: 'Photos' } });
+  const { form } = await office.department('Claims', file);
+  const photo = await office.upload(form, 'floor.jpg', 'a photo');
+  const item = await office.submit(form, { ...claimAnswers, photos: [photo] });
   const user = { id: await invite(api, { email: newAddress(), name: 'Someone' }) };
   const spare = {
     name: 'Spare',
@@ -53,6 +56,9 @@ async function requestsInto(office: Office): Promise<{ [Name in RouteName]?: Inp
     'POST /submissions/{id}/claim': { params: item, body: {} },
     'POST /submissions/{id}/release': { params: item, body: {} },
     'POST /submissions/{id}/press': { params: item, body: { triggerId: 'approve' } },
+    'GET /submissions/{id}/files/{fileId}': { params: { id: item.id, fileId: photo.id } },
+    'DELETE /forms/{id}': { params: form },
+    'POST /forms/{id}/restore': { params: form },
     'DELETE /me/devices/{id}': { params: device },
   };
 }

@@ -101,6 +101,30 @@ describe('access', () => {
     expect(await outcomeOf(member.api('GET /inboxes'))).toBe('forbidden');
   });
 
+  test("someone who leaves an inbox's group loses their claims there", async ({ office }) => {
+    const { group, form } = await office.department('Claims');
+    const [params, clerk] = await Promise.all([
+      office.submit(form),
+      office.hire('Processor', [group.id]),
+    ]);
+    await clerk.api('POST /submissions/{id}/claim', { params, body: {} });
+    await office.admin.api('PATCH /users/{id}', { params: clerk, body: { groupIds: [] } });
+    expect(await office.admin.api('GET /submissions/{id}', { params })).toMatchObject({
+      assignee: null,
+    });
+  });
+
+  test("a deactivated Administrator's token cannot let them back in", async ({
+    server,
+    office,
+  }) => {
+    const leaver = await office.hire('Administrator');
+    const body = { name: 'Spare key', roleId: await office.roleId('Administrator'), groupIds: [] };
+    const { token } = await leaver.api('POST /api-tokens', { body });
+    await office.admin.api('PATCH /users/{id}', { params: leaver, body: { active: false } });
+    expect(await outcomeOf(createApi(server.transport, token)('GET /roles'))).toBe('not_signed_in');
+  });
+
   test('someone without a role is not among all staff', async ({ office }) => {
     await Promise.all([office.hire(undefined), office.hire('Analyst')]);
     expect(await office.admin.api('GET /groups')).toMatchObject({
@@ -199,8 +223,8 @@ test('the audit log has sign-ins, settings, publishing and who opened which item
   for (let count = 0; count < 2; count++) await clerk.api('GET /submissions/{id}', { params });
 
   expect((await office.admin.api('GET /audit-log', { query: {} })).items).toMatchObject([
-    { action: 'itemOpened', actor: 'The Processor', subject: params.reference },
-    { action: 'signedIn', actor: 'The Processor' },
+    { action: 'itemOpened', actor: `The Processor (${clerk.email})`, subject: params.reference },
+    { action: 'signedIn', actor: `The Processor (${clerk.email})` },
     { action: 'userInvited', subject: clerk.email, details: ['Processor'] },
     { action: 'formPublished', subject: 'Insurance claim' },
     { action: 'signedIn', actor: office.admin.email },

@@ -1,15 +1,14 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { rm } from 'node:fs/promises';
 import { ApiError, type ProblemDocument } from '@intray/core/api/problems';
 import { test as base } from 'vitest';
-import { bundleFormPage } from '../../form-page/bundle';
+import { bundleBesideSource } from '../../dev/bundles';
+import { scratchFolder } from '../../dev/scratch';
 import { openOffice, type Office } from '../../test/support/office';
 import { startServer, type ServerOptions, type TestServer } from '../../test/support/server';
 import * as source from '../src/index';
 
 interface Fixtures {
-  formPageFolder: string;
+  bundles: string;
   /** Shared by the tests of one file. */
   server: TestServer;
   /** Starts a further server for this test alone. */
@@ -17,35 +16,36 @@ interface Fixtures {
   office: Office;
 }
 
-function startFromSource(formPageFolder: string, options: ServerOptions = {}) {
+function startFromSource(bundles: string, options: ServerOptions = {}) {
   return startServer(source, {
     ...options,
-    services: { formPageFolder, site: async () => {}, ...options.services },
+    bundles,
+    services: { site: async () => {}, ...options.services },
   });
 }
 
 export const test = base.extend<Fixtures>({
-  formPageFolder: [
+  bundles: [
     async ({}, use) => {
-      const folder = await mkdtemp(join(tmpdir(), 'intray-test-'));
-      await bundleFormPage(folder);
+      const folder = await scratchFolder();
+      await bundleBesideSource(folder);
       await use(folder);
       await rm(folder, { recursive: true });
     },
     { scope: 'file' },
   ],
   server: [
-    async ({ formPageFolder }, use) => {
-      const server = await startFromSource(formPageFolder);
+    async ({ bundles }, use) => {
+      const server = await startFromSource(bundles);
       await use(server);
       await server.stop();
     },
     { scope: 'file' },
   ],
-  async serverWith({ formPageFolder }, use) {
+  async serverWith({ bundles }, use) {
     const started: TestServer[] = [];
     await use(async (options) => {
-      const server = await startFromSource(formPageFolder, options);
+      const server = await startFromSource(bundles, options);
       started.push(server);
       return server;
     });

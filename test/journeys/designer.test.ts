@@ -26,7 +26,7 @@ test('rules set in the designer hold on the public page', async ({ page, office,
   await addField(page, 'Text', 'Contract number');
   await page.getByRole('switch', { name: 'Required' }).press('Space');
   await button(page, 'Length and pattern').click();
-  await textbox(page, 'Pattern').fill('[0-9]{5}');
+  await select(page, 'Format', 'Postcode of five digits');
   await button(page, 'Add condition').click();
   await select(page, 'Value', 'Let');
 
@@ -43,7 +43,7 @@ test('rules set in the designer hold on the public page', async ({ page, office,
   await textbox(page, 'Rooms (optional)').fill('13');
   await button(page, 'Submit').click();
   await expect(page.getByRole('alert').getByRole('link')).toHaveText([
-    'Contract number – Enter this in the expected format',
+    'Contract number – Enter a postcode of five digits',
     'Rooms – Enter 12 or less',
   ]);
 });
@@ -72,12 +72,21 @@ test('when two people save one draft, the second is told and neither loses work'
     body: { ...claimForm, revision: 1, name: 'Their name' },
   });
   await textbox(page, 'Label · English').fill('Town');
-  await button(page, 'Save mine as a copy').click();
+  await expect(page.getByText('A colleague’s changes were added to yours')).toBeVisible();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Their name');
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+
+  await office.revise(
+    params,
+    ({ definition }) => (definition.pages[0].fields[6].label.en = 'Village'),
+  );
+  await textbox(page, 'Label · English').fill('Borough');
+  await button(page, 'Save mine as a copy').click();
+  await expect(button(page, 'Village')).toBeVisible();
 
   await link(page, 'Forms').click();
-  await link(page, 'Insurance claim (copy)').click();
-  await expect(button(page, 'Town')).toBeVisible();
+  await link(page, 'Their name (copy)').click();
+  await expect(button(page, 'Borough')).toBeVisible();
 });
 
 test('a file that is no form file is refused with the reason', async ({ page, visit }) => {

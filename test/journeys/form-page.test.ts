@@ -1,4 +1,4 @@
-import { insuranceClaim } from '../../dev/demo/forms/insurance-claim';
+import { insuranceClaim } from '@intray/core/templates/insurance-claim';
 import { fillClaim } from './steps';
 import {
   answer,
@@ -52,6 +52,7 @@ test.describe('on a small German phone', () => {
     await expect(page.locator('html')).toHaveAttribute('lang', 'en');
     await button(page, 'Continue').click();
     await page.getByLabel('I confirm').check();
+    await textbox(page, 'Full name as signature').fill('Jonas Müller');
     await button(page, 'Continue').click();
 
     await button(page, 'Change About you').click();

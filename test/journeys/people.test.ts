@@ -66,9 +66,11 @@ test('an Administrator sets up a group, its inbox, a role and its people', async
   await page.goto(`/forms/${form.id}/settings`);
   await select(page, 'Inbox', 'Claims');
   await expect(page.getByText('processors in Claims team')).toBeVisible();
+  await button(page, 'Save settings').click();
+  await page.getByRole('listitem').getByText('Saved').waitFor();
   await office.submit(form);
   await page.goto('/settings/audit?kind=settings');
-  await expect(page.getByText('Saved role: Trainee (Process items)')).toBeVisible();
+  await expect(page.getByText('Saved role: Trainee (+ Process items)')).toBeVisible();
 
   await visit('/', { email });
   await link(page, 'Claims').first().click();

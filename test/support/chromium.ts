@@ -8,5 +8,5 @@ export function chromiumOptions(): LaunchOptions {
   const executablePath = process.env.CHROMIUM ?? onPath;
   if (!executablePath)
     throw new Error('Put Chromium on PATH, or set CHROMIUM to its program file.');
-  return { executablePath };
+  return { executablePath, args: ['--disable-gpu', '--disable-software-rasterizer'] };
 }

@@ -40,3 +40,9 @@ export function formWith(...fields: Field[]): FormFile {
     definition: { defaultLanguage: 'en', languages: ['en'], title: { en: 'Request' }, pages },
   };
 }
+
+/** A PNG of one pixel. */
+export const PIXEL = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
+  'base64',
+);

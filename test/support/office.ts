@@ -1,6 +1,6 @@
 /** An organisation of a test's own, so that tests share a server and nothing else. */
 import { randomUUID } from 'node:crypto';
-import type { Given } from '@intray/core/answers/answers';
+import type { Attachment, Given } from '@intray/core/answers/answers';
 import type { NewSubmission } from '@intray/core/api/routes/respondents';
 import type { Design, FormFile } from '@intray/core/forms/form-file';
 import {
@@ -19,6 +19,12 @@ export interface Office {
   admin: Person;
   /** Invites someone with the role of that name, and signs them in. */
   hire(role: string | undefined, groupIds?: string[]): Promise<Person & { id: string }>;
+  upload(
+    form: { id: string },
+    name: string,
+    content: string | Buffer,
+    type?: string,
+  ): Promise<Attachment>;
   roleId(name: string): Promise<string>;
   /** A group with an inbox of its own, and a published form that leads there. */
   department(
@@ -64,6 +70,11 @@ export async function openOffice(server: TestServer, name = 'Example Insurance')
       const form = { ...(await publishForm(admin.api, file)), inboxId: inbox.id };
       await admin.api('PATCH /forms/{id}', { params: form, body: { inboxId: inbox.id } });
       return { group, inbox, form };
+    },
+    async upload({ id }, called, content, type = 'image/jpeg') {
+      const [fileId, body] = [randomUUID(), new Uint8Array(Buffer.from(content))];
+      await server.api('PUT /public/forms/{id}/files/{fileId}', { params: { id, fileId }, body });
+      return { id: fileId, name: called, size: body.length, type };
     },
     publish: (file = claimForm) => publishForm(admin.api, file),
     async revise(params, change) {

@@ -1,4 +1,5 @@
 /** The server as an operator runs it: `npm start`'s program, in a process of its own. */
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
@@ -8,6 +9,7 @@ import getPort from 'get-port';
 import { DIST } from '../../build/folders';
 import { createScratchDatabase } from '../../dev/databases';
 import { startMailCatcher } from '../../dev/mail-catcher';
+import { scratchFolder } from '../../dev/scratch';
 import { COMMON_SETTINGS, type TestServer } from './server';
 
 export interface Production extends Omit<TestServer, 'clock' | 'services' | 'drainJobs'> {
@@ -33,6 +35,7 @@ export async function startProduction(settings: Record<string, string> = {}): Pr
     SMTP_URL: mail.url,
     PUBLIC_URL: url,
     PORT: String(port),
+    FILES_DIR: await scratchFolder(),
   };
 
   const child = execaNode(join(DIST, 'server/main.js'), {
@@ -47,7 +50,11 @@ export async function startProduction(settings: Record<string, string> = {}): Pr
   async function stop(): Promise<void> {
     child.kill();
     await child;
-    await Promise.all([mail.close(), database.drop()]);
+    await Promise.all([
+      mail.close(),
+      database.drop(),
+      rm(addresses.FILES_DIR, { recursive: true }),
+    ]);
   }
   return {
     url,

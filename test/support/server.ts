@@ -1,4 +1,5 @@
 /** A whole server for a test: its own database, a real SMTP server, and a clock that the test moves. */
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { createApi, type Api } from '@intray/core/api/client';
@@ -11,6 +12,7 @@ import type { Reachable } from '../../dev/errands';
 import { startMailCatcher } from '../../dev/mail-catcher';
 import { movableClock, type MovableClock } from '../../dev/movable-clock';
 import { devRoutes } from '../../dev/routes';
+import { scratchFolder } from '../../dev/scratch';
 
 export interface TestServer extends Reachable {
   url: string;
@@ -26,6 +28,8 @@ export interface TestServer extends Reachable {
 export interface ServerOptions {
   settings?: Record<string, string>;
   services?: Partial<Services>;
+  /** For a server that runs from source. */
+  bundles?: string;
   /** For a test in another process, which can reach mail and clock only over HTTP. */
   hasDevRoutes?: boolean;
   /** Without a worker, jobs wait until the test drains them. */
@@ -53,11 +57,21 @@ export async function startServer(
   const [database, mail] = await Promise.all([createScratchDatabase(), startMailCatcher()]);
   const port = await getPort({ host: '127.0.0.1' });
   const url = `http://127.0.0.1:${port}`;
-  const addresses = { DATABASE_URL: database.url, SMTP_URL: mail.url, PUBLIC_URL: url };
+  const addresses = {
+    DATABASE_URL: database.url,
+    SMTP_URL: mail.url,
+    PUBLIC_URL: url,
+    FILES_DIR: await scratchFolder(),
+  };
   const settings = code.readSettings({ ...COMMON_SETTINGS, ...addresses, ...options.settings });
 
-  const clock = movableClock();
-  const services = { ...(await code.realServices(settings)), clock, ...options.services };
+  const real = await code.realServices(settings, options.bundles);
+  const clock = movableClock(real.database);
+  const services = {
+    ...real,
+    clock,
+    ...options.services,
+  };
   const server = await code.createServer(services);
   if (options.hasDevRoutes) await server.register(devRoutes, { mail, clock });
   await server.listen({ host: '127.0.0.1', port });
@@ -67,8 +81,12 @@ export async function startServer(
   const drainJobs = () => code.drainJobs(services);
   async function stop(): Promise<void> {
     await Promise.all([server.close(), worker?.stop()]);
-    await services.database.close();
-    await Promise.all([mail.close(), database.drop()]);
+    await code.closeServices(services);
+    await Promise.all([
+      mail.close(),
+      database.drop(),
+      rm(addresses.FILES_DIR, { recursive: true }),
+    ]);
   }
   return { url, transport, mail, clock, services, api: createApi(transport), drainJobs, stop };
 }

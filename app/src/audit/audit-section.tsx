@@ -32,8 +32,8 @@ function Entries({
   ];
 
   function wordDetail(detail: string): string {
-    const permission = permissions.find((one) => one === detail);
-    return permission ? t(`people:permissions.${permission}`) : detail;
+    const permission = permissions.find((one) => one === detail.replace(/^[+−] /, ''));
+    return permission ? detail.replace(permission, t(`people:permissions.${permission}`)) : detail;
   }
 
   function row({ at, actor, action, subject, details }: AuditEntry): ReactElement {

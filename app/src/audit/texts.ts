@@ -1,5 +1,5 @@
 const en = {
-  search: 'Search by name or reference',
+  search: 'Name or reference',
   nothing: 'Nothing is recorded for this',
   when: 'When',
   who: 'Who',
@@ -32,11 +32,14 @@ const en = {
     inboxDeleted: 'Deleted inbox',
     tokenCreated: 'Created API token',
     tokenRevoked: 'Revoked API token',
+    formDeleted: 'Deleted form',
+    formArchived: 'Archived form',
+    formRestored: 'Restored form',
   },
 };
 
 const de: typeof en = {
-  search: 'Nach Name oder Nummer suchen',
+  search: 'Name oder Nummer',
   nothing: 'Dazu ist nichts protokolliert',
   when: 'Wann',
   who: 'Wer',
@@ -69,6 +72,9 @@ const de: typeof en = {
     inboxDeleted: 'Postfach gelöscht',
     tokenCreated: 'API-Schlüssel angelegt',
     tokenRevoked: 'API-Schlüssel widerrufen',
+    formDeleted: 'Formular gelöscht',
+    formArchived: 'Formular archiviert',
+    formRestored: 'Formular wiederhergestellt',
   },
 };
 

@@ -40,7 +40,7 @@ function Operand({ field, value, onChange }: OperandProps): ReactNode {
   const names = useNames();
   const labelling = { label: t('value'), isLabelHidden: true };
   if (field.type === 'date') return <DateField {...labelling} value={value} onChange={onChange} />;
-  if (field.type === 'number') {
+  if (field.type === 'number' || field.type === 'calculated') {
     const number = value && Number.isFinite(Number(value)) ? Number(value) : undefined;
     return (
       <NumberField

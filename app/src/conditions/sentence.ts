@@ -29,7 +29,7 @@ export function useSentence(): (condition: Condition, definition: Definition) =>
 
     function operand(value: string, field: Field | undefined): string {
       if (value === '') return '…';
-      if (field?.type === 'number')
+      if (field?.type === 'number' || field?.type === 'calculated')
         return formatNumber(Number(value), i18n.language, { unit: field.unit });
       if (field?.type === 'date' && isDay(value)) return formatDate(value, i18n.language);
       if (field?.type === 'checkbox') return value === 'true' ? t('ui:yes') : t('ui:no');

@@ -1,5 +1,6 @@
 /** What the designer's buttons do to the structure of a form. */
 import { addField, addPage } from '@intray/core/designing/add';
+import { duplicateField } from '@intray/core/designing/duplicate';
 import { stepField, stepItem, type Step } from '@intray/core/designing/move';
 import { newField, newPage, type FieldKind } from '@intray/core/designing/new-parts';
 import { removeField } from '@intray/core/designing/tree';
@@ -10,6 +11,7 @@ import { useEditor } from '../drafting/editor-context';
 export interface Commands {
   addField: (kind: FieldKind) => void;
   addPage: () => void;
+  duplicateField: (placed: Placed) => void;
   moveField: (placed: Placed, step: Step) => void;
   movePage: (page: Page, step: Step) => void;
   removeField: (field: Field) => void;
@@ -31,6 +33,11 @@ export function useCommands(): Commands {
         { definition: addField(current(), field, selection) },
         { select: { at: 'field', key: field.key } },
       );
+    },
+    duplicateField(placed) {
+      const { draft, form } = editor.state();
+      const { definition, copy } = duplicateField(draft, placed, form.publishedKeys);
+      editor.change({ definition }, { select: { at: 'field', key: copy.key } });
     },
     addPage() {
       const page = newPage(current());

@@ -1,12 +1,15 @@
 import type { FieldKind } from '@intray/core/designing/new-parts';
 import AtSign from 'lucide-react-native/icons/at-sign';
+import Calculator from 'lucide-react-native/icons/calculator';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Hash from 'lucide-react-native/icons/hash';
 import Info from 'lucide-react-native/icons/info';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import PanelTop from 'lucide-react-native/icons/panel-top';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import Repeat from 'lucide-react-native/icons/repeat';
+import Signature from 'lucide-react-native/icons/signature';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import Type from 'lucide-react-native/icons/type';
@@ -21,6 +24,9 @@ export const fieldIcons: Record<FieldKind, Glyph> = {
   choice: CircleDot,
   multipleChoice: ListChecks,
   checkbox: SquareCheck,
+  file: Paperclip,
+  signature: Signature,
+  calculated: Calculator,
   note: Info,
   section: PanelTop,
   repeat: Repeat,

@@ -19,7 +19,8 @@ export function DraftBadges(): ReactNode {
   const { isCompact } = useTheme();
   const version = useEditorState(({ form }) => form.version);
   const hasChanges = useEditorState(({ form, isSaved }) => form.hasUnpublishedChanges || !isSaved);
-  if (version === 0) return <Badge label={t('forms:status.draft')} />;
+  const status = useEditorState(({ form }) => form.status);
+  if (status !== 'published') return <Badge label={t(`forms:status.${status}`)} />;
   return (
     <>
       <Badge label={isCompact ? `v${version}` : t('published', { version })} tone="green" />

@@ -2,6 +2,7 @@ import type { Form } from '@intray/core/api/routes/forms';
 import type { Definition } from '@intray/core/forms/schema';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FORMS } from '../forms/queries';
 import { useServices } from '../platform/services';
 import { useApi } from '../sign-in/session';
@@ -9,8 +10,7 @@ import { requiredContext } from '../ui/required-context';
 import { createEditor, type Editor, type EditorState } from './editor';
 import { unsavedEditors } from './unsaved';
 
-const [Provider, useEditor] = requiredContext<Editor>('Editor');
-export { useEditor };
+export const [EditorContext, useEditor] = requiredContext<Editor>('Editor');
 
 /** A component is drawn again only when the part that it picks changes. */
 export function useEditorState<Part>(pick: (state: EditorState) => Part): Part {
@@ -23,6 +23,7 @@ export function useDefinition(): Definition {
 }
 
 export function EditorProvider({ form, children }: { form: Form; children: ReactNode }): ReactNode {
+  const { t } = useTranslation('drafting');
   const api = useApi();
   const cache = useQueryClient();
   const services = useServices();
@@ -32,11 +33,10 @@ export function EditorProvider({ form, children }: { form: Form; children: React
     const earlier = waiting.get(form.id);
     if (earlier) return earlier;
 
-    const created = createEditor(
-      form,
-      api,
-      () => void cache.invalidateQueries({ queryKey: FORMS }),
-    );
+    const created = createEditor(form, api, {
+      onSaved: () => void cache.invalidateQueries({ queryKey: FORMS }),
+      onMerged: () => services.toast(t('merged')),
+    });
     created.subscribe(() => {
       if (created.state().isSaved) waiting.delete(form.id);
       else waiting.set(form.id, created);
@@ -47,5 +47,5 @@ export function EditorProvider({ form, children }: { form: Form; children: React
 
   useEffect(() => () => void editor.save(), [editor]);
 
-  return <Provider value={editor}>{children}</Provider>;
+  return <EditorContext value={editor}>{children}</EditorContext>;
 }

@@ -1,7 +1,9 @@
 /** One open form: its draft with undo and redo, what is selected, and saving. */
 import type { Api } from '@intray/core/api/client';
+import { hasCode } from '@intray/core/api/problems';
 import type { Input } from '@intray/core/api/routes';
 import type { Form } from '@intray/core/api/routes/forms';
+import { merge } from '@intray/core/designing/merge';
 import { record, redo, startTimeline, undo, type Timeline } from '@intray/core/designing/timeline';
 import type { Design } from '@intray/core/forms/form-file';
 import type { Subject } from '@intray/core/publishing/problems';
@@ -53,6 +55,7 @@ export interface Editor {
   save: () => Promise<void>;
   /** Takes what is on the server. Undo brings the own draft back. */
   reload: () => Promise<void>;
+  refresh: () => Promise<void>;
   showProblems: () => void;
   publish: () => Promise<number>;
   /** Settings are no part of the draft: they take effect at once. */
@@ -63,7 +66,11 @@ function draftOf({ name, definition, workflow }: Form): Draft {
   return { name, definition, workflow };
 }
 
-export function createEditor(opened: Form, api: Api, onSaved: () => void): Editor {
+export function createEditor(
+  opened: Form,
+  api: Api,
+  { onSaved, onMerged }: { onSaved?: () => void; onMerged?: () => void },
+): Editor {
   const params = { id: opened.id };
   const listeners = new Set<() => void>();
   let saved = draftOf(opened);
@@ -93,17 +100,41 @@ export function createEditor(opened: Form, api: Api, onSaved: () => void): Edito
 
   async function send(): Promise<void> {
     const { draft, form } = state;
-    if (draft === saved) return announce({ saveError: undefined });
+    // After a failure the server may hold something else, if only its reply was lost.
+    if (draft === saved && !state.saveError) return;
     const body = { ...draft, revision: form.revision };
     const confirmed = await api('PUT /forms/{id}/draft', { params, body });
     saved = draft;
     announce({ form: { ...state.form, ...draft, ...confirmed }, saveError: undefined });
-    onSaved();
+    onSaved?.();
+  }
+
+  /** If someone else saved first, their changes join ours, unless both changed the same thing. */
+  async function mergeAndSend(error: unknown): Promise<void> {
+    if (!hasCode(error, 'stale_revision')) throw error;
+    const form = await api('GET /forms/{id}', { params });
+    const draft = merge(saved, state.draft, draftOf(form));
+    if (!draft) throw error;
+    saved = draftOf(form);
+    // Undoing past this point would take their changes back too.
+    timeline = startTimeline({ draft, selection: state.selection });
+    announce({ form });
+    onMerged?.();
+    await send().catch(mergeAndSend);
+  }
+
+  /** Reads again what is known of the form besides its draft. */
+  async function refresh(): Promise<void> {
+    const form = await api('GET /forms/{id}', { params });
+    announce({ form: { ...form, ...saved, revision: state.form.revision } });
   }
 
   function save(): Promise<void> {
     clearTimeout(autosave);
-    lastSave = lastSave.then(send).catch((saveError: unknown) => announce({ saveError }));
+    lastSave = lastSave
+      .then(send)
+      .catch(mergeAndSend)
+      .catch((saveError: unknown) => announce({ saveError }));
     return lastSave;
   }
 
@@ -140,6 +171,7 @@ export function createEditor(opened: Form, api: Api, onSaved: () => void): Edito
       await api('PATCH /forms/{id}', { params, body });
       announce({ form: { ...state.form, ...body } });
     },
+    refresh,
     showProblems: () => announce({ showsProblems: true }),
     async publish() {
       await save();
@@ -148,12 +180,9 @@ export function createEditor(opened: Form, api: Api, onSaved: () => void): Edito
       const { version } = await api('POST /forms/{id}/publish', { params, body: { revision } });
       // Undoing past this point could change a key that is now fixed.
       timeline = startTimeline(timeline.present);
-      const published = await api('GET /forms/{id}', { params });
-      announce({
-        form: { ...published, ...saved, revision: state.form.revision },
-        showsProblems: false,
-      });
-      onSaved();
+      announce({ showsProblems: false });
+      await refresh();
+      onSaved?.();
       return version;
     },
   };

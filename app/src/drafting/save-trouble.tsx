@@ -16,9 +16,12 @@ function Conflict(): ReactNode {
   const creation = useCreateForm();
   const resolution = useMutation({
     async mutationFn(keepsCopy: boolean) {
-      const { draft } = editor.state();
+      const {
+        draft,
+        form: { inboxId, settings },
+      } = editor.state();
       const name = t('copyName', { name: draft.name });
-      if (keepsCopy) await creation.mutateAsync({ ...draft, format: 1, name });
+      if (keepsCopy) await creation.mutateAsync({ ...draft, format: 1, name, inboxId, settings });
       if (keepsCopy) services.toast(t('copySaved', { name }));
       await editor.reload();
     },

@@ -13,6 +13,7 @@ const en = {
   takeTheirs: 'Open theirs',
   copyName: '{{name}} (copy)',
   copySaved: 'Saved as “{{name}}”',
+  merged: 'A colleague’s changes were added to yours',
 };
 
 const de: typeof en = {
@@ -31,6 +32,7 @@ const de: typeof en = {
   takeTheirs: 'Andere Fassung öffnen',
   copyName: '{{name}} (Kopie)',
   copySaved: 'Gespeichert als „{{name}}“',
+  merged: 'Änderungen aus dem Team wurden mit Ihren zusammengeführt',
 };
 
 export const draftingTexts = { en, de };

@@ -5,7 +5,7 @@ import { draftIn } from '@intray/core/filling/draft';
 import { createFillingSession, type FillingSession } from '@intray/core/filling/session';
 import { formLanguage } from '@intray/core/forms/form-language';
 import { respondentTexts } from '@intray/core/respondent-texts/catalogue';
-import { wordRefusal } from '@intray/core/respondent-texts/wording';
+import { wordClosure } from '@intray/core/respondent-texts/wording';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useQuery } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
@@ -31,9 +31,10 @@ function useFillingSession(form: PublicForm): FillingSession {
   const [session] = useState(() =>
     createFillingSession(form, formLanguage(form.definition, wishes), {
       outbox,
-      draft: draftIn(() => services.storage, `intray draft ${member.id} ${form.id}`),
+      draft: draftIn(services.storage, `intray draft ${member.id} ${form.id}`),
       textsIn: (language) => respondentTexts(form.definition, language),
-      circumstances: () => Promise.resolve({ today: localDay(new Date()), matchesPattern }),
+      patternEngine: () => Promise.resolve(matchesPattern),
+      today: () => localDay(new Date()),
       newId: () => services.newId(),
     }),
   );
@@ -56,10 +57,10 @@ function Filling({ form, onBack }: { form: PublicForm; onBack: () => void }): Re
         <LanguageMenu variant="quiet" {...{ languages, language }} onChange={session.setLanguage} />
       }
     >
-      {form.closed ? (
-        <EmptyState icon={Lock} title={wordRefusal(form.closed, session.view().voice.texts)} />
+      {form.closed && !session.view().confirmation ? (
+        <EmptyState icon={Lock} title={wordClosure(form, session.view().voice)} />
       ) : (
-        <FillView session={session} />
+        <FillView session={session} {...form.organisation} />
       )}
     </Screen>
   );

@@ -1,13 +1,21 @@
+import type { Branding } from '@intray/core/api/routes/organisations';
 import type { FillingSession } from '@intray/core/filling/session';
 import { useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { Image } from 'react-native';
+import { useServices } from '../platform/services';
 import { Pane } from '../ui/layout';
 import { RevealingScroll } from '../ui/revealing-scroll';
-import { useTheme } from '../ui/theme';
+import { Accented, useTheme } from '../ui/theme';
 import { Confirmation } from './confirmation';
 import { Step } from './step';
 import { Sheet, SurroundingsProvider, type Control } from './surroundings';
 
-export function FillView({ session }: { session: FillingSession }): ReactNode {
+export function FillView({
+  session,
+  accent,
+  logoPath,
+}: Branding & { session: FillingSession }): ReactNode {
+  const { serverUrl } = useServices();
   const { isCompact } = useTheme();
   const view = useSyncExternalStore(session.subscribe, session.view);
   const [controls] = useState(() => new Map<string, Control | null>());
@@ -18,17 +26,27 @@ export function FillView({ session }: { session: FillingSession }): ReactNode {
   );
   return (
     <SurroundingsProvider value={surroundings}>
-      <Pane ground={isCompact ? 'surface' : 'canvas'}>
-        <RevealingScroll isCentred maxWidth={720}>
-          <Sheet isBare={isCompact}>
-            {confirmation ? (
-              <Confirmation title={view.title} turn={view.turn} {...confirmation} />
-            ) : (
-              <Step view={view} />
-            )}
-          </Sheet>
-        </RevealingScroll>
-      </Pane>
+      <Accented accent={accent}>
+        <Pane ground={isCompact ? 'surface' : 'canvas'}>
+          <RevealingScroll isCentred maxWidth={720}>
+            <Sheet isBare={isCompact}>
+              {logoPath ? (
+                <Image
+                  source={{ uri: serverUrl + logoPath }}
+                  alt=""
+                  resizeMode="contain"
+                  style={{ width: 120, height: 40 }}
+                />
+              ) : null}
+              {confirmation ? (
+                <Confirmation title={view.title} turn={view.turn} {...confirmation} />
+              ) : (
+                <Step view={view} />
+              )}
+            </Sheet>
+          </RevealingScroll>
+        </Pane>
+      </Accented>
     </SurroundingsProvider>
   );
 }

@@ -1,5 +1,5 @@
 /** A page's fields, and the two kinds that hold further fields. */
-import type { Item, RepeatItem } from '@intray/core/filling/items';
+import type { Item, RepeatItem, RowItem } from '@intray/core/filling/items';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { Button } from '../ui/button';
@@ -11,6 +11,41 @@ import { Question } from './questions/question';
 import { SectionHeading } from './section-heading';
 import { useControlRef, useSurroundings } from './surroundings';
 
+interface RowProps extends RowItem {
+  sectionKey: string;
+  row: number;
+  canRemove: boolean;
+}
+
+const RepeatRow = memo(function RepeatRow({
+  label,
+  items,
+  sectionKey,
+  row,
+  canRemove,
+}: RowProps): ReactNode {
+  const { voice, session } = useSurroundings();
+  const { removeRow } = voice.texts;
+  return (
+    <Card gap={2} role="group" aria-label={label}>
+      <Row>
+        <Text variant="strong" ink="muted" style={flex.fill}>
+          {label}
+        </Text>
+        {canRemove && (
+          <Button
+            variant="link"
+            label={removeRow}
+            aria-label={`${removeRow} ${label}`}
+            onPress={() => session?.removeRow(sectionKey, row)}
+          />
+        )}
+      </Row>
+      <Items items={items} />
+    </Card>
+  );
+});
+
 function Repeat(item: RepeatItem): ReactNode {
   const { voice, session } = useSurroundings();
   const { texts } = voice;
@@ -19,23 +54,8 @@ function Repeat(item: RepeatItem): ReactNode {
   return (
     <Stack gap={3}>
       <SectionHeading {...item} />
-      {item.rows.map(({ id, label, items }, row) => (
-        <Card key={id} gap={2} role="group" aria-label={label}>
-          <Row>
-            <Text variant="strong" ink="muted" style={flex.fill}>
-              {label}
-            </Text>
-            {item.canRemove && (
-              <Button
-                variant="link"
-                label={texts.removeRow}
-                aria-label={`${texts.removeRow} ${label}`}
-                onPress={() => session?.removeRow(key, row)}
-              />
-            )}
-          </Row>
-          <Items items={items} />
-        </Card>
+      {item.rows.map((one, row) => (
+        <RepeatRow key={one.id} {...one} sectionKey={key} row={row} canRemove={item.canRemove} />
       ))}
       {item.canAdd && (
         <Row>
@@ -51,7 +71,7 @@ function Repeat(item: RepeatItem): ReactNode {
   );
 }
 
-/** A question's properties are flat, so a keystroke draws only its own question again. */
+/** The session keeps what has not changed, so a keystroke draws only its own question again. */
 const ItemCell = memo(function ItemCell(item: Item): ReactNode {
   return (
     <Cell field={item.field}>

@@ -1,7 +1,7 @@
 import type { Voice } from '@intray/core/filling/items';
 import type { FillingSession } from '@intray/core/filling/session';
 import { useCallback, type ReactNode } from 'react';
-import type { View } from 'react-native';
+import { Platform, type View } from 'react-native';
 import { Card } from '../ui/layout';
 import { requiredContext } from '../ui/required-context';
 
@@ -30,7 +30,12 @@ export function Sheet({ isBare, children }: { isBare?: boolean; children: ReactN
   const { voice, isNarrow } = useSurroundings();
   const edge = isBare ? { padding: 0, borderWidth: 0 } : { padding: isNarrow ? 20 : 28 };
   return (
-    <Card gap={5} lang={voice.language} dir={voice.direction} style={edge}>
+    <Card
+      gap={5}
+      lang={voice.language}
+      dir={voice.direction}
+      style={[edge, Platform.OS !== 'web' && { direction: voice.direction }]}
+    >
       {children}
     </Card>
   );

@@ -22,10 +22,14 @@ export function FirstSteps({ onCreate }: { onCreate: () => void }): ReactNode {
   if (!progress || progress.hasSubmissions) return null;
 
   const { form, hasColleagues } = progress;
-  const design = form ? () => goTo(to.form(form.id)) : onCreate;
   const steps = [
     { label: t('create'), isDone: form !== null, onPress: onCreate },
-    { label: t('publish'), isDone: form?.isPublished, onPress: design },
+    {
+      label: t('publish'),
+      isDone: form?.isPublished,
+      disabled: !form,
+      onPress: () => form && goTo(to.form(form.id)),
+    },
     ...(mayInvite
       ? [
           {
@@ -38,7 +42,8 @@ export function FirstSteps({ onCreate }: { onCreate: () => void }): ReactNode {
     {
       label: t('fill'),
       isDone: false,
-      onPress: form?.isPublished ? () => goTo(to.fill(form.id)) : design,
+      disabled: !form?.isPublished,
+      onPress: () => form && goTo(to.fill(form.id)),
     },
   ];
 
@@ -48,8 +53,8 @@ export function FirstSteps({ onCreate }: { onCreate: () => void }): ReactNode {
         {t('title')}
       </Text>
       <Row wrap align="stretch">
-        {steps.map(({ label, isDone, onPress }, index) => (
-          <Touchable key={label} onPress={onPress} style={styles.step}>
+        {steps.map(({ label, isDone, ...press }, index) => (
+          <Touchable key={label} {...press} style={styles.step}>
             <View
               role={isDone ? 'img' : undefined}
               aria-label={isDone ? t('done') : undefined}

@@ -12,6 +12,7 @@ import { Loaded } from '../server/loaded';
 import type { FormsRoutes } from '../shell/routes';
 import { Screen } from '../shell/screen';
 import { useUrlMirror } from '../shell/url-state';
+import { TranslationsTab } from '../translating/translations-tab';
 import { Bar } from '../ui/header';
 import { Pane } from '../ui/layout';
 import { Tabs } from '../ui/tabs';
@@ -21,7 +22,13 @@ import { SettingsTab } from './settings-tab';
 import { ShareTab } from './share-tab';
 import { VersionsTab } from './versions-tab';
 
-const TABS = { design: Designer, versions: VersionsTab, share: ShareTab, settings: SettingsTab };
+const TABS = {
+  design: Designer,
+  translations: TranslationsTab,
+  versions: VersionsTab,
+  share: ShareTab,
+  settings: SettingsTab,
+};
 const tabNames = Object.keys(TABS) as (keyof typeof TABS)[];
 
 type Props = NativeStackScreenProps<FormsRoutes, 'Form'>;

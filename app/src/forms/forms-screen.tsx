@@ -1,5 +1,5 @@
 import type { FormSummary } from '@intray/core/api/routes/forms';
-import { matchesSearch } from '@intray/core/languages/fold';
+import { searchFor } from '@intray/core/languages/fold';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
@@ -26,7 +26,11 @@ import { ImportButton } from './import-button';
 import { NewFormDialog } from './new-form-dialog';
 import { useForms } from './queries';
 
-const STATUS_TONES: Record<FormSummary['status'], Tone> = { draft: 'grey', published: 'green' };
+const STATUS_TONES: Record<FormSummary['status'], Tone> = {
+  draft: 'grey',
+  published: 'green',
+  archived: 'amber',
+};
 
 function FormRow({ form, columns }: { form: FormSummary; columns: Column[] }): ReactNode {
   const { t } = useTranslation('forms');
@@ -125,7 +129,7 @@ export function FormsScreen({
       <Loaded query={query}>
         {(forms) =>
           forms.length > 0 ? (
-            <FormTable forms={forms.filter(({ name }) => matchesSearch(name, search.text))} />
+            <FormTable forms={forms.filter(({ name }) => searchFor(search.text)(name))} />
           ) : (
             <EmptyState
               icon={FileText}

@@ -1,4 +1,5 @@
 import { ApiError, hasCode } from '@intray/core/api/problems';
+import { unknownReferences } from '@intray/core/designing/outside-references';
 import type { FormFile } from '@intray/core/forms/form-file';
 import { limits } from '@intray/core/limits';
 import type { PublishProblem } from '@intray/core/publishing/problems';
@@ -6,23 +7,25 @@ import { useMutation } from '@tanstack/react-query';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { textOf } from '../platform/files';
 import { useServices } from '../platform/services';
 import { codeOf } from '../server/errors';
 import { useGoTo } from '../shell/links';
 import { to } from '../shell/routes';
+import { useApi } from '../sign-in/session';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 import { Text } from '../ui/text';
+import { MappingDialog } from './mapping-dialog';
 import { useCreateForm } from './queries';
 
 const MOST_REASONS = 20;
 
 function useReasons(error: Error): string[] {
   const { t } = useTranslation(['forms', 'publishing', 'server']);
-  if (error instanceof SyntaxError) return [t('import.notJson'), error.message];
+  if (!(error instanceof ApiError)) return [t('import.notJson'), error.message];
   if (hasCode(error, 'too_large')) return [t('import.tooLarge')];
-  if (!(error instanceof ApiError) || !error.document.problems)
-    return [t(`server:errors.${codeOf(error)}`)];
+  if (!error.document.problems) return [t(`server:errors.${codeOf(error)}`)];
 
   const problems = error.document.problems.slice(0, MOST_REASONS);
   if (error.code === 'form_over_limit') {
@@ -52,14 +55,30 @@ export function ImportButton({ isIconOnly }: { isIconOnly: boolean }): ReactNode
   const services = useServices();
   const goTo = useGoTo();
   const creation = useCreateForm();
-  const { mutate, error, reset } = useMutation({
-    async mutationFn() {
-      const file = await services.pickFile(['application/json']);
-      if (!file) return;
-      if (file.size > limits.formFileBytes) throw new ApiError('too_large');
-      const { id } = await creation.mutateAsync(JSON.parse(await file.text()) as FormFile);
+  const api = useApi();
+
+  async function pick(): Promise<FormFile | undefined> {
+    const [picked] = await services.pickFiles({ types: ['application/json'] });
+    if (picked && picked.size > limits.formFileBytes) throw new ApiError('too_large');
+    return picked && (Object(JSON.parse(await textOf(picked))) as FormFile);
+  }
+
+  /** Without a file, asks for one. One that names unknown things comes back, to be mapped first. */
+  const {
+    mutate,
+    data: unmapped,
+    error,
+    reset,
+  } = useMutation({
+    async mutationFn(mapped: FormFile | undefined) {
+      const file = mapped ?? (await pick());
+      if (!file) return undefined;
+      const choices = await api('GET /design-choices');
+      if (!mapped && unknownReferences(file, choices).length > 0) return { file, choices };
+      const { id } = await creation.mutateAsync(file);
       services.toast(t('import.done'));
       goTo(to.form(id));
+      return undefined;
     },
   });
   return (
@@ -70,8 +89,9 @@ export function ImportButton({ isIconOnly }: { isIconOnly: boolean }): ReactNode
         icon={Upload}
         isIconOnly={isIconOnly}
         isBusy={creation.isPending}
-        onPress={() => mutate()}
+        onPress={() => mutate(undefined)}
       />
+      {unmapped && <MappingDialog {...unmapped} onMapped={mutate} onClose={reset} />}
       {error && <ImportFailure error={error} onClose={reset} />}
     </>
   );

@@ -61,6 +61,10 @@ export function versionQuery(
   };
 }
 
+export function useVersion(id: string, version: number): UseQueryResult<FormVersion> {
+  return useQuery(versionQuery(useApi(), id, version));
+}
+
 export function useCreateForm(): UseMutationResult<Reply<'POST /forms'>, Error, FormFile> {
   const api = useApi();
   const cache = useQueryClient();

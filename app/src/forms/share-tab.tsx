@@ -12,6 +12,7 @@ import { to } from '../shell/routes';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { Card, Pane, Row, Scroll } from '../ui/layout';
+import { QrCode } from './qr-code';
 
 export function ShareTab(): ReactNode {
   const { t } = useTranslation('forms');
@@ -24,7 +25,11 @@ export function ShareTab(): ReactNode {
     <Pane ground="canvas">
       <Scroll maxWidth={760}>
         <Card>
-          <CopyField label={t('share.link')} hint={t('share.linkHint')} value={url} />
+          <CopyField
+            label={t('share.link')}
+            hint={`${t('settings.access')}: ${t(`access.${form.settings.access ?? 'public'}`)}`}
+            value={url}
+          />
           <Row wrap>
             <Button
               label={t('share.open')}
@@ -33,6 +38,7 @@ export function ShareTab(): ReactNode {
             />
             <Button label={t('share.fillIn')} icon={PenLine} {...fillLink} />
           </Row>
+          <QrCode url={url} name={form.name} />
         </Card>
       </Scroll>
     </Pane>

@@ -12,7 +12,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { versionQuery } from '../forms/queries';
+import { useVersion, versionQuery } from '../forms/queries';
 import { useApi } from '../sign-in/session';
 
 const INBOXES = ['inboxes'];
@@ -38,9 +38,8 @@ export function useDesign({
   version,
   workflowVersion,
 }: SubmissionSummary): Design | undefined {
-  const api = useApi();
-  const definition = useQuery(versionQuery(api, formId, version)).data?.definition;
-  const workflow = useQuery(versionQuery(api, formId, workflowVersion)).data?.workflow;
+  const definition = useVersion(formId, version).data?.definition;
+  const workflow = useVersion(formId, workflowVersion).data?.workflow;
   return definition && workflow && { definition, workflow };
 }
 

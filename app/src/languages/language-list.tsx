@@ -1,12 +1,15 @@
+import { tagFrom } from '@intray/core/languages/choose-language';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../ui/badge';
+import { Button } from '../ui/button';
 import { flex, Row, Stack } from '../ui/layout';
 import { MoreMenu } from '../ui/menu';
 import { Select } from '../ui/select';
 import { Text } from '../ui/text';
+import { TextField } from '../ui/text-field';
 import { useTheme } from '../ui/theme';
 import { allLanguages, useLanguageName } from './names';
 
@@ -24,6 +27,8 @@ export function LanguageList({ languages, defaultLanguage, onChange }: Props): R
   const { t, i18n } = useTranslation('languages');
   const { controlHeight } = useTheme();
   const nameOf = useLanguageName();
+  const [code, setCode] = useState<string>();
+  const typedTag = tagFrom(code ?? '');
   const all = useMemo(() => allLanguages(i18n.language), [i18n.language]);
   const setLanguages = (changed: string[]): void =>
     onChange({ defaultLanguage, languages: changed });
@@ -60,10 +65,29 @@ export function LanguageList({ languages, defaultLanguage, onChange }: Props): R
         label={t('add')}
         isLabelHidden
         prompt={t('addPrompt')}
-        options={all.filter(({ value }) => !languages.includes(value))}
+        options={[
+          { value: '', label: t('other') },
+          ...all.filter(({ value }) => !languages.includes(value)),
+        ]}
         value={undefined}
-        onChange={(tag) => setLanguages([...languages, tag])}
+        onChange={(tag) => (tag ? setLanguages([...languages, tag]) : setCode(''))}
       />
+      {code !== undefined && (
+        <TextField
+          label={t('code')}
+          hint={t('codeHint')}
+          value={code}
+          onChange={setCode}
+          autoCapitalize="none"
+          after={
+            <Button
+              label={t('addCode')}
+              disabled={!typedTag || languages.includes(typedTag)}
+              onPress={() => typedTag && setLanguages([...languages, typedTag])}
+            />
+          }
+        />
+      )}
     </Stack>
   );
 }

@@ -6,6 +6,10 @@ const en = {
   remove: 'Remove',
   add: 'Another language',
   addPrompt: 'Add a language…',
+  other: 'Another, by its code…',
+  code: 'Language code',
+  codeHint: 'A BCP 47 tag, such as de-CH, zh-Hant or hsb.',
+  addCode: 'Add language',
 };
 
 const de: typeof en = {
@@ -16,6 +20,10 @@ const de: typeof en = {
   remove: 'Entfernen',
   add: 'Weitere Sprache',
   addPrompt: 'Sprache hinzufügen …',
+  other: 'Andere, nach Sprachcode …',
+  code: 'Sprachcode',
+  codeHint: 'Ein BCP-47-Kürzel wie de-CH, zh-Hant oder hsb.',
+  addCode: 'Sprache hinzufügen',
 };
 
 export const languageTexts = { en, de };

@@ -2,7 +2,7 @@ import type { User } from '@intray/core/api/routes/people';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TickList } from '../ui/tick-list';
-import { useGroups, useRoles } from './queries';
+import { namesAmong, useGroups, useRoles } from './queries';
 
 export type Access = Pick<User, 'roleIds' | 'groupIds'>;
 
@@ -15,12 +15,17 @@ export function AccessFields({
 }): ReactNode {
   const { t } = useTranslation('people');
   const groups = useGroups().filter(({ isAllStaff }) => !isAllStaff);
+  const roles = useRoles();
+  const inherited = namesAmong(
+    roles,
+    groups.flatMap(({ id, roleIds }) => (access.groupIds.includes(id) ? roleIds : [])),
+  );
   return (
     <>
       <TickList
         label={t('roles')}
-        hint={t('rolesHint')}
-        options={useRoles()}
+        hint={inherited ? t('throughGroups', { roles: inherited }) : t('rolesHint')}
+        options={roles}
         chosen={access.roleIds}
         onChange={(roleIds) => onChange({ ...access, roleIds })}
       />

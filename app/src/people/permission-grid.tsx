@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useServices } from '../platform/services';
 import { useErrorToast } from '../server/errors';
 import { useChange } from '../server/routes';
 import { Panels } from '../settings/section';
@@ -19,15 +20,27 @@ function RolePermissions({ role, onEdit }: { role: Role; onEdit: () => void }): 
   const { t } = useTranslation(['people', 'ui']);
   const { isSplit } = useTheme();
   const styles = useStyles();
+  const services = useServices();
   const { id, name } = role;
   const change = useChange(
     (api, chosen: Permission[]) =>
       api('PUT /roles/{id}', { params: { id }, body: { name, permissions: chosen } }),
-    { toast: t('ui:saved'), onError: useErrorToast() },
+    { onError: useErrorToast() },
   );
   const held = change.isPending ? change.variables : role.permissions;
   const toggle = (toggled: Permission): void =>
-    change.mutate(permissions.filter((one) => held.includes(one) !== (one === toggled)));
+    change.mutate(
+      permissions.filter((one) => held.includes(one) !== (one === toggled)),
+      {
+        onSuccess: () =>
+          services.toast(
+            t(held.includes(toggled) ? 'withdrawn' : 'granted', {
+              name,
+              permission: t(`permissions.${toggled}`),
+            }),
+          ),
+      },
+    );
 
   const heading = (
     <Row style={isSplit && styles.names}>

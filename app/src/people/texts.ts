@@ -68,6 +68,9 @@ const en = {
     export: 'Download the items that they may read',
     analyse: 'Charts and counts, but no single answer',
   },
+  throughGroups: 'Through groups: {{roles}}',
+  granted: '“{{name}}” now has the permission “{{permission}}”',
+  withdrawn: '“{{name}}” no longer has the permission “{{permission}}”',
 };
 
 const de: typeof en = {
@@ -142,6 +145,9 @@ const de: typeof en = {
     export: 'Vorgänge herunterladen, die man lesen darf',
     analyse: 'Diagramme und Zahlen, aber keine einzelne Angabe',
   },
+  throughGroups: 'Über Gruppen: {{roles}}',
+  granted: '„{{name}}“ hat jetzt die Berechtigung „{{permission}}“',
+  withdrawn: '„{{name}}“ hat die Berechtigung „{{permission}}“ nicht mehr',
 };
 
 export const peopleTexts = { en, de };

@@ -11,7 +11,7 @@ export function UserDialog({ user, onClose }: { user: User; onClose: () => void 
   const { t } = useTranslation(['people', 'ui']);
   const { id, active, roleIds, groupIds } = user;
   const params = { id };
-  const [access, setAccess] = useState<Access>({ roleIds, groupIds });
+  const [access, setAccess] = useState<Access>();
   const resend = useChange((api) => api('POST /users/{id}/invitation', { params }), {
     toast: t('invitationsSent', { count: 1 }),
     onError: useErrorToast(),
@@ -28,7 +28,7 @@ export function UserDialog({ user, onClose }: { user: User; onClose: () => void 
       }}
       onClose={onClose}
     >
-      <AccessFields access={access} onChange={setAccess} />
+      <AccessFields access={access ?? { roleIds, groupIds }} onChange={setAccess} />
       {active && !user.lastSeenAt && (
         <Button
           variant="link"

@@ -1,7 +1,6 @@
-import type { OutboxEntry } from '@intray/core/outbox/outbox';
-import { getDocumentAsync } from 'expo-document-picker';
-import { createStore, del, set, values } from 'idb-keyval';
+import { browserOutboxStore } from '@intray/device/browser-outbox';
 import { validate as isUuid, v4 as uuid } from 'uuid';
+import { browserFiles } from './browser-files';
 import { servicesEverywhere } from './everywhere';
 import type { Services } from './services';
 
@@ -19,14 +18,7 @@ export function browserServices(): Services {
     arrival: takeArrival(),
     ...servicesEverywhere(location.origin),
     storage: sessionStorage,
-    outboxOf(userId) {
-      const store = createStore(`intray-outbox-${userId}`, 'outbox');
-      return {
-        all: () => values<OutboxEntry>(store),
-        put: (entry) => set(entry.id, entry, store),
-        remove: (id) => del(id, store),
-      };
-    },
+    outboxOf: (userId) => browserOutboxStore(`intray ${userId}`),
     watchConnection(listener) {
       const watching = new AbortController();
       for (const event of ['online', 'offline']) {
@@ -34,7 +26,7 @@ export function browserServices(): Services {
       }
       return () => watching.abort();
     },
-    pickFile: async (type) => (await getDocumentAsync({ type, base64: false })).assets?.[0]?.file,
+    ...browserFiles,
     declareLanguage: (language) => document.documentElement.setAttribute('lang', language),
     warnOnLeaving(hasUnsavedWork) {
       window.onbeforeunload = hasUnsavedWork ? (event) => event.preventDefault() : null;

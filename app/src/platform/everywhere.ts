@@ -1,4 +1,4 @@
-import { timeoutFor } from '@intray/core/api/client';
+import { httpTransport } from '@intray/device/transport';
 import { toast } from 'burnt';
 import { setStringAsync } from 'expo-clipboard';
 import { getCalendars, getLocales } from 'expo-localization';
@@ -16,12 +16,7 @@ export function servicesEverywhere(
 ): Everywhere {
   return {
     serverUrl,
-    transport: (path, request) =>
-      fetch(serverUrl + path, {
-        ...request,
-        headers: { ...headers, ...request.headers },
-        signal: AbortSignal.timeout(timeoutFor(request.body)),
-      }),
+    transport: httpTransport(serverUrl, headers),
     copy: setStringAsync,
     toast: (title, preset = 'done') =>
       void toast({ title, preset, duration: preset === 'done' ? 3 : 6 }),

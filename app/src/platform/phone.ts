@@ -1,11 +1,10 @@
 import { addEventListener } from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
-import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { openDatabaseSync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { servicesEverywhere } from './everywhere';
+import { phoneFiles } from './phone-files';
 import type { Services } from './services';
 import { sqliteStorage } from './sqlite-storage';
 
@@ -26,12 +25,7 @@ export function phoneServices(): Services {
     },
     watchConnection: (listener) =>
       addEventListener(({ isConnected }) => listener(isConnected !== false)),
-    async pickFile(type) {
-      const picked = (await getDocumentAsync({ type })).assets?.[0];
-      if (!picked) return undefined;
-      const file = new File(picked.uri);
-      return { name: picked.name, size: file.size, text: () => file.text() };
-    },
+    ...phoneFiles,
     newId: randomUUID,
   };
 }

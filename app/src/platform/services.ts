@@ -1,16 +1,11 @@
 import type { Transport } from '@intray/core/api/client';
 import type { TextStorage } from '@intray/core/filling/draft';
-import type { OutboxStore } from '@intray/core/outbox/outbox';
+import type { OutboxStore } from '@intray/core/outbox/entries';
 import { requiredContext } from '../ui/required-context';
-
-export interface PickedFile {
-  name: string;
-  size: number;
-  text(): Promise<string>;
-}
+import type { FileServices } from './files';
 
 /** All that the app uses of the device. An entry file hands it in. */
-export interface Services {
+export interface Services extends FileServices {
   serverUrl: string;
   transport: Transport;
   /** What the link that opened the site said about whom and where it is for. */
@@ -22,7 +17,6 @@ export interface Services {
   outboxOf(userId: string): OutboxStore;
   /** Calls back with each change, until the function that it returns is called. */
   watchConnection(listener: (isOnline: boolean) => void): () => void;
-  pickFile(types: string[]): Promise<PickedFile | undefined>;
   copy(text: string): Promise<unknown>;
   toast(message: string, kind?: 'done' | 'error'): void;
   /** Tells screen readers and spelling checkers. */

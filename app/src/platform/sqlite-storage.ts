@@ -1,20 +1,30 @@
-import type { OutboxEntry } from '@intray/core/outbox/outbox';
+import type { Bytes, OutboxEntry } from '@intray/core/outbox/entries';
 import type { Services } from './services';
+
+type Values = (string | Uint8Array)[];
 
 /** The part of expo-sqlite that is needed. */
 export interface Sqlite {
   execSync(statements: string): void;
-  runSync(statement: string, values: string[]): unknown;
-  getAllSync<Row>(statement: string, values: string[]): Row[];
-  runAsync(statement: string, values: string[]): Promise<unknown>;
-  getAllAsync<Row>(statement: string, values: string[]): Promise<Row[]>;
+  runSync(statement: string, values: Values): unknown;
+  getAllSync<Row>(statement: string, values: Values): Row[];
+  runAsync(statement: string, values: Values): Promise<unknown>;
+  getAllAsync<Row>(statement: string, values: Values): Promise<Row[]>;
 }
 
 export function sqliteStorage(db: Sqlite): Pick<Services, 'storage' | 'outboxOf'> {
   db.execSync(`
+    pragma secure_delete = on;
     create table if not exists texts (key text primary key, value text not null);
-    create table if not exists outbox (id text primary key, owner text not null, entry text not null);
+    create table if not exists outbox (id text primary key, owner text not null, value text not null);
+    create table if not exists files (id text primary key, owner text not null, value blob not null);
   `);
+
+  const run = async (statement: string, ...values: Values): Promise<void> =>
+    void (await db.runAsync(statement, values));
+  const column = async <Value>(statement: string, ...values: Values): Promise<Value[]> =>
+    (await db.getAllAsync<{ value: Value }>(statement, values)).map(({ value }) => value);
+
   return {
     storage: {
       getItem: (key) =>
@@ -24,22 +34,18 @@ export function sqliteStorage(db: Sqlite): Pick<Services, 'storage' | 'outboxOf'
       removeItem: (key) => db.runSync('delete from texts where key = ?', [key]),
     },
     outboxOf: (owner) => ({
-      async all() {
-        const rows = await db.getAllAsync<{ entry: string }>(
-          'select entry from outbox where owner = ?',
-          [owner],
-        );
-        return rows.map(({ entry }) => JSON.parse(entry) as OutboxEntry);
-      },
-      async put(entry) {
-        await db.runAsync('replace into outbox values (?, ?, ?)', [
-          entry.id,
-          owner,
-          JSON.stringify(entry),
-        ]);
-      },
-      async remove(id) {
-        await db.runAsync('delete from outbox where id = ?', [id]);
+      all: async () =>
+        (await column<string>('select value from outbox where owner = ?', owner)).map(
+          (json) => JSON.parse(json) as OutboxEntry,
+        ),
+      put: (entry) =>
+        run('replace into outbox values (?, ?, ?)', entry.id, owner, JSON.stringify(entry)),
+      remove: (id) => run('delete from outbox where id = ?', id),
+      files: {
+        ids: () => column('select id as value from files where owner = ?', owner),
+        read: async (id) => (await column<Bytes>('select value from files where id = ?', id))[0],
+        write: (id, bytes) => run('replace into files values (?, ?, ?)', id, owner, bytes),
+        remove: (id) => run('delete from files where id = ?', id),
       },
     }),
   };

@@ -1,16 +1,29 @@
 import { useMutation } from '@tanstack/react-query';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditor, useEditorState } from '../drafting/editor-context';
+import { useVersion } from '../forms/queries';
 import { useReaders } from '../forms/readers';
 import { useServices } from '../platform/services';
 import { useErrorText } from '../server/errors';
+import { Loaded } from '../server/loaded';
+import { Banner } from '../ui/banner';
 import { Dialog } from '../ui/dialog';
-import { Text } from '../ui/text';
+import { ChangeList } from './change-list';
 
 interface Props {
   onFirstVersion: () => void;
   onClose: () => void;
+}
+
+function ChangesSinceLive(): ReactNode {
+  const { form, draft } = useEditor().state();
+  return (
+    <Loaded query={useVersion(form.id, form.version)}>
+      {(live) => <ChangeList before={live} after={draft} />}
+    </Loaded>
+  );
 }
 
 export function PublishDialog({ onFirstVersion, onClose }: Props): ReactNode {
@@ -35,7 +48,8 @@ export function PublishDialog({ onFirstVersion, onClose }: Props): ReactNode {
       width={560}
       onClose={onClose}
     >
-      <Text>{readersOf(form.inboxId)}</Text>
+      {form.version > 0 && <ChangesSinceLive />}
+      <Banner tone="grey" icon={Users} message={readersOf(form.inboxId) ?? ''} />
     </Dialog>
   );
 }

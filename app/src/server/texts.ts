@@ -36,6 +36,12 @@ const en = {
     all_staff_is_fixed: 'The group of all staff can only be renamed.',
     mail_cap:
       'That is more mail than the organisation may still send today. Try fewer, or try tomorrow.',
+    not_open_yet: 'The form is not open yet.',
+    form_closed: 'The form is closed.',
+    form_full: 'The form has as many submissions as it takes.',
+    missing_files: 'A file has not arrived. Add it again.',
+    not_a_logo: 'A logo must be a PNG or JPEG picture of up to 512 KB.',
+    unreadable_file: 'The file cannot be read. It may be damaged or of another kind.',
   } satisfies Record<ErrorCode, string>,
   uses: {
     user: 'People',
@@ -89,6 +95,13 @@ const de: typeof en = {
     all_staff_is_fixed: 'Die Gruppe aller Mitarbeitenden lässt sich nur umbenennen.',
     mail_cap:
       'So viele E-Mails darf die Organisation heute nicht mehr senden. Versuchen Sie es mit weniger oder morgen.',
+    not_open_yet: 'Das Formular ist noch nicht geöffnet.',
+    form_closed: 'Das Formular ist geschlossen.',
+    form_full: 'Das Formular hat so viele Einsendungen, wie es annimmt.',
+    missing_files: 'Eine Datei ist nicht angekommen. Fügen Sie sie erneut hinzu.',
+    not_a_logo: 'Ein Logo muss ein PNG- oder JPEG-Bild mit höchstens 512 KB sein.',
+    unreadable_file:
+      'Die Datei lässt sich nicht lesen. Sie ist vielleicht beschädigt oder von anderer Art.',
   },
   uses: {
     user: 'Personen',

@@ -14,6 +14,7 @@ import { Row, Stack } from '../ui/layout';
 import { Select } from '../ui/select';
 import { Text } from '../ui/text';
 import { TextField } from '../ui/text-field';
+import { ColourField, LogoPanel } from './branding';
 import { Panel, Panels, Section } from './section';
 
 function Particulars(): ReactNode {
@@ -40,6 +41,10 @@ function Particulars(): ReactNode {
         options={zones.map((value) => ({ value, label: value.replaceAll('_', ' ') }))}
         value={body.timeZone}
         onChange={(timeZone) => setBody({ ...body, timeZone })}
+      />
+      <ColourField
+        value={body.colour ?? null}
+        onChange={(colour) => setBody({ ...body, colour })}
       />
       <Stack gap={1}>
         <LanguageList {...body} onChange={(languages) => setBody({ ...body, ...languages })} />
@@ -105,6 +110,7 @@ export function OrganisationSection(): ReactNode {
       <Panels>
         <Plan />
         <Particulars />
+        <LogoPanel />
       </Panels>
     </Section>
   );

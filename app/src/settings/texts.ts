@@ -29,6 +29,12 @@ const en = {
     'The trial ends on {{when}}. After that you can still read and process what has arrived, but not publish or receive more.',
   askForUpgrade: 'Ask for an upgrade',
   upgradeAsked: 'The operator was asked on {{when}}, and will get in touch.',
+  colour: 'Colour on your forms',
+  colourHint: 'Such as #1d4ed8. It is made darker or lighter where it would be hard to read.',
+  notAColour: 'Enter six hexadecimal digits',
+  logo: 'Logo',
+  logoHint: 'A PNG or JPEG picture of up to 512 KB. It stands above your forms.',
+  chooseLogo: 'Choose a picture',
 };
 
 const de: typeof en = {
@@ -62,6 +68,12 @@ const de: typeof en = {
     'Die Testphase endet am {{when}}. Danach können Sie Eingegangenes weiter lesen und bearbeiten, aber nichts mehr veröffentlichen oder empfangen.',
   askForUpgrade: 'Upgrade anfragen',
   upgradeAsked: 'Der Betreiber wurde am {{when}} angefragt und meldet sich.',
+  colour: 'Farbe Ihrer Formulare',
+  colourHint: 'Etwa #1d4ed8. Sie wird abgedunkelt oder aufgehellt, wo sie schlecht lesbar wäre.',
+  notAColour: 'Geben Sie sechs Hexadezimalziffern ein',
+  logo: 'Logo',
+  logoHint: 'Ein PNG- oder JPEG-Bild mit höchstens 512 KB. Es steht über Ihren Formularen.',
+  chooseLogo: 'Bild wählen',
 };
 
 export const settingsTexts = { en, de };

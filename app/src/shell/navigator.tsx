@@ -69,13 +69,15 @@ export function Navigator(): ReactNode {
       }}
     >
       <Tabs.Navigator
+        initialRouteName={sections[0]?.home.screen}
         backBehavior="fullHistory"
         tabBar={({ state }) =>
           isCompact ? <BottomTabs state={state} /> : <Sidebar state={state} />
         }
         screenOptions={{ headerShown: false, tabBarPosition: isCompact ? 'bottom' : 'left' }}
       >
-        {sections.map(({ home: { screen } }) => (
+        {/* A tab that is not offered is still there for a link, which then says "No permission". */}
+        {(Object.keys(stacks) as (keyof TabRoutes)[]).map((screen) => (
           <Tabs.Screen key={screen} name={screen} component={stacks[screen]} />
         ))}
       </Tabs.Navigator>

@@ -18,6 +18,7 @@ import { serverTexts } from '../server/texts';
 import { settingsTexts } from '../settings/texts';
 import { signInTexts } from '../sign-in/texts';
 import { submissionTexts } from '../submissions/texts';
+import { translatingTexts } from '../translating/texts';
 import { uiTexts } from '../ui/texts';
 import { shellTexts } from './texts';
 
@@ -36,6 +37,7 @@ export const texts = {
   submissions: submissionTexts,
   people: peopleTexts,
   audit: auditTexts,
+  translating: translatingTexts,
   settings: settingsTexts,
 };
 

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../platform/services';
 import { useErrorText } from '../server/errors';
+import { Banner } from '../ui/banner';
 import { Button, type ButtonProps } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 import { Hint } from '../ui/labelled';
@@ -48,7 +49,7 @@ function useFounding(): { field: TextFieldProps; button: ButtonProps } {
   };
 }
 
-export function FirstOrganisation({ email, mayFound }: Pick<Me, 'email' | 'mayFound'>): ReactNode {
+export function FirstOrganisation({ email, mayFound, deactivatedIn }: Me): ReactNode {
   const { t } = useTranslation(['signIn', 'shell']);
   const { field, button } = useFounding();
   const signOut = useSignOut();
@@ -57,6 +58,9 @@ export function FirstOrganisation({ email, mayFound }: Pick<Me, 'email' | 'mayFo
       title={mayFound ? t('foundTitle') : t('noOrganisation')}
       lead={mayFound ? t('foundLead') : undefined}
     >
+      {deactivatedIn.length > 0 && (
+        <Banner tone="amber" message={t('deactivatedIn', { names: deactivatedIn.join(', ') })} />
+      )}
       {mayFound && <TextField {...field} />}
       {mayFound && <Button {...button} />}
       <Hint>{t('joinInstead', { email })}</Hint>

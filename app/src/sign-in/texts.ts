@@ -21,6 +21,7 @@ const en = {
   create: 'Create organisation',
   joinInstead: 'To join one that exists, ask its Administrator to invite {{email}}.',
   noOrganisation: 'You are in no organisation',
+  deactivatedIn: 'Your access to {{names}} has been deactivated. Ask an Administrator there.',
 };
 
 const de: typeof en = {
@@ -47,6 +48,8 @@ const de: typeof en = {
   joinInstead:
     'Um einer bestehenden beizutreten, bitten Sie deren Administration, {{email}} einzuladen.',
   noOrganisation: 'Sie gehören zu keiner Organisation',
+  deactivatedIn:
+    'Ihr Zugang zu {{names}} wurde deaktiviert. Wenden Sie sich an die dortige Administration.',
 };
 
 export const signInTexts = { en, de };

@@ -11,7 +11,7 @@ export interface Clerk extends Reader {
 
 /** The clerk as a reader of a form: in the interface's language, as far as the form has it. */
 export function useReader(): (definition: Definition) => Clerk {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useTranslation(['ui', 'submissions']);
   const { language } = i18n;
   return (definition) => ({
     language,
@@ -19,5 +19,6 @@ export function useReader(): (definition: Definition) => Clerk {
     staffText: localiser(language, definition.defaultLanguage),
     yes: t('yes'),
     no: t('no'),
+    signed: t('submissions:signed'),
   });
 }

@@ -7,6 +7,7 @@ import { AnswerLines } from '../filling/answer-lines';
 import { useDesign, useMarkRead } from '../inboxes/queries';
 import { Scroll, Stack } from '../ui/layout';
 import { Text } from '../ui/text';
+import { AttachedFile } from './attachment';
 import { History } from './history';
 import { useReader } from './reader';
 
@@ -38,9 +39,22 @@ export function SubmissionBody({ submission }: { submission: Submission }): Reac
   );
   return (
     <Scroll gap={6}>
+      {submission.respondent && (
+        <Part title={t('respondent')}>
+          <Text selectable>
+            {[...new Set([submission.respondent.name, submission.respondent.email])]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+        </Part>
+      )}
       {pages.map(({ key, label, lines }) => (
         <Part key={key} title={label || t('answers')}>
-          <AnswerLines lines={lines} notAnswered="–" />
+          <AnswerLines
+            lines={lines}
+            notAnswered="–"
+            drawFile={(file) => <AttachedFile key={file.id} itemId={id} file={file} />}
+          />
         </Part>
       ))}
       <Part title={t('history')}>

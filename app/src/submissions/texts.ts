@@ -17,6 +17,9 @@ const en = {
   released: 'Released by {{name}}',
   released_you: 'Released by you',
   changedMeanwhile: 'Nothing was done, because the item had changed: {{changes}}.',
+  download: 'Download',
+  signed: 'Signed',
+  respondent: 'Signed in as',
 };
 
 const de: typeof en = {
@@ -39,6 +42,9 @@ const de: typeof en = {
   released_you: 'Von Ihnen freigegeben',
   changedMeanwhile:
     'Es wurde nichts ausgeführt, weil sich der Vorgang geändert hatte: {{changes}}.',
+  download: 'Herunterladen',
+  signed: 'Unterschrieben',
+  respondent: 'Angemeldet als',
 };
 
 export const submissionTexts = { en, de };

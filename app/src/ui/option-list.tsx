@@ -1,4 +1,4 @@
-import { matchesSearch } from '@intray/core/languages/fold';
+import { searchFor } from '@intray/core/languages/fold';
 import Check from 'lucide-react-native/icons/check';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { Text } from './text';
 import { radius, themedStyles } from './theme';
 import { Touchable } from './touchable';
 
-const SEARCH_FROM = 13;
+const SEARCH_FROM = { listbox: 13, menu: 17 };
 /** A longer list is narrowed by searching, which keeps one of thousands quick. */
 const MOST_SHOWN = 120;
 
@@ -37,7 +37,7 @@ export function OptionList({ role, label, picks, onClose }: Props): ReactNode {
   const [search, setSearch] = useState('');
   const rows = useRef<(View | null)[]>([]);
   const focused = useRef(-1);
-  const found = picks.filter((pick) => matchesSearch(pick.label, search));
+  const found = picks.filter((pick) => searchFor(search)(pick.label));
   const shown = found.slice(0, MOST_SHOWN);
 
   function choose(pick: Pick | undefined): void {
@@ -57,7 +57,7 @@ export function OptionList({ role, label, picks, onClose }: Props): ReactNode {
 
   return (
     <>
-      {role === 'listbox' && picks.length >= SEARCH_FROM && (
+      {picks.length >= SEARCH_FROM[role] && (
         <View style={styles.search}>
           <SearchField
             label={t('search')}

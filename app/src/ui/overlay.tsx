@@ -10,11 +10,13 @@ interface Props {
   placement: ViewStyle;
   /** Whether the screen behind it is dimmed on a wide screen too. */
   dims?: boolean;
+  /** Takes all the height that it may, for content that scrolls by itself. */
+  isTall?: boolean;
   children: ReactNode;
 }
 
-/** A panel above the screen. It holds the focus, and closes on Escape, Back or a press beside it. */
-export function Overlay({ label, onClose, placement, dims, children }: Props): ReactNode {
+/** A panel above the screen. It holds the focus, and closes on Escape or Back. */
+export function Overlay({ label, onClose, placement, dims, isTall, children }: Props): ReactNode {
   const { isCompact } = useTheme();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -26,13 +28,18 @@ export function Overlay({ label, onClose, placement, dims, children }: Props): R
           onResponderRelease={(event) => {
             // Else the click that follows a touch would land on whatever lay beneath.
             event.preventDefault();
-            onClose();
+            // A dialog may hold typed work, which a stray press must not throw away.
+            if (!dims) onClose();
           }}
           style={[StyleSheet.absoluteFill, (dims || isCompact) && styles.dimmed]}
         />
         <View
           onAccessibilityEscape={onClose}
-          style={[styles.panel, isCompact ? [styles.sheet, { paddingBottom: bottom }] : placement]}
+          style={[
+            styles.panel,
+            isTall && styles.tall,
+            isCompact ? [styles.sheet, { paddingBottom: bottom }] : placement,
+          ]}
         >
           {children}
         </View>
@@ -54,5 +61,6 @@ const useStyles = themedStyles(({ colours, isCompact }) => ({
     backgroundColor: colours.surface,
     boxShadow: '0 12px 32px #17202b29',
   },
+  tall: { height: '88%' },
   sheet: { width: '100%', borderWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 }));

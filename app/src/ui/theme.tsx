@@ -41,6 +41,29 @@ export function DeviceTheme({ children }: { children: ReactNode }): ReactNode {
   return <ThemeProvider value={theme}>{children}</ThemeProvider>;
 }
 
+/** Draws its children in an organisation's own colour. */
+export function Accented({
+  accent,
+  children,
+}: {
+  accent?: { light: string; dark: string };
+  children: ReactNode;
+}): ReactNode {
+  const theme = useTheme();
+  const colour = theme.colours === dark ? accent?.dark : accent?.light;
+  const accented = useMemo(
+    () =>
+      colour
+        ? {
+            ...theme,
+            colours: { ...theme.colours, accent: colour, onAccent: theme.colours.surface },
+          }
+        : theme,
+    [theme, colour],
+  );
+  return <ThemeProvider value={accented}>{children}</ThemeProvider>;
+}
+
 /** A hook for styles that depend on the theme. They are made once per theme, not per component. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   describe: (theme: Theme) => Styles,

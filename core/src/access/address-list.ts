@@ -7,6 +7,8 @@ export interface Addressee {
 }
 
 const ADDRESS = /([^\s,;<>"()[\]]*@[^\s,;<>"()[\]]*)/;
+const ADDRESS_WITHOUT_AT = /[\w-]{2,}(\.[a-z][\w-]+)+/g;
+const NAME_IN_BRACKETS = /([^\s,;]+@[^\s,;]+) \(([^)]*)\)/g;
 
 function nameIn(text = ''): string | undefined {
   return (
@@ -29,7 +31,13 @@ export function parseAddressList(pasted: string): {
 
   for (const line of pasted.split(/[\r\n]+/)) {
     // Text and addresses alternate, starting and ending with text.
-    const parts = line.split(ADDRESS);
+    const parts = line
+      .replace(NAME_IN_BRACKETS, '$2 $1')
+      .replace(/^\s*\d+[.\t,;]/, '')
+      .split(ADDRESS);
+    invalid.push(
+      ...parts.flatMap((text, index) => (index % 2 === 0 && text.match(ADDRESS_WITHOUT_AT)) || []),
+    );
     if (parts.length === 1 && nameIn(line)) skipped.push(line.trim());
     for (let index = 1; index < parts.length; index += 2) {
       const email = (parts[index] ?? '').toLowerCase().replace(/^mailto:|^'|['.]$/g, '');

@@ -2,7 +2,7 @@
 export const auditActions = {
   signIns: ['signedIn'],
   items: ['itemOpened'],
-  forms: ['formPublished', 'formSettingsChanged'],
+  forms: ['formPublished', 'formSettingsChanged', 'formDeleted', 'formArchived', 'formRestored'],
   settings: [
     'organisationChanged',
     'planChanged',

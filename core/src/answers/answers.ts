@@ -1,5 +1,18 @@
+export interface Attachment {
+  id: string;
+  name: string;
+  size: number;
+  type: string;
+}
+
+/** Either drawn, as an SVG path, or a typed name. */
+export interface Signature {
+  path?: string;
+  name?: string;
+}
+
 /** One question's answer. A date is a `YYYY-MM-DD` string; a multiple choice is its options' values. */
-export type Answer = string | number | boolean | string[];
+export type Answer = string | number | boolean | string[] | Attachment[] | Signature;
 
 /** Answers by field key. A repeating section holds one such map per row. */
 export interface Answers {
@@ -23,8 +36,8 @@ export function answerAt<Value>(
   return Object.hasOwn(answers, key) ? answers[key] : undefined;
 }
 
-export function rowsAt(answers: Answers, key: string): Answers[] {
-  return (answerAt(answers, key) ?? []) as Answers[];
+export function rowsAt<Row extends Answers>(answers: Row, key: string): Row[] {
+  return (answerAt<unknown>(answers, key) ?? []) as Row[];
 }
 
 /** `0` is an answer; a box left unticked is not. */

@@ -1,13 +1,23 @@
 /** Finds what is wrong with the answers that `decide` has read. */
 import { ValidationError, type Schema } from 'yup';
 import { answersTo } from '../conditions/scope';
+import { findField } from '../forms/fields';
 import type { Definition, Question } from '../forms/schema';
+import { limits, MEGABYTE } from '../limits';
 import type { Notation } from '../notation/notation';
 import type { RuleContext } from '../questions/question-type';
 import { typeOf } from '../questions/question-types';
 import { remembered } from '../remembered';
 import { isEmpty, type Answers, type Given } from './answers';
-import { decide, rowLimits, type Shown, type ShownQuestion, type ShownRepeat } from './decide';
+import { attachmentsIn } from './attachments';
+import {
+  decide,
+  rowLimits,
+  type Decision,
+  type Shown,
+  type ShownQuestion,
+  type ShownRepeat,
+} from './decide';
 import type { AnswerProblem, Fault } from './faults';
 
 export type Circumstances = Omit<RuleContext, 'answerTo'>;
@@ -17,7 +27,8 @@ const schemaOf = remembered((field: Question): Schema | undefined => typeOf(fiel
 function faultOf(shown: ShownQuestion, circumstances: Circumstances): Fault | undefined {
   const { field, value, fault, scope } = shown;
   if (fault) return fault;
-  if (isEmpty(value)) return field.required ? { code: 'required' } : undefined;
+  if (isEmpty(value))
+    return field.required && field.type !== 'calculated' ? { code: 'required' } : undefined;
   const context: RuleContext = { ...circumstances, answerTo: (key) => answersTo(key, scope)[0] };
   try {
     schemaOf(field)?.validateSync(value, { strict: true, disableStackTrace: true, context });
@@ -54,6 +65,21 @@ export function problemsIn(fields: Shown[], circumstances: Circumstances): Answe
   });
 }
 
+/** The problems of a whole form: its pages', and that of too much in files, at the field that tips it. */
+export function problemsOf(
+  definition: Definition,
+  { values, pages }: Decision,
+  circumstances: Circumstances,
+): AnswerProblem[] {
+  let room: number = limits.filesBytes;
+  const tipping = attachmentsIn(definition, values).find(({ size }) => (room -= size) < 0);
+  const problems = pages.flatMap(({ fields }) => problemsIn(fields, circumstances));
+  const key = tipping && (findField(definition, tipping.key)?.repeat ?? tipping).key;
+  return key
+    ? [...problems, { code: 'files_too_large', limit: limits.filesBytes / MEGABYTE, key }]
+    : problems;
+}
+
 /** Decides and checks a whole form. `values` may be stored if there are no problems. */
 export function checkAnswers(
   definition: Definition,
@@ -61,6 +87,6 @@ export function checkAnswers(
   circumstances: Circumstances,
   notation?: Notation,
 ): { values: Answers; problems: AnswerProblem[] } {
-  const { values, pages } = decide(definition, given, notation);
-  return { values, problems: pages.flatMap(({ fields }) => problemsIn(fields, circumstances)) };
+  const decision = decide(definition, given, notation);
+  return { values: decision.values, problems: problemsOf(definition, decision, circumstances) };
 }

@@ -79,14 +79,15 @@ function read(field: Question, given: unknown, notation: Notation | undefined): 
 
 function decideQuestion(field: Question, pass: Pass): ShownQuestion {
   const given = answerAt(pass.given, field.key);
-  const { value, fault } = read(field, given, pass.notation);
+  const { value = typeOf(field).compute?.(field, pass), fault } = read(field, given, pass.notation);
   if (value !== undefined) (pass.row ?? pass).values[field.key] = value;
   return { kind: 'question', field, given, value, fault, scope: pass };
 }
 
 function isBlank(shown: Shown): boolean {
   if (shown.kind === 'section') return shown.fields.every(isBlank);
-  return shown.kind !== 'question' || (isEmpty(shown.value) && !shown.fault);
+  if (shown.kind !== 'question' || shown.field.type === 'calculated') return true;
+  return isEmpty(shown.value) && !shown.fault;
 }
 
 function isRowList(given: unknown): given is Given[] {

@@ -4,11 +4,18 @@ import { findField, isQuestion } from '../forms/fields';
 import type { Definition, Question } from '../forms/schema';
 import type { Reader } from '../questions/question-type';
 import { typeOf } from '../questions/question-types';
-import type { Answer, Answers } from './answers';
+import type { Answer, Answers, Attachment, Signature } from './answers';
 import type { Shown, ShownPage } from './decide';
 
 export type Line =
-  | { kind: 'answer'; key: string; label: string; text: string | undefined }
+  | {
+      kind: 'answer';
+      key: string;
+      label: string;
+      text: string | undefined;
+      files?: Attachment[];
+      drawing?: string;
+    }
   | { kind: 'group'; key: string; label: string; lines: Line[] };
 
 export interface DescribedPage {
@@ -54,10 +61,15 @@ function linesOf(fields: Shown[], reader: Reader): Line[] {
     switch (shown.kind) {
       case 'note':
         return [];
-      case 'question':
+      case 'question': {
+        const { field, value } = shown;
+        const files = field.type === 'file' ? (value as Attachment[] | undefined) : undefined;
+        const drawing =
+          field.type === 'signature' ? (value as Signature | undefined)?.path : undefined;
         return [
-          { kind: 'answer', key, label, text: displayAnswer(shown.field, shown.value, reader) },
+          { kind: 'answer', key, label, text: displayAnswer(field, value, reader), files, drawing },
         ];
+      }
       case 'section': {
         const lines = linesOf(shown.fields, reader);
         return label && lines.length > 0 ? [{ kind: 'group', key, label, lines }] : lines;

@@ -20,6 +20,11 @@ export type FaultCode =
   | 'too_early'
   | 'too_late'
   | 'not_an_option'
+  | 'file_too_large'
+  | 'file_empty'
+  | 'file_type'
+  | 'too_many_files'
+  | 'files_too_large'
   | 'too_few_rows'
   | 'too_many_rows';
 

@@ -4,20 +4,39 @@ import type { Input, Reply, RouteName } from './routes';
 
 export const API_ROOT = '/api/v1';
 
-/** Ten seconds, and as long again as the body takes at 20 KB a second. */
-export function timeoutFor(body: { length: number } = ''): number {
-  return 10_000 + Math.ceil(body.length / 20);
+/** For following, or giving up on, a transfer that takes a while. */
+export interface Watch {
+  /** The share of the upload that is done, from 0 to 1. */
+  onProgress?: (share: number) => void;
+  /** Is handed the function that cancels the request. */
+  onStart?: (cancel: () => void) => void;
 }
 
-/** The part of `fetch` that the client needs. The caller adds the server's address and a time-out. */
-export type Transport = (
-  path: string,
-  request: { method: string; headers: Record<string, string>; body?: string },
-) => Promise<{ status: number; json(): Promise<unknown> }>;
+export interface TransportRequest extends Watch {
+  method: string;
+  headers: Record<string, string>;
+  body?: string | Uint8Array<ArrayBuffer>;
+}
+
+export interface TransportResponse {
+  status: number;
+  headers: { get(name: string): string | null };
+  json(): Promise<unknown>;
+  arrayBuffer(): Promise<ArrayBuffer>;
+}
+
+/** The part of `fetch` that the client needs. It adds the server's address and a time-out. */
+export type Transport = (path: string, request: TransportRequest) => Promise<TransportResponse>;
+
+export interface DownloadedFile {
+  name: string;
+  type: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
 
 type Arguments<Name extends RouteName> = keyof Input<Name> extends never
   ? []
-  : [input: Input<Name>];
+  : [input: Input<Name> & Watch];
 
 /** Calls a route, and throws an `ApiError` for every failure. */
 export type Api = <Name extends RouteName>(
@@ -25,9 +44,9 @@ export type Api = <Name extends RouteName>(
   ...input: Arguments<Name>
 ) => Promise<Reply<Name>>;
 
-interface AnyInput {
+interface AnyInput extends Watch {
   params?: Record<string, string | number>;
-  query?: Record<string, string | number | undefined>;
+  query?: Record<string, string | number | boolean | undefined>;
   body?: unknown;
 }
 
@@ -41,24 +60,51 @@ function pathOf(template: string, { params = {}, query = {} }: AnyInput): string
   return API_ROOT + path + (pairs.length > 0 ? `?${pairs.join('&')}` : '');
 }
 
+async function contentOf(response: TransportResponse): Promise<unknown> {
+  if (response.status === 204) return undefined;
+  const name = /filename\*=UTF-8''(.*)/.exec(
+    response.headers.get('content-disposition') ?? '',
+  )?.[1];
+  if (!name) return response.json();
+  const type = response.headers.get('content-type') ?? '';
+  return {
+    name: decodeURIComponent(name),
+    type,
+    bytes: new Uint8Array(await response.arrayBuffer()),
+  };
+}
+
 export function createApi(transport: Transport, token?: string): Api {
-  async function exchange(name: string, input: AnyInput): Promise<{ ok: boolean; body: unknown }> {
+  async function exchange(
+    name: string,
+    input: AnyInput,
+  ): Promise<{ ok: boolean; content: unknown }> {
     const [method, template] = name.split(' ') as [string, string];
+    const { onProgress, onStart } = input;
+    const isBytes = ArrayBuffer.isView(input.body);
+    const body = isBytes ? (input.body as Uint8Array<ArrayBuffer>) : JSON.stringify(input.body);
     const headers: Record<string, string> = {};
     if (token) headers.authorization = `Bearer ${token}`;
-    if (input.body !== undefined) headers['content-type'] = 'application/json';
-    const request = { method, headers, body: JSON.stringify(input.body) };
-    const response = await transport(pathOf(template, input), request);
-    const body = response.status === 204 ? undefined : await response.json();
-    return { ok: response.status < 300, body };
+    if (input.body !== undefined)
+      headers['content-type'] = isBytes ? 'application/octet-stream' : 'application/json';
+    const response = await transport(pathOf(template, input), {
+      method,
+      headers,
+      body,
+      onProgress,
+      onStart,
+    });
+    return { ok: response.status < 300, content: await contentOf(response) };
   }
 
   return async <Name extends RouteName>(name: Name, ...[input]: Arguments<Name>) => {
-    const { ok, body } = await exchange(name, input ?? {}).catch(() => {
-      throw new ApiError('unavailable');
+    const { ok, content } = await exchange(name, input ?? {}).catch((cause: unknown) => {
+      throw new ApiError('unavailable', {}, { cause });
     });
-    if (ok) return body as Reply<Name>;
+    if (ok) return content as Reply<Name>;
     // Anything but our own problem document comes from a proxy that did not reach the server.
-    throw isProblemDocument(body) ? new ApiError(body.code, body) : new ApiError('unavailable');
+    throw isProblemDocument(content)
+      ? new ApiError(content.code, content)
+      : new ApiError('unavailable');
   };
 }

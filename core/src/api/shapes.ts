@@ -4,6 +4,7 @@ import type { Answers } from '../answers/answers';
 import { isEmailAddress } from '../answers/email-address';
 import { storableString } from '../languages/schema';
 import { limits } from '../limits';
+import type { DownloadedFile } from './client';
 
 export const id = z.guid().toLowerCase();
 
@@ -27,6 +28,15 @@ export const emailAddress = z
 
 /** Answers that were checked when they were stored. */
 export const storedAnswers = z.record(z.string(), z.unknown()) as z.ZodType<Answers, Answers>;
+
+/** A request body of `application/octet-stream`. */
+export const bytes = z.custom<Uint8Array<ArrayBuffer>>(
+  (body) => ArrayBuffer.isView(body),
+  'Send application/octet-stream',
+);
+
+/** A reply that is a file to save. */
+export const download = z.custom<DownloadedFile>();
 
 export const search = storableString.trim().max(limits.nameLength);
 

@@ -1,6 +1,7 @@
 import { answerAt, rowsAt, type Answer, type Answers } from '../answers/answers';
 import { findField } from '../forms/fields';
 import type { Definition, Section } from '../forms/schema';
+import { remembered } from '../remembered';
 
 /** The answers that a condition or rule can see from where it stands. */
 export interface Scope {
@@ -23,4 +24,19 @@ export function answersTo(key: string, scope: Scope): (Answer | undefined)[] {
   if (repeat === scope.row?.section) return [answerIn(scope.row.values)];
   const rows = rowsAt(scope.values, repeat.key);
   return rows.length > 0 ? rows.map(answerIn) : [undefined];
+}
+
+const findingsOn = remembered<Answers, Map<object, unknown>>(() => new Map());
+
+/** What `asker` finds out about a key outside its repeating section is the same for each row. */
+export function oncePerPass<Finding>(
+  asker: object,
+  key: string,
+  scope: Scope,
+  find: () => Finding,
+): Finding {
+  if (!scope.row || findField(scope.definition, key)?.repeat === scope.row.section) return find();
+  const findings = findingsOn(scope.values);
+  if (!findings.has(asker)) findings.set(asker, find());
+  return findings.get(asker) as Finding;
 }

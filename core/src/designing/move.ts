@@ -1,5 +1,5 @@
-import { allFields, type Placed } from '../forms/fields';
-import type { Definition, Field } from '../forms/schema';
+import { allFields, findField, type Placed } from '../forms/fields';
+import type { Definition, Field, Page } from '../forms/schema';
 import { insertField, isWellNested, placeOf, removeField, type Place } from './tree';
 
 export type Step = -1 | 1;
@@ -48,4 +48,19 @@ export function stepItem<Item>(items: Item[], index: number, step: Step): Item[]
   const reordered = [...items];
   reordered.splice(Math.max(0, index + step), 0, ...reordered.splice(index, 1));
   return reordered;
+}
+
+/** Drops a field under a page's heading, a section's heading or another field. */
+export function dropField(definition: Definition, field: Field, under: Page | Field): Definition {
+  const rest = removeField(definition, field);
+  const placed = 'type' in under ? findField(rest, under.key) : undefined;
+  if ('type' in under && !placed) return definition;
+  const inside = { page: placed?.page.key ?? under.key, section: placed?.field.key, index: 0 };
+  return (
+    moveField(
+      definition,
+      field,
+      placed && placed.field.type !== 'section' ? placeOf(placed, 1) : inside,
+    ) ?? definition
+  );
 }

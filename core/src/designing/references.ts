@@ -4,6 +4,7 @@ import type { Clause, Condition } from '../conditions/schema';
 import { allFields } from '../forms/fields';
 import type { Design } from '../forms/form-file';
 import type { DateLimit, Field } from '../forms/schema';
+import { FIELD_NAME, keysInFormula } from '../formulas/formula';
 import type { Subject } from '../publishing/problems';
 import { mapFields, mapKeepingIdentity, mapPages } from './tree';
 
@@ -27,11 +28,15 @@ function mapAllClauses(design: Design, change: (clause: Clause) => Clause): Desi
 export function followKey(design: Design, from: string, to: string): Design {
   const follow = (limit: DateLimit | undefined): DateLimit | undefined =>
     typeof limit === 'object' && limit.fieldKey === from ? { fieldKey: to } : limit;
-  const definition = mapFields(design.definition, (field) =>
-    field.type === 'date' && keysReadBy(field).includes(from)
-      ? { ...field, min: follow(field.min), max: follow(field.max) }
-      : field,
-  );
+  const definition = mapFields(design.definition, (field) => {
+    if (!keysReadBy(field).includes(from)) return field;
+    if (field.type === 'date') return { ...field, min: follow(field.min), max: follow(field.max) };
+    if (field.type !== 'calculated') return field;
+    return {
+      ...field,
+      formula: field.formula.replace(FIELD_NAME, (key) => (key === from ? to : key)),
+    };
+  });
   return mapAllClauses({ ...design, definition }, (clause) =>
     clause.fieldKey === from ? { ...clause, fieldKey: to } : clause,
   );
@@ -50,7 +55,11 @@ function keysIn(condition: Condition | undefined): string[] {
 function keysReadBy(field: Field): string[] {
   const limits = field.type === 'date' ? [field.min, field.max] : [];
   const limitKeys = limits.flatMap((limit) => (typeof limit === 'object' ? limit.fieldKey : []));
-  return [...keysIn(field.visibleIf), ...limitKeys];
+  return [
+    ...keysIn(field.visibleIf),
+    ...limitKeys,
+    ...(field.type === 'calculated' ? keysInFormula(field.formula) : []),
+  ];
 }
 
 export function allClauses({ definition, workflow }: Design): Clause[] {
@@ -70,6 +79,26 @@ export function referencedKeys(design: Design): string[] {
 /** A field's key, and those of all that it contains. */
 export function keysWithin(field: Field): string[] {
   return [field.key, ...(field.type === 'section' ? field.fields.flatMap(keysWithin) : [])];
+}
+
+export function usesOfOption(
+  { definition, workflow }: Design,
+  key: string,
+  value: string,
+): Subject[] {
+  const names = (condition: Condition | undefined): boolean =>
+    clausesOf(condition).some((clause) => clause.fieldKey === key && clause.value === value);
+  return [
+    ...definition.pages.flatMap((page): Subject[] =>
+      names(page.visibleIf) ? [{ at: 'page', key: page.key }] : [],
+    ),
+    ...allFields(definition).flatMap(({ field }): Subject[] =>
+      names(field.visibleIf) ? [{ at: 'field', key: field.key }] : [],
+    ),
+    ...workflow.triggers.flatMap(({ id, condition }): Subject[] =>
+      names(condition) ? [{ at: 'trigger', key: id }] : [],
+    ),
+  ];
 }
 
 /** What would lose something that it reads if these fields went. */

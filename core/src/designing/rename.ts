@@ -47,7 +47,11 @@ export function changeOption(
   changed: Option,
 ): Design {
   const options = field.options.map((option) => (option === old ? changed : option));
-  const replaced = changeField(design, field, { ...field, options });
+  const replaced = changeField(design, field, {
+    ...field,
+    options,
+    default: field.default === old.value ? changed.value : field.default,
+  });
   if (changed.value === old.value) return replaced;
   return followOption(replaced, field.key, old.value, changed.value);
 }

@@ -1,6 +1,7 @@
 /** Choices about controls that both fill views make alike. */
-import type { FieldOf } from '../forms/schema';
-import type { QuestionItem } from './items';
+import type { FieldOf, Option } from '../forms/schema';
+import { searchFor } from '../languages/fold';
+import type { QuestionItem, Voice } from './items';
 
 const LONGEST_LIST = 10;
 
@@ -21,4 +22,29 @@ export function canClear({ field, entry }: QuestionItem<FieldOf<'choice'>>): boo
 
 export function isDropdown({ multiple, display, options }: FieldOf<'choice'>): boolean {
   return !multiple && (display ? display === 'dropdown' : options.length > LONGEST_LIST);
+}
+
+const SEARCHED_FROM = 150;
+const MOST_FOUND = 20;
+
+/** A list too long to scroll through is searched instead. */
+export function isSearched({ options, multiple }: FieldOf<'choice'>): boolean {
+  return options.length > (multiple ? SEARCHED_FROM / 3 : SEARCHED_FROM);
+}
+
+/** The first options that match a search, after any chosen ones that would otherwise be out of sight. */
+export function findOptions(
+  { field, entry }: QuestionItem<FieldOf<'choice'>>,
+  search: string,
+  { localise, texts }: Voice,
+): { options: Option[]; remark: string } {
+  if (!isSearched(field)) return { options: field.options, remark: '' };
+  const matches = searchFor(search);
+  const found = field.options.filter(({ label }) => matches(localise(label)));
+  const first = found.slice(0, MOST_FOUND);
+  const chosen = field.options.filter(
+    (option) => [entry].flat().includes(option.value) && !first.includes(option),
+  );
+  const more = found.length > first.length ? texts.moreOptions : '';
+  return { options: [...chosen, ...first], remark: found.length === 0 ? texts.noOptions : more };
 }

@@ -23,21 +23,14 @@ export interface TextStorage {
   removeItem(key: string): void;
 }
 
-/** `storage` is a function because a browser that forbids storage throws on its very mention. */
-export function draftIn(storage: () => TextStorage, key: string): DraftStore {
+export function draftIn(storage: TextStorage & { isLasting?: boolean }, key: string): DraftStore {
   return {
-    load() {
-      try {
-        return (JSON.parse(storage().getItem(key) ?? 'null') as Draft | null) ?? undefined;
-      } catch {
-        return undefined;
-      }
-    },
+    load: () => (JSON.parse(storage.getItem(key) ?? 'null') as Draft | null) ?? undefined,
     save(draft) {
       try {
-        if (draft) storage().setItem(key, JSON.stringify(draft));
-        else storage().removeItem(key);
-        return true;
+        if (draft) storage.setItem(key, JSON.stringify(draft));
+        else storage.removeItem(key);
+        return storage.isLasting ?? true;
       } catch {
         return false;
       }

@@ -4,10 +4,15 @@ import { rowLimits, type Shown, type ShownQuestion, type ShownRepeat } from '../
 import { rowLabel } from '../answers/describe';
 import type { Note, Question, Section } from '../forms/schema';
 import type { Localise } from '../languages/text';
+import { limits, MEGABYTE } from '../limits';
 import type { Notation } from '../notation/notation';
+import { formatNumber } from '../notation/numbers';
+import { mostFiles } from '../questions/file';
 import type { Entry } from '../questions/question-type';
+import { remembered } from '../remembered';
 import type { RespondentTexts } from '../respondent-texts/en';
 import { exampleFor, fillIn } from '../respondent-texts/wording';
+import type { Uploads } from './attaching';
 
 interface AnyItem {
   /** Unique in the form: the key, followed by the row inside a repeating section. */
@@ -17,13 +22,17 @@ interface AnyItem {
   help: string;
 }
 
-/** Flat, so that a view can skip a question whose properties are unchanged. */
 export interface QuestionItem<Field extends Question = Question> extends AnyItem {
   kind: 'question';
   field: Field;
   row: number | undefined;
   hint: string;
+  /** "(optional)", where it applies. */
+  remark: string | undefined;
   entry: Entry | undefined;
+  /** The entry as text; for a calculated field, its result. */
+  typed: string;
+  uploads: Uploads | undefined;
   message: string | undefined;
 }
 
@@ -80,6 +89,12 @@ export function questionsIn(items: Item[]): QuestionItem[] {
 function hintFor(field: Question, { texts, notation }: Voice): string {
   if (field.type === 'date')
     return fillIn(texts.dateExample, { example: exampleFor(field, notation) });
+  if (field.type === 'file')
+    return fillIn(texts.fileLimits, {
+      count: mostFiles(field),
+      megabytes: limits.fileBytes / MEGABYTE,
+    });
+  if (field.type === 'signature') return texts.signHere;
   return field.type === 'choice' && field.multiple ? texts.selectAll : '';
 }
 
@@ -88,18 +103,37 @@ export function itemsOf(
   shown: Shown[],
   voice: Voice,
   messages: ReadonlyMap<string, string>,
+  uploads?: Uploads,
 ): Item[] {
+  const hintOf = remembered((field: Question) => hintFor(field, voice));
+
   function common({ field }: Shown, row?: number): AnyItem {
     const id = slotId({ key: field.key, row });
     return { id, label: voice.localise(field.label), help: voice.localise(field.help) };
   }
 
   function question(one: ShownQuestion, row?: number): QuestionItem {
-    const { field, given } = one;
+    const { field, given, value } = one;
+    const isCalculated = field.type === 'calculated';
+    const typed =
+      isCalculated && typeof value === 'number'
+        ? formatNumber(value, voice.language, field)
+        : given;
     const item = common(one, row);
     const entry = given as Entry | undefined;
     const message = messages.get(item.id);
-    return { ...item, kind: 'question', field, row, entry, message, hint: hintFor(field, voice) };
+    return {
+      ...item,
+      kind: 'question',
+      field,
+      row,
+      entry,
+      message,
+      hint: hintOf(field),
+      remark: field.required || isCalculated ? undefined : voice.texts.optional,
+      typed: typeof typed === 'string' ? typed : '',
+      uploads: field.type === 'file' ? uploads : undefined,
+    };
   }
 
   function repeat(one: ShownRepeat): RepeatItem {

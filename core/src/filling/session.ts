@@ -1,15 +1,28 @@
 /** One person filling in one form. Both fill views draw `view()` and call the rest. */
-import type { Answers, Slot } from '../answers/answers';
+import type { Answers, Attachment, Slot } from '../answers/answers';
+import { attachmentsIn } from '../answers/attachments';
 import type { Circumstances } from '../answers/check';
 import type { AnswerProblem } from '../answers/faults';
 import type { PublicForm } from '../api/routes/respondents';
 import { formLanguage } from '../forms/form-language';
 import { notationOf } from '../notation/notation';
-import type { Outbox, OutboxEntry } from '../outbox/outbox';
+import type { OutboxEntry } from '../outbox/entries';
+import type { Outbox } from '../outbox/outbox';
 import type { Entry } from '../questions/question-type';
 import type { RespondentTexts } from '../respondent-texts/en';
+import { createAttaching, type Attaching } from './attaching';
 import type { Draft, DraftStore } from './draft';
-import { entriesFor, withEntry, withoutRow, withRow, type Entries } from './entries';
+import {
+  defaults,
+  entriesFrom,
+  entryAt,
+  spelt,
+  withEntry,
+  withoutRow,
+  withRow,
+  type Entries,
+} from './entries';
+import { sharedWith } from './shared';
 import * as filling from './state';
 import { NOT_STARTED, viewOf, type Delivery, type FillingView } from './view';
 import { voiceOf } from './voice';
@@ -19,11 +32,12 @@ export interface FillingServices {
   draft: DraftStore;
   textsIn(language: string): RespondentTexts;
   /** Asked for on Continue and Submit, which lets the pattern engine arrive after the page. */
-  circumstances(): Promise<Circumstances>;
+  patternEngine(): Promise<Circumstances['matchesPattern']>;
+  today(): string;
   newId(): string;
 }
 
-export interface FillingSession {
+export interface FillingSession extends Attaching {
   view: () => FillingView;
   subscribe: (listener: () => void) => () => void;
   /** Takes up the draft or unsent submission on this device, and follows the outbox until stopped. */
@@ -48,7 +62,7 @@ interface Progress extends Delivery {
 }
 
 export function createFillingSession(
-  form: PublicForm,
+  form: Pick<PublicForm, 'id' | 'version' | 'definition'>,
   language: string,
   services: FillingServices,
 ): FillingSession {
@@ -57,10 +71,27 @@ export function createFillingSession(
   const listeners = new Set<() => void>();
   let now = fresh(language, 0);
   let voice = voiceOf(definition, language, services.textsIn(language));
-  let view: FillingView | undefined;
+  let view = viewOf(definition, voice, now.state, now);
+
+  const { untilUploaded, ...attaching } = createAttaching({
+    formId: form.id,
+    outbox,
+    newId: () => services.newId(),
+    filesAt: (slot) => (entryAt(definition, now.state.entries, slot) ?? []) as Attachment[],
+    setFiles(slot, files, fault) {
+      const others = now.state.problems.filter(
+        ({ key, row }) => key !== slot.key || row !== slot.row,
+      );
+      edit(
+        withEntry(definition, now.state.entries, slot, files),
+        fault ? [...others, { ...fault, ...slot }] : others,
+      );
+    },
+    showUploads: (uploads) => show({ state: { ...now.state, uploads } }),
+  });
 
   function fresh(inLanguage: string, turn: number): Progress {
-    const state = filling.startFilling(definition, inLanguage);
+    const state = filling.startFilling(definition, inLanguage, services.today());
     return { ...NOT_STARTED, state, turn, outboxId: undefined, discarded: undefined };
   }
 
@@ -68,7 +99,7 @@ export function createFillingSession(
     now = { ...now, ...change };
     const spoken = now.state.language;
     if (spoken !== voice.language) voice = voiceOf(definition, spoken, services.textsIn(spoken));
-    view = undefined;
+    view = sharedWith(view, viewOf(definition, voice, now.state, now));
     for (const listener of listeners) listener();
   }
 
@@ -106,7 +137,7 @@ export function createFillingSession(
     }
     const { code, problems = [] } = entry.refusal;
     const values = entry.submission.values as Answers;
-    const entries = entriesFor(definition, values, notationOf(now.state.language));
+    const entries = entriesFrom(definition, values, spelt(notationOf(now.state.language)));
     const faults = code === 'invalid_answers' ? (problems as AnswerProblem[]) : [];
     const state = filling.withProblems(definition, { ...now.state, entries }, faults);
     const refusal = state.problems.length > 0 ? undefined : code;
@@ -129,7 +160,9 @@ export function createFillingSession(
     };
     show({ isSending: true, state: filling.atStep(state, state.step) });
     try {
-      const entry = await outbox.submit(form.id, submission, onStored);
+      await untilUploaded();
+      const fileIds = attachmentsIn(definition, values).map((file) => file.id);
+      const entry = await outbox.submit({ formId: form.id, submission, fileIds }, onStored);
       onStored();
       follow(entry);
     } catch {
@@ -147,7 +180,8 @@ export function createFillingSession(
   }
 
   return {
-    view: () => (view ??= viewOf(definition, voice, now.state, now)),
+    ...attaching,
+    view: () => view,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
@@ -167,7 +201,8 @@ export function createFillingSession(
       });
     },
     enter: (slot, entry) => edit(withEntry(definition, now.state.entries, slot, entry)),
-    addRow: (key) => edit(withRow(now.state.entries, key)),
+    addRow: (key) =>
+      edit(withRow(definition, now.state.entries, key, defaults(voice.notation, services.today()))),
     removeRow(key, row) {
       // Later rows move up, so problems that name a row would point at the wrong one.
       const problems = now.state.problems.filter((problem) => problem.row === undefined);
@@ -178,7 +213,10 @@ export function createFillingSession(
     back: () => move(filling.stepBack(definition, now.state)),
     async proceed() {
       const { turn } = now;
-      const circumstances = await services.circumstances();
+      const circumstances = {
+        matchesPattern: await services.patternEngine(),
+        today: services.today(),
+      };
       const wasPressedTwice = now.turn !== turn || now.isSending;
       if (wasPressedTwice) return;
       const problems = filling.blockingProblems(definition, now.state, circumstances);

@@ -1,11 +1,12 @@
 /** The whole state of filling in a form, and its pure transitions. */
-import { problemsIn, type Circumstances } from '../answers/check';
+import { problemsIn, problemsOf, type Circumstances } from '../answers/check';
 import { decide, type Decision, type ShownPage } from '../answers/decide';
 import type { AnswerProblem } from '../answers/faults';
 import { findField } from '../forms/fields';
 import type { Definition } from '../forms/schema';
 import { notationOf } from '../notation/notation';
-import { carryOver, entriesFor, type Entries } from './entries';
+import type { Uploads } from './attaching';
+import { defaults, entriesFrom, respelt, type Entries } from './entries';
 
 /** The step that follows the pages. No page can have this key. */
 export const REVIEW = '-review';
@@ -21,10 +22,19 @@ export interface FillingState {
   problems: AnswerProblem[];
   /** Why the last attempt to submit failed, if not because of an answer. */
   refusal?: string;
+  uploads?: Uploads;
 }
 
-export function startFilling(definition: Definition, language: string): FillingState {
-  return { language, entries: entriesFor(definition, {}, notationOf(language)), problems: [] };
+export function startFilling(
+  definition: Definition,
+  language: string,
+  today?: string,
+): FillingState {
+  return {
+    language,
+    entries: entriesFrom(definition, {}, defaults(notationOf(language), today)),
+    problems: [],
+  };
 }
 
 export function decideEntries(definition: Definition, state: FillingState): Decision {
@@ -50,7 +60,7 @@ export function inLanguage(
   language: string,
 ): FillingState {
   const from = notationOf(state.language);
-  const entries = carryOver(definition, state.entries, from, notationOf(language));
+  const entries = entriesFrom(definition, state.entries, respelt(from, notationOf(language)));
   return { ...state, language, entries };
 }
 
@@ -82,10 +92,9 @@ export function blockingProblems(
   state: FillingState,
   circumstances: Circumstances,
 ): AnswerProblem[] {
-  const { pages } = decideEntries(definition, state);
-  const index = stepIndex(pages, state);
-  const checked = isLastStep(definition, state) ? pages : pages.slice(index, index + 1);
-  return checked.flatMap(({ fields }) => problemsIn(fields, circumstances));
+  const decision = decideEntries(definition, state);
+  if (isLastStep(definition, state)) return problemsOf(definition, decision, circumstances);
+  return problemsIn(decision.pages[stepIndex(decision.pages, state)]?.fields ?? [], circumstances);
 }
 
 /** After a change made from "Check your answers", only pages that the change revealed are visited. */

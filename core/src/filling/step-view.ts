@@ -37,7 +37,9 @@ function messagesOf(definition: Definition, state: FillingState, voice: Voice): 
   return state.problems.flatMap((problem) => {
     const field = findField(definition, problem.key)?.field;
     if (!field) return [];
-    const message = wordFault(problem, field, voice.texts, voice.notation);
+    const own =
+      problem.code === 'pattern' && field.type === 'text' && voice.localise(field.patternMessage);
+    const message = own || wordFault(problem, field, voice.texts, voice.notation);
     return { id: slotId(problem), label: voice.localise(field.label), message };
   });
 }
@@ -69,7 +71,7 @@ export function stepView(definition: Definition, state: FillingState, voice: Voi
 
   const messages = messagesOf(definition, state, voice);
   const byId = new Map(messages.map(({ id, message }) => [id, message]));
-  const items = itemsOf(current?.fields ?? [], voice, byId);
+  const items = itemsOf(current?.fields ?? [], voice, byId, state.uploads);
 
   return {
     step: current?.page.key ?? REVIEW,
@@ -80,9 +82,7 @@ export function stepView(definition: Definition, state: FillingState, voice: Voi
       ? { title: texts.notSent, explanation: wordRefusal(state.refusal, texts), links: [] }
       : summaryOf(messages, items, voice),
     items,
-    review: isReview
-      ? describePages(pages, { ...voice, yes: texts.yes, no: texts.no }, (at) => stepOf(at))
-      : undefined,
+    review: isReview ? describePages(pages, { ...texts, ...voice }, (at) => stepOf(at)) : undefined,
     canGoBack: index > 0,
     isLast: isLastStep(definition, state),
   };

@@ -1,30 +1,42 @@
 /** The form file: the one shape in which a form is stored, imported and exported. */
 import { z } from 'zod';
+import { id, name } from '../api/shapes';
 import { storableString } from '../languages/schema';
-import { limits } from '../limits';
 import { workflow, type Workflow } from '../workflow/schema';
 import { definition, type Definition } from './schema';
 
+const moment = z.iso.datetime({ offset: true });
+
 /** Only what is enforced is admitted: a form that asks for protection must not go out without. */
-const settings = z.strictObject({
-  access: z.literal('public').optional(),
-  encrypted: z.literal(false).optional(),
-});
+export const formSettings = z
+  .strictObject({
+    access: z.enum(['public', 'email', 'members']),
+    encrypted: z.literal(false),
+    opensAt: moment,
+    closesAt: moment,
+    maxSubmissions: z.int32().nonnegative(),
+  })
+  .partial();
+
+export const prefix = z.string().regex(/^[A-Z0-9]{1,10}$/);
 
 export const formFile = z
   .strictObject({
     format: z.literal(1),
-    name: storableString.trim().min(1).max(limits.nameLength),
-    prefix: z
-      .string()
-      .regex(/^[A-Z0-9]{1,10}$/)
-      .optional(),
-    settings: settings.optional(),
+    name,
+    prefix: prefix.optional(),
+    inboxId: id.optional(),
+    settings: formSettings.optional(),
     definition,
     workflow: workflow.optional(),
+    names: z
+      .record(z.string(), storableString)
+      .optional()
+      .describe('What the ids in the file stood for'),
   })
   .meta({ id: 'FormFile' });
 
+export type FormSettings = z.infer<typeof formSettings>;
 export type FormFile = z.infer<typeof formFile>;
 
 /** What a designer edits, and what publishing freezes. */

@@ -29,6 +29,8 @@ const textField = anyField.extend({
   min: count.optional(),
   max: count.optional(),
   pattern: storableString.max(limits.patternLength).optional(),
+  patternMessage: text.optional(),
+  default: storableString.optional(),
   autocomplete: storableString.optional(),
 });
 
@@ -39,6 +41,7 @@ const emailField = anyField.extend({
 
 const numberField = anyField.extend({
   type: z.literal('number'),
+  default: z.number().optional(),
   min: z.number().optional(),
   max: z.number().optional(),
   decimals: count.max(limits.decimals).optional(),
@@ -47,6 +50,7 @@ const numberField = anyField.extend({
 
 const dateField = anyField.extend({
   type: z.literal('date'),
+  default: z.union([z.iso.date(), z.literal('today')]).optional(),
   min: dateLimit.optional(),
   max: dateLimit.optional(),
 });
@@ -60,11 +64,30 @@ const option = z.strictObject({
 const choiceField = anyField.extend({
   type: z.literal('choice'),
   options: z.array(option),
+  default: z.union([storableString, z.array(storableString)]).optional(),
   multiple: z.boolean().optional(),
   display: z.enum(['list', 'dropdown']).optional(),
 });
 
-const checkboxField = anyField.extend({ type: z.literal('checkbox') });
+const checkboxField = anyField.extend({
+  type: z.literal('checkbox'),
+  default: z.boolean().optional(),
+});
+
+const fileField = anyField.extend({
+  type: z.literal('file'),
+  max: count.optional(),
+  accept: z.array(storableString).optional(),
+});
+
+const signatureField = anyField.extend({ type: z.literal('signature') });
+
+const calculatedField = anyField.extend({
+  type: z.literal('calculated'),
+  formula: storableString.max(limits.formulaLength),
+  decimals: numberField.shape.decimals,
+  unit: numberField.shape.unit,
+});
 
 const note = anyField.extend({ type: z.literal('note') });
 
@@ -80,6 +103,9 @@ const questions = [
   dateField,
   choiceField,
   checkboxField,
+  fileField,
+  signatureField,
+  calculatedField,
 ] as const;
 
 /** A field that takes an answer. */
@@ -111,6 +137,11 @@ export const definition = z
     defaultLanguage: languageTag,
     languages: z.array(languageTag).min(1).max(limits.languages),
     title: text,
+    confirmation: text.optional(),
+    texts: z
+      .record(key, text)
+      .optional()
+      .describe("The form's own wording of built-in texts, by name"),
     pages: z.array(page).min(1).max(limits.fields),
   })
   .refine(({ languages, defaultLanguage }) => languages.includes(defaultLanguage), {

@@ -19,10 +19,8 @@ export function fold(text: string): string {
     .replace(/[ßæœøłđıς]/g, (letter) => PLAIN_SPELLINGS[letter] ?? letter);
 }
 
-/** Whether `text` holds every word of a search, whatever the case and accents. */
-export function matchesSearch(text: string, search: string): boolean {
-  const folded = fold(text);
-  return fold(search)
-    .split(/\s+/)
-    .every((word) => folded.includes(word));
+/** Tells whether a text holds every word of a search, whatever the case and accents. */
+export function searchFor(search: string): (text: string) => boolean {
+  const words = fold(search).match(/\S+/g) ?? [];
+  return (text) => words.every((word) => fold(text).includes(word));
 }

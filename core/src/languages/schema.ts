@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { limits } from '../limits';
+import { LANGUAGE_TAG } from './choose-language';
 
-/** Language, then optionally script and region: the part of BCP 47 that names a translation. */
-export const languageTag = z.string().regex(/^[a-z]{2,3}(-[A-Z][a-z]{3})?(-([A-Z]{2}|\d{3}))?$/);
+export const languageTag = z.string().regex(LANGUAGE_TAG);
 
 /** PostgreSQL can store neither NUL nor half a surrogate pair. */
 export const storableString = z

@@ -6,6 +6,7 @@ import type { DateLimit, Definition, FieldOf } from '../forms/schema';
 import { isWritten } from '../languages/text';
 import { limits } from '../limits';
 import { checkCondition } from './check-condition';
+import { formulaFault } from './check-formula';
 import { duplicatesIn, type Finding } from './problems';
 
 function checkRange<Bound>(min: Bound | undefined, max: Bound | undefined): Finding {
@@ -60,6 +61,10 @@ function checkByType(placed: Placed, definition: Definition): Finding[] {
       const { min, max } = rowLimits(field);
       return [field.fields.length === 0 && 'empty_container', checkRange(min, max)];
     }
+    case 'calculated':
+      return [formulaFault(field.formula, placed, definition)];
+    case 'file':
+    case 'signature':
     case 'email':
     case 'checkbox':
     case 'note':

@@ -1,4 +1,5 @@
 import type { PatternFault } from '../answers/patterns';
+import type { FormulaFault } from './check-formula';
 
 export type ConditionFault =
   'condition_unknown_field' | 'condition_later_field' | 'condition_operator' | 'condition_value';
@@ -8,6 +9,7 @@ export type LimitFault =
 
 export type PublishCode =
   | PatternFault
+  | FormulaFault
   | ConditionFault
   | LimitFault
   | 'missing_title'

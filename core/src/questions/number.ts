@@ -1,12 +1,20 @@
 import { number as numberSchema } from 'yup';
 import { faulty } from '../answers/faults';
-import type { FieldOf } from '../forms/schema';
+import type { FieldOf, Question } from '../forms/schema';
 import { limits } from '../limits';
 import { decimalPlaces, formatNumber, parseNumber, typedNumber } from '../notation/numbers';
 import type { QuestionType } from './question-type';
 import { rule } from './rule';
 
+export const numberComparisons = {
+  operators: () => ['gt', 'lt', 'eq', 'neq', 'notEmpty', 'empty'],
+  takesOperand: (operand) => /^-?\d+(\.\d+)?$/.test(operand),
+  equals: (value, operand) => value === Number(operand),
+  compare: (value, operand) => value - Number(operand),
+} satisfies Partial<QuestionType<Question, number>>;
+
 export const number: QuestionType<FieldOf<'number'>, number> = {
+  ...numberComparisons,
   accept(sent) {
     if (typeof sent !== 'number' || Number.isNaN(sent)) return faulty('not_a_number');
     const isExact = Math.abs(sent) < 10 ** limits.significantDigits;
@@ -30,9 +38,4 @@ export const number: QuestionType<FieldOf<'number'>, number> = {
       ),
 
   display: (value, field, { language }) => formatNumber(value, language, field),
-
-  operators: () => ['gt', 'lt', 'eq', 'neq', 'notEmpty', 'empty'],
-  takesOperand: (operand) => /^-?\d+(\.\d+)?$/.test(operand),
-  equals: (value, operand) => value === Number(operand),
-  compare: (value, operand) => value - Number(operand),
 };

@@ -2,12 +2,13 @@ import type { Schema } from 'yup';
 import type { Answer } from '../answers/answers';
 import type { Reading } from '../answers/faults';
 import type { Operator } from '../conditions/schema';
+import type { Scope } from '../conditions/scope';
 import type { Question } from '../forms/schema';
 import type { Localise } from '../languages/text';
 import type { Notation } from '../notation/notation';
 
-/** What a control holds while someone fills it in: typed text, a tick, or chosen options. */
-export type Entry = string | boolean | string[];
+/** What a control holds while someone fills it in: as an answer, but a number is its typed text. */
+export type Entry = Exclude<Answer, number>;
 
 /** What a rule may depend on besides the answer itself. */
 export interface RuleContext {
@@ -24,6 +25,7 @@ export interface Reader {
   localise: Localise;
   yes: string;
   no: string;
+  signed: string;
 }
 
 /** All that the rules know about one type of question. */
@@ -35,6 +37,8 @@ export interface QuestionType<Field extends Question = Question, Value extends A
     parse(typed: string, notation: Notation, field: Field): Reading<Value>;
     spell(value: Value, notation: Notation): string;
   };
+  /** For a type whose answer follows from earlier ones, whatever was given. */
+  compute?(field: Field, scope: Scope): Value | undefined;
   /** The checks on an answer that was given. Each message is a fault's code. */
   rules?(field: Field): Schema;
   display(value: Value, field: Field, reader: Reader): string;
@@ -50,3 +54,10 @@ export interface QuestionType<Field extends Question = Question, Value extends A
   /** What no answer amounts to in a condition, where it amounts to something. */
   unanswered?: Value;
 }
+
+/** For types of which a condition can only ask whether they were answered. */
+export const PRESENCE_ONLY = {
+  operators: (): Operator[] => ['notEmpty', 'empty'],
+  takesOperand: () => false,
+  equals: () => false,
+};

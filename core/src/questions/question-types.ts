@@ -1,10 +1,13 @@
 import type { FieldOf, Question } from '../forms/schema';
+import { calculated } from './calculated';
 import { checkbox } from './checkbox';
 import { choice } from './choice';
 import { date } from './date';
 import { email } from './email';
+import { file } from './file';
 import { number } from './number';
 import type { QuestionType } from './question-type';
+import { signature } from './signature';
 import { text } from './text';
 
 const questionTypes: { [Type in Question['type']]: QuestionType<FieldOf<Type>> } = {
@@ -14,6 +17,9 @@ const questionTypes: { [Type in Question['type']]: QuestionType<FieldOf<Type>> }
   date,
   choice,
   checkbox,
+  file,
+  signature,
+  calculated,
 };
 
 export function typeOf(field: Question): QuestionType {

@@ -1,13 +1,16 @@
 /** Puts faults and refusals into a respondent's words. */
 import type { Fault } from '../answers/faults';
+import type { PublicForm } from '../api/routes/respondents';
+import type { Voice } from '../filling/items';
 import type { Field } from '../forms/schema';
 import { formatDate, typedDate } from '../notation/dates';
-import type { Notation } from '../notation/notation';
+import { localeOf, type Notation } from '../notation/notation';
 import { formatNumber, typedNumber } from '../notation/numbers';
+import { remembered } from '../remembered';
 import type { RespondentTexts } from './en';
 
 /** Its day cannot be taken for a month. */
-const EXAMPLE_DAY = '2027-03-27';
+const exampleDate = remembered((notation: Notation) => typedDate('2027-03-27', notation));
 
 export function fillIn(text: string, values: Record<string, string | number>): string {
   return text.replace(/\{\{(\w+)\}\}/g, (placeholder, name: string) =>
@@ -26,7 +29,7 @@ function mostSpecific(
 }
 
 export function exampleFor(field: Field, notation: Notation): string {
-  if (field.type === 'date') return typedDate(EXAMPLE_DAY, notation);
+  if (field.type === 'date') return exampleDate(notation);
   return typedNumber(field.type === 'number' && field.decimals === 0 ? 12 : 1234.5, notation);
 }
 
@@ -50,4 +53,14 @@ export function wordFault(
 
 export function wordRefusal(code: string, texts: RespondentTexts): string {
   return mostSpecific(texts, 'refused', code);
+}
+
+export function wordClosure(
+  { closed = 'form_closed', opensAt, organisation }: PublicForm,
+  { texts, language }: Voice,
+): string {
+  if (closed !== 'not_open_yet' || !opensAt) return wordRefusal(closed, texts);
+  const style = { timeZone: organisation.timeZone, dateStyle: 'long', timeStyle: 'short' } as const;
+  const when = new Intl.DateTimeFormat(localeOf(language), style).format(new Date(opensAt));
+  return `${wordRefusal(closed, texts)} ${fillIn(texts.opensAt, { when })}`;
 }

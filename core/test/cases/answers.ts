@@ -39,7 +39,33 @@ const money = field('a', 'number', { required: true, decimals: 2, unit: '€' })
 const yesNo = ['yes', 'no'];
 const price = field('price', 'number', { required: true });
 
+const zone = field('zone', 'choice', { options: [{ value: 'c', label: {}, amount: 30.7 }] });
+const sources = [field('this', 'number'), field('blank', 'number'), zone, repeat('items', [price])];
+const given = { this: 1.005, zone: 'c', items: [{ price: 0.1 }, { price: 0.2 }], result: 999 };
+
+const formulas: [string, number | null][] = [
+  ['sum(price)', 0.3],
+  ['round(this, 2)', 1.01],
+  ['zone × 3 − blank', 92.1],
+  ['-(count(items) + 1) ÷ 2', -1.5],
+  ['max(0, min(price) - 1) + max(price)', 0.2],
+  ['1 / 3', 0.3333333333],
+  ['1 / blank', null],
+];
+
 export const answerCases: Case[] = [
+  ...formulas.map(([formula, expected]) => ({
+    name: `${formula} is ${expected}, whatever was sent for it`,
+    run: () =>
+      check(form(...sources, field('result', 'calculated', { formula })), given).values.result ??
+      null,
+    expected,
+  })),
+  ...table('a signature', field('a', 'signature', { required: true }), undefined, [
+    [{ path: 'M1 1L20 30' }, { is: { path: 'M1 1L20 30' } }],
+    [{ name: ' ' }, 'required'],
+    [{ path: '"/><script>' }, 'wrong_type'],
+  ]),
   ...table('a German amount', money, GERMAN, [
     ['1,5', { is: 1.5 }],
     ['1.234,50', { is: 1234.5 }],

@@ -4,16 +4,27 @@ import { hydrate, render } from 'preact';
 import { DATA_ID, ROOT_ID, type PageData } from '../page-data';
 import { Page } from '../page/page';
 import { followInDocument } from './document';
+import { createDoor } from './door';
 import { readEarlyInput } from './early-input';
 import { browserServices } from './services';
 
 const root = document.getElementById(ROOT_ID) as HTMLElement;
-const data = JSON.parse(document.getElementById(DATA_ID)?.textContent ?? '') as PageData;
-const session = createFillingSession(data.form, data.language, browserServices(data));
-const enterEarlyInput = readEarlyInput(root, session);
+const served = JSON.parse(document.getElementById(DATA_ID)?.textContent ?? '') as PageData;
+const door = createDoor(served.form.id, start);
 
-hydrate(<Page data={data} view={session.view()} session={session} />, root);
-session.subscribe(() => render(<Page data={data} view={session.view()} session={session} />, root));
-session.resume();
-enterEarlyInput();
-followInDocument(session);
+function start(data: PageData): void {
+  const session = createFillingSession(data.form, data.language, browserServices(data));
+  const draw = (how = render): void =>
+    how(<Page {...{ data, session, door }} view={session.view()} />, root);
+  const enterEarlyInput = data === served ? readEarlyInput(root) : undefined;
+
+  if (data === served) draw(hydrate);
+  session.subscribe(() => draw());
+  if (data.form.signIn) door.tryEarlierToken();
+  else session.resume();
+  enterEarlyInput?.();
+  draw();
+  followInDocument(session);
+}
+
+start(served);

@@ -1,38 +1,21 @@
 import type { Circumstances } from '@intray/core/answers/check';
-import { createApi, timeoutFor } from '@intray/core/api/client';
 import { localDay } from '@intray/core/calendar/days';
 import { draftIn } from '@intray/core/filling/draft';
 import type { FillingServices } from '@intray/core/filling/session';
 import { allQuestions } from '@intray/core/forms/fields';
 import type { Definition } from '@intray/core/forms/schema';
-import {
-  createOutbox,
-  RESEND_INTERVAL_MS,
-  type Outbox,
-  type OutboxEntry,
-} from '@intray/core/outbox/outbox';
-import { createStore, del, set, values } from 'idb-keyval';
+import { createOutbox, RESEND_INTERVAL_MS } from '@intray/core/outbox/outbox';
+import { browserOutboxStore } from '@intray/device/browser-outbox';
 import { v4 as uuid } from 'uuid';
 import { textsIn, type PageData } from '../page-data';
+import { api } from './door';
+import { tabStorage } from './tab-storage';
 
-function browserOutbox(): Outbox {
-  const store = createStore('intray-form-page', 'outbox');
-  const outbox = createOutbox(
-    {
-      all: () => values<OutboxEntry>(store),
-      put: (entry) => set(entry.id, entry, store),
-      remove: (id) => del(id, store),
-    },
-    createApi((path, request) =>
-      fetch(path, { ...request, signal: AbortSignal.timeout(timeoutFor(request.body)) }),
-    ),
-  );
-  const flush = (): void => void outbox.flush();
-  addEventListener('online', flush);
-  setInterval(flush, RESEND_INTERVAL_MS);
-  flush();
-  return outbox;
-}
+const outbox = createOutbox(browserOutboxStore('intray form page'), api);
+const flush = (): void => void outbox.flush();
+addEventListener('online', flush);
+setInterval(flush, RESEND_INTERVAL_MS);
+flush();
 
 /** If the engine cannot be fetched, patterns are left to the server, which checks them anyway. */
 async function loadPatternEngine(definition: Definition): Promise<Circumstances['matchesPattern']> {
@@ -48,14 +31,12 @@ async function loadPatternEngine(definition: Definition): Promise<Circumstances[
 export function browserServices(data: PageData): FillingServices {
   const patternEngine = loadPatternEngine(data.form.definition);
   return {
-    outbox: browserOutbox(),
+    outbox,
     // The computer may be shared, so a draft lasts as long as its tab.
-    draft: draftIn(() => sessionStorage, `intray draft ${data.form.id}`),
+    draft: draftIn(tabStorage, `intray draft ${data.form.id} ${data.form.respondent?.email ?? ''}`),
     textsIn: (language) => textsIn(data, language),
-    circumstances: async () => ({
-      today: localDay(new Date()),
-      matchesPattern: await patternEngine,
-    }),
+    patternEngine: () => patternEngine,
+    today: () => localDay(new Date()),
     // Browsers offer `crypto.randomUUID` over HTTPS only, and intranets still use plain HTTP.
     newId: uuid,
   };

@@ -1,16 +1,14 @@
 import type { QuestionItem } from '@intray/core/filling/items';
 import type { VNode } from 'preact';
-import { useSurroundings } from '../page/surroundings';
 import type { Described } from './controls';
 import { Markdown } from './markdown';
 
 /** A question's label, marked if it may be left out. */
 export function LabelText({ item }: { item: QuestionItem }): VNode {
-  const { texts } = useSurroundings().voice;
   return (
     <>
       {item.label}
-      {!item.field.required && <span class="muted"> {texts.optional}</span>}
+      {item.remark && <span class="muted"> {item.remark}</span>}
     </>
   );
 }

@@ -1,6 +1,7 @@
-import { canClear, isDropdown } from '@intray/core/filling/controls';
+import { canClear, findOptions, isDropdown, isSearched } from '@intray/core/filling/controls';
 import { toggled } from '@intray/core/filling/entries';
 import type { VNode } from 'preact';
+import { useState } from 'preact/hooks';
 import { useSurroundings } from '../page/surroundings';
 import { Descriptions, LabelText } from './captions';
 import { controlAttributes, controlId, describedBy, type QuestionProps } from './controls';
@@ -12,7 +13,7 @@ function Dropdown({ item, onEnter }: QuestionProps<'choice'>): VNode {
     <Labelled item={item}>
       <select
         {...controlAttributes(item)}
-        value={String(item.entry ?? '')}
+        value={item.typed}
         onInput={({ currentTarget }) => onEnter(currentTarget.value)}
       >
         <option value="">{texts.choose}</option>
@@ -27,8 +28,11 @@ function Dropdown({ item, onEnter }: QuestionProps<'choice'>): VNode {
 }
 
 function OptionList({ item, onEnter }: QuestionProps<'choice'>): VNode {
-  const { texts, localise } = useSurroundings().voice;
-  const { options, multiple } = item.field;
+  const { voice } = useSurroundings();
+  const { texts, localise } = voice;
+  const { multiple } = item.field;
+  const [search, setSearch] = useState('');
+  const { options, remark } = findOptions(item, search, voice);
   const chosen = [item.entry].flat();
 
   function clear(): void {
@@ -42,6 +46,16 @@ function OptionList({ item, onEnter }: QuestionProps<'choice'>): VNode {
         <LabelText item={item} />
       </legend>
       <Descriptions item={item} />
+      {isSearched(item.field) && (
+        <label class="muted">
+          {texts.searchOptions}
+          <input
+            type="search"
+            onInput={({ currentTarget }) => setSearch(currentTarget.value)}
+            onKeyDown={(event) => event.key === 'Enter' && event.preventDefault()}
+          />
+        </label>
+      )}
       {options.map(({ value, label }, index) => (
         <label key={value} class="option">
           <input
@@ -55,6 +69,11 @@ function OptionList({ item, onEnter }: QuestionProps<'choice'>): VNode {
           {localise(label)}
         </label>
       ))}
+      {remark && (
+        <p class="help" role="status">
+          {remark}
+        </p>
+      )}
       {canClear(item) && (
         <button type="button" class="link" onClick={clear}>
           {texts.clearChoice}
@@ -65,5 +84,9 @@ function OptionList({ item, onEnter }: QuestionProps<'choice'>): VNode {
 }
 
 export function ChoiceQuestion(props: QuestionProps<'choice'>): VNode {
-  return isDropdown(props.item.field) ? <Dropdown {...props} /> : <OptionList {...props} />;
+  return isDropdown(props.item.field) && !isSearched(props.item.field) ? (
+    <Dropdown {...props} />
+  ) : (
+    <OptionList {...props} />
+  );
 }

@@ -5,7 +5,15 @@ import { useSurroundings } from '../page/surroundings';
 import { CheckboxQuestion } from './checkbox';
 import { ChoiceQuestion } from './choice';
 import type { QuestionProps } from './controls';
-import { DateQuestion, EmailQuestion, NumberQuestion, TextQuestion } from './typed';
+import { FileQuestion } from './file';
+import { SignatureQuestion } from './signature';
+import {
+  CalculatedQuestion,
+  DateQuestion,
+  EmailQuestion,
+  NumberQuestion,
+  TextQuestion,
+} from './typed';
 
 const views: { [Type in QuestionField['type']]: FunctionComponent<QuestionProps<Type>> } = {
   text: TextQuestion,
@@ -14,6 +22,9 @@ const views: { [Type in QuestionField['type']]: FunctionComponent<QuestionProps<
   date: DateQuestion,
   choice: ChoiceQuestion,
   checkbox: CheckboxQuestion,
+  file: FileQuestion,
+  signature: SignatureQuestion,
+  calculated: CalculatedQuestion,
 };
 
 function QuestionOfType({ item }: { item: QuestionItem }): VNode {

@@ -17,7 +17,7 @@ function typedAttributes({
 }: Pick<QuestionProps, 'item' | 'onEnter'>): TypedAttributes {
   return {
     ...controlAttributes(item),
-    value: String(item.entry ?? ''),
+    value: item.typed,
     onInput: ({ currentTarget }) => onEnter(currentTarget.value),
   };
 }
@@ -87,6 +87,16 @@ export function DateQuestion(props: QuestionProps<'date'>): VNode {
   return (
     <Labelled item={props.item}>
       <input type="text" spellcheck={false} {...typedAttributes(props)} />
+    </Labelled>
+  );
+}
+
+export function CalculatedQuestion({ item }: QuestionProps<'calculated'>): VNode {
+  return (
+    <Labelled item={item}>
+      <output id={controlId(item.id)} name={item.id}>
+        {item.typed || '–'}
+      </output>
     </Labelled>
   );
 }

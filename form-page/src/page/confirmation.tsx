@@ -1,13 +1,16 @@
 import type { VNode } from 'preact';
+import { Markdown } from '../fields/markdown';
 import { Icon } from './icon';
 import { useSurroundings } from './surroundings';
 
 interface Props {
   title: string;
+  /** The form's own words, as Markdown. */
+  message: string;
   reference: string | undefined;
 }
 
-export function Confirmation({ title, reference }: Props): VNode {
+export function Confirmation({ title, message, reference }: Props): VNode {
   const { voice, session } = useSurroundings();
   const { texts } = voice;
   return (
@@ -23,6 +26,7 @@ export function Confirmation({ title, reference }: Props): VNode {
         </p>
       )}
       <p>{reference ? texts.sentBody : `${texts.queuedBody} ${texts.keepOpen}`}</p>
+      {reference && message && <Markdown source={message} />}
       <button type="button" onClick={session?.startAgain}>
         {texts.again}
       </button>

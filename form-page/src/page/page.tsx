@@ -1,45 +1,66 @@
-import type { FillingSession } from '@intray/core/filling/session';
 import type { FillingView } from '@intray/core/filling/view';
-import { wordRefusal } from '@intray/core/respondent-texts/wording';
+import { fillIn, wordClosure } from '@intray/core/respondent-texts/wording';
 import type { VNode } from 'preact';
 import { useMemo } from 'preact/hooks';
 import type { PageData } from '../page-data';
 import { Confirmation } from './confirmation';
 import { LanguagePicker } from './language-picker';
+import { SignIn } from './sign-in';
 import { Step } from './step';
-import { SurroundingsContext } from './surroundings';
+import { SurroundingsContext, type Surroundings } from './surroundings';
 
-interface Props {
+interface Props extends Partial<Pick<Surroundings, 'session' | 'door'>> {
   data: PageData;
   view: FillingView;
-  session?: FillingSession;
 }
 
 function Content({ data: { form }, view }: Props): VNode {
-  if (view.confirmation) return <Confirmation title={view.title} {...view.confirmation} />;
-  if (!form.closed) return <Step view={view} />;
-  return (
-    <>
-      <h1>{view.title}</h1>
-      <p>{wordRefusal(form.closed, view.voice.texts)}</p>
-    </>
-  );
+  const { title, confirmation, voice } = view;
+  if (confirmation)
+    return (
+      <Confirmation
+        title={title}
+        message={voice.localise(form.definition.confirmation)}
+        {...confirmation}
+      />
+    );
+  if (form.closed) {
+    return (
+      <>
+        <h1>{title}</h1>
+        <p>{wordClosure(form, voice)}</p>
+      </>
+    );
+  }
+  return form.signIn ? <SignIn title={title} way={form.signIn} /> : <Step view={view} />;
 }
 
-export function Page({ data, view, session }: Props): VNode {
+export function Page({ data, view, session, door }: Props): VNode {
   const { voice } = view;
+  const { organisation, respondent } = data.form;
   const surroundings = useMemo(
-    () => ({ voice, session, markdown: new Map(data.markdown) }),
-    [voice, session, data],
+    () => ({ voice, session, door, markdown: new Map(data.markdown) }),
+    [voice, session, door, data],
   );
   return (
     <SurroundingsContext.Provider value={surroundings}>
       <header>
-        <strong>{data.form.organisation.name}</strong>
+        <strong>
+          {organisation.logoPath && <img src={organisation.logoPath} alt="" />}
+          {organisation.name}
+        </strong>
         {data.languages.length > 1 && <LanguagePicker languages={data.languages} />}
       </header>
       <main>
         <Content data={data} view={view} />
+        {respondent && (
+          <p class="draft">
+            {fillIn(voice.texts.signedInAs, { name: respondent.name ?? respondent.email })}
+            <button type="button" class="link" onClick={door?.leave}>
+              {voice.texts.signOut}
+            </button>
+          </p>
+        )}
       </main>
     </SurroundingsContext.Provider>
   );

@@ -1,5 +1,6 @@
 import type { DescribedPage, Line } from '@intray/core/answers/describe';
 import type { VNode } from 'preact';
+import { Drawing } from '../fields/signature';
 import { useSurroundings } from './surroundings';
 
 function Lines({ lines }: { lines: Line[] }): VNode {
@@ -16,6 +17,7 @@ function Lines({ lines }: { lines: Line[] }): VNode {
                 {line.text ?? texts.notAnswered}
               </bdi>
             )}
+            {line.kind === 'answer' && line.drawing && <Drawing path={line.drawing} />}
           </dd>
         </div>
       ))}

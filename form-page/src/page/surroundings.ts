@@ -4,11 +4,18 @@ import type { MarkdownNode } from '@intray/core/markdown/markdown';
 import { createContext } from 'preact';
 import { useContext } from 'preact/hooks';
 
+export interface Door {
+  sendCode(email: string, language: string): Promise<unknown>;
+  enter(email: string, code: string): Promise<void>;
+  leave: () => void;
+}
+
 export interface Surroundings {
   voice: Voice;
   markdown: ReadonlyMap<string, MarkdownNode[]>;
   /** Absent on the server, where nothing can be pressed. */
   session: FillingSession | undefined;
+  door: Door | undefined;
 }
 
 export const SurroundingsContext = createContext<Surroundings | undefined>(undefined);

@@ -45,7 +45,12 @@ export async function readAuditLog(
   let query = db
     .selectFrom('auditLog')
     .leftJoin('users', 'users.id', 'actorId')
-    .select(['auditLog.id', 'at', 'users.name as actor', 'action', 'subject', 'details'])
+    .leftJoin('accounts', 'accounts.id', 'accountId')
+    // People choose their own names, so only the address says for certain who it was.
+    .select(
+      sql<string | null>`coalesce(nullif(name, email) || ' (' || email || ')', name)`.as('actor'),
+    )
+    .select(['auditLog.id', 'at', 'action', 'subject', 'details'])
     .orderBy('auditLog.id', 'desc')
     .limit(limit + 1);
   if (kind) query = query.where('action', 'in', auditActions[kind]);

@@ -1,3 +1,4 @@
+import { attachmentsIn } from '@intray/core/answers/attachments';
 import { checkAnswers } from '@intray/core/answers/check';
 import { matchesPattern } from '@intray/core/answers/patterns';
 import { respondentsToday } from '@intray/core/answers/today';
@@ -12,13 +13,19 @@ import { isFinal } from '@intray/core/workflow/states';
 import { designOf } from '../forms/versions';
 import type { OrganisationContext } from '../platform/http/context';
 import { whyClosed, type LiveForm } from './live-form';
+import { identify, needsSignIn } from './respondents';
 import type { Examined } from './store';
+import { missingUploads } from './uploads';
+
+export interface Received extends NewSubmission {
+  authorization: string | undefined;
+}
 
 /** Checks a new submission by the version it was filled in on, and runs that version's submit rules. */
 export async function examine(
   context: OrganisationContext,
   form: LiveForm,
-  { version, language, values: given, filledOn }: NewSubmission,
+  { version, language, values: given, filledOn, authorization }: Received,
 ): Promise<Examined | ApiError> {
   if (version < 1 || version > form.version) {
     return new ApiError('not_found', { detail: `The form has no version ${version}.` });
@@ -26,6 +33,8 @@ export async function examine(
   if (version < form.oldestVersion) return new ApiError('version_retired');
   const closed = whyClosed(context, form);
   if (closed) return new ApiError(closed);
+  const respondent = await identify(context, form, authorization);
+  if (needsSignIn(form) && !respondent) return new ApiError('not_signed_in');
 
   const design = await designOf(context, form.id, version);
   const { definition, workflow } = design;
@@ -41,12 +50,17 @@ export async function examine(
     });
   }
   if (problems.length > 0) return new ApiError('invalid_answers', { problems });
+  const files = attachmentsIn(definition, values);
+  const missing = await missingUploads(context, form.id, files);
+  if (missing) return missing;
 
   const { item, effects } = advance(design, newItem(design, values), { kind: 'submit', version });
   return {
     version,
     language: formLanguage(definition, [language]),
     answers: values,
+    respondent,
+    fileIds: [...new Set(files.map(({ id }) => id))],
     searchText: searchWords({ definition, values }).join(' '),
     status: item.status,
     isClosed: isFinal(workflow, item.status),

@@ -1,17 +1,39 @@
 import { ApiError } from '@intray/core/api/problems';
 import type { respondentRoutes } from '@intray/core/api/routes/respondents';
-import type { Handlers } from '../platform/http/context';
-import { findPublicForm } from './public-form';
+import { within, type Context, type Handlers } from '../platform/http/context';
+import { findLiveForm, whyClosed, type LiveForm } from './live-form';
+import { publicFormOf } from './public-form';
 import { receive } from './receive';
+import { identify, needsSignIn, signInByCode } from './respondents';
+import { storeUpload } from './uploads';
+
+async function liveForm(context: Context, id: string): Promise<LiveForm> {
+  const form = await findLiveForm(context, id);
+  if (!form) throw new ApiError('not_found');
+  return form;
+}
 
 export const respondentHandlers: Handlers<typeof respondentRoutes> = {
-  'GET /public/forms/{id}': async ({ params }, context) => {
-    const form = await findPublicForm(context, params.id);
-    if (!form) throw new ApiError('not_found');
-    return form;
+  'GET /public/forms/{id}': async ({ params }, context, { request }) =>
+    publicFormOf(context, await liveForm(context, params.id), request.headers.authorization),
+
+  'POST /public/forms/{id}/sign-in': async ({ params, body }, context) => ({
+    token: await signInByCode(context, await liveForm(context, params.id), body.email, body.code),
+  }),
+
+  'PUT /public/forms/{id}/files/{fileId}': async ({ params, body }, context, { request }) => {
+    const form = await liveForm(context, params.id);
+    const closed = whyClosed(context, form);
+    if (closed) throw new ApiError(closed);
+    if (needsSignIn(form) && !(await identify(context, form, request.headers.authorization)))
+      throw new ApiError('not_signed_in');
+    await storeUpload(within(context, form.orgId), form.id, params.fileId, body);
   },
 
-  'POST /public/forms/{id}/submissions': async ({ params, body }, { services }) => ({
-    reference: await receive(services, params.id, body),
+  'POST /public/forms/{id}/submissions': async ({ params, body }, { services }, { request }) => ({
+    reference: await receive(services, params.id, {
+      ...body,
+      authorization: request.headers.authorization,
+    }),
   }),
 };

@@ -1,5 +1,6 @@
 import { QUEUE_DAYS } from '@intray/core/answers/today';
 import type { PublicForm } from '@intray/core/api/routes/respondents';
+import type { FormSettings } from '@intray/core/forms/form-file';
 import { planOf } from '../organisations/editions';
 import { daysAfter } from '../platform/clock';
 import type { Statement } from '../platform/database/database';
@@ -20,7 +21,16 @@ export interface LiveForm {
   version: number;
   /** The oldest version that still takes submissions. */
   oldestVersion: number;
-  organisation: { name: string; defaultLanguage: string; timeZone: string };
+  organisation: {
+    name: string;
+    defaultLanguage: string;
+    timeZone: string;
+    colour: string | null;
+    logoId: string | null;
+  };
+  settings: FormSettings;
+  isArchived: boolean;
+  received: number;
   trialEndsAt: Date | null;
   /** For those of the ids asked about that were received before. */
   receipts: Receipt[];
@@ -30,10 +40,13 @@ const liveForm: Statement = {
   name: 'live form',
   text: /* sql */ `
     select f.id, f.org_id as "orgId", f.prefix, f.inbox_id as "inboxId", f.version,
+      f.settings, f.is_archived as "isArchived",
+      coalesce((select received from form_counts where org_id = f.org_id and form_id = f.id), 0) as received,
       (select coalesce(max(version), 1) from form_versions
        where org_id = f.org_id and form_id = f.id and published_at <= $2) as "oldestVersion",
       json_build_object(
-        'name', o.name, 'defaultLanguage', o.default_language, 'timeZone', o.time_zone
+        'name', o.name, 'defaultLanguage', o.default_language, 'timeZone', o.time_zone,
+        'colour', o.colour, 'logoId', o.logo_id
       ) as organisation,
       o.trial_ends_at as "trialEndsAt",
       array(
@@ -46,6 +59,10 @@ const liveForm: Statement = {
 };
 
 export function whyClosed(context: Context, form: LiveForm): PublicForm['closed'] {
+  const { opensAt, closesAt, maxSubmissions = Infinity } = form.settings;
+  if (form.isArchived || (closesAt && new Date(closesAt) <= context.now)) return 'form_closed';
+  if (opensAt && new Date(opensAt) > context.now) return 'not_open_yet';
+  if (form.received >= maxSubmissions) return 'form_full';
   return planOf(context, form.trialEndsAt) === 'expired' ? 'trial_expired' : undefined;
 }
 

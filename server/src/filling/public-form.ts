@@ -1,21 +1,30 @@
 import type { PublicForm } from '@intray/core/api/routes/respondents';
 import { designOf } from '../forms/versions';
+import { brandingOf } from '../organisations/branding';
 import { within, type Context } from '../platform/http/context';
-import { findLiveForm, whyClosed } from './live-form';
+import { whyClosed, type LiveForm } from './live-form';
+import { identify, needsSignIn } from './respondents';
 
-export async function findPublicForm(
+export async function publicFormOf(
   context: Context,
-  id: string,
-): Promise<PublicForm | undefined> {
-  const form = await findLiveForm(context, id);
-  if (!form) return undefined;
-  const { name, defaultLanguage } = form.organisation;
-  const { definition } = await designOf(within(context, form.orgId), form.id, form.version);
+  form: LiveForm,
+  authorization: string | undefined,
+): Promise<PublicForm> {
+  const { id, version, settings } = form;
+  const { name, defaultLanguage, timeZone } = form.organisation;
+  const { definition } = await designOf(within(context, form.orgId), id, version);
+  const respondent = await identify(context, form, authorization);
+  const signIn = respondent ? undefined : needsSignIn(form);
   return {
-    id: form.id,
-    version: form.version,
-    definition,
+    id,
+    version,
+    definition: signIn
+      ? { ...definition, confirmation: undefined, pages: [{ key: 'page', fields: [] }] }
+      : definition,
     closed: whyClosed(context, form),
-    organisation: { name, defaultLanguage },
+    opensAt: settings.opensAt,
+    signIn,
+    respondent,
+    organisation: { name, defaultLanguage, timeZone, ...brandingOf(form.organisation) },
   };
 }

@@ -3,15 +3,14 @@
  * that arrive during one turn share the next.
  */
 import { ApiError } from '@intray/core/api/problems';
-import type { NewSubmission } from '@intray/core/api/routes/respondents';
 import { remembered } from '@intray/core/remembered';
 import { stringify } from 'safe-stable-stringify';
 import { inBatches } from '../platform/batches';
-import { isUniqueViolation } from '../platform/database/database';
+import { isConstraintViolation } from '../platform/database/database';
 import { within } from '../platform/http/context';
 import { keyedHash } from '../platform/secret';
 import type { Services } from '../services';
-import { examine } from './examine';
+import { examine, type Received } from './examine';
 import { findLiveForm, type Receipt } from './live-form';
 import { storeArrivals, type Arrival } from './store';
 
@@ -20,11 +19,7 @@ const LARGEST_BATCH = 50;
 type Result = string | ApiError;
 
 /** Keyed, so that the receipt of an erased item cannot confirm a guess at its answers. */
-function hashOf(
-  { settings }: Services,
-  formId: string,
-  { version, values }: NewSubmission,
-): string {
+function hashOf({ settings }: Services, formId: string, { version, values }: Received): string {
   return keyedHash(settings.SECRET, 'submission', formId, version, stringify(values)).toString(
     'hex',
   );
@@ -33,7 +28,7 @@ function hashOf(
 async function receiveBatch(
   services: Services,
   formId: string,
-  batch: NewSubmission[],
+  batch: Received[],
 ): Promise<Result[]> {
   const outer = { services, now: services.clock.now() };
   const form = await findLiveForm(
@@ -49,7 +44,9 @@ async function receiveBatch(
   const claims: (Omit<Receipt, 'reference'> | ApiError)[] = [];
   for (const submission of batch) {
     const claim = { id: submission.id, requestHash: hashOf(services, form.id, submission) };
-    const examined = known.has(claim.id) ? undefined : await examine(context, form, submission);
+    const examined = known.has(claim.id)
+      ? undefined
+      : await examine(context, { ...form, received: form.received + arrivals.length }, submission);
     claims.push(examined instanceof ApiError ? examined : claim);
     if (!examined || examined instanceof ApiError) continue;
     arrivals.push({ ...claim, ...examined });
@@ -66,21 +63,27 @@ async function receiveBatch(
   });
 }
 
+/** Another instance may have stored one of these ids or filled the quota. A new look finds that. */
+function receiveDespiteRaces(
+  services: Services,
+  formId: string,
+  batch: Received[],
+  tries = 4,
+): Promise<Result[]> {
+  return receiveBatch(services, formId, batch).catch((error: unknown) => {
+    if (tries > 1 && isConstraintViolation(error))
+      return receiveDespiteRaces(services, formId, batch, tries - 1);
+    throw error;
+  });
+}
+
 const receiverOf = remembered((services: Services) =>
-  inBatches<NewSubmission, string>(LARGEST_BATCH, (formId, batch) =>
-    receiveBatch(services, formId, batch).catch((error: unknown) => {
-      // Another instance stored one of these ids meanwhile. This time its receipt is found.
-      if (isUniqueViolation(error)) return receiveBatch(services, formId, batch);
-      throw error;
-    }),
+  inBatches<Received, string>(LARGEST_BATCH, (formId, batch) =>
+    receiveDespiteRaces(services, formId, batch),
   ),
 );
 
 /** Resolves with the reference once the submission is committed. */
-export function receive(
-  services: Services,
-  formId: string,
-  submission: NewSubmission,
-): Promise<string> {
+export function receive(services: Services, formId: string, submission: Received): Promise<string> {
   return receiverOf(services)(formId, submission);
 }

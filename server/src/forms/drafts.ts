@@ -37,13 +37,28 @@ export async function lockDraft(
 
 export function createForm(
   { db, orgId, now }: OrganisationContext,
-  { name, prefix = prefixFor(name), definition, workflow }: FormFile,
+  {
+    name,
+    prefix = prefixFor(name),
+    inboxId: chosen,
+    settings = {},
+    definition,
+    workflow,
+  }: FormFile,
 ): Promise<Reply<'POST /forms'>> {
   const design = { definition, workflow: workflow ?? defaultWorkflow(definition.defaultLanguage) };
-  const inboxId = db.selectFrom('inboxes').select('id').orderBy('createdAt').limit(1);
+  const inboxId = chosen ?? db.selectFrom('inboxes').select('id').orderBy('createdAt').limit(1);
   return db
     .insertInto('forms')
-    .values({ ...storable(design), orgId, name, prefix, inboxId, updatedAt: now })
+    .values({
+      ...storable(design),
+      orgId,
+      name,
+      prefix,
+      inboxId,
+      settings: JSON.stringify(settings),
+      updatedAt: now,
+    })
     .returning(['id', 'inboxId', 'revision'])
     .executeTakeFirstOrThrow();
 }

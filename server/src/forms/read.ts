@@ -5,11 +5,15 @@ import { BY_NAME } from '../platform/database/expressions';
 import type { Tables } from '../platform/database/tables';
 import type { MemberContext, OrganisationContext } from '../platform/http/context';
 
-const SUMMARY = ['id', 'name', 'version', 'languages', 'updatedAt'] as const;
+const SUMMARY = ['id', 'name', 'version', 'languages', 'updatedAt', 'isArchived'] as const;
 
 function summaryOf(row: Pick<Selectable<Tables['forms']>, (typeof SUMMARY)[number]>): FormSummary {
   const status = row.version > 0 ? 'published' : 'draft';
-  return { ...row, status, updatedAt: row.updatedAt.toISOString() };
+  return {
+    ...row,
+    status: row.isArchived ? 'archived' : status,
+    updatedAt: row.updatedAt.toISOString(),
+  };
 }
 
 export function hasUnpublishedChanges(
@@ -28,7 +32,9 @@ export async function listForms({ db, member }: MemberContext): Promise<FormSumm
   const rows = await db
     .selectFrom('forms')
     .select(SUMMARY)
-    .$if(!may(member, 'readDrafts'), (query) => query.where('version', '>', 0))
+    .$if(!may(member, 'readDrafts'), (query) =>
+      query.where('version', '>', 0).where('isArchived', '=', false),
+    )
     .orderBy(BY_NAME)
     .orderBy('id')
     .execute();
@@ -39,7 +45,15 @@ export async function readForm({ db }: OrganisationContext, id: string): Promise
   const row = await db
     .selectFrom('forms')
     .select(SUMMARY)
-    .select(['prefix', 'inboxId', 'revision', 'definition', 'workflow', 'publishedKeys'])
+    .select([
+      'prefix',
+      'inboxId',
+      'settings',
+      'revision',
+      'definition',
+      'workflow',
+      'publishedKeys',
+    ])
     .select(hasUnpublishedChanges)
     .where('id', '=', id)
     .executeTakeFirstOrThrow();

@@ -1,6 +1,8 @@
+import { ApiError } from '@intray/core/api/problems';
 import type { Parsed } from '@intray/core/api/routes';
 import type { DesignChoices } from '@intray/core/api/routes/forms';
 import { audit } from '../audit/log';
+import { mayRead } from '../inboxes/access';
 import { BY_NAME } from '../platform/database/expressions';
 import { linkedIds } from '../platform/database/links';
 import {
@@ -9,6 +11,19 @@ import {
   type OrganisationContext,
 } from '../platform/http/context';
 
+/** Once a form is in use, only someone who can read its answers may send them elsewhere. */
+export async function mayRedirect(
+  { db, member }: MemberContext,
+  form: { id: string; inboxId: string },
+): Promise<boolean> {
+  if (mayRead(member, form.inboxId)) return true;
+  return !(await db
+    .selectFrom('formCounts')
+    .select('received')
+    .where('formId', '=', form.id)
+    .executeTakeFirst());
+}
+
 export function changeSettings(
   outer: MemberContext,
   id: string,
@@ -16,9 +31,16 @@ export function changeSettings(
 ): Promise<void> {
   return inTransaction(outer, async (context) => {
     const { db } = context;
+    const before = await db
+      .selectFrom('forms')
+      .select(['id', 'inboxId'])
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+    const moves = change.inboxId !== undefined && change.inboxId !== before.inboxId;
+    if (moves && !(await mayRedirect(context, before))) throw new ApiError('forbidden');
     const form = await db
       .updateTable('forms')
-      .set(change)
+      .set({ ...change, settings: JSON.stringify(change.settings), updatedAt: context.now })
       .where('id', '=', id)
       .returning(['name', 'inboxId'])
       .executeTakeFirstOrThrow();

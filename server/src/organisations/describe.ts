@@ -1,6 +1,7 @@
 import type { FirstSteps, Organisation } from '@intray/core/api/routes/organisations';
 import { DAY_MS } from '@intray/core/calendar/days';
 import type { OrganisationContext } from '../platform/http/context';
+import { brandingOf } from './branding';
 import { planOf } from './editions';
 
 export async function describeOrganisation(context: OrganisationContext): Promise<Organisation> {
@@ -13,6 +14,8 @@ export async function describeOrganisation(context: OrganisationContext): Promis
       'defaultLanguage',
       'languages',
       'timeZone',
+      'colour',
+      'logoId',
       'trialEndsAt',
       'upgradeRequestedAt',
     ])
@@ -25,6 +28,7 @@ export async function describeOrganisation(context: OrganisationContext): Promis
     };
   return {
     ...organisation,
+    ...brandingOf(organisation),
     plan,
     trial,
     upgradeRequestedAt: upgradeRequestedAt?.toISOString() ?? null,

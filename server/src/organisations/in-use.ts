@@ -6,7 +6,7 @@ import { daysAfter } from '../platform/clock';
 import { holdsText } from '../platform/database/expressions';
 import type { OrganisationContext } from '../platform/http/context';
 
-const MOST_NAMED = 10;
+const MOST_NAMED = 4;
 
 interface Names {
   limit(count: number): { execute(): Promise<{ name: string }[]> };
@@ -15,8 +15,10 @@ interface Names {
 export async function refuseIfUsed(uses: Partial<Record<UseKind, Names>>): Promise<void> {
   const problems: Problem[] = [];
   for (const [code, query] of Object.entries(uses)) {
-    const rows = await query.limit(MOST_NAMED).execute();
-    problems.push(...rows.map(({ name }) => ({ code, key: name })));
+    const rows = await query.limit(MOST_NAMED + 1).execute();
+    problems.push(
+      ...rows.map(({ name }, index) => ({ code, key: index < MOST_NAMED ? name : '…' })),
+    );
   }
   if (problems.length > 0) throw new ApiError('in_use', { problems });
 }

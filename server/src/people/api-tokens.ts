@@ -1,6 +1,7 @@
 import type { Parsed, Reply } from '@intray/core/api/routes';
 import type { ApiToken } from '@intray/core/api/routes/people';
 import { fold } from '@intray/core/languages/fold';
+import { sql } from 'kysely';
 import { audit } from '../audit/log';
 import { linkedIds, replaceLinks } from '../platform/database/links';
 import {
@@ -9,8 +10,7 @@ import {
   type OrganisationContext,
 } from '../platform/http/context';
 import { hashOfApiToken, newApiToken } from '../sign-in/api-token';
-import { releaseClaimsOf } from '../submissions/claims';
-import { namesOf } from './change-access';
+import { changeAccess, namesOf } from './change-access';
 
 export async function listApiTokens({ db }: OrganisationContext): Promise<ApiToken[]> {
   const rows = await db
@@ -41,6 +41,11 @@ export function createApiToken(
       .values({
         orgId,
         source: 'token',
+        // A token made by a token counts as made by the person behind that one.
+        createdBy: db
+          .selectFrom('users as maker')
+          .select((eb) => eb.fn.coalesce('maker.createdBy', 'maker.id').as('id'))
+          .where('maker.id', '=', context.member.id),
         name,
         sortName: fold(name),
         tokenHash: hashOfApiToken(token),
@@ -60,16 +65,35 @@ export function createApiToken(
 }
 
 /** The row stays, since history names it. */
+async function revoke(context: MemberContext, id: string): Promise<void> {
+  const { name } = await context.db
+    .updateTable('users')
+    .set({ active: false, tokenHash: null })
+    .where('id', '=', id)
+    .where('tokenHash', 'is not', null)
+    .returning('name')
+    .executeTakeFirstOrThrow();
+  await audit(context, 'tokenRevoked', name);
+}
+
 export function revokeApiToken(outer: MemberContext, id: string): Promise<void> {
-  return inTransaction(outer, async (context) => {
-    const { name } = await context.db
-      .updateTable('users')
-      .set({ active: false, tokenHash: null })
-      .where('id', '=', id)
-      .where('tokenHash', 'is not', null)
-      .returning('name')
-      .executeTakeFirstOrThrow();
-    await releaseClaimsOf(context, id);
-    await audit(context, 'tokenRevoked', name);
-  });
+  return changeAccess(outer, (context) => revoke(context, id));
+}
+
+/** With one of these, someone who was deactivated could let themselves back in. */
+export async function revokeAdministratorTokensOf(
+  context: MemberContext,
+  userId: string,
+): Promise<void> {
+  const tokens = await context.db
+    .selectFrom('users')
+    .innerJoin('heldRoles', 'userId', 'users.id')
+    .innerJoin('roles', 'roles.id', 'roleId')
+    .select('users.id')
+    .distinct()
+    .where('createdBy', '=', userId)
+    .where('tokenHash', 'is not', null)
+    .where(sql<boolean>`'manage_users' = any(permissions)`)
+    .execute();
+  for (const { id } of tokens) await revoke(context, id);
 }

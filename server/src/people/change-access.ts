@@ -1,7 +1,12 @@
 import { ApiError } from '@intray/core/api/problems';
 import { sql } from 'kysely';
 import { takeTurns } from '../platform/database/expressions';
-import { inTransaction, type OrganisationContext } from '../platform/http/context';
+import {
+  inTransaction,
+  type MemberContext,
+  type OrganisationContext,
+} from '../platform/http/context';
+import { releaseLostClaims } from '../submissions/claims';
 
 /** Someone who was only invited does not count: the address may be mistyped. */
 async function requireAdministrator({ db }: OrganisationContext): Promise<void> {
@@ -19,7 +24,7 @@ async function requireAdministrator({ db }: OrganisationContext): Promise<void> 
 }
 
 /** Changes to who may do what take turns, and are undone if they would leave no Administrator. */
-export function changeAccess<Outer extends OrganisationContext, Result>(
+export function changeAccess<Outer extends MemberContext, Result>(
   outer: Outer,
   change: (context: Outer) => Promise<Result>,
 ): Promise<Result> {
@@ -27,6 +32,7 @@ export function changeAccess<Outer extends OrganisationContext, Result>(
     await takeTurns(`access ${context.orgId}`).execute(context.db);
     const result = await change(context);
     await requireAdministrator(context);
+    await releaseLostClaims(context);
     return result;
   });
 }

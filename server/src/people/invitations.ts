@@ -70,7 +70,8 @@ export function invite(outer: MemberContext, request: NewPeople): Promise<Reply<
 }
 
 export function inviteAgain(outer: MemberContext, id: string): Promise<void> {
-  return inTransaction(outer, async (context) =>
-    sendInvitations(context, [(await findPerson(context, id)).email]),
-  );
+  return inTransaction(outer, async (context) => {
+    const { email, active } = await findPerson(context, id);
+    await sendInvitations(context, active ? [email] : []);
+  });
 }

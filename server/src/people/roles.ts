@@ -27,13 +27,16 @@ export function changeRole(
   role: Omit<Role, 'id'>,
 ): Promise<void> {
   return changeAccess(outer, async (context) => {
-    await context.db
-      .updateTable('roles')
-      .set(role)
+    const before = await context.db
+      .selectFrom('roles')
+      .select('permissions')
       .where('id', '=', id)
-      .returning('id')
       .executeTakeFirstOrThrow();
-    await audit(context, 'roleSaved', role.name, role.permissions);
+    await context.db.updateTable('roles').set(role).where('id', '=', id).execute();
+    await audit(context, 'roleSaved', role.name, [
+      ...role.permissions.flatMap((one) => (before.permissions.includes(one) ? [] : `+ ${one}`)),
+      ...before.permissions.flatMap((one) => (role.permissions.includes(one) ? [] : `− ${one}`)),
+    ]);
   });
 }
 

@@ -6,7 +6,7 @@ import { holdsText } from '../platform/database/expressions';
 import { linkedIds, replaceLinks } from '../platform/database/links';
 import { pageFrom, positionIn } from '../platform/database/pages';
 import type { MemberContext, OrganisationContext } from '../platform/http/context';
-import { releaseClaimsOf } from '../submissions/claims';
+import { revokeAdministratorTokensOf } from './api-tokens';
 import { changeAccess, namesOf } from './change-access';
 
 export function sortNameOf(name: string, email: string): string {
@@ -99,6 +99,6 @@ export function changeUser(
     }
     if (active !== before.active)
       await audit(context, active ? 'userReactivated' : 'userDeactivated', before.email);
-    if (!active) await releaseClaimsOf(context, id);
+    if (!active) await revokeAdministratorTokensOf(context, id);
   });
 }

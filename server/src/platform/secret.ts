@@ -1,4 +1,5 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { errors, jwtVerify, SignJWT } from 'jose';
 
 /** A keyed hash under the operator's secret. `purpose` keeps one use from standing in for another. */
 export function keyedHash(secret: string, purpose: string, ...parts: (string | number)[]): Buffer {
@@ -9,4 +10,32 @@ export function keyedHash(secret: string, purpose: string, ...parts: (string | n
 
 export function isSameSecret(given: Buffer, expected: Buffer): boolean {
   return given.length === expected.length && timingSafeEqual(given, expected);
+}
+
+/** A JWT that is good for one purpose, for a time such as "1h". */
+export function sign(
+  secret: string,
+  purpose: string,
+  claims: object,
+  lifetime: string,
+): Promise<string> {
+  return new SignJWT({ ...claims })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setIssuedAt()
+    .setExpirationTime(lifetime)
+    .sign(keyedHash(secret, purpose));
+}
+
+export async function readSigned<Claims>(
+  secret: string,
+  purpose: string,
+  token: string,
+): Promise<Claims | undefined> {
+  try {
+    return (await jwtVerify<Claims>(token, keyedHash(secret, purpose), { algorithms: ['HS256'] }))
+      .payload;
+  } catch (error) {
+    if (error instanceof errors.JOSEError) return undefined;
+    throw error;
+  }
 }

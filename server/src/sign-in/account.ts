@@ -29,13 +29,19 @@ export async function describeAccount(
     db
       .selectFrom('users')
       .innerJoin('organisations', 'organisations.id', 'users.orgId')
-      .select(['organisations.id', 'organisations.name'])
-      .where((eb) => eb.and({ accountId, active: true }))
+      .select(['organisations.id', 'organisations.name', 'active'])
+      .where('accountId', '=', accountId)
       .orderBy('organisations.name')
       .execute(),
     'member' in context ? describeMember(context) : null,
   ]);
-  return { ...account, organisations, member, mayFound: mayFound(context, account.email) };
+  return {
+    ...account,
+    organisations: organisations.filter(({ active }) => active),
+    deactivatedIn: organisations.flatMap(({ active, name }) => (active ? [] : name)),
+    member,
+    mayFound: mayFound(context, account.email),
+  };
 }
 
 export async function changeAccount(

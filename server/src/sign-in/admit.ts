@@ -11,7 +11,7 @@ import { isApiToken } from './api-token';
 import { findApiCaller, findCaller, type Caller } from './caller';
 import { readToken } from './tokens';
 
-async function callerWith(context: Context, token: string): Promise<Caller | undefined> {
+export async function callerWith(context: Context, token: string): Promise<Caller | undefined> {
   if (isApiToken(token)) return findApiCaller(context, token);
   const claims = await readToken(context, token);
   return claims && findCaller(context, claims.sid, claims.orgId);

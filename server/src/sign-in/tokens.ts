@@ -2,11 +2,12 @@
  * The bearer token: a JWT that names a session and an organisation. Its hour runs by real time, as
  * any JWT library expects; the session behind it goes by the server's clock.
  */
-import { errors, jwtVerify, SignJWT } from 'jose';
 import type { AccountContext, Context } from '../platform/http/context';
-import { keyedHash } from '../platform/secret';
+import { readSigned, sign } from '../platform/secret';
 import { findCaller } from './caller';
 import { enterOrganisation } from './enter';
+
+const PURPOSE = 'bearer token';
 
 export interface Claims {
   sid: string;
@@ -21,10 +22,6 @@ interface Issued {
   organisationId: string | null;
 }
 
-function keyOf({ services }: Context): Buffer {
-  return keyedHash(services.settings.SECRET, 'bearer token');
-}
-
 export async function issueToken(
   context: Context,
   session: AccountContext['session'],
@@ -33,20 +30,15 @@ export async function issueToken(
   const orgId = await enterOrganisation(context, session, wish);
   const caller = await findCaller(context, session.id, orgId);
   const claims: Claims = { sid: session.id, orgId, roleIds: caller?.member?.roleIds ?? [] };
-  const token = await new SignJWT({ ...claims })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(session.accountId)
-    .setIssuedAt()
-    .setExpirationTime('1h')
-    .sign(keyOf(context));
+  const token = await sign(
+    context.services.settings.SECRET,
+    PURPOSE,
+    { ...claims, sub: session.accountId },
+    '1h',
+  );
   return { token, accountId: session.accountId, organisationId: orgId };
 }
 
-export async function readToken(context: Context, token: string): Promise<Claims | undefined> {
-  try {
-    return (await jwtVerify<Claims>(token, keyOf(context), { algorithms: ['HS256'] })).payload;
-  } catch (error) {
-    if (error instanceof errors.JOSEError) return undefined;
-    throw error;
-  }
+export function readToken({ services }: Context, token: string): Promise<Claims | undefined> {
+  return readSigned<Claims>(services.settings.SECRET, PURPOSE, token);
 }

@@ -38,7 +38,14 @@ export function act(
   revision?: number,
 ): Promise<void> {
   return inTransaction(outer, async (context) => {
-    const { member } = context;
+    const { db, member } = context;
+    // Waits for a deactivation that is under way, which would not see a claim made beside it.
+    await db
+      .selectFrom('users')
+      .select('id')
+      .where((eb) => eb.and({ id: member.id, active: true }))
+      .forShare()
+      .executeTakeFirstOrThrow();
     const item = await lockItem(context, id);
     if (!mayRead(member, item.inboxId)) throw new ApiError('not_found');
     if (revision !== undefined && revision !== item.revision) {

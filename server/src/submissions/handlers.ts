@@ -1,6 +1,7 @@
 import type { Submission, submissionRoutes } from '@intray/core/api/routes/submissions';
 import type { Handlers, MemberContext } from '../platform/http/context';
 import { act, claim, press, release, type Deed } from './act';
+import { downloadAttachment } from './files';
 import { markRead, readSubmission } from './read';
 
 async function actAndRead(
@@ -15,6 +16,8 @@ async function actAndRead(
 
 export const submissionHandlers: Handlers<typeof submissionRoutes> = {
   'GET /submissions/{id}': ({ params }, context) => readSubmission(context, params.id),
+  'GET /submissions/{id}/files/{fileId}': ({ params }, context) =>
+    downloadAttachment(context, params.id, params.fileId),
   'POST /submissions/{id}/read': ({ params }, context) => markRead(context, params.id),
   'POST /submissions/{id}/claim': ({ params, body }, context) =>
     actAndRead(context, params.id, claim, body.revision),

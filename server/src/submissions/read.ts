@@ -41,7 +41,7 @@ export async function readSubmission(context: MemberContext, id: string): Promis
   const { db, member } = context;
   const item = await db
     .selectFrom('submissions')
-    .select([...SUMMARY, ASSIGNEE, 'assigneeId', 'inboxId', 'language', 'revision'])
+    .select([...SUMMARY, ASSIGNEE, 'assigneeId', 'inboxId', 'language', 'respondent', 'revision'])
     .where('id', '=', id)
     .where(readableBy(member, 'inboxId'))
     .executeTakeFirstOrThrow();

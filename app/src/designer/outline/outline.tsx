@@ -1,11 +1,14 @@
+import { dropField } from '@intray/core/designing/move';
 import { allFields, type Placed } from '@intray/core/forms/fields';
 import type { Definition } from '@intray/core/forms/schema';
 import type { PublishProblem } from '@intray/core/publishing/problems';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { useDefinition, useEditorState } from '../../drafting/editor-context';
+import { useDefinition, useEditor, useEditorState } from '../../drafting/editor-context';
+import { useMay } from '../../sign-in/queries';
 import { useTheme } from '../../ui/theme';
+import { useDrag } from './drag';
 import { OutlineRow, type Entry } from './outline-row';
 
 function entriesOf(definition: Definition): Entry[] {
@@ -22,6 +25,7 @@ export function Outline({ problems }: { problems: PublishProblem[] }): ReactNode
   const { t } = useTranslation('designer');
   const length = useTheme().controlHeight + 2;
   const definition = useDefinition();
+  const mayDesign = useMay('design');
   const selection = useEditorState((state) => state.selection);
   const entries = useMemo(() => entriesOf(definition), [definition]);
   const faulty = useMemo(() => new Set(problems.map(({ at, key }) => `${at} ${key}`)), [problems]);
@@ -36,6 +40,25 @@ export function Outline({ problems }: { problems: PublishProblem[] }): ReactNode
       list.current?.scrollToIndex({ index: selected, viewPosition: 0.5, animated: false });
   }, [selected, length]);
 
+  const editor = useEditor();
+  const { drag, gripOf } = useDrag({
+    ref: list,
+    viewport: visible,
+    rowHeight: length,
+    onDrop({ from, under }) {
+      const current = editor.state().draft.definition;
+      const rows = entriesOf(current);
+      const [held, above] = [rows[from], rows[Math.max(1, Math.min(under, rows.length - 1))]];
+      if (held?.at !== 'field' || !above || above.at === 'form') return;
+      const dropped = dropField(
+        current,
+        held.field,
+        above.at === 'page' ? above.page : above.field,
+      );
+      if (dropped !== current) editor.change({ definition: dropped });
+    },
+  });
+
   return (
     <FlatList
       ref={list}
@@ -46,7 +69,10 @@ export function Outline({ problems }: { problems: PublishProblem[] }): ReactNode
       renderItem={({ item, index }) => (
         <OutlineRow
           {...item}
-          isSelected={index === selected}
+          row={index}
+          gripOf={mayDesign ? gripOf : undefined}
+          isDropTarget={index === drag?.under}
+          isSelected={index === (drag?.from ?? selected)}
           hasProblem={faulty.has(`${item.at} ${item.id}`)}
         />
       )}
@@ -54,7 +80,8 @@ export function Outline({ problems }: { problems: PublishProblem[] }): ReactNode
       onLayout={({ nativeEvent }) => (visible.current.height = nativeEvent.layout.height)}
       onScroll={({ nativeEvent }) => (visible.current.top = nativeEvent.contentOffset.y)}
       initialNumToRender={28}
-      windowSize={3}
+      // The held row must stay in the list, however far that scrolls.
+      windowSize={drag ? 41 : 3}
       contentContainerStyle={{ paddingHorizontal: 12, paddingVertical: 4 }}
     />
   );

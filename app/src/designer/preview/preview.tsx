@@ -2,6 +2,7 @@ import { pageOf } from '@intray/core/designing/add';
 import { voiceOf } from '@intray/core/filling/voice';
 import { formLanguage } from '@intray/core/forms/form-language';
 import { respondentTexts } from '@intray/core/respondent-texts/catalogue';
+import Play from 'lucide-react-native/icons/play';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Tablet from 'lucide-react-native/icons/tablet';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -9,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useDefinition, useEditorState } from '../../drafting/editor-context';
 import { LanguageMenu } from '../../filling/language-menu';
 import { Sheet, SurroundingsProvider, type Surroundings } from '../../filling/surroundings';
+import { Trial } from '../../filling/trial';
 import { Button } from '../../ui/button';
 import { Pane, Row } from '../../ui/layout';
 import { RevealingScroll } from '../../ui/revealing-scroll';
@@ -25,14 +27,21 @@ export function Preview(): ReactNode {
     useEditorState(({ draft, selection }) => pageOf(draft.definition, selection)) ??
     definition.pages[0];
   const [device, setDevice] = useState<keyof typeof WIDTHS>('tablet');
+  const [isTrying, setIsTrying] = useState(false);
   const [chosenLanguage, setLanguage] = useState<string>();
 
   const language = formLanguage(definition, [chosenLanguage, i18n.language]);
-  const { defaultLanguage } = definition;
-  const texts = respondentTexts(definition, language);
+  const { defaultLanguage, texts } = definition;
   const isNarrow = isCompact || device === 'phone';
   const surroundings = useMemo(
-    (): Surroundings => ({ voice: voiceOf({ defaultLanguage }, language, texts), isNarrow }),
+    (): Surroundings => ({
+      voice: voiceOf(
+        { defaultLanguage },
+        language,
+        respondentTexts({ defaultLanguage, texts }, language),
+      ),
+      isNarrow,
+    }),
     [defaultLanguage, language, texts, isNarrow],
   );
 
@@ -61,11 +70,15 @@ export function Preview(): ReactNode {
             language={language}
             onChange={setLanguage}
           />
+          <Button label={t('tryIt')} icon={Play} onPress={() => setIsTrying(true)} />
         </Row>
         <SurroundingsProvider value={surroundings}>
           <Sheet>{page && <PreviewPage definition={definition} page={page} />}</Sheet>
         </SurroundingsProvider>
       </RevealingScroll>
+      {isTrying && (
+        <Trial title={t('tryIt')} definition={definition} onClose={() => setIsTrying(false)} />
+      )}
     </Pane>
   );
 }

@@ -1,4 +1,5 @@
 import { usesOf } from '@intray/core/designing/references';
+import type { Design } from '@intray/core/forms/form-file';
 import type { Field } from '@intray/core/forms/schema';
 import type { Subject } from '@intray/core/publishing/problems';
 import Trash from 'lucide-react-native/icons/trash';
@@ -7,49 +8,53 @@ import { useTranslation } from 'react-i18next';
 import { useEditor } from '../../drafting/editor-context';
 import { IconButton } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
-import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useSubjectName } from '../names';
 
-interface Props {
-  label: string;
-  /** The fields that would go. */
-  fields: Field[];
-  onDelete: () => void;
-}
-
-/** Deletes at once, since Undo brings it back, unless something else depends on these fields. */
-export function DeleteButton({ label, fields, onDelete }: Props): ReactNode {
+/** Deletes at once, since Undo brings it back, unless something else depends on what would go. */
+export function useDeleting(
+  findUses: (design: Design) => Subject[],
+  onDelete: () => void,
+): { ask: () => void; question: ReactNode } {
   const { t } = useTranslation('designer');
   const editor = useEditor();
   const nameOf = useSubjectName();
   const [uses, setUses] = useState<Subject[]>([]);
 
-  function ask(): void {
-    const found = usesOf(editor.state().draft, fields);
-    if (found.length > 0) setUses(found);
-    else onDelete();
+  function decide(found: Subject[]): void {
+    setUses(found);
+    if (found.length === 0) onDelete();
   }
 
+  return {
+    ask: () => decide(findUses(editor.state().draft)),
+    question: uses.length > 0 && (
+      <Dialog
+        title={t('inUse')}
+        action={{ label: t('deleteAnyway'), variant: 'danger', onPress: () => decide([]) }}
+        onClose={() => setUses([])}
+      >
+        <Text>{t('inUseHint')}</Text>
+        <Text variant="label">{uses.map(nameOf).join('\n')}</Text>
+      </Dialog>
+    ),
+  };
+}
+
+export function DeleteButton({
+  label,
+  fields,
+  onDelete,
+}: {
+  label: string;
+  fields: Field[];
+  onDelete: () => void;
+}): ReactNode {
+  const { ask, question } = useDeleting((design) => usesOf(design, fields), onDelete);
   return (
     <>
       <IconButton label={label} icon={Trash} onPress={ask} />
-      {uses.length > 0 && (
-        <Dialog
-          title={t('inUse')}
-          action={{ label: t('deleteAnyway'), variant: 'danger', onPress: onDelete }}
-          onClose={() => setUses([])}
-        >
-          <Text>{t('inUseHint')}</Text>
-          <Stack gap={1}>
-            {uses.map((use, index) => (
-              <Text key={index} variant="label">
-                {nameOf(use)}
-              </Text>
-            ))}
-          </Stack>
-        </Dialog>
-      )}
+      {question}
     </>
   );
 }

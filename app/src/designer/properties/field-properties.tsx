@@ -4,10 +4,12 @@ import { relabelField } from '@intray/core/designing/rename';
 import { allFields, isQuestion, isRepeat, type Placed } from '@intray/core/forms/fields';
 import type { Field } from '@intray/core/forms/schema';
 import { isWritten, type Text } from '@intray/core/languages/text';
+import Copy from 'lucide-react-native/icons/copy';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConditionEditor } from '../../conditions/condition-editor';
 import { useDefinition, useEditor } from '../../drafting/editor-context';
+import { IconButton } from '../../ui/button';
 import { Disclosure } from '../../ui/disclosure';
 import { Divider, Stack } from '../../ui/layout';
 import { Switch } from '../../ui/switch';
@@ -15,8 +17,11 @@ import { useCommands } from '../commands';
 import { fieldIcons } from '../field-icons';
 import { ChoicePanel } from './choice-panel';
 import { DatePanel } from './date-panel';
+import { DefaultValue, takesDefault } from './default-panel';
 import { DeleteButton } from './delete-button';
 import { useSetter, type PanelProps } from './field-edit';
+import { FilePanel } from './file-panel';
+import { FormulaPanel } from './formula-panel';
 import { KeyPanel } from './key-panel';
 import { LayoutPanel } from './layout-panel';
 import { NumberPanel } from './number-panel';
@@ -39,6 +44,9 @@ const panels: { [Type in Field['type']]: Panels<Type> } = {
   date: { Details: DatePanel },
   choice: { Essentials: ChoicePanel },
   checkbox: {},
+  file: { Essentials: FilePanel },
+  signature: {},
+  calculated: { Essentials: FormulaPanel },
   note: {},
   section: { Essentials: RepeatPanel },
 };
@@ -70,6 +78,11 @@ export function FieldProperties({ placed }: { placed: Placed }): ReactNode {
           canMove={(step) => canStepField(definition, placed, step)}
           onMove={(step) => commands.moveField(placed, step)}
         />
+        <IconButton
+          label={t('duplicate')}
+          icon={Copy}
+          onPress={() => commands.duplicateField(placed)}
+        />
         <DeleteButton
           label={t('deleteField')}
           fields={[field]}
@@ -85,7 +98,7 @@ export function FieldProperties({ placed }: { placed: Placed }): ReactNode {
         onChange={relabel}
       />
       {Essentials && <Essentials placed={placed} />}
-      {isQuestion(field) && (
+      {isQuestion(field) && kind !== 'calculated' && (
         <Switch
           label={t('required')}
           isOn={Boolean(field.required)}
@@ -113,6 +126,11 @@ export function FieldProperties({ placed }: { placed: Placed }): ReactNode {
           </Disclosure>
         )}
         {Details && <Details placed={placed} />}
+        {takesDefault(field) && (
+          <Disclosure title={t('defaultValue')}>
+            <DefaultValue field={field} />
+          </Disclosure>
+        )}
         {field.type !== 'section' && <LayoutPanel field={field} />}
         <KeyPanel field={field} isExported={isQuestion(field) || isRepeat(field)} />
       </Stack>

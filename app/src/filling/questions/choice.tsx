@@ -1,9 +1,10 @@
-import { canClear, isDropdown } from '@intray/core/filling/controls';
+import { canClear, findOptions, isDropdown, isSearched } from '@intray/core/filling/controls';
 import { toggled } from '@intray/core/filling/entries';
-import { useId, useRef, type KeyboardEvent, type ReactNode } from 'react';
+import { useId, useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../ui/button';
-import { Labelled } from '../../ui/labelled';
+import { Hint, Labelled } from '../../ui/labelled';
+import { SearchField } from '../../ui/search-field';
 import { Select } from '../../ui/select';
 import { Tick } from '../../ui/tick';
 import { useSurroundings } from '../surroundings';
@@ -15,11 +16,14 @@ export function ChoiceQuestion({
   controlRef,
   onEnter,
 }: QuestionProps<'choice'>): ReactNode {
-  const { texts, localise } = useSurroundings().voice;
+  const { voice } = useSurroundings();
+  const { texts, localise } = voice;
+  const [search, setSearch] = useState('');
   const descriptionId = useId();
   const ticks = useRef<(View | null)[]>([]);
   const { field, entry } = item;
-  const options = field.options.map(({ value, label }) => ({ value, label: localise(label) }));
+  const found = isDropdown(field) ? { ...field, remark: '' } : findOptions(item, search, voice);
+  const options = found.options.map(({ value, label }) => ({ value, label: localise(label) }));
 
   if (isDropdown(field)) {
     const offered = canClear(item)
@@ -31,7 +35,7 @@ export function ChoiceQuestion({
         ref={controlRef}
         prompt={texts.choose}
         options={offered}
-        value={String(entry)}
+        value={item.typed}
         onChange={onEnter}
       />
     );
@@ -51,6 +55,9 @@ export function ChoiceQuestion({
 
   return (
     <Labelled {...labelling} descriptionId={descriptionId}>
+      {isSearched(field) && (
+        <SearchField label={texts.searchOptions} value={search} onChange={setSearch} />
+      )}
       <View
         role={field.multiple ? 'group' : 'radiogroup'}
         aria-label={item.label}
@@ -71,6 +78,7 @@ export function ChoiceQuestion({
           />
         ))}
       </View>
+      <Hint>{found.remark}</Hint>
       {canClear(item) && (
         <Button variant="link" label={texts.clearChoice} onPress={() => onEnter('')} />
       )}

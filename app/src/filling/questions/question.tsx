@@ -6,8 +6,16 @@ import { Markdown } from '../markdown';
 import { useControlRef, useSurroundings } from '../surroundings';
 import { CheckboxQuestion } from './checkbox';
 import { ChoiceQuestion } from './choice';
+import { FileQuestion } from './file';
 import type { QuestionProps } from './question-props';
-import { DateQuestion, EmailQuestion, NumberQuestion, TextQuestion } from './typed';
+import { SignatureQuestion } from './signature';
+import {
+  CalculatedQuestion,
+  DateQuestion,
+  EmailQuestion,
+  NumberQuestion,
+  TextQuestion,
+} from './typed';
 
 const views: { [Type in QuestionField['type']]: ComponentType<QuestionProps<Type>> } = {
   text: TextQuestion,
@@ -16,10 +24,13 @@ const views: { [Type in QuestionField['type']]: ComponentType<QuestionProps<Type
   date: DateQuestion,
   choice: ChoiceQuestion,
   checkbox: CheckboxQuestion,
+  file: FileQuestion,
+  signature: SignatureQuestion,
+  calculated: CalculatedQuestion,
 };
 
 export function Question(item: QuestionItem): ReactNode {
-  const { voice, session } = useSurroundings();
+  const { session } = useSurroundings();
   const controlRef = useControlRef(item.id);
   const { field, row, label, help, message } = item;
   const View = views[field.type] as ComponentType<QuestionProps>;
@@ -36,7 +47,7 @@ export function Question(item: QuestionItem): ReactNode {
         label,
         hint,
         error: message,
-        remark: field.required ? undefined : voice.texts.optional,
+        remark: item.remark,
       }}
       controlRef={controlRef}
       onEnter={(entry) => session?.enter({ key: field.key, row }, entry)}

@@ -1,7 +1,8 @@
 /** The questions that are answered by typing. */
 import { keypadFor } from '@intray/core/filling/controls';
 import { unitLeads } from '@intray/core/notation/numbers';
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
+import { Labelled } from '../../ui/labelled';
 import { Text } from '../../ui/text';
 import { TextField, type TextFieldProps } from '../../ui/text-field';
 import { useSurroundings } from '../surroundings';
@@ -13,7 +14,7 @@ function typedProps({
   controlRef,
   onEnter,
 }: Readonly<QuestionProps>): TextFieldProps {
-  return { ...labelling, ref: controlRef, value: String(item.entry ?? ''), onChange: onEnter };
+  return { ...labelling, ref: controlRef, value: item.typed, onChange: onEnter };
 }
 
 export function TextQuestion(props: QuestionProps<'text'>): ReactNode {
@@ -41,6 +42,16 @@ export function NumberQuestion(props: QuestionProps<'number'>): ReactNode {
     [unitLeads(field.unit, language) ? 'before' : 'after']: <Text ink="muted">{field.unit}</Text>,
   };
   return <TextField {...typedProps(props)} {...unit} inputMode={keypadFor(field)} />;
+}
+
+export function CalculatedQuestion({ item, labelling }: QuestionProps<'calculated'>): ReactNode {
+  return (
+    <Labelled {...labelling} descriptionId={useId()}>
+      <Text variant="subtitle" role="status" aria-label={`${item.label}: ${item.typed}`}>
+        {item.typed || '–'}
+      </Text>
+    </Labelled>
+  );
 }
 
 export function DateQuestion(props: QuestionProps<'date'>): ReactNode {

@@ -1,15 +1,15 @@
 import { z } from 'zod';
-import { formFile } from '../../forms/form-file';
+import { formFile, formSettings, prefix } from '../../forms/form-file';
 import { definition } from '../../forms/schema';
 import { limits } from '../../limits';
 import { workflow } from '../../workflow/schema';
 import type { RouteGroup } from '../route';
-import { byId, id, ids, instant, listOf, name, named, serial } from '../shapes';
+import { byId, bytes, download, id, ids, instant, listOf, name, named, serial } from '../shapes';
 
 const formSummary = z.object({
   id,
   name: z.string(),
-  status: z.enum(['draft', 'published']),
+  status: z.enum(['draft', 'published', 'archived']),
   version: z.int().describe('The current version; 0 until first published'),
   languages: z.array(z.string()),
   updatedAt: instant,
@@ -20,6 +20,7 @@ const publishedKey = z.object({ key: z.string(), shape: z.string(), options: z.a
 const form = formSummary.extend({
   prefix: z.string(),
   inboxId: id,
+  settings: formSettings,
   revision: z.int(),
   definition,
   workflow,
@@ -34,6 +35,8 @@ const versionSummary = z.object({
 });
 
 const formVersion = versionSummary.extend({ definition, workflow });
+
+const sheet = z.object({ rows: z.array(z.array(z.string())) });
 
 const designChoices = z.object({
   inboxes: z.array(named.extend({ groupIds: ids })),
@@ -72,7 +75,32 @@ export const formRoutes = {
     summary: "Change a form's settings, which take effect at once",
     access: 'publish',
     params: byId,
-    body: z.object({ inboxId: id }),
+    body: z.object({ inboxId: id, prefix, settings: formSettings }).partial(),
+  },
+  'DELETE /forms/{id}': {
+    summary: 'Delete a form, or archive it if it has had submissions',
+    access: 'publish',
+    params: byId,
+    reply: z.object({ outcome: z.enum(['deleted', 'archived']) }),
+  },
+  'POST /forms/{id}/restore': {
+    summary: 'Take a form out of the archive',
+    access: 'publish',
+    params: byId,
+  },
+  'POST /text-sheets': {
+    summary: 'Write rows of text as an Excel sheet, for a translator',
+    access: 'readDrafts',
+    body: sheet.extend({ name }),
+    bodyLimit: limits.formFileBytes,
+    reply: download,
+  },
+  'POST /text-sheets/reading': {
+    summary: "Read an Excel file's first sheet as text",
+    access: 'design',
+    body: bytes,
+    bodyLimit: limits.formFileBytes,
+    reply: sheet,
   },
   'GET /design-choices': {
     summary: 'Name what a form can refer to in this organisation',

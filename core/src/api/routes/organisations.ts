@@ -4,14 +4,30 @@ import { isTimeZone } from '../../calendar/time-zones';
 import { languageTag } from '../../languages/schema';
 import { limits } from '../../limits';
 import type { RouteGroup } from '../route';
-import { id, instant, name, pageOf, paging, search } from '../shapes';
+import { bytes, id, instant, name, pageOf, paging, search } from '../shapes';
 
 const timeZone = z.string().refine(isTimeZone, 'Not an IANA time zone');
 
 const founding = z.object({ name, defaultLanguage: languageTag, timeZone });
-const particulars = founding.extend({ languages: z.array(languageTag).max(limits.languages) });
+const particulars = founding.extend({
+  languages: z.array(languageTag).max(limits.languages),
+  colour: z
+    .string()
+    .regex(/^#[\da-f]{6}$/i)
+    .nullable()
+    .optional(),
+});
+
+export const branding = z.object({
+  accent: z
+    .object({ light: z.string(), dark: z.string() })
+    .optional()
+    .describe('The colour, made readable'),
+  logoPath: z.string().optional(),
+});
 
 export const organisation = particulars.extend({
+  ...branding.shape,
   id,
   slug: z.string(),
   plan: z.enum(['trial', 'paid', 'expired']).nullable().describe('Null in the self-hosted edition'),
@@ -39,6 +55,7 @@ const auditEntry = z.object({
     .describe('What the subject had afterwards, such as roles and groups'),
 });
 
+export type Branding = z.infer<typeof branding>;
 export type Organisation = z.infer<typeof organisation>;
 export type FirstSteps = z.infer<typeof firstSteps>;
 export type AuditEntry = z.infer<typeof auditEntry>;
@@ -56,6 +73,13 @@ export const organisationRoutes = {
     access: 'administer',
     body: particulars,
   },
+  'PUT /organisation/logo': {
+    summary: 'Set the logo: PNG or JPEG',
+    access: 'administer',
+    body: bytes,
+    bodyLimit: limits.logoBytes,
+  },
+  'DELETE /organisation/logo': { summary: 'Remove the logo', access: 'administer' },
   'POST /organisation/upgrade-request': {
     summary: 'Ask the operator for a paid plan',
     access: 'administer',

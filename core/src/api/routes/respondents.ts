@@ -3,15 +3,28 @@ import { definition } from '../../forms/schema';
 import { languageTag } from '../../languages/schema';
 import { limits } from '../../limits';
 import type { RouteGroup } from '../route';
-import { byId, id, serial } from '../shapes';
+import { byId, bytes, emailAddress, id, serial } from '../shapes';
+import { branding } from './organisations';
+
+export const respondent = z.object({ email: z.string(), name: z.string().optional() });
 
 /** All that a respondent may know of a form. The workflow is not part of it. */
 const publicForm = z.object({
   id,
   version: z.int(),
-  definition,
-  closed: z.enum(['trial_expired']).optional().describe('Why it takes no submissions now'),
-  organisation: z.object({ name: z.string(), defaultLanguage: z.string() }),
+  definition: definition.describe('Without its fields while `signIn` is set'),
+  closed: z
+    .enum(['trial_expired', 'not_open_yet', 'form_closed', 'form_full'])
+    .optional()
+    .describe('Why it takes no submissions now'),
+  opensAt: z.string().optional(),
+  signIn: z.enum(['email', 'members']).optional().describe('How the caller must sign in first'),
+  respondent: respondent.optional(),
+  organisation: branding.extend({
+    name: z.string(),
+    defaultLanguage: z.string(),
+    timeZone: z.string(),
+  }),
 });
 
 const newSubmission = z.object({
@@ -22,6 +35,7 @@ const newSubmission = z.object({
   filledOn: z.iso.date().optional().describe("The respondent's date, for limits set to today"),
 });
 
+export type Respondent = z.infer<typeof respondent>;
 export type PublicForm = z.infer<typeof publicForm>;
 export type NewSubmission = z.infer<typeof newSubmission>;
 
@@ -31,6 +45,20 @@ export const respondentRoutes = {
     access: 'anyone',
     params: byId,
     reply: publicForm,
+  },
+  'POST /public/forms/{id}/sign-in': {
+    summary: 'Trade a code from /auth/code for a token that is good for this form only',
+    access: 'anyone',
+    params: byId,
+    body: z.object({ email: emailAddress, code: z.string().max(32) }),
+    reply: z.object({ token: z.string() }),
+  },
+  'PUT /public/forms/{id}/files/{fileId}': {
+    summary: 'Upload a file ahead of its submission, under a UUID that the client picks',
+    access: 'anyone',
+    params: z.object({ id, fileId: id }),
+    body: bytes,
+    bodyLimit: limits.fileBytes,
   },
   'POST /public/forms/{id}/submissions': {
     summary: 'Submit answers',

@@ -26,6 +26,7 @@ const me = z.object({
   email: z.string(),
   language: z.enum(interfaceLanguages).nullable().describe('Null follows the device'),
   organisations: z.array(named),
+  deactivatedIn: z.array(z.string()).describe('Organisations, by name'),
   mayFound: z.boolean().describe('Whether this address may create organisations'),
   member: member.nullable().describe("The membership in the token's organisation"),
 });

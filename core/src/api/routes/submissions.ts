@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { historyEvent, triggerId } from '../../workflow/schema';
 import type { RouteGroup } from '../route';
-import { byId, id, instant, named, serial, storedAnswers } from '../shapes';
+import { byId, download, id, instant, named, serial, storedAnswers } from '../shapes';
+import { respondent } from './respondents';
 
 export const submissionSummary = z.object({
   id,
@@ -25,6 +26,7 @@ const historyEntry = z.intersection(
 const submission = submissionSummary.extend({
   inboxId: id,
   language: z.string(),
+  respondent: respondent.nullable().describe('Who had signed in, on a form that asks for it'),
   revision: z.int(),
   buttons: z.array(triggerId).describe('The manual triggers that the caller may press now'),
   history: z.array(historyEntry).describe('Oldest first'),
@@ -48,6 +50,12 @@ export const submissionRoutes = {
     access: 'processItems',
     params: byId,
     reply: submission,
+  },
+  'GET /submissions/{id}/files/{fileId}': {
+    summary: 'Download an attachment',
+    access: 'processItems',
+    params: z.object({ id, fileId: id }),
+    reply: download,
   },
   'POST /submissions/{id}/read': {
     summary: 'Mark an item as read, for the whole team',

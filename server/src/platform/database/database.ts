@@ -28,6 +28,11 @@ export function isUniqueViolation(error: unknown): error is pg.DatabaseError {
   return error instanceof pg.DatabaseError && error.code === '23505';
 }
 
+/** Whether a statement lost a race that one of the schema's constraints decides. */
+export function isConstraintViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && /^23/.test(error.code ?? '');
+}
+
 export function isForeignKeyViolation(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === '23503';
 }

@@ -4,6 +4,8 @@ import type { Permission } from '@intray/core/access/permissions';
 import type { Answers } from '@intray/core/answers/answers';
 import type { PublishedKey } from '@intray/core/api/routes/forms';
 import type { InboxColumn } from '@intray/core/api/routes/inboxes';
+import type { Respondent } from '@intray/core/api/routes/respondents';
+import type { FormSettings } from '@intray/core/forms/form-file';
 import type { Definition } from '@intray/core/forms/schema';
 import type { InterfaceLanguage } from '@intray/core/languages/interface-languages';
 import type { HistoryEvent, Workflow } from '@intray/core/workflow/schema';
@@ -46,6 +48,10 @@ export interface Tables {
     defaultLanguage: string;
     languages: string[];
     timeZone: string;
+    colour: string | null;
+    logo: Buffer | null;
+    logoType: string | null;
+    logoId: string | null;
     trialEndsAt: Date | null;
     upgradeRequestedAt: Date | null;
     createdAt: Date;
@@ -55,6 +61,7 @@ export interface Tables {
     source: 'local' | 'directory' | 'token';
     accountId: string | null;
     tokenHash: Buffer | null;
+    createdBy: string | null;
     sortName: string;
     active: Generated<boolean>;
     lastSeenAt: Date | null;
@@ -80,6 +87,8 @@ export interface Tables {
 
   forms: Named & {
     prefix: string;
+    settings: Json<FormSettings>;
+    isArchived: Generated<boolean>;
     inboxId: string;
     revision: Generated<number>;
     definition: Json<Definition>;
@@ -98,6 +107,8 @@ export interface Tables {
     publishedAt: Date;
   };
 
+  formCounts: Owned & { formId: string; received: number };
+  uploads: Owned & { id: string; formId: string; size: number; submissionId: string | null };
   referenceCounters: Owned & { series: string; lastNumber: number };
   submissions: Owned & {
     id: string;
@@ -109,6 +120,7 @@ export interface Tables {
     reference: string;
     language: string;
     answers: Json<Answers>;
+    respondent: Json<Respondent | null>;
     searchText: string;
     status: string;
     assigneeId: string | null;

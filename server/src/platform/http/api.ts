@@ -4,10 +4,12 @@ import rateLimit from '@fastify/rate-limit';
 import { ApiError } from '@intray/core/api/problems';
 import type { Access, Method, Route } from '@intray/core/api/route';
 import { routes, type RouteName, type Routes } from '@intray/core/api/routes';
+import { download } from '@intray/core/api/shapes';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Services } from '../../services';
 import type { Context, Handlers } from './context';
+import { sendDownload, type Download } from './downloads';
 import { refuseDeepNesting } from './nesting';
 import { describeApi, schemaOf, statusOf } from './openapi';
 
@@ -31,6 +33,8 @@ function addRoute(server: FastifyInstance, name: RouteName, options: Options): v
   const [method, path] = name.split(' ') as [Method, string];
   const perMinute: Partial<Record<RouteName, number>> = {
     'POST /public/forms/{id}/submissions': services.settings.SUBMITS_PER_MINUTE,
+    'PUT /public/forms/{id}/files/{fileId}': services.settings.SUBMITS_PER_MINUTE,
+    'POST /public/forms/{id}/sign-in': SIGN_IN_STEPS_PER_MINUTE,
     'POST /auth/code': SIGN_IN_STEPS_PER_MINUTE,
     'POST /auth/verify': SIGN_IN_STEPS_PER_MINUTE,
   };
@@ -51,6 +55,7 @@ function addRoute(server: FastifyInstance, name: RouteName, options: Options): v
     },
     async handler(request, reply) {
       const result = await handler(request, request.getDecorator<Context>('context'), reply);
+      if (route.reply === download) return sendDownload(reply, result as Download);
       return reply.code(statusOf(route)).send(result);
     },
   });
@@ -60,6 +65,11 @@ export async function api(server: FastifyInstance, options: Options): Promise<vo
   server.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   // Another site can post plain text with our cookie attached; JSON it cannot.
   server.removeContentTypeParser('text/plain');
+  server.addContentTypeParser(
+    'application/octet-stream',
+    { parseAs: 'buffer' },
+    (_request, body, done) => done(null, body),
+  );
   server.decorateRequest('context', null);
   server.addHook('preValidation', refuseDeepNesting);
 

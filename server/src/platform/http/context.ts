@@ -1,9 +1,11 @@
 /** What a handler is given. It follows from the access that its route declares. */
 import type { Permission } from '@intray/core/access/permissions';
+import type { DownloadedFile } from '@intray/core/api/client';
 import type { Parsed, Reply, RouteName, Routes } from '@intray/core/api/routes';
 import type { FastifyReply } from 'fastify';
 import type { Services } from '../../services';
 import type { Queries } from '../database/database';
+import type { Download } from './downloads';
 
 export interface Context {
   services: Services;
@@ -43,7 +45,9 @@ export type Handlers<Group> = {
     input: Parsed<Name>,
     context: ContextFor<Name>,
     reply: FastifyReply,
-  ) => Reply<Name> extends undefined ? Promise<void> : Promise<Reply<Name>>;
+  ) => Reply<Name> extends undefined
+    ? Promise<void>
+    : Promise<Reply<Name> extends DownloadedFile ? Download : Reply<Name>>;
 };
 
 /** The same context, confined to an organisation. */

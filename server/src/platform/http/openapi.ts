@@ -4,6 +4,7 @@ import { abilities } from '@intray/core/access/permissions';
 import { API_ROOT } from '@intray/core/api/client';
 import type { ProblemDocument } from '@intray/core/api/problems';
 import type { Access, Route } from '@intray/core/api/route';
+import { bytes, download } from '@intray/core/api/shapes';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import { z } from 'zod';
@@ -42,8 +43,10 @@ export function schemaOf(path: string, route: Route): FastifySchema {
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),
+    ...(body === bytes && { consumes: ['application/octet-stream'] }),
     response: {
-      [statusOf(route)]: reply,
+      [statusOf(route)]:
+        reply === download ? { content: { 'application/octet-stream': { schema: reply } } } : reply,
       default: { content: { 'application/problem+json': { schema: problemDocument } } },
     },
   };

@@ -6,6 +6,10 @@ export const organisations = /* sql */ `
     default_language text not null,
     languages text[] not null,
     time_zone text not null,
+    colour text,
+    logo bytea,
+    logo_type text,
+    logo_id uuid unique,
     -- Null on a paid plan.
     trial_ends_at timestamptz,
     upgrade_requested_at timestamptz,
@@ -27,6 +31,7 @@ export const organisations = /* sql */ `
     source text not null,
     account_id uuid references accounts,
     token_hash bytea unique,
+    created_by uuid,
     name text not null,
     -- Name and address, folded, for ordering and searching.
     sort_name text collate "C" not null,

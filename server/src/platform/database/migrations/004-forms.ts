@@ -6,6 +6,8 @@ export const forms = /* sql */ `
     name text not null,
     prefix text not null,
     inbox_id uuid not null,
+    settings jsonb not null,
+    is_archived boolean not null default false,
     -- The draft.
     revision integer not null default 1,
     definition jsonb not null,

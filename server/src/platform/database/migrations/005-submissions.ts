@@ -7,6 +7,16 @@ export const submissions = /* sql */ `
     primary key (org_id, series)
   );
 
+  -- The check makes a quota hold under racing submissions.
+  create table form_counts (
+    org_id uuid not null,
+    form_id uuid not null,
+    received integer not null,
+    quota integer check (received <= quota),
+    primary key (org_id, form_id),
+    foreign key (org_id, form_id) references forms
+  );
+
   -- What was answered to each submission's id. It holds no answer, so it can outlive the item.
   create table receipts (
     org_id uuid not null,
@@ -28,6 +38,7 @@ export const submissions = /* sql */ `
     reference text not null,
     language text not null,
     answers jsonb not null,
+    respondent jsonb,
     search_text text not null,
     status text not null,
     assignee_id uuid,
@@ -47,6 +58,16 @@ export const submissions = /* sql */ `
   create index on submissions (org_id, inbox_id, submitted_at, serial);
   create index on submissions (org_id, inbox_id, status, submitted_at, serial);
   create index on submissions (org_id, inbox_id, submitted_at, serial) where unread;
+
+  create table uploads (
+    org_id uuid not null,
+    id uuid not null,
+    form_id uuid not null,
+    size integer not null,
+    submission_id uuid,
+    primary key (org_id, id)
+  );
+  create index on uploads (submission_id);
 
   create table history (
     org_id uuid not null,

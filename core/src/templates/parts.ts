@@ -1,7 +1,7 @@
 /** What the ready-made forms share. */
-import type { Field, Option } from '@intray/core/forms/schema';
-import type { Text } from '@intray/core/languages/text';
-import type { State } from '@intray/core/workflow/schema';
+import type { Field, Option } from '../forms/schema';
+import type { Text } from '../languages/text';
+import type { State } from '../workflow/schema';
 
 export function text(en: string, de: string): Text {
   return { en, de };

@@ -1,6 +1,6 @@
-import type { FormFile } from '@intray/core/forms/form-file';
-import type { Field } from '@intray/core/forms/schema';
-import { statusButton } from '@intray/core/workflow/default-workflow';
+import type { FormFile } from '../forms/form-file';
+import type { Field } from '../forms/schema';
+import { statusButton } from '../workflow/default-workflow';
 import { nameAndAddress, option, received, text } from './parts';
 
 const inPerson = { fieldKey: 'attendance', operator: 'eq', value: 'inPerson' } as const;

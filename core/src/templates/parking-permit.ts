@@ -1,6 +1,6 @@
-import type { FormFile } from '@intray/core/forms/form-file';
-import type { Page } from '@intray/core/forms/schema';
-import { statusButton } from '@intray/core/workflow/default-workflow';
+import type { FormFile } from '../forms/form-file';
+import type { Page } from '../forms/schema';
+import { statusButton } from '../workflow/default-workflow';
 import { declaration, nameAndAddress, option, received, text } from './parts';
 
 const applicant: Page = {
@@ -61,9 +61,9 @@ const vehicle: Page = {
       label: text('Zone', 'Zone'),
       required: true,
       options: [
-        option('a', 'A: Old town', 'A: Altstadt'),
-        option('b', 'B: Station', 'B: Bahnhof'),
-        option('c', 'C: Riverside', 'C: Flussufer'),
+        { ...option('a', 'A: Old town', 'A: Altstadt'), amount: 120 },
+        { ...option('b', 'B: Station', 'B: Bahnhof'), amount: 90 },
+        { ...option('c', 'C: Riverside', 'C: Flussufer'), amount: 30.7 },
       ],
     },
     {
@@ -75,6 +75,22 @@ const vehicle: Page = {
       max: 2,
       decimals: 0,
       width: 'half',
+    },
+    {
+      key: 'fee',
+      type: 'calculated',
+      label: text('Fee', 'Gebühr'),
+      formula: 'zone * years',
+      decimals: 2,
+      unit: '€',
+    },
+    {
+      key: 'registration',
+      type: 'file',
+      label: text('Vehicle registration', 'Zulassungsbescheinigung'),
+      required: true,
+      max: 2,
+      accept: ['image/*', 'application/pdf'],
     },
     declaration,
   ],

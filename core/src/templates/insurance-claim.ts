@@ -1,6 +1,6 @@
-import type { FormFile } from '@intray/core/forms/form-file';
-import type { Page } from '@intray/core/forms/schema';
-import { statusButton } from '@intray/core/workflow/default-workflow';
+import type { FormFile } from '../forms/form-file';
+import type { Page } from '../forms/schema';
+import { statusButton } from '../workflow/default-workflow';
 import { declaration, nameAndAddress, option, received, text } from './parts';
 
 const aboutYou: Page = {
@@ -97,13 +97,36 @@ const whatHappened: Page = {
         },
       ],
     },
+    {
+      key: 'itemsTotal',
+      type: 'calculated',
+      label: text('Total price when new', 'Neupreis insgesamt'),
+      formula: 'sum(price)',
+      decimals: 2,
+      unit: '€',
+      visibleIf: { fieldKey: 'items', operator: 'notEmpty' },
+    },
+    {
+      key: 'photos',
+      type: 'file',
+      label: text('Photos and receipts', 'Fotos und Belege'),
+      accept: ['image/*', 'application/pdf'],
+    },
   ],
 };
 
 const confirm: Page = {
   key: 'confirm',
   label: text('Confirm', 'Bestätigung'),
-  fields: [declaration],
+  fields: [
+    declaration,
+    {
+      key: 'signature',
+      type: 'signature',
+      label: text('Signature', 'Unterschrift'),
+      required: true,
+    },
+  ],
 };
 
 export const insuranceClaim: FormFile = {

@@ -1,0 +1,87 @@
+import type { Answers } from '@intray/core/answers/answers';
+import { matchesPattern, patternFault } from '@intray/core/answers/patterns';
+import type { Api } from '@intray/core/api/client';
+import { localDay } from '@intray/core/calendar/days';
+import { createFillingSession, type FillingSession } from '@intray/core/filling/session';
+import { formLanguage } from '@intray/core/forms/form-language';
+import type { Definition } from '@intray/core/forms/schema';
+import { memoryStore } from '@intray/core/outbox/memory-store';
+import { createOutbox } from '@intray/core/outbox/outbox';
+import { respondentTexts } from '@intray/core/respondent-texts/catalogue';
+import X from 'lucide-react-native/icons/x';
+import { useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../platform/services';
+import { useMember } from '../sign-in/queries';
+import { Banner } from '../ui/banner';
+import { IconButton } from '../ui/button';
+import { Header } from '../ui/header';
+import { Overlay } from '../ui/overlay';
+import { FillView } from './fill-view';
+import { LanguageMenu } from './language-menu';
+
+/** A session whose submission goes to `onSubmit` and nowhere else. */
+function useTrialSession(
+  definition: Definition,
+  onSubmit?: (values: Answers) => void,
+): FillingSession {
+  const { language } = useTranslation().i18n;
+  const services = useServices();
+  const [session] = useState(() => {
+    const receive = (
+      _route: string,
+      { body }: { body: { values?: Answers } },
+    ): Promise<unknown> => {
+      if (!ArrayBuffer.isView(body) && body.values) onSubmit?.(body.values);
+      return Promise.resolve({ reference: `${new Date().getFullYear()}-TEST-000000` });
+    };
+    return createFillingSession(
+      { id: 'trial', version: 0, definition },
+      formLanguage(definition, [language]),
+      {
+        outbox: createOutbox(memoryStore(), receive as Api),
+        draft: { load: () => undefined, save: () => false },
+        textsIn: (tag) => respondentTexts(definition, tag),
+        patternEngine: () =>
+          Promise.resolve(
+            (pattern, text) => patternFault(pattern) !== undefined || matchesPattern(pattern, text),
+          ),
+        today: () => localDay(new Date()),
+        newId: () => services.newId(),
+      },
+    );
+  });
+  return session;
+}
+
+interface Props {
+  title: string;
+  definition: Definition;
+  onSubmit?: (values: Answers) => void;
+  onClose: () => void;
+}
+
+/** A form to fill in without storing anything. */
+export function Trial({ title, definition, onSubmit, onClose }: Props): ReactNode {
+  const { t } = useTranslation(['designer', 'ui']);
+  const session = useTrialSession(definition, onSubmit);
+  const language = useSyncExternalStore(session.subscribe, () => session.view().voice.language);
+  const actions = (
+    <>
+      <LanguageMenu
+        variant="quiet"
+        languages={definition.languages}
+        language={language}
+        onChange={session.setLanguage}
+      />
+      <IconButton label={t('ui:close')} icon={X} onPress={onClose} />
+    </>
+  );
+  return (
+    <Overlay dims isTall label={title} placement={{ width: 780 }} onClose={onClose}>
+      <Header title={title} level={2} isSmall actions={actions} />
+      <Banner isFlush tone="blue" message={t('nothingStored')} />
+      <FillView session={session} accent={useMember().organisation.accent} />
+    </Overlay>
+  );
+}

@@ -1,0 +1,77 @@
+/** Adding files to a form that is being filled in. They go up at once, while the respondent goes on. */
+import type { Attachment, Slot } from '../answers/answers';
+import type { Fault } from '../answers/faults';
+import type { FieldOf } from '../forms/schema';
+import type { Bytes } from '../outbox/entries';
+import type { Outbox } from '../outbox/outbox';
+import { fileFault } from '../questions/file';
+
+export interface PickedFile extends Omit<Attachment, 'id'> {
+  bytes(): Promise<Bytes>;
+}
+
+/** The share that has gone up of each file that is on its way, by id. */
+export type Uploads = Readonly<Record<string, number>>;
+
+export interface Attaching {
+  attach: (slot: Slot, field: FieldOf<'file'>, files: PickedFile[]) => void;
+  detach: (slot: Slot, id: string) => void;
+  readFile: (id: string) => Promise<Bytes | undefined>;
+}
+
+interface Host {
+  formId: string;
+  outbox: Pick<Outbox, 'attach' | 'files'>;
+  newId(): string;
+  filesAt(slot: Slot): Attachment[];
+  setFiles(slot: Slot, files: Attachment[], fault?: Fault): void;
+  showUploads(uploads: Uploads): void;
+}
+
+export function createAttaching(host: Host): Attaching & { untilUploaded: () => Promise<void> } {
+  const { outbox } = host;
+  const shares = new Map<string, number>();
+  let lastUpload = Promise.resolve();
+
+  function report(id: string, share: number | undefined): void {
+    if (share === undefined) shares.delete(id);
+    else shares.set(id, share);
+    host.showUploads(Object.fromEntries(shares));
+  }
+
+  function upload(id: string, file: PickedFile): void {
+    report(id, 0);
+    lastUpload = lastUpload
+      .then(async () =>
+        outbox.attach(host.formId, id, await file.bytes(), (share) => report(id, share)),
+      )
+      // The server then misses this file on Submit, and the respondent is asked for it again.
+      .catch(() => undefined)
+      .then(() => report(id, undefined));
+  }
+
+  return {
+    attach(slot, field, picked) {
+      const files = [...host.filesAt(slot)];
+      let firstFault: Fault | undefined;
+      for (const file of picked) {
+        const fault = fileFault(file, files.length + 1, field);
+        firstFault ??= fault;
+        if (fault) continue;
+        const id = host.newId();
+        files.push({ id, name: file.name, size: file.size, type: file.type });
+        upload(id, file);
+      }
+      host.setFiles(slot, files, firstFault);
+    },
+    detach(slot, id) {
+      host.setFiles(
+        slot,
+        host.filesAt(slot).filter((file) => file.id !== id),
+      );
+      lastUpload.then(() => outbox.files.remove(id)).catch(() => undefined);
+    },
+    readFile: (id) => outbox.files.read(id).catch(() => undefined),
+    untilUploaded: () => lastUpload,
+  };
+}

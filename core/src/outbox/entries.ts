@@ -1,0 +1,38 @@
+import type { ErrorCode, Problem } from '../api/problems';
+import type { NewSubmission } from '../api/routes/respondents';
+
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+/** A submission with all that it needs to be sent. */
+export interface Parcel {
+  formId: string;
+  submission: NewSubmission;
+  fileIds: string[];
+}
+
+interface AnyEntry {
+  id: string;
+  formId: string;
+  /** Its turn among this device's entries. */
+  sequence: number;
+}
+
+export type Queued = AnyEntry & Parcel & { state: 'queued'; serverFaults?: number };
+
+export type OutboxEntry =
+  | Queued
+  | (AnyEntry & Parcel & { state: 'refused'; refusal: { code: ErrorCode; problems?: Problem[] } })
+  | (AnyEntry & { state: 'sent'; reference: string });
+
+export interface OutboxStore {
+  all(): Promise<OutboxEntry[]>;
+  put(entry: OutboxEntry): Promise<void>;
+  remove(id: string): Promise<void>;
+  /** A device keeps a submission's files until it has the reference. */
+  files: {
+    ids(): Promise<string[]>;
+    read(id: string): Promise<Bytes | undefined>;
+    write(id: string, bytes: Bytes): Promise<void>;
+    remove(id: string): Promise<void>;
+  };
+}

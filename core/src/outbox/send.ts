@@ -1,0 +1,46 @@
+import type { Api } from '../api/client';
+import { ApiError, hasCode, isRefusal } from '../api/problems';
+import type { OutboxEntry, OutboxStore, Parcel, Queued } from './entries';
+
+/** An entry that the server keeps failing on is set aside, so that it holds up no other. */
+const MOST_SERVER_FAULTS = 20;
+
+/** The server names the files that it lacks, whether they never went up or were swept since. */
+async function deliver(
+  api: Api,
+  files: OutboxStore['files'],
+  { formId: id, submission }: Parcel,
+): Promise<string> {
+  const post = async (): Promise<string> =>
+    (await api('POST /public/forms/{id}/submissions', { params: { id }, body: submission }))
+      .reference;
+  try {
+    return await post();
+  } catch (error) {
+    if (!hasCode(error, 'missing_files')) throw error;
+    for (const { key: fileId } of (error as ApiError).document.problems ?? []) {
+      const body = await files.read(fileId);
+      if (!body) throw error;
+      await api('PUT /public/forms/{id}/files/{fileId}', { params: { id, fileId }, body });
+    }
+    return post();
+  }
+}
+
+/** The entry as it stands after one attempt. */
+export async function send(
+  api: Api,
+  files: OutboxStore['files'],
+  entry: Queued,
+): Promise<OutboxEntry> {
+  const { id, formId, sequence } = entry;
+  try {
+    return { id, formId, sequence, state: 'sent', reference: await deliver(api, files, entry) };
+  } catch (error) {
+    if (!(error instanceof ApiError)) return entry;
+    const serverFaults = (entry.serverFaults ?? 0) + Number(error.code === 'internal_error');
+    const { code, problems } = error.document;
+    if (serverFaults < MOST_SERVER_FAULTS && !isRefusal(error)) return { ...entry, serverFaults };
+    return { ...entry, state: 'refused', refusal: { code, problems } };
+  }
+}

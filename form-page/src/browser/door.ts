@@ -1,0 +1,48 @@
+/** Signing in to a form that asks for it. The token lasts as long as the tab. */
+import { createApi, type Api } from '@intray/core/api/client';
+import { httpTransport } from '@intray/device/transport';
+import type { PageData } from '../page-data';
+import type { Door } from '../page/surroundings';
+import { tabStorage } from './tab-storage';
+
+const transport = httpTransport();
+const tokenKey = (formId: string): string => `intray token ${formId}`;
+
+/** Calls the public routes, each with the token that this tab has for its form. */
+export const api: Api = (name, ...input) => {
+  const formId = (input[0] as { params?: { id?: string } } | undefined)?.params?.id ?? '';
+  return createApi(transport, tabStorage.getItem(tokenKey(formId)) ?? undefined)(name, ...input);
+};
+
+export function createDoor(
+  id: string,
+  onEntered: (data: PageData) => void,
+): Door & { tryEarlierToken(): void } {
+  async function open(token: string): Promise<void> {
+    const request = { method: 'GET', headers: { authorization: `Bearer ${token}` } };
+    const data = (await (
+      await transport(`/f/${id}?lang=${document.documentElement.lang}`, request)
+    ).json()) as PageData;
+    if (data.form.signIn) return;
+    tabStorage.setItem(tokenKey(id), token);
+    onEntered(data);
+  }
+
+  return {
+    sendCode: (email, language) => api('POST /auth/code', { body: { email, language } }),
+    enter: async (email, code) =>
+      open(
+        (await api('POST /public/forms/{id}/sign-in', { params: { id }, body: { email, code } }))
+          .token,
+      ),
+    leave() {
+      tabStorage.removeItem(tokenKey(id));
+      location.reload();
+    },
+    tryEarlierToken() {
+      const token = tabStorage.getItem(tokenKey(id));
+      // If it fails, the sign-in is still there.
+      if (token) open(token).catch(() => undefined);
+    },
+  };
+}

@@ -1,0 +1,80 @@
+/** Who is filling in, for forms that ask. */
+import { ApiError } from '@intray/core/api/problems';
+import type { Respondent } from '@intray/core/api/routes/respondents';
+import type { Context } from '../platform/http/context';
+import { readSigned, sign } from '../platform/secret';
+import { callerWith } from '../sign-in/admit';
+import { redeemCode } from '../sign-in/codes';
+import type { LiveForm } from './live-form';
+
+/** A token from the form page opens that form and nothing else, since the computer may be shared. */
+interface Pass {
+  formId: string;
+  email: string;
+}
+
+const PURPOSE = 'respondent';
+
+export function needsSignIn({ settings }: LiveForm): 'email' | 'members' | undefined {
+  return settings.access === 'public' ? undefined : settings.access;
+}
+
+async function findMember(
+  { services }: Context,
+  orgId: string,
+  by: { email: string } | { id: string },
+): Promise<Respondent | undefined> {
+  const member = await services.database
+    .within(orgId)
+    .selectFrom('users')
+    .leftJoin('accounts', 'accounts.id', 'accountId')
+    .select(['name', 'email'])
+    .where((eb) => ('id' in by ? eb('users.id', '=', by.id) : eb('email', '=', by.email)))
+    .where('active', '=', true)
+    .executeTakeFirst();
+  return member && { name: member.name, email: member.email ?? '' };
+}
+
+async function admitted(
+  context: Context,
+  form: LiveForm,
+  email: string,
+): Promise<Respondent | undefined> {
+  return needsSignIn(form) === 'members' ? findMember(context, form.orgId, { email }) : { email };
+}
+
+/** The holder of a form's own token, or of a member's, if they may fill in the form. */
+export async function identify(
+  context: Context,
+  form: LiveForm,
+  authorization = '',
+): Promise<Respondent | undefined> {
+  const token = authorization.replace(/^Bearer /i, '');
+  if (!needsSignIn(form) || !token) return undefined;
+  const pass = await readSigned<Pass>(context.services.settings.SECRET, PURPOSE, token);
+  if (pass) return pass.formId === form.id ? admitted(context, form, pass.email) : undefined;
+  const caller = await callerWith(context, token);
+  return caller?.member && caller.orgId === form.orgId
+    ? findMember(context, form.orgId, caller.member)
+    : undefined;
+}
+
+export async function passFor(context: Context, form: LiveForm, email: string): Promise<string> {
+  if (!(await admitted(context, form, email))) throw new ApiError('forbidden');
+  return sign(
+    context.services.settings.SECRET,
+    PURPOSE,
+    { formId: form.id, email } satisfies Pass,
+    '12h',
+  );
+}
+
+export async function signInByCode(
+  context: Context,
+  form: LiveForm,
+  email: string,
+  code: string,
+): Promise<string> {
+  await redeemCode(context, email, code);
+  return passFor(context, form, email);
+}

@@ -1,0 +1,70 @@
+/** Files arrive ahead of their submission. One that no submission claims within a day is swept. */
+import type { Attachment } from '@intray/core/answers/answers';
+import { ApiError } from '@intray/core/api/problems';
+import { daysAfter } from '../platform/clock';
+import { inTransaction, type OrganisationContext } from '../platform/http/context';
+import { enqueue, type Task } from '../platform/jobs/tasks';
+
+export function uploadPath(orgId: string, id: string): string {
+  return `orgs/${orgId}/files/${id}`;
+}
+
+export const sweepTask: Task<{ id: string }> = {
+  name: 'sweep upload',
+  run: (outer, { id }) =>
+    inTransaction(outer, async ({ db, orgId, services }) => {
+      const swept = await db
+        .deleteFrom('uploads')
+        .where('id', '=', id)
+        .where('submissionId', 'is', null)
+        .returning('id')
+        .executeTakeFirst();
+      if (swept) await services.files.remove(uploadPath(orgId, id));
+    }),
+};
+
+/** An id that exists keeps its first content, so nobody can swap a file that was submitted. */
+export function storeUpload(
+  outer: OrganisationContext,
+  formId: string,
+  id: string,
+  content: Uint8Array,
+): Promise<void> {
+  return inTransaction(outer, async (context) => {
+    const { db, orgId, now, services } = context;
+    const isNew = await db
+      .insertInto('uploads')
+      .values({ orgId, id, formId, size: content.length })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (!isNew) return;
+    await services.files.write(uploadPath(orgId, id), content);
+    await enqueue(context, sweepTask, [{ payload: { id }, dueAt: daysAfter(now, 1) }]);
+  });
+}
+
+/** Refuses files that are not waiting here for this form, at the size that the answers give. */
+export async function missingUploads(
+  { db }: OrganisationContext,
+  formId: string,
+  files: Pick<Attachment, 'id' | 'size'>[],
+): Promise<ApiError | undefined> {
+  if (files.length === 0) return undefined;
+  const waiting = await db
+    .selectFrom('uploads')
+    .select(['id', 'size'])
+    .where(
+      'id',
+      'in',
+      files.map(({ id }) => id),
+    )
+    .where('formId', '=', formId)
+    .where('submissionId', 'is', null)
+    .execute();
+  const sizes = new Map(waiting.map(({ id, size }) => [id, size]));
+  const problems = files
+    .filter(({ id, size }) => sizes.get(id) !== size)
+    .map(({ id }) => ({ code: 'missing_file', key: id }));
+  return problems.length > 0 ? new ApiError('missing_files', { problems }) : undefined;
+}

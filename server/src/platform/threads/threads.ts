@@ -1,0 +1,44 @@
+/** Work that is heavy or not ours runs in worker threads, with a deadline and a cap on memory. */
+import { availableParallelism } from 'node:os';
+import { pathToFileURL } from 'node:url';
+import pLimit from 'p-limit';
+import { Piscina } from 'piscina';
+import type * as work from '../../thread';
+
+type Work = typeof work;
+
+export interface Threads {
+  run<Name extends keyof Work>(
+    name: Name,
+    input: Parameters<Work[Name]>[0],
+    seconds?: number,
+  ): ReturnType<Work[Name]>;
+  close(): Promise<void>;
+}
+
+export class DeadlineError extends Error {}
+
+export function workerThreads(script: string): Threads {
+  const maxThreads = Math.max(2, Math.min(4, availableParallelism() - 1));
+  const pool = new Piscina({
+    filename: pathToFileURL(script).href,
+    minThreads: 0,
+    maxThreads,
+    idleTimeout: 60_000,
+    execArgv: [],
+    resourceLimits: { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 32 },
+  });
+  const inTurn = pLimit(maxThreads);
+
+  // The deadline starts once a thread is free, so that waiting behind a runaway costs nothing.
+  function run(name: string, input: unknown, seconds = 30): Promise<unknown> {
+    return inTurn(() => {
+      const signal = AbortSignal.timeout(seconds * 1000);
+      return pool.run(input, { name, signal }).catch((error: unknown) => {
+        throw signal.aborted ? new DeadlineError(`It took longer than ${seconds} seconds`) : error;
+      });
+    });
+  }
+
+  return { run: run as Threads['run'], close: () => pool.destroy() };
+}
