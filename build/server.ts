@@ -7,6 +7,9 @@ const UNBUNDLED = [
   'graphile-worker',
   'pg',
   'piscina',
+  'quickjs-emscripten',
+  'mysql2',
+  'undici',
   'read-excel-file',
   'write-excel-file',
 ];

@@ -27,6 +27,9 @@ export const limits = {
   states: 100,
   triggers: 200,
   actions: 20,
+  /** Status changes that one event may set off. */
+  automaticChanges: 20,
+  delayMinutes: 10 * 366 * 24 * 60,
   /** The characters of one submission that patterns are matched against. */
   patternedText: 50_000,
   /** Matching takes time in proportion to this times the text's length. */

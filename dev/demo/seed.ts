@@ -27,7 +27,7 @@ export async function seedDemoOnce(real: Services): Promise<void> {
     SUBMITS_PER_MINUTE: 10_000,
     MAILS_PER_DAY: 10_000,
   } as const;
-  const services = { ...real, settings, clock, mailer: smtpMailer(mail.url) };
+  const services = { ...real, settings, clock, mailer: smtpMailer({ url: mail.url }) };
   const server = await createServer(services);
   await buildDemoOffice({ transport: injecting(server), mail }, clock);
   await drainJobs(services);

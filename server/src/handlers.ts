@@ -2,11 +2,13 @@ import type { Routes } from '@intray/core/api/routes';
 import { respondentHandlers } from './filling/handlers';
 import { formHandlers } from './forms/handlers';
 import { inboxHandlers } from './inboxes/handlers';
+import { integrationHandlers } from './integrations/handlers';
 import { organisationHandlers } from './organisations/handlers';
 import { peopleHandlers } from './people/handlers';
 import type { Handlers } from './platform/http/context';
 import { signInHandlers } from './sign-in/handlers';
 import { submissionHandlers } from './submissions/handlers';
+import { workflowHandlers } from './workflow/handlers';
 
 /** A route without a handler does not compile. */
 export const handlers: Handlers<Routes> = {
@@ -14,6 +16,8 @@ export const handlers: Handlers<Routes> = {
   ...organisationHandlers,
   ...peopleHandlers,
   ...formHandlers,
+  ...workflowHandlers,
+  ...integrationHandlers,
   ...respondentHandlers,
   ...inboxHandlers,
   ...submissionHandlers,

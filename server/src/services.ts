@@ -6,6 +6,7 @@ import { folderStorage, type FileStorage } from './platform/files/storage';
 import { builtSite } from './platform/http/built-site';
 import { createLog, type Log } from './platform/log';
 import { smtpMailer, type Mailer } from './platform/mail/mailer';
+import { createGuard, systemResolver, type Guard } from './platform/outbound/guard';
 import type { Settings } from './platform/settings';
 import { workerThreads, type Threads } from './platform/threads/threads';
 
@@ -20,13 +21,16 @@ export interface Services {
   /** Serves the management site at every address that nothing else answers. */
   site: FastifyPluginAsync;
   files: FileStorage;
+  guard: Guard;
   threads: Threads;
+  /** Plug-ins have threads of their own, so that one that hangs holds up no document. */
+  sandbox: Threads;
   /** The folder that holds the bundles of the server, the site and the form page. */
   bundles: string;
 }
 
-export async function closeServices({ database, threads }: Services): Promise<void> {
-  await Promise.all([database.close(), threads.close()]);
+export async function closeServices({ database, threads, sandbox }: Services): Promise<void> {
+  await Promise.all([database.close(), threads.close(), sandbox.close()]);
 }
 
 export async function realServices(
@@ -36,12 +40,14 @@ export async function realServices(
   return {
     settings,
     database: await openDatabase(settings.DATABASE_URL),
-    mailer: smtpMailer(settings.SMTP_URL),
+    mailer: smtpMailer({ url: settings.SMTP_URL }),
     clock: systemClock,
     log: createLog(settings.LOG_LEVEL),
     site: builtSite(join(bundles, 'site')),
     files: folderStorage(settings.FILES_DIR),
     threads: workerThreads(join(bundles, 'server/thread.js')),
+    sandbox: workerThreads(join(bundles, 'server/thread.js')),
+    guard: createGuard(settings.ALLOWED_HOSTS, systemResolver),
     bundles,
   };
 }

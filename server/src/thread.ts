@@ -1,5 +1,11 @@
 /** What worker threads can do. Each loads its libraries on first use. */
 
+import type { SandboxReply, SandboxRequest } from './integrations/sandbox';
+
+export async function runPlugin(request: SandboxRequest): Promise<SandboxReply> {
+  return (await import('./integrations/sandbox')).runInSandbox(request);
+}
+
 export async function writeTextSheet(rows: string[][]): Promise<Uint8Array> {
   return (await import('./forms/text-sheets')).write(rows);
 }

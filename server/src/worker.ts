@@ -2,8 +2,10 @@ import { sweepTask } from './filling/uploads';
 import { invitationTask } from './people/invitations';
 import { runDueTasks, runTasks, type Worker } from './platform/jobs/runner';
 import type { Services } from './services';
+import { alertTask } from './workflow/alert';
+import { callTask, timerTask } from './workflow/tasks';
 
-const tasks = [invitationTask, sweepTask];
+const tasks = [invitationTask, sweepTask, timerTask, callTask, alertTask];
 
 /** Runs jobs as they fall due, until it is stopped. */
 export function startWorker(services: Services): Promise<Worker> {

@@ -40,6 +40,7 @@ export interface ServerOptions {
 export const COMMON_SETTINGS = {
   SECRET: 'only for testing, so not a secret at all',
   EDITION: 'hosted',
+  ALLOWED_HOSTS: '127.0.0.1, ::1',
   OPERATOR_EMAIL: 'operator@example.org',
   SUBMITS_PER_MINUTE: '100000000',
   LOG_LEVEL: 'error',

@@ -17,6 +17,8 @@ export const auditActions = {
     'roleDeleted',
     'inboxSaved',
     'inboxDeleted',
+    'integrationSaved',
+    'integrationDeleted',
     'tokenCreated',
     'tokenRevoked',
   ],

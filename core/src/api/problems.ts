@@ -25,6 +25,8 @@ const catalogue = {
   form_full: { status: 403, title: 'The form has as many submissions as it takes' },
   missing_files: { status: 422, title: 'Upload these files first' },
   not_a_logo: { status: 422, title: 'A logo must be a PNG or JPEG picture' },
+  faulty_file: { status: 422, title: 'The file has a fault' },
+  connection_failed: { status: 422, title: 'The other system could not be reached' },
   unreadable_file: { status: 422, title: 'The file cannot be read' },
   version_retired: { status: 410, title: 'This version of the form no longer takes submissions' },
   too_large: { status: 413, title: 'The request is too large' },

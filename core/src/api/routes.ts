@@ -2,17 +2,21 @@
 import type { z } from 'zod';
 import { formRoutes } from './routes/forms';
 import { inboxRoutes } from './routes/inboxes';
+import { integrationRoutes } from './routes/integrations';
 import { organisationRoutes } from './routes/organisations';
 import { peopleRoutes } from './routes/people';
 import { respondentRoutes } from './routes/respondents';
 import { signInRoutes } from './routes/sign-in';
 import { submissionRoutes } from './routes/submissions';
+import { workflowRoutes } from './routes/workflows';
 
 export const routes = {
   ...signInRoutes,
   ...organisationRoutes,
   ...peopleRoutes,
   ...formRoutes,
+  ...workflowRoutes,
+  ...integrationRoutes,
   ...respondentRoutes,
   ...inboxRoutes,
   ...submissionRoutes,

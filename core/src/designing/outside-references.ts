@@ -1,6 +1,7 @@
 /** What a form names of its organisation. A form file carries the names, so that another can map them. */
 import type { DesignChoices } from '../api/routes/forms';
 import type { FormFile } from '../forms/form-file';
+import { referencesOfAction } from '../workflow/action-types';
 import type { Workflow } from '../workflow/schema';
 
 export interface OutsideReference {
@@ -9,9 +10,10 @@ export interface OutsideReference {
 }
 
 export function referencesIn(workflow: Workflow | undefined): OutsideReference[] {
-  return (workflow?.triggers ?? []).flatMap(({ allowedRoleIds = [] }) =>
-    allowedRoleIds.map((id) => ({ kind: 'roles', id })),
-  );
+  return (workflow?.triggers ?? []).flatMap(({ allowedRoleIds = [], actions }) => [
+    ...allowedRoleIds.map((id) => ({ kind: 'roles', id }) as const),
+    ...actions.flatMap(referencesOfAction).filter(({ id }) => id),
+  ]);
 }
 
 function referencesOf({ inboxId, workflow }: FormFile): OutsideReference[] {
@@ -51,7 +53,7 @@ export function unknownReferences(
 export function withMappedIds(file: FormFile, ids: Record<string, string | undefined>): FormFile {
   const mapped = (id: string): string => ids[id] ?? id;
   return JSON.parse(JSON.stringify({ ...file, names: undefined }), (name, value: unknown) => {
-    if (name.endsWith('Ids')) return (value as string[]).map(mapped);
+    if (name.endsWith('Ids')) return Array.isArray(value) ? (value as string[]).map(mapped) : value;
     return name.endsWith('Id') && typeof value === 'string' ? mapped(value) : value;
   }) as FormFile;
 }

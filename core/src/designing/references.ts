@@ -6,7 +6,18 @@ import type { Design } from '../forms/form-file';
 import type { DateLimit, Field } from '../forms/schema';
 import { FIELD_NAME, keysInFormula } from '../formulas/formula';
 import type { Subject } from '../publishing/problems';
+import { templatesOf } from '../workflow/action-types';
+import type { Action } from '../workflow/schema';
 import { mapFields, mapKeepingIdentity, mapPages } from './tree';
+
+const TAG = /\{\{.*?\}\}|\{%.*?%\}/g;
+/** A field in a placeholder: `values.amount`, or `row.price` in a loop. */
+const NAMED_KEY = /\b(values\.|row\.)(\w+)/g;
+
+function keysQuotedBy(actions: Action[]): string[] {
+  const tags = actions.flatMap(templatesOf).join().match(TAG) ?? [];
+  return [...tags.join().matchAll(NAMED_KEY)].map(([, , key = '']) => key);
+}
 
 function mapAllClauses(design: Design, change: (clause: Clause) => Clause): Design {
   function at<Name extends string, Owner extends Partial<Record<Name, Condition>>>(
@@ -37,7 +48,14 @@ export function followKey(design: Design, from: string, to: string): Design {
       formula: field.formula.replace(FIELD_NAME, (key) => (key === from ? to : key)),
     };
   });
-  return mapAllClauses({ ...design, definition }, (clause) =>
+  const triggers = mapKeepingIdentity(design.workflow.triggers, (trigger) => {
+    const json = JSON.stringify(trigger.actions);
+    const followed = json.replace(TAG, (tag) =>
+      tag.replace(NAMED_KEY, (whole, owner: string, key) => (key === from ? owner + to : whole)),
+    );
+    return followed === json ? trigger : { ...trigger, actions: JSON.parse(followed) as Action[] };
+  });
+  return mapAllClauses({ definition, workflow: { ...design.workflow, triggers } }, (clause) =>
     clause.fieldKey === from ? { ...clause, fieldKey: to } : clause,
   );
 }
@@ -113,7 +131,9 @@ export function usesOf({ definition, workflow }: Design, fields: Field[]): Subje
       .filter(({ field }) => !leaving.has(field.key) && readsOne(keysReadBy(field)))
       .map(({ field }): Subject => ({ at: 'field', key: field.key })),
     ...workflow.triggers
-      .filter((trigger) => readsOne(keysIn(trigger.condition)))
+      .filter((trigger) =>
+        readsOne([...keysIn(trigger.condition), ...keysQuotedBy(trigger.actions)]),
+      )
       .map(({ id }): Subject => ({ at: 'trigger', key: id })),
   ];
 }

@@ -1,20 +1,98 @@
 import type { DesignChoices } from '../api/routes/forms';
+import { clausesOf } from '../conditions/clauses';
 import type { Design } from '../forms/form-file';
 import { isWritten } from '../languages/text';
+import {
+  integrationKindFor,
+  isComplete,
+  referencesOfAction,
+  templatesOf,
+} from '../workflow/action-types';
+import { templateFaults } from '../workflow/placeholders';
+import type { Action, Trigger, Workflow } from '../workflow/schema';
+import { findState } from '../workflow/states';
 import { checkCondition } from './check-condition';
-import { duplicatesIn, problemsAt, type Finding, type PublishProblem } from './problems';
+import { actionKey, duplicatesIn, problemsAt, type Finding, type PublishProblem } from './problems';
 
-export function checkWorkflow(
-  { definition, workflow: { states, triggers } }: Design,
+function checkState(workflow: Workflow, key: string | undefined): Finding {
+  return key !== undefined && !findState(workflow, key) && 'unknown_state';
+}
+
+/** The rules that, whatever the answers, would keep changing the status for ever. */
+function loopingTriggers({ states, triggers }: Workflow): Set<Trigger> {
+  const automatic = triggers.filter(
+    ({ kind, condition }) => kind === 'statusChange' && clausesOf(condition).length === 0,
+  );
+  const looping = new Set<Trigger>();
+  const visits = new Map<string, 'under way' | 'done'>();
+
+  function follow(from: string, to: string): void {
+    visits.set(`${from} ${to}`, 'under way');
+    for (const trigger of automatic.filter(
+      ({ fromState = from, toState = to }) => fromState === from && toState === to,
+    )) {
+      let status = to;
+      for (const { type, params } of trigger.actions) {
+        if (type !== 'setStatus' || params.state === status) continue;
+        const visit = visits.get(`${status} ${params.state}`);
+        if (visit === 'under way') looping.add(trigger);
+        if (!visit) follow(status, params.state);
+        status = params.state;
+      }
+    }
+    visits.set(`${from} ${to}`, 'done');
+  }
+
+  for (const from of states)
+    for (const to of states)
+      if (from !== to && !visits.has(`${from.key} ${to.key}`)) follow(from.key, to.key);
+  return looping;
+}
+
+function checkAction(
+  action: Action,
+  key: string,
+  design: Design,
   choices: DesignChoices,
 ): PublishProblem[] {
-  const roleIds = choices.roles.map(({ id }) => id);
+  const { type, params } = action;
+  const integration = choices.integrations.find(
+    ({ id }) => 'integrationId' in params && id === params.integrationId,
+  );
+  const functions = choices.integrations.flatMap(({ plugin }) => plugin?.functions ?? []);
+  const faults = new Set(
+    templatesOf(action).flatMap((template) => templateFaults(template, design, functions)),
+  );
+  return [
+    ...problemsAt('action', key, [
+      type === 'setStatus' && checkState(design.workflow, params.state),
+      ...referencesOfAction(action).map(
+        ({ kind, id }) =>
+          !choices[kind].some((choice) => choice.id === id) && (`missing_${kind}` as const),
+      ),
+      integration && integration.kind !== integrationKindFor(action) && 'missing_integrations',
+      type === 'plugin' &&
+        integration &&
+        !integration.plugin?.actions.some(({ name }) => name === params.action) &&
+        'incomplete',
+      !isComplete(action, design.definition.defaultLanguage) && 'incomplete',
+    ]),
+    ...[...faults].map((message): PublishProblem => ({
+      at: 'action',
+      key,
+      code: 'placeholder',
+      message,
+    })),
+  ];
+}
+
+export function checkWorkflow(design: Design, choices: DesignChoices): PublishProblem[] {
+  const { definition, workflow } = design;
+  const { states, triggers } = workflow;
   const language = definition.defaultLanguage;
-  const stateKeys = states.map(({ key }) => key);
-  const repeatedStates = duplicatesIn(stateKeys);
+  const repeatedStates = duplicatesIn(states.map(({ key }) => key));
   const repeatedTriggers = duplicatesIn(triggers.map(({ id }) => id));
-  const checkState = (key: string | undefined): Finding =>
-    key !== undefined && !stateKeys.includes(key) && 'unknown_state';
+  const looping = loopingTriggers(workflow);
 
   return [
     ...problemsAt('workflow', '', [
@@ -26,15 +104,23 @@ export function checkWorkflow(
         !isWritten(label, language) && 'missing_label',
       ]),
     ),
-    ...triggers.flatMap((trigger) =>
-      problemsAt('trigger', trigger.id, [
+    ...triggers.flatMap((trigger) => [
+      ...problemsAt('trigger', trigger.id, [
         repeatedTriggers.has(trigger.id) && 'duplicate_key',
         trigger.kind === 'manual' && !isWritten(trigger.label, language) && 'missing_label',
-        checkState(trigger.fromState),
-        trigger.allowedRoleIds?.some((id) => !roleIds.includes(id)) && 'unknown_role',
+        trigger.kind === 'timer' &&
+          !(trigger.fromState && (trigger.delayMinutes ?? 0) >= 1) &&
+          'incomplete',
+        checkState(workflow, trigger.fromState),
+        checkState(workflow, trigger.toState),
+        trigger.allowedRoleIds?.some((id) => !choices.roles.some((role) => role.id === id)) &&
+          'missing_roles',
         ...checkCondition(trigger.condition, definition),
-        ...trigger.actions.map(({ params }) => checkState(params.state)),
+        looping.has(trigger) && 'endless_loop',
       ]),
-    ),
+      ...trigger.actions.flatMap((action, index) =>
+        checkAction(action, actionKey(trigger.id, index), design, choices),
+      ),
+    ]),
   ];
 }

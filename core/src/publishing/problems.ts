@@ -1,4 +1,5 @@
 import type { PatternFault } from '../answers/patterns';
+import type { DesignChoices } from '../api/routes/forms';
 import type { FormulaFault } from './check-formula';
 
 export type ConditionFault =
@@ -25,17 +26,29 @@ export type PublishCode =
   | 'duplicate_option'
   | 'initial_state'
   | 'unknown_state'
-  | 'unknown_role';
+  | `missing_${keyof DesignChoices}`
+  | 'incomplete'
+  | 'placeholder'
+  | 'endless_loop';
 
 /** The part of a form that a problem is about. The form and its workflow have no key. */
 export interface Subject {
-  at: 'form' | 'page' | 'field' | 'workflow' | 'state' | 'trigger';
+  at: 'form' | 'page' | 'field' | 'workflow' | 'state' | 'trigger' | 'action';
   key: string;
 }
 
 export interface PublishProblem extends Subject {
   code: PublishCode;
   limit?: number;
+  message?: string;
+}
+
+export function actionKey(triggerId: string, index: number): string {
+  return `${triggerId}:${index}`;
+}
+
+export function parseActionKey(key: string): [triggerId: string, index: number] {
+  return [key.replace(/:\d+$/, ''), Number(key.replace(/^[^]*:/, ''))];
 }
 
 /** The outcome of one check: a code if it failed. */

@@ -17,6 +17,8 @@ export type PhraseKind =
   | 'option'
   | 'status'
   | 'button'
+  | 'subject'
+  | 'body'
   | 'builtIn';
 
 export interface Phrase {
@@ -72,9 +74,22 @@ export function phrasesOf({ definition, workflow }: Design): Phrase[] {
     ...workflow.states.flatMap(({ key, label }, index) =>
       phrase('status', [key], label, ['workflow', 'states', index, 'label']),
     ),
-    ...workflow.triggers.flatMap(({ id, label }, index) =>
-      phrase('button', [id], label, ['workflow', 'triggers', index, 'label']),
-    ),
+    ...workflow.triggers.flatMap(({ id, label, actions }, index) => [
+      ...phrase('button', [id], label, ['workflow', 'triggers', index, 'label']),
+      ...actions.flatMap(({ params }, position) =>
+        (['subject', 'body'] as const).flatMap((kind) =>
+          phrase(kind, [id, String(position + 1)], 'body' in params ? params[kind] : undefined, [
+            'workflow',
+            'triggers',
+            index,
+            'actions',
+            position,
+            'params',
+            kind,
+          ]),
+        ),
+      ),
+    ]),
     ...builtIns,
   ];
 }

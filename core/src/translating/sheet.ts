@@ -51,7 +51,7 @@ export function sheetFromCsv(text: string): string[][] {
 /** What a sheet would change; an empty cell changes nothing. Without a header row there is no reading. */
 export function readSheet(design: Design, rows: string[][]): SheetReading | undefined {
   const start = rows.findIndex(isHeader);
-  const header = rows[start]?.map((cell) => cell.trim());
+  const header = rows[start]?.map((cell) => cell.normalize('NFKC').trim());
   if (!header) return undefined;
 
   const idColumn = header.findIndex((cell) => cell.toLowerCase() === 'id');

@@ -1,79 +1,106 @@
 /** The workflow as one pure function. The server stores the item and carries out the effects. */
-import type { Answers } from '../answers/answers';
-import { holds } from '../conditions/holds';
 import type { Design } from '../forms/form-file';
-import type { HistoryEvent, Trigger } from './schema';
-import { initialState } from './states';
+import { pendingRuns } from './buttons';
+import { hasFailed, type Item, type Outcome, type WorkflowEvent } from './item';
+import { Turn } from './turn';
 
-export interface Item {
-  status: string;
-  assigneeId: string | null;
-  values: Answers;
+const RETRY_MINUTES = [1, 5, 15];
+
+type EventOf<Kind> = Extract<WorkflowEvent, { kind: Kind }>;
+
+/** An attempt can be reported twice, as after a crash. Only the first report counts. */
+function takeOutcome(turn: Turn, { result, ...attempt }: EventOf<'outcome'>): void {
+  const run = turn.progress.runs.find(({ id }) => id === attempt.run);
+  const call = run?.calls.find(
+    (open) => open.action === attempt.action && open.attempt === attempt.attempt && !open.hasFailed,
+  );
+  const action = run && turn.actionsOf(run)[attempt.action];
+  if (!run || !call || !action) return;
+
+  const ok = result.failure === undefined;
+  const retryInMinutes = ok ? undefined : RETRY_MINUTES[call.retriesUsed++];
+  const { triggerId } = run;
+  turn.record({
+    ...result,
+    event: 'called',
+    triggerId,
+    action: call.action,
+    type: action.type,
+    ok,
+    retryInMinutes,
+  });
+  Object.assign(turn.progress.kept, result.kept);
+  if (ok) run.calls = run.calls.filter((open) => open !== call);
+  else if (retryInMinutes) turn.attempt(run, call, retryInMinutes);
+  else call.hasFailed = true;
+  if (call.hasFailed) turn.effects.push({ kind: 'alert' });
+
+  if (run.waitingFor !== call.action) return;
+  turn.changes = run.changes;
+  if (ok || !action.stopOnError) turn.proceed(run);
+  else if (call.hasFailed && run.next < turn.actionsOf(run).length)
+    turn.record({ event: 'restSkipped', triggerId });
 }
 
-export type WorkflowEvent =
-  | { kind: 'submit'; version: number }
-  | { kind: 'assign'; assigneeId: string | null; actorId: string }
-  | { kind: 'press'; triggerId: string; actorId: string };
-
-export interface Effect {
-  kind: 'record';
-  event: HistoryEvent;
-  actorId: string | null;
-}
-
-export interface Outcome {
-  item: Item;
-  effects: Effect[];
-}
-
-function record(outcome: Outcome, event: HistoryEvent, actorId: string | null): Outcome {
-  return { ...outcome, effects: [...outcome.effects, { kind: 'record', event, actorId }] };
-}
-
-function fire(start: Outcome, trigger: Trigger, actorId: string | null): Outcome {
-  return trigger.actions.reduce((outcome, action) => {
-    const from = outcome.item.status;
-    const to = action.params.state;
-    if (from === to) return outcome;
-    const moved = { ...outcome, item: { ...outcome.item, status: to } };
-    return record(moved, { event: 'statusChanged', triggerId: trigger.id, from, to }, actorId);
-  }, start);
-}
-
-export function newItem({ workflow }: Design, values: Answers): Item {
-  return { status: initialState(workflow).key, assigneeId: null, values };
-}
-
-export function advance(
-  { definition, workflow }: Design,
-  item: Item,
-  event: WorkflowEvent,
-): Outcome {
-  const start: Outcome = { item, effects: [] };
-  const scope = { definition, values: item.values };
-
-  if (event.kind === 'submit') {
-    return workflow.triggers
-      .filter((trigger) => trigger.kind === 'submit' && holds(trigger.condition, scope))
-      .reduce(
-        (outcome, trigger) => fire(outcome, trigger, null),
-        record(start, { event: 'submitted', version: event.version }, null),
-      );
+function takeTimer(turn: Turn, { triggerId, visit }: EventOf<'timer'>): void {
+  const { progress } = turn;
+  if (visit !== progress.visit || progress.firedTimers.includes(triggerId)) return;
+  for (const timer of turn.matching(({ id }) => id === triggerId)) {
+    progress.firedTimers.push(triggerId);
+    turn.record({ event: 'timerFired', triggerId });
+    turn.fire(timer);
   }
+}
 
-  if (event.kind === 'assign') {
-    const { assigneeId, actorId } = event;
-    if (assigneeId === item.assigneeId) return start;
-    return record(
-      { ...start, item: { ...item, assigneeId } },
-      { event: assigneeId ? 'claimed' : 'released' },
-      actorId,
-    );
+/** Tries the failed calls again from the start of their schedule, or gives them up. */
+function clearFailures(turn: Turn, retries: boolean, actorId: string): void {
+  if (!hasFailed(turn.progress)) return;
+  turn.record({ event: retries ? 'retried' : 'dismissed' }, actorId);
+  turn.progress.wasLooping = undefined;
+  for (const run of turn.progress.runs) {
+    const failed = run.calls.filter((call) => call.hasFailed);
+    if (!retries) run.calls = run.calls.filter((call) => !call.hasFailed);
+    for (const call of retries ? failed : [])
+      turn.attempt(run, Object.assign(call, { hasFailed: false, retriesUsed: 0 }));
   }
+}
 
-  const { triggerId, actorId } = event;
-  const button = workflow.triggers.find(({ id }) => id === triggerId);
-  if (!button) return start;
-  return fire(record(start, { event: 'buttonPressed', triggerId }, actorId), button, actorId);
+function take(turn: Turn, design: Design, event: WorkflowEvent): void {
+  switch (event.kind) {
+    case 'submit':
+      turn.record({ event: 'submitted', version: event.version });
+      return turn
+        .matching(({ kind }) => kind === 'submit')
+        .forEach((trigger) => turn.fire(trigger));
+    case 'press': {
+      const { triggerId, actorId, comment } = event;
+      turn.record({ event: 'buttonPressed', triggerId, comment }, actorId);
+      return design.workflow.triggers
+        .filter(({ id }) => id === triggerId)
+        .forEach((button) => turn.fire(button, { actorId, comment }));
+    }
+    case 'timer':
+      return takeTimer(turn, event);
+    case 'outcome':
+      return takeOutcome(turn, event);
+    case 'assign':
+      return turn.assign(event.assigneeId, event.actorId);
+    case 'move':
+      return turn.move(event.inboxId, event.actorId);
+    case 'retry':
+    case 'dismiss':
+      return clearFailures(turn, event.kind === 'retry', event.actorId);
+    case 'cancel':
+      for (const run of pendingRuns(design.workflow, turn.progress)) {
+        turn.record({ event: 'cancelled', triggerId: run.triggerId }, event.actorId);
+        run.calls = run.calls.filter((call) => call.hasFailed);
+        turn.stop(run);
+      }
+  }
+}
+
+export function advance(design: Design, item: Item, event: WorkflowEvent): Outcome {
+  const turn = new Turn(design, item, event.kind === 'submit');
+  take(turn, design, event);
+  return turn.finish();
 }

@@ -1,32 +1,72 @@
 import { z } from 'zod';
 import { condition } from '../conditions/schema';
 import { key } from '../forms/schema';
-import { storableString, text } from '../languages/schema';
+import { storableString as string, text } from '../languages/schema';
 import { limits } from '../limits';
 
 const state = z.strictObject({
   key,
   label: text,
-  colour: storableString,
+  colour: string,
   isInitial: z.boolean().optional(),
   isFinal: z.boolean().optional(),
 });
 
-const anyAction = z.strictObject({ stopOnError: z.boolean().optional() });
+const template = string.max(limits.wordingLength);
 
-const action = z.discriminatedUnion('type', [
-  anyAction.extend({ type: z.literal('setStatus'), params: z.strictObject({ state: key }) }),
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- zod infers it
+function actionOf<Type extends string, Params extends z.ZodRawShape>(type: Type, params: Params) {
+  return z.strictObject({
+    type: z.literal(type),
+    params: z.strictObject(params),
+    stopOnError: z.boolean().optional(),
+  });
+}
+
+export const action = z.discriminatedUnion('type', [
+  actionOf('setStatus', { state: string }),
+  actionOf('inbox', { inboxId: string }),
+  actionOf('assign', { userId: string.optional() }),
+  actionOf('email', {
+    to: template,
+    groupIds: z.array(string).optional(),
+    toAssignee: z.boolean().optional(),
+    replyTo: template.optional(),
+    subject: text,
+    body: text,
+    attachFiles: z.boolean().optional(),
+  }),
+  actionOf('webService', {
+    integrationId: string,
+    method: z.enum(['POST', 'PUT', 'PATCH', 'GET', 'DELETE']),
+    path: template,
+    headers: template.optional(),
+    format: z.enum(['json', 'xml', 'form', 'multipart', 'template']),
+    contentType: z
+      .enum(['application/json', 'text/xml', 'application/soap+xml', 'text/plain'])
+      .optional(),
+    template: template.optional(),
+    keep: z.strictObject({ name: string, from: string }).optional(),
+  }),
+  actionOf('dbWrite', {
+    integrationId: string,
+    table: string,
+    columns: z.record(string, template),
+  }),
+  actionOf('plugin', { integrationId: string, action: string, values: z.record(string, template) }),
 ]);
 
-export const triggerId = storableString.min(1).max(64);
+export const triggerId = string.min(1).max(64);
 
 const trigger = z.strictObject({
   id: triggerId,
-  kind: z.enum(['submit', 'manual']),
+  kind: z.enum(['submit', 'statusChange', 'timer', 'manual']),
   label: text.optional(),
   fromState: key.optional(),
+  toState: key.optional(),
+  delayMinutes: z.number().min(0).max(limits.delayMinutes).optional(),
   condition: condition.optional(),
-  allowedRoleIds: z.array(storableString).optional(),
+  allowedRoleIds: z.array(string).optional(),
   actions: z.array(action).max(limits.actions),
 });
 
@@ -37,17 +77,11 @@ export const workflow = z
   })
   .meta({ id: 'Workflow' });
 
-/** What happened to an item, as data. It is worded when shown, in the reader's language. */
-export const historyEvent = z.discriminatedUnion('event', [
-  z.object({ event: z.literal('submitted'), version: z.int() }),
-  z.object({ event: z.literal('claimed') }),
-  z.object({ event: z.literal('released') }),
-  z.object({ event: z.literal('buttonPressed'), triggerId }),
-  z.object({ event: z.literal('statusChanged'), triggerId, from: key, to: key }),
-]);
-
 export type State = z.infer<typeof state>;
 export type Action = z.infer<typeof action>;
+export type ActionOf<Type extends Action['type']> = Extract<Action, { type: Type }>;
+export type Params<Type extends Action['type']> = ActionOf<Type>['params'];
+/** An action that leaves the database, and so is carried out later and can fail. */
+export type Call = Exclude<Action, ActionOf<'setStatus' | 'inbox' | 'assign'>>;
 export type Trigger = z.infer<typeof trigger>;
 export type Workflow = z.infer<typeof workflow>;
-export type HistoryEvent = z.infer<typeof historyEvent>;

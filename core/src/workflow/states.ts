@@ -4,10 +4,9 @@ export function findState(workflow: Workflow, key: string): State | undefined {
   return workflow.states.find((state) => state.key === key);
 }
 
-export function initialState(workflow: Workflow): State {
-  const state = workflow.states.find(({ isInitial }) => isInitial);
-  if (!state) throw new Error('A published workflow has an initial state');
-  return state;
+/** Only a draft can be without one. */
+export function initialStatus(workflow: Workflow): string {
+  return workflow.states.find(({ isInitial }) => isInitial)?.key ?? '';
 }
 
 export function isFinal(workflow: Workflow, key: string): boolean {

@@ -8,10 +8,12 @@ import { dayIn } from '@intray/core/calendar/time-zones';
 import { formLanguage } from '@intray/core/forms/form-language';
 import { searchWords } from '@intray/core/inboxes/search-words';
 import { limits } from '@intray/core/limits';
-import { advance, newItem } from '@intray/core/workflow/advance';
-import { isFinal } from '@intray/core/workflow/states';
+import { advance } from '@intray/core/workflow/advance';
+import { newItem } from '@intray/core/workflow/item';
 import { designOf } from '../forms/versions';
 import type { OrganisationContext } from '../platform/http/context';
+import { withReadingAssignee } from '../workflow/apply';
+import { consequencesOf } from '../workflow/effects';
 import { whyClosed, type LiveForm } from './live-form';
 import { identify, needsSignIn } from './respondents';
 import type { Examined } from './store';
@@ -25,7 +27,7 @@ export interface Received extends NewSubmission {
 export async function examine(
   context: OrganisationContext,
   form: LiveForm,
-  { version, language, values: given, filledOn, authorization }: Received,
+  { id, version, language, values: given, filledOn, authorization }: Received,
 ): Promise<Examined | ApiError> {
   if (version < 1 || version > form.version) {
     return new ApiError('not_found', { detail: `The form has no version ${version}.` });
@@ -37,7 +39,7 @@ export async function examine(
   if (needsSignIn(form) && !respondent) return new ApiError('not_signed_in');
 
   const design = await designOf(context, form.id, version);
-  const { definition, workflow } = design;
+  const { definition } = design;
   const today = respondentsToday(filledOn, dayIn(form.organisation.timeZone, context.now));
   let room: number = limits.patternedText;
   const { values, problems } = checkAnswers(definition, given, {
@@ -54,16 +56,19 @@ export async function examine(
   const missing = await missingUploads(context, form.id, files);
   if (missing) return missing;
 
-  const { item, effects } = advance(design, newItem(design, values), { kind: 'submit', version });
+  const item = newItem(design, values, form.inboxId);
+  const outcome = await withReadingAssignee(
+    context,
+    { ...item, design },
+    advance(design, item, { kind: 'submit', version }),
+  );
   return {
     version,
     language: formLanguage(definition, [language]),
     answers: values,
     respondent,
-    fileIds: [...new Set(files.map(({ id }) => id))],
+    fileIds: [...new Set(files.map((file) => file.id))],
     searchText: searchWords({ definition, values }).join(' '),
-    status: item.status,
-    isClosed: isFinal(workflow, item.status),
-    events: effects.map(({ event }) => event),
+    ...consequencesOf(context, design, id, outcome),
   };
 }

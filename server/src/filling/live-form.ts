@@ -3,7 +3,7 @@ import type { PublicForm } from '@intray/core/api/routes/respondents';
 import type { FormSettings } from '@intray/core/forms/form-file';
 import { planOf } from '../organisations/editions';
 import { daysAfter } from '../platform/clock';
-import type { Statement } from '../platform/database/database';
+import { prepared, type Statement } from '../platform/database/database';
 import type { Context } from '../platform/http/context';
 
 export interface Receipt {
@@ -72,6 +72,6 @@ export async function findLiveForm(
   submissionIds: string[] = [],
 ): Promise<LiveForm | undefined> {
   const values = [formId, daysAfter(now, -QUEUE_DAYS), submissionIds];
-  const [form] = await services.database.run<LiveForm>(liveForm, values);
+  const [form] = await prepared<LiveForm>(services.database.acrossOrganisations, liveForm, values);
   return form;
 }

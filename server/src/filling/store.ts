@@ -1,21 +1,18 @@
 import type { Answers } from '@intray/core/answers/answers';
 import type { Respondent } from '@intray/core/api/routes/respondents';
 import { dayIn } from '@intray/core/calendar/time-zones';
-import type { HistoryEvent } from '@intray/core/workflow/schema';
-import type { Statement } from '../platform/database/database';
+import { prepared, type Statement } from '../platform/database/database';
 import type { Context } from '../platform/http/context';
+import type { Consequences } from '../workflow/effects';
 import type { LiveForm, Receipt } from './live-form';
 
-export interface Examined {
+export interface Examined extends Consequences {
   version: number;
   language: string;
   answers: Answers;
   respondent: Respondent | undefined;
   fileIds: string[];
   searchText: string;
-  status: string;
-  isClosed: boolean;
-  events: HistoryEvent[];
 }
 
 export type Arrival = Examined & Omit<Receipt, 'reference'>;
@@ -37,14 +34,17 @@ const insertArrivals: Statement = {
     ), arrivals as (
       select given.*, $4 || '-' || to_char(before + ordinality, 'FM9999000000') as reference
       from counter, rows from (jsonb_to_recordset($7) as (
-        id uuid, "requestHash" text, version integer, language text, answers jsonb,
-        "searchText" text, status text, "isClosed" boolean, events jsonb, respondent jsonb, "fileIds" uuid[]
+        id uuid, "requestHash" text, version integer, language text, answers jsonb, respondent jsonb,
+        "fileIds" uuid[], "searchText" text, status text, "inboxId" uuid, "assigneeId" uuid,
+        progress jsonb, "actionFailed" boolean, "isClosed" boolean, "dueAt" timestamptz, entries jsonb
       )) with ordinality given
     ), items as (
-      insert into submissions (org_id, form_id, inbox_id, submitted_at, closed_at, id, reference,
-        version, workflow_version, language, answers, respondent, status, search_text)
-      select $1, $2, $3, $5::timestamptz, case when "isClosed" then $5::timestamptz end, id, reference,
-        version, version, language, answers, respondent, status, lower(reference) || ' ' || "searchText"
+      insert into submissions (org_id, form_id, submitted_at, closed_at, id, reference, version,
+        workflow_version, language, answers, respondent, status, inbox_id, assignee_id, progress,
+        action_failed, due_at, search_text)
+      select $1, $2, $5::timestamptz, case when "isClosed" then $5::timestamptz end, id, reference, version,
+        version, language, answers, respondent, status, "inboxId", "assigneeId", progress,
+        "actionFailed", "dueAt", lower(reference) || ' ' || "searchText"
       from arrivals
     ), claims as (
       -- A file that is gone or taken gets no size here, which the table refuses.
@@ -55,10 +55,14 @@ const insertArrivals: Statement = {
       on conflict (org_id, id) do update set submission_id = excluded.submission_id
     ), events as (
       insert into history (org_id, submission_id, at, event)
-      select $1, id, $5, jsonb_array_elements(events) from arrivals
+      select $1, id, $5, jsonb_array_elements(entries) -> 'event' from arrivals
     )
     insert into receipts (org_id, id, request_hash, reference)
     select $1, id, decode("requestHash", 'hex'), reference from arrivals
+    -- Adding jobs sends a notification, which makes commits take turns, so it is done only if there are any.
+    where case when $3::jsonb = '[]' then true else (
+      select count(*) >= 0 from graphile_worker.add_jobs(array(
+        select jsonb_populate_recordset(null::graphile_worker.job_spec, $3)))) end
     returning id, encode(request_hash, 'hex') as "requestHash", reference`,
 };
 
@@ -69,10 +73,10 @@ export async function storeArrivals(
 ): Promise<Receipt[]> {
   if (arrivals.length === 0) return [];
   const year = dayIn(form.organisation.timeZone, now).slice(0, 4);
-  return services.database.run<Receipt>(insertArrivals, [
+  return prepared<Receipt>(services.database.acrossOrganisations, insertArrivals, [
     form.orgId,
     form.id,
-    form.inboxId,
+    JSON.stringify(arrivals.flatMap(({ jobs }) => jobs)),
     `${year}-${form.prefix}`,
     now,
     arrivals.length,

@@ -21,7 +21,7 @@ export const formHandlers: Handlers<typeof formRoutes> = {
     content: await services.threads.run('writeTextSheet', body.rows),
   }),
   'POST /text-sheets/reading': async ({ body }, { services }) => ({
-    rows: await services.threads.run('readTextSheet', body, 8).catch(() => {
+    rows: await services.threads.run('readTextSheet', body, { seconds: 8 }).catch(() => {
       throw new ApiError('unreadable_file', { detail: 'It is not an .xlsx file.' });
     }),
   }),

@@ -1,6 +1,8 @@
+import { abilities } from '@intray/core/access/permissions';
 import { ApiError } from '@intray/core/api/problems';
 import type { Parsed } from '@intray/core/api/routes';
 import type { DesignChoices } from '@intray/core/api/routes/forms';
+import { sql } from 'kysely';
 import { audit } from '../audit/log';
 import { mayRead } from '../inboxes/access';
 import { BY_NAME } from '../platform/database/expressions';
@@ -54,7 +56,12 @@ export function changeSettings(
 }
 
 export async function designChoices({ db }: OrganisationContext): Promise<DesignChoices> {
-  const [inboxes, groups, roles] = await Promise.all([
+  const processors = db
+    .selectFrom('heldRoles')
+    .innerJoin('roles', 'roles.id', 'roleId')
+    .select('userId')
+    .where(sql<boolean>`permissions && ${abilities.processItems}`);
+  const [inboxes, groups, roles, users, integrations] = await Promise.all([
     db
       .selectFrom('inboxes')
       .select(['id', 'name', linkedIds('ownersOfInbox', 'inboxes').as('groupIds')])
@@ -62,6 +69,19 @@ export async function designChoices({ db }: OrganisationContext): Promise<Design
       .execute(),
     db.selectFrom('groups').select(['id', 'name']).orderBy(BY_NAME).execute(),
     db.selectFrom('roles').select(['id', 'name']).orderBy(BY_NAME).execute(),
+    db
+      .selectFrom('users')
+      .select(['id', 'name'])
+      .where('active', '=', true)
+      .where('source', '!=', 'token')
+      .where('id', 'in', processors)
+      .orderBy('sortName')
+      .execute(),
+    db
+      .selectFrom('integrations')
+      .select(['id', 'name', 'kind', 'plugin'])
+      .orderBy(BY_NAME)
+      .execute(),
   ]);
-  return { inboxes, groups, roles };
+  return { inboxes, groups, roles, users, integrations };
 }

@@ -8,7 +8,7 @@ import { designOf } from '../forms/versions';
 import { pageFrom, positionIn } from '../platform/database/pages';
 import type { Tables } from '../platform/database/tables';
 import type { MemberContext } from '../platform/http/context';
-import { ASSIGNEE, SUMMARY } from '../submissions/read';
+import { ASSIGNEE, isOverdue, SUMMARY } from '../submissions/read';
 import { requireInbox } from './inboxes';
 
 type Query = Parsed<'GET /inboxes/{id}/submissions'>['query'];
@@ -48,7 +48,7 @@ export async function listItems(
   const { columns } = await requireInbox(context, inboxId);
   const rows = await context.db
     .selectFrom('submissions')
-    .select([...SUMMARY, ASSIGNEE, 'serial'])
+    .select([...SUMMARY, ASSIGNEE, isOverdue(context.now).as('overdue'), 'serial'])
     .where('inboxId', '=', inboxId)
     .where(matching(query, context.member.id))
     .orderBy('submittedAt', 'desc')

@@ -1,4 +1,10 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHmac,
+  randomBytes,
+  timingSafeEqual,
+} from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
 
 /** A keyed hash under the operator's secret. `purpose` keeps one use from standing in for another. */
@@ -38,4 +44,28 @@ export async function readSigned<Claims>(
     if (error instanceof errors.JOSEError) return undefined;
     throw error;
   }
+}
+
+/** Encrypts what an organisation entrusts to us, so that a copy of the database does not give it away. */
+export function seal({ SECRET }: { SECRET: string }, orgId: string, content: object): Buffer {
+  const nonce = randomBytes(12);
+  const cipher = createCipheriv('aes-256-gcm', keyedHash(SECRET, 'sealing', orgId), nonce);
+  const sealed = Buffer.concat([cipher.update(JSON.stringify(content)), cipher.final()]);
+  return Buffer.concat([nonce, cipher.getAuthTag(), sealed]);
+}
+
+export function unseal<Content>(
+  { SECRET }: { SECRET: string },
+  orgId: string,
+  sealed: Buffer,
+): Content {
+  const decipher = createDecipheriv(
+    'aes-256-gcm',
+    keyedHash(SECRET, 'sealing', orgId),
+    sealed.subarray(0, 12),
+  );
+  decipher.setAuthTag(sealed.subarray(12, 28));
+  return JSON.parse(
+    Buffer.concat([decipher.update(sealed.subarray(28)), decipher.final()]).toString(),
+  ) as Content;
 }

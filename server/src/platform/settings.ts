@@ -25,6 +25,11 @@ const settings = z.object({
     .refine((emails) => emails.every(isEmailAddress), 'e-mail addresses, with commas between them'),
   MAILS_PER_DAY: z.coerce.number('a number above 0').int().positive().default(1_000),
   MAIL_FROM: z.string().optional(),
+  ALLOWED_HOSTS: z
+    .string()
+    .default('')
+    .transform((list) => list.toLowerCase().match(/[^\s,]+/g) ?? []),
+  CALL_TIMEOUT_SECONDS: z.coerce.number('a number above 0').positive().default(15),
   FILES_DIR: z.string().default('.data/files'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('a port number').int().min(0).max(65_535).default(3000),

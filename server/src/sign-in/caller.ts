@@ -1,6 +1,6 @@
 /** Every request pays for these, so sign-in, roles and inboxes come in one indexed statement. */
 import { daysAfter } from '../platform/clock';
-import type { Statement } from '../platform/database/database';
+import { prepared, type Statement } from '../platform/database/database';
 import type { Context, Member } from '../platform/http/context';
 import { hashOfApiToken } from './api-token';
 import { SESSION_DAYS } from './sessions';
@@ -52,7 +52,7 @@ export async function findCaller(
   sessionId: string,
   orgId: string | null,
 ): Promise<Caller | undefined> {
-  const [caller] = await services.database.run<Caller>(callerOfSession, [
+  const [caller] = await prepared<Caller>(services.database.acrossOrganisations, callerOfSession, [
     sessionId,
     orgId,
     daysAfter(now, -SESSION_DAYS),
@@ -64,7 +64,7 @@ export async function findApiCaller(
   { services, now }: Context,
   token: string,
 ): Promise<Caller | undefined> {
-  const [caller] = await services.database.run<Caller>(callerOfApiToken, [
+  const [caller] = await prepared<Caller>(services.database.acrossOrganisations, callerOfApiToken, [
     hashOfApiToken(token),
     now,
   ]);

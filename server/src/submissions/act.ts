@@ -1,16 +1,16 @@
 /** What a clerk does to an item, and when it is refused. */
 import { mayChangeItem } from '@intray/core/access/claims';
 import { ApiError } from '@intray/core/api/problems';
-import type { WorkflowEvent } from '@intray/core/workflow/advance';
-import { buttonsFor } from '@intray/core/workflow/buttons';
+import { buttonsFor, pendingRuns } from '@intray/core/workflow/buttons';
+import type { WorkflowEvent } from '@intray/core/workflow/item';
 import { mayRead } from '../inboxes/access';
 import { inTransaction, type Member, type MemberContext } from '../platform/http/context';
-import { apply, lockItem, type LockedItem } from '../workflow/apply';
+import { apply, lockItem, type StoredItem } from '../workflow/apply';
 import { historyOf } from './history';
 import { markRead } from './read';
 
 /** Gives the event, or throws the reason why not. */
-export type Deed = (item: LockedItem, member: Member) => WorkflowEvent;
+export type Deed = (item: StoredItem, member: Member) => WorkflowEvent;
 
 export const claim: Deed = ({ assigneeId }, { id }) => {
   // Even an Administrator releases first, so that a claim never takes an item away unseen.
@@ -20,12 +20,17 @@ export const claim: Deed = ({ assigneeId }, { id }) => {
 
 export const release: Deed = (_, { id }) => ({ kind: 'assign', assigneeId: null, actorId: id });
 
+export function command(kind: 'retry' | 'dismiss' | 'cancel'): Deed {
+  return (_, { id }) => ({ kind, actorId: id });
+}
+
 export function press(triggerId: string): Deed {
   return (item, member) => {
     const isOffered = buttonsFor(item.design, item, member.roleIds).some(
       ({ id }) => id === triggerId,
     );
-    if (!isOffered) throw new ApiError('button_unavailable');
+    if (!isOffered || pendingRuns(item.design.workflow, item.progress).length > 0)
+      throw new ApiError('button_unavailable');
     return { kind: 'press', triggerId, actorId: member.id };
   };
 }

@@ -5,7 +5,8 @@ import { uploadPath } from '../filling/uploads';
 import { readableBy } from '../inboxes/access';
 import type { MemberContext } from '../platform/http/context';
 import type { Download } from '../platform/http/downloads';
-import { designFor, SUMMARY } from './read';
+import { designFor } from './design';
+import { SUMMARY } from './read';
 
 export async function downloadAttachment(
   context: MemberContext,

@@ -1,6 +1,6 @@
 import type { Submission, submissionRoutes } from '@intray/core/api/routes/submissions';
 import type { Handlers, MemberContext } from '../platform/http/context';
-import { act, claim, press, release, type Deed } from './act';
+import { act, claim, command, press, release, type Deed } from './act';
 import { downloadAttachment } from './files';
 import { markRead, readSubmission } from './read';
 
@@ -23,6 +23,12 @@ export const submissionHandlers: Handlers<typeof submissionRoutes> = {
     actAndRead(context, params.id, claim, body.revision),
   'POST /submissions/{id}/release': ({ params, body }, context) =>
     actAndRead(context, params.id, release, body.revision),
+  'POST /submissions/{id}/retry': ({ params, body }, context) =>
+    actAndRead(context, params.id, command('retry'), body.revision),
+  'POST /submissions/{id}/dismiss': ({ params, body }, context) =>
+    actAndRead(context, params.id, command('dismiss'), body.revision),
+  'POST /submissions/{id}/cancel': ({ params, body }, context) =>
+    actAndRead(context, params.id, command('cancel'), body.revision),
   'POST /submissions/{id}/press': ({ params, body }, context) =>
     actAndRead(context, params.id, press(body.triggerId), body.revision),
 };

@@ -1,13 +1,12 @@
 import { mayChangeItem } from '@intray/core/access/claims';
 import type { Submission } from '@intray/core/api/routes/submissions';
 import type { Named } from '@intray/core/api/shapes';
-import type { Design } from '@intray/core/forms/form-file';
-import { buttonsFor } from '@intray/core/workflow/buttons';
-import { sql } from 'kysely';
+import { buttonsFor, pendingRuns } from '@intray/core/workflow/buttons';
+import { sql, type RawBuilder } from 'kysely';
 import { auditOpening } from '../audit/log';
-import { designOf } from '../forms/versions';
 import { readableBy } from '../inboxes/access';
-import type { MemberContext, OrganisationContext } from '../platform/http/context';
+import type { MemberContext } from '../platform/http/context';
+import { designFor } from './design';
 import { historyOf } from './history';
 
 export const SUMMARY = [
@@ -27,21 +26,25 @@ export const ASSIGNEE = sql<Named | null>`(
   select json_build_object('id', id, 'name', name) from users
   where org_id = submissions.org_id and id = submissions.assignee_id)`.as('assignee');
 
-/** An item is read by the version it was filled in on, and follows a workflow that may be another's. */
-export async function designFor(
-  context: OrganisationContext,
-  { formId, version, workflowVersion }: Pick<Submission, 'formId' | 'version' | 'workflowVersion'>,
-): Promise<Design> {
-  const { definition } = await designOf(context, formId, version);
-  const { workflow } = await designOf(context, formId, workflowVersion);
-  return { definition, workflow };
+export function isOverdue(now: Date): RawBuilder<boolean> {
+  return sql`(due_at is not null and due_at <= ${now})`;
 }
 
 export async function readSubmission(context: MemberContext, id: string): Promise<Submission> {
   const { db, member } = context;
   const item = await db
     .selectFrom('submissions')
-    .select([...SUMMARY, ASSIGNEE, 'assigneeId', 'inboxId', 'language', 'respondent', 'revision'])
+    .select([
+      ...SUMMARY,
+      ASSIGNEE,
+      'assigneeId',
+      isOverdue(context.now).as('overdue'),
+      'progress',
+      'inboxId',
+      'language',
+      'respondent',
+      'revision',
+    ])
     .where('id', '=', id)
     .where(readableBy(member, 'inboxId'))
     .executeTakeFirstOrThrow();
@@ -57,6 +60,8 @@ export async function readSubmission(context: MemberContext, id: string): Promis
     ...item,
     submittedAt: item.submittedAt.toISOString(),
     buttons: buttons.map((button) => button.id),
+    isPending: pendingRuns(design.workflow, item.progress).length > 0,
+    kept: item.progress.kept,
     history,
     documents: [],
   };

@@ -5,6 +5,7 @@ import { limits } from '../../limits';
 import { workflow } from '../../workflow/schema';
 import type { RouteGroup } from '../route';
 import { byId, bytes, download, id, ids, instant, listOf, name, named, serial } from '../shapes';
+import { integrationKind, pluginManifest } from './integrations';
 
 const formSummary = z.object({
   id,
@@ -42,6 +43,8 @@ const designChoices = z.object({
   inboxes: z.array(named.extend({ groupIds: ids })),
   groups: z.array(named),
   roles: z.array(named),
+  users: z.array(named).describe('Those who can be assigned an item'),
+  integrations: z.array(named.extend({ kind: integrationKind, plugin: pluginManifest.nullable() })),
 });
 
 export type DesignChoices = z.infer<typeof designChoices>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { historyEvent, triggerId } from '../../workflow/schema';
+import { historyEvent } from '../../workflow/history';
+import { triggerId } from '../../workflow/schema';
 import type { RouteGroup } from '../route';
 import { byId, download, id, instant, named, serial, storedAnswers } from '../shapes';
 import { respondent } from './respondents';
@@ -13,6 +14,7 @@ export const submissionSummary = z.object({
   status: z.string(),
   actionFailed: z.boolean(),
   unread: z.boolean(),
+  overdue: z.boolean(),
   assignee: named.nullable(),
   submittedAt: instant,
   values: storedAnswers,
@@ -20,7 +22,11 @@ export const submissionSummary = z.object({
 
 const historyEntry = z.intersection(
   historyEvent,
-  z.object({ at: instant, actor: named.nullable().describe('Null for a respondent or a rule') }),
+  z.object({
+    at: instant,
+    actor: named.nullable().describe('Null for a respondent or a rule'),
+    about: z.string().nullable().describe('The name of the user or inbox that the event names'),
+  }),
 );
 
 const submission = submissionSummary.extend({
@@ -29,6 +35,10 @@ const submission = submissionSummary.extend({
   respondent: respondent.nullable().describe('Who had signed in, on a form that asks for it'),
   revision: z.int(),
   buttons: z.array(triggerId).describe('The manual triggers that the caller may press now'),
+  isPending: z
+    .boolean()
+    .describe("A button's status change waits for a call, so no button can be pressed"),
+  kept: z.record(z.string(), z.string()),
   history: z.array(historyEntry).describe('Oldest first'),
   documents: z.array(z.object({ format: z.string(), url: z.string() })),
 });
@@ -63,6 +73,12 @@ export const submissionRoutes = {
     params: byId,
   },
   'POST /submissions/{id}/claim': { ...deed, summary: 'Claim an item that nobody else has' },
+  'POST /submissions/{id}/retry': { ...deed, summary: 'Try the failed actions again' },
+  'POST /submissions/{id}/dismiss': { ...deed, summary: 'Give the failed actions up' },
+  'POST /submissions/{id}/cancel': {
+    ...deed,
+    summary: 'Cancel a button whose status change is still waiting',
+  },
   'POST /submissions/{id}/release': { ...deed, summary: 'Release a claimed item' },
   'POST /submissions/{id}/press': {
     ...deed,

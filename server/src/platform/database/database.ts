@@ -1,4 +1,11 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import {
+  CamelCasePlugin,
+  CompiledQuery,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+  type PostgresPoolClient,
+} from 'kysely';
 import pg from 'pg';
 import { StartupError } from '../startup-error';
 import { migrate } from './migrate';
@@ -18,10 +25,33 @@ export interface Database {
   within(orgId: string): Queries;
   /** For what precedes knowing the organisation: accounts, sessions and public links. */
   acrossOrganisations: Queries;
-  run<Row extends pg.QueryResultRow>(statement: Statement, values: unknown[]): Promise<Row[]>;
   /** For the job queue, which brings its own queries. */
   pool: pg.Pool;
   close(): Promise<void>;
+}
+
+const namesByText = new Map<string, string>();
+
+export async function prepared<Row>(
+  db: Queries,
+  { name, text }: Statement,
+  values: unknown[],
+): Promise<Row[]> {
+  namesByText.set(text, name);
+  return (await db.executeQuery<Row>(CompiledQuery.raw(text, values))).rows;
+}
+
+/** Kysely gives the driver only a statement's text. This adds the name under which it stays prepared. */
+function naming(pool: pg.Pool): PostgresPool {
+  return {
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]): unknown =>
+        client.query({ text, values, name: namesByText.get(text) });
+      return { query, release: () => client.release() } as PostgresPoolClient;
+    },
+    end: () => pool.end(),
+  };
 }
 
 export function isUniqueViolation(error: unknown): error is pg.DatabaseError {
@@ -45,7 +75,7 @@ export function connectionFault(error: unknown): string {
 
 /** Connects, and brings the schema up to date. */
 export async function openDatabase(url: string): Promise<Database> {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 5_000 });
+  const pool = new pg.Pool({ connectionString: url, max: 16, connectionTimeoutMillis: 5_000 });
   // A lost connection fails the query that is using it, and the pool replaces it. Unheard, the
   // same error would end the process.
   const ignore = (): void => undefined;
@@ -54,15 +84,13 @@ export async function openDatabase(url: string): Promise<Database> {
   await pool.query('select').catch((error: unknown) => {
     throw new StartupError(`Cannot connect to DATABASE_URL: ${connectionFault(error)}.`);
   });
-  const connection = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const connection = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: naming(pool) }) });
   await migrate(connection, pool);
 
   const queries = connection.withPlugin(new CamelCasePlugin({ maintainNestedObjectKeys: true }));
   return {
     within: (orgId) => queries.withPlugin(organisationScope(orgId)),
     acrossOrganisations: queries,
-    run: async <Row extends pg.QueryResultRow>(statement: Statement, values: unknown[]) =>
-      (await pool.query<Row>({ ...statement, values })).rows,
     pool,
     close: () => queries.destroy(),
   };

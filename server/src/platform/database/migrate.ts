@@ -7,6 +7,7 @@ import { organisations } from './migrations/002-organisations';
 import { inboxes } from './migrations/003-inboxes';
 import { forms } from './migrations/004-forms';
 import { submissions } from './migrations/005-submissions';
+import { workflow } from './migrations/006-workflow';
 import type { Tables } from './tables';
 
 function running(statements: string): Migration {
@@ -23,6 +24,7 @@ const migrations: Record<string, Migration> = {
   '003-inboxes': running(inboxes),
   '004-forms': running(forms),
   '005-submissions': running(submissions),
+  '006-workflow': running(workflow),
 };
 
 /** Both schemas are migrated under a lock, so instances may start together. */

@@ -4,11 +4,14 @@ import type { Permission } from '@intray/core/access/permissions';
 import type { Answers } from '@intray/core/answers/answers';
 import type { PublishedKey } from '@intray/core/api/routes/forms';
 import type { InboxColumn } from '@intray/core/api/routes/inboxes';
+import type { IntegrationKind, PluginManifest } from '@intray/core/api/routes/integrations';
 import type { Respondent } from '@intray/core/api/routes/respondents';
 import type { FormSettings } from '@intray/core/forms/form-file';
 import type { Definition } from '@intray/core/forms/schema';
 import type { InterfaceLanguage } from '@intray/core/languages/interface-languages';
-import type { HistoryEvent, Workflow } from '@intray/core/workflow/schema';
+import type { HistoryEvent } from '@intray/core/workflow/history';
+import type { Progress } from '@intray/core/workflow/item';
+import type { Workflow } from '@intray/core/workflow/schema';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
 /** Read parsed; written as text, since the driver would take an array for a PostgreSQL array. */
@@ -82,7 +85,11 @@ export interface Tables {
     details: string[];
   };
 
-  inboxes: Named & { columns: Json<InboxColumn[], undefined>; createdAt: Date };
+  inboxes: Named & {
+    columns: Json<InboxColumn[], undefined>;
+    alertedAt: Date | null;
+    createdAt: Date;
+  };
   inboxOwners: Owned & { inboxId: string; groupId: string };
 
   forms: Named & {
@@ -129,6 +136,18 @@ export interface Tables {
     revision: Generated<number>;
     submittedAt: Date;
     closedAt: Date | null;
+    dueAt: Date | null;
+    progress: Json<Progress>;
+    writes: Generated<number>;
+  };
+  calls: Owned & { submissionId: string; key: string; prepared: Json<unknown> };
+  integrations: Named & {
+    kind: IntegrationKind;
+    config: Json<Record<string, string | number>>;
+    sealedSecrets: Buffer;
+    secretNames: string[];
+    file: Buffer | null;
+    plugin: Json<PluginManifest | null>;
   };
   history: Owned & {
     submissionId: string;

@@ -1,34 +1,77 @@
-import { Logger, run, runOnce, type RunnerOptions, type TaskList } from 'graphile-worker';
+import { EventEmitter } from 'node:events';
+import {
+  Logger,
+  run,
+  runOnce,
+  type RunnerOptions,
+  type TaskList,
+  type WorkerEvents,
+} from 'graphile-worker';
 import type { Services } from '../../services';
 import { within } from '../http/context';
+import { startHeartbeat } from './heartbeat';
 import type { Task } from './tasks';
+
+const CONCURRENCY = 48;
+/** One organisation's share of that, so that its slow endpoint does not hold up the others. */
+const SHARE = 12;
 
 export interface Worker {
   stop(): Promise<void>;
 }
 
 function optionsFor(services: Services, tasks: Task<never>[]): RunnerOptions {
+  const running = new Map<string, number>();
+  const count = (orgId: string, change: number): number => {
+    const total = (running.get(orgId) ?? 0) + change;
+    if (total > 0) running.set(orgId, total);
+    else running.delete(orgId);
+    return total;
+  };
+
   const taskList: TaskList = {};
   for (const task of tasks) {
-    taskList[task.name] = (job) => {
-      const { orgId, payload } = job as { orgId: string; payload: never };
-      return task.run(within({ services, now: services.clock.now() }, orgId), payload);
+    taskList[task.name] = async (whole, { job, addJob }) => {
+      const { orgId, payload } = whole as { orgId: string; payload: never };
+      try {
+        // Workers that wake together all fetch before any has started, so the surplus is put back.
+        if (count(orgId, 1) <= SHARE * 1.5)
+          await task.run(within({ services, now: services.clock.now() }, orgId), payload);
+        else await addJob(task.name, whole, { flags: [orgId], runAt: job.run_at });
+      } finally {
+        count(orgId, -1);
+      }
     };
   }
-  const logger = new Logger(() => (level, message) => {
-    if (['error', 'warning'].includes(level)) services.log.warn(message);
-  });
+
   return {
     pgPool: services.database.pool,
     taskList,
-    logger,
+    forbiddenFlags: () => [...running].flatMap(([orgId, total]) => (total >= SHARE ? orgId : [])),
+    logger: new Logger(() => (level, message) => {
+      if (['error', 'warning'].includes(level)) services.log.warn(message);
+    }),
     noHandleSignals: true,
     parsedCronItems: [],
   };
 }
 
-export function runTasks(services: Services, tasks: Task<never>[]): Promise<Worker> {
-  return run({ ...optionsFor(services, tasks), concurrency: 8 });
+export async function runTasks(services: Services, tasks: Task<never>[]): Promise<Worker> {
+  const events: WorkerEvents = new EventEmitter();
+  let stopHeartbeat: (() => void) | undefined;
+  events.once(
+    'pool:create',
+    ({ workerPool }) => (stopHeartbeat = startHeartbeat(services, workerPool.id)),
+  );
+  const preset = { worker: { completeJobBatchDelay: 20 } };
+  const runner = await run({
+    ...optionsFor(services, tasks),
+    events,
+    preset,
+    concurrency: CONCURRENCY,
+    pollInterval: 1_000,
+  });
+  return { stop: () => runner.stop().finally(stopHeartbeat) };
 }
 
 export function runDueTasks(services: Services, tasks: Task<never>[]): Promise<void> {

@@ -23,7 +23,13 @@ export function jobSpec<Payload>(
   { payload, dueAt, key }: Job<Payload>,
 ): object {
   const run_at = dueAt && new Date(Date.now() + dueAt.getTime() - now.getTime());
-  return { identifier: task.name, payload: { orgId, payload }, run_at, job_key: key };
+  return {
+    identifier: task.name,
+    payload: { orgId, payload },
+    run_at,
+    job_key: key,
+    flags: [orgId],
+  };
 }
 
 export async function enqueue<Payload>(

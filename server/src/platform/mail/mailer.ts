@@ -1,8 +1,11 @@
 import { createTransport } from 'nodemailer';
+import type SMTPTransport from 'nodemailer/lib/smtp-transport';
 
 export interface Mail {
-  from: string;
+  from: string | { name: string; address: string };
   to: string[];
+  replyTo?: string[];
+  messageId?: string;
   subject: string;
   text: string;
   html: string;
@@ -10,17 +13,15 @@ export interface Mail {
 }
 
 export interface Mailer {
-  /** Resolves once the mail server has accepted the mail. */
-  send(mail: Mail): Promise<void>;
+  /** Resolves once the mail server has accepted the mail for at least one recipient. */
+  send(mail: Mail): Promise<{ rejected: unknown[] }>;
+  /** Connects and signs in, without sending. */
+  verify(): Promise<unknown>;
 }
 
 const TIMEOUTS = { connectionTimeout: 5_000, greetingTimeout: 5_000, socketTimeout: 20_000 };
 
-export function smtpMailer(url: string): Mailer {
-  const transport = createTransport({ url, ...TIMEOUTS });
-  return {
-    async send(mail) {
-      await transport.sendMail(mail);
-    },
-  };
+export function smtpMailer(server: SMTPTransport.Options): Mailer {
+  const transport = createTransport({ ...server, ...TIMEOUTS });
+  return { send: (mail) => transport.sendMail(mail), verify: () => transport.verify() };
 }

@@ -1,17 +1,23 @@
 /** Work that is heavy or not ours runs in worker threads, with a deadline and a cap on memory. */
 import { availableParallelism } from 'node:os';
 import { pathToFileURL } from 'node:url';
+import type { MessagePort } from 'node:worker_threads';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import type * as work from '../../thread';
 
 type Work = typeof work;
 
+interface Options {
+  seconds?: number;
+  transfer?: MessagePort[];
+}
+
 export interface Threads {
   run<Name extends keyof Work>(
     name: Name,
     input: Parameters<Work[Name]>[0],
-    seconds?: number,
+    options?: Options,
   ): ReturnType<Work[Name]>;
   close(): Promise<void>;
 }
@@ -31,12 +37,20 @@ export function workerThreads(script: string): Threads {
   const inTurn = pLimit(maxThreads);
 
   // The deadline starts once a thread is free, so that waiting behind a runaway costs nothing.
-  function run(name: string, input: unknown, seconds = 30): Promise<unknown> {
+  function run(
+    name: string,
+    input: unknown,
+    { seconds = 30, transfer }: Options = {},
+  ): Promise<unknown> {
     return inTurn(() => {
       const signal = AbortSignal.timeout(seconds * 1000);
-      return pool.run(input, { name, signal }).catch((error: unknown) => {
-        throw signal.aborted ? new DeadlineError(`It took longer than ${seconds} seconds`) : error;
-      });
+      return pool
+        .run(input, { name, signal, transferList: transfer as never })
+        .catch((error: unknown) => {
+          throw signal.aborted
+            ? new DeadlineError(`It took longer than ${seconds} seconds`)
+            : error;
+        });
     });
   }
 

@@ -4,6 +4,8 @@ export const inboxes = /* sql */ `
     id uuid not null default gen_random_uuid(),
     name text not null,
     columns jsonb not null default '[]',
+    -- When its owners were last told that actions are failing.
+    alerted_at timestamptz,
     created_at timestamptz not null,
     primary key (org_id, id)
   );

@@ -45,6 +45,10 @@ export const submissions = /* sql */ `
     unread boolean not null default true,
     action_failed boolean not null default false,
     revision integer not null default 1,
+    writes integer not null default 1,
+    progress jsonb not null,
+    -- When the first timer of its status passes.
+    due_at timestamptz,
     submitted_at timestamptz not null,
     -- When it reached the final status that it is in.
     closed_at timestamptz,
@@ -56,6 +60,7 @@ export const submissions = /* sql */ `
   create index on submissions (org_id, assignee_id, inbox_id, submitted_at, serial)
     where assignee_id is not null;
   create index on submissions (org_id, inbox_id, submitted_at, serial);
+  create index on submissions (form_id, submitted_at);
   create index on submissions (org_id, inbox_id, status, submitted_at, serial);
   create index on submissions (org_id, inbox_id, submitted_at, serial) where unread;
 

@@ -1,0 +1,91 @@
+/** What the rules need to know of each type of action. */
+import type { OutsideReference } from '../designing/outside-references';
+import { isWritten } from '../languages/text';
+import type { Action, Params } from './schema';
+
+interface ActionType<Given> {
+  blank: Given;
+  /** What it names of the organisation. */
+  references?(params: Given): OutsideReference[];
+  /** Its texts that may hold placeholders. */
+  templates?(params: Given): (string | undefined)[];
+  isComplete?(params: Given, defaultLanguage: string): boolean;
+}
+
+function integration({ integrationId }: { integrationId: string }): OutsideReference[] {
+  return [{ kind: 'integrations', id: integrationId }];
+}
+
+/** The column by which a row is known again, so that a retry makes no second one. */
+export function keyColumnOf({ columns }: Params<'dbWrite'>): string | undefined {
+  const holding = (name: string): string | undefined =>
+    Object.keys(columns).find((column) => columns[column]?.replace(/\s/g, '') === `{{${name}}}`);
+  return holding('callId') ?? holding('reference') ?? holding('id');
+}
+
+export const actionTypes: { [Type in Action['type']]: ActionType<Params<Type>> } = {
+  setStatus: { blank: { state: '' } },
+  email: {
+    blank: { to: '', subject: {}, body: {} },
+    references: ({ groupIds = [] }) => groupIds.map((id) => ({ kind: 'groups', id })),
+    templates: ({ to, replyTo, subject, body }) => [
+      to,
+      replyTo,
+      ...Object.values(subject),
+      ...Object.values(body),
+    ],
+    isComplete: ({ to, groupIds, toAssignee, subject, body }, language) =>
+      Boolean(to.trim() || groupIds?.length || toAssignee) &&
+      isWritten(subject, language) &&
+      isWritten(body, language),
+  },
+  inbox: {
+    blank: { inboxId: '' },
+    references: ({ inboxId }) => [{ kind: 'inboxes', id: inboxId }],
+  },
+  assign: {
+    blank: {},
+    references: ({ userId }) => (userId ? [{ kind: 'users', id: userId }] : []),
+  },
+  webService: {
+    blank: { integrationId: '', method: 'POST', path: '', format: 'json' },
+    references: integration,
+    templates: ({ path, headers, template, format }) => [
+      path,
+      headers,
+      format === 'template' ? template : '',
+    ],
+    isComplete: ({ keep }) => !keep || Boolean(keep.name.trim() && keep.from.trim()),
+  },
+  dbWrite: {
+    blank: { integrationId: '', table: '', columns: {} },
+    references: integration,
+    templates: ({ columns }) => Object.values(columns),
+    isComplete: (params) => Boolean(params.table && keyColumnOf(params)),
+  },
+  plugin: {
+    blank: { integrationId: '', action: '', values: {} },
+    references: integration,
+    templates: ({ values }) => Object.values(values),
+  },
+};
+
+function typeOf({ type }: Action): ActionType<Action['params']> | undefined {
+  return actionTypes[type];
+}
+
+export function integrationKindFor({ type }: Action): string {
+  return type === 'dbWrite' ? 'database' : type;
+}
+
+export function referencesOfAction(action: Action): OutsideReference[] {
+  return typeOf(action)?.references?.(action.params) ?? [];
+}
+
+export function templatesOf(action: Action): string[] {
+  return (typeOf(action)?.templates?.(action.params) ?? []).flatMap((template) => template || []);
+}
+
+export function isComplete(action: Action, defaultLanguage: string): boolean {
+  return typeOf(action)?.isComplete?.(action.params, defaultLanguage) ?? true;
+}

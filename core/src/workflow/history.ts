@@ -1,0 +1,58 @@
+/** What happened to an item, as data. It is worded when shown, in the reader's language. */
+import { z } from 'zod';
+
+export const callResult = z.object({
+  /** Absent if it worked. */
+  failure: z
+    .enum([
+      'unreachable',
+      'timeout',
+      'address_refused',
+      'certificate',
+      'credentials',
+      'rejected',
+      'mail_cap',
+      'bad_template',
+      'bad_reply',
+      'plugin',
+      'gone',
+    ])
+    .optional(),
+  isSkipped: z.boolean().optional(),
+  /** The other side's own words, a plug-in's log, or whom a mail went to. */
+  detail: z.string().optional(),
+  kept: z.record(z.string(), z.string()).optional(),
+});
+
+const triggerId = z.string();
+const byRule = { triggerId: triggerId.optional() };
+
+export const historyEvent = z.discriminatedUnion('event', [
+  z.object({ event: z.literal('submitted'), version: z.int() }),
+  z.object({
+    event: z.literal(['claimed', 'released', 'retried', 'dismissed', 'cancelled']),
+    ...byRule,
+  }),
+  z.object({ event: z.literal('assigned'), userId: z.string(), ...byRule }),
+  z.object({ event: z.literal('moved'), inboxId: z.string(), ...byRule }),
+  z.object({ event: z.literal('buttonPressed'), triggerId, comment: z.string().optional() }),
+  z.object({ event: z.literal(['timerFired', 'restSkipped', 'loopStopped']), triggerId }),
+  z.object({
+    event: z.literal(['statusChanged', 'changeDropped']),
+    ...byRule,
+    from: z.string(),
+    to: z.string(),
+  }),
+  callResult.extend({
+    event: z.literal('called'),
+    triggerId,
+    action: z.int(),
+    type: z.string(),
+    ok: z.boolean(),
+    retryInMinutes: z.int().optional(),
+  }),
+]);
+
+export type CallResult = z.infer<typeof callResult>;
+export type Failure = NonNullable<CallResult['failure']>;
+export type HistoryEvent = z.infer<typeof historyEvent>;

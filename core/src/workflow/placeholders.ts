@@ -1,0 +1,76 @@
+/** The Liquid placeholders that actions and letters can hold. */
+import { Liquid, LiquidError, type LiquidOptions } from 'liquidjs';
+import { findField, isQuestion, isRepeat } from '../forms/fields';
+import type { Design } from '../forms/form-file';
+import type { Workflow } from './schema';
+
+export const placeholderNames = [
+  'reference',
+  'answersTable',
+  'link',
+  'status',
+  'comment',
+  'submittedOn',
+  'today',
+  'form',
+  'organisation',
+  'language',
+  'id',
+  'callId',
+] as const;
+
+export type PlaceholderName = (typeof placeholderNames)[number];
+
+/** An engine that reads no file, knows only the listed filters, and cannot run away. */
+export function templateEngine(outputEscape?: LiquidOptions['outputEscape']): Liquid {
+  const engine = new Liquid({
+    outputEscape,
+    templates: {},
+    strictFilters: true,
+    renderLimit: 10_000,
+    memoryLimit: 20e6,
+  });
+  // The built-in one would let an answer through unescaped.
+  engine.registerFilter('raw', (value: unknown) => value);
+  return engine;
+}
+
+export function keptNames({ triggers }: Workflow): string[] {
+  return triggers.flatMap(({ actions }) =>
+    actions.flatMap(({ type, params }) => (type === 'webService' && params.keep?.name) || []),
+  );
+}
+
+/** Whether a placeholder such as `values.amount` stands for something. */
+export function isKnownPlaceholder(
+  [name, key]: unknown[],
+  { definition, workflow }: Design,
+): boolean {
+  if (name !== 'values' && name !== 'kept') return placeholderNames.some((known) => known === name);
+  if (typeof key !== 'string') return true;
+  if (name === 'kept') {
+    return (
+      keptNames(workflow).includes(key) ||
+      workflow.triggers.some(({ actions }) => actions.some(({ type }) => type === 'plugin'))
+    );
+  }
+  const placed = findField(definition, key);
+  return (
+    placed !== undefined && !placed.repeat && (isQuestion(placed.field) || isRepeat(placed.field))
+  );
+}
+
+/** What is wrong with a template, in Liquid's words or as the placeholder that is unknown. */
+export function templateFaults(template: string, design: Design, functions: string[]): string[] {
+  const engine = templateEngine();
+  for (const name of functions) engine.registerFilter(name, String);
+  try {
+    const unknown = engine
+      .globalVariableSegmentsSync(template, { partials: false })
+      .filter((path) => !isKnownPlaceholder(path, design));
+    return unknown.map((path) => `{{ ${path.flat(9).map(String).join('.')} }}`);
+  } catch (error) {
+    if (error instanceof LiquidError) return [error.message];
+    throw error;
+  }
+}

@@ -1,0 +1,170 @@
+/** The work of one event on a copy of the item. `advance` is its only user. */
+import { holds } from '../conditions/holds';
+import type { Design } from '../forms/form-file';
+import { limits } from '../limits';
+import type { HistoryEvent } from './history';
+import type { Effect, Item, OpenCall, Outcome, Progress, Run } from './item';
+import type { Action, Trigger } from './schema';
+
+type Cause = Pick<Run, 'actorId' | 'comment'>;
+
+export class Turn {
+  readonly item: Item;
+  readonly progress: Progress;
+  readonly effects: Effect[] = [];
+  changes = 0;
+  private readonly design: Design;
+  private readonly isSubmit: boolean;
+  private readonly firstVisit: number;
+  private readonly followers: (() => void)[] = [];
+
+  constructor(design: Design, item: Item, isSubmit: boolean) {
+    this.design = design;
+    this.isSubmit = isSubmit;
+    this.progress = JSON.parse(JSON.stringify(item.progress)) as Progress;
+    this.item = { ...item, progress: this.progress };
+    this.firstVisit = item.progress.visit;
+  }
+
+  record(event: HistoryEvent, actorId: string | null = null): void {
+    this.effects.push({ kind: 'record', event, actorId });
+  }
+
+  /** The triggers that `fits` picks and whose condition holds, in the order listed. */
+  matching(fits: (trigger: Trigger) => boolean): Trigger[] {
+    const scope = { definition: this.design.definition, values: this.item.values };
+    return this.design.workflow.triggers.filter(
+      (trigger) => fits(trigger) && holds(trigger.condition, scope),
+    );
+  }
+
+  actionsOf({ triggerId }: Run): Action[] {
+    return this.design.workflow.triggers.find(({ id }) => id === triggerId)?.actions ?? [];
+  }
+
+  fire({ id: triggerId, actions }: Trigger, cause: Cause = { actorId: null }): void {
+    const { progress } = this;
+    const run = {
+      ...cause,
+      id: ++progress.lastRun,
+      triggerId,
+      visit: progress.visit,
+      next: 0,
+      calls: [],
+      changes: 0,
+    };
+    progress.runs.push(run);
+    // A new item must never show in an inbox that it is about to leave.
+    for (const action of this.isSubmit ? actions : []) {
+      if (action.type === 'inbox') this.move(action.params.inboxId, null, triggerId);
+    }
+    this.proceed(run);
+  }
+
+  /** Carries out a run's actions up to its next call. */
+  proceed(run: Run): void {
+    run.waitingFor = undefined;
+    const actions = this.actionsOf(run);
+    for (
+      let action = actions[run.next];
+      action && run.waitingFor === undefined;
+      action = actions[run.next]
+    ) {
+      const index = run.next++;
+      if (action.type === 'setStatus') this.setStatus(run, action.params.state);
+      else if (action.type === 'assign')
+        this.assign(action.params.userId ?? null, null, run.triggerId);
+      else if (action.type !== 'inbox') this.startCall(run, index);
+      else if (run.id > (this.progress.lastRunOfSubmit ?? 0) && !this.isSubmit)
+        this.move(action.params.inboxId, null, run.triggerId);
+    }
+    run.changes = this.changes;
+  }
+
+  stop(run: Run): void {
+    run.next = limits.actions;
+    run.waitingFor = undefined;
+  }
+
+  attempt(run: Run, call: OpenCall, delayMinutes = 0): void {
+    this.effects.push({
+      kind: 'call',
+      run: run.id,
+      action: call.action,
+      attempt: ++call.attempt,
+      delayMinutes,
+    });
+  }
+
+  assign(userId: string | null, actorId: string | null, triggerId?: string): void {
+    if (userId === this.item.assigneeId) return;
+    this.item.assigneeId = userId;
+    const isOwnDoing = userId === null || userId === actorId;
+    this.record(
+      isOwnDoing
+        ? { event: userId ? 'claimed' : 'released', triggerId }
+        : { event: 'assigned', userId, triggerId },
+      actorId,
+    );
+  }
+
+  move(inboxId: string, actorId: string | null, triggerId?: string): void {
+    if (inboxId === this.item.inboxId) return;
+    this.item.inboxId = inboxId;
+    this.record({ event: 'moved', inboxId, triggerId }, actorId);
+  }
+
+  /** Starts the rules that follow on status changes, then the timers of the status that the item ends in. */
+  finish(): Outcome {
+    const { item, progress, effects } = this;
+    for (let follower = this.followers.shift(); follower; follower = this.followers.shift())
+      follower();
+    progress.runs = progress.runs.filter(({ calls }) => calls.length > 0);
+    if (this.isSubmit) progress.lastRunOfSubmit = progress.lastRun;
+
+    const hasEntered = this.isSubmit || progress.visit !== this.firstVisit;
+    const timers = this.matching(
+      ({ kind, fromState }) => hasEntered && kind === 'timer' && fromState === item.status,
+    );
+    for (const { id, delayMinutes = 0 } of timers)
+      effects.push({ kind: 'timer', triggerId: id, visit: progress.visit, delayMinutes });
+    return { item, effects };
+  }
+
+  private startCall(run: Run, action: number): void {
+    const call = { action, attempt: 0, retriesUsed: 0 };
+    run.calls.push(call);
+    run.waitingFor = action;
+    this.attempt(run, call);
+  }
+
+  private setStatus(run: Run, to: string): void {
+    const { item, progress } = this;
+    const { triggerId, comment } = run;
+    const from = item.status;
+    const hasMovedOn = run.visit !== progress.visit;
+    if (from === to && !hasMovedOn) return;
+    if (hasMovedOn || ++this.changes > limits.automaticChanges) {
+      progress.wasLooping ||= !hasMovedOn;
+      this.record(
+        hasMovedOn
+          ? { event: 'changeDropped', triggerId, from, to }
+          : { event: 'loopStopped', triggerId },
+      );
+      if (!hasMovedOn) this.effects.push({ kind: 'alert' });
+      return this.stop(run);
+    }
+
+    item.status = to;
+    run.visit = ++progress.visit;
+    progress.firedTimers = [];
+    this.record({ event: 'statusChanged', triggerId, from, to }, run.actorId);
+    const following = this.matching(
+      ({ kind, fromState = from, toState = to }) =>
+        kind === 'statusChange' && fromState === from && toState === to,
+    );
+    this.followers.push(
+      ...following.map((trigger) => () => this.fire(trigger, { actorId: null, comment })),
+    );
+  }
+}

@@ -1,0 +1,21 @@
+import type { Action, Call, Params } from '@intray/core/workflow/schema';
+import { dbWrite } from './db-write';
+import { email } from './email';
+import type { Performer } from './performer';
+import { plugin } from './plugin';
+import { webService } from './web-service';
+
+const performers: { [Type in Call['type']]: Performer<Params<Type>, unknown> } = {
+  email,
+  webService,
+  dbWrite,
+  plugin,
+};
+
+export function isCall(action: Action): action is Call {
+  return action.type in performers;
+}
+
+export function performerOf({ type }: Call): Performer<Call['params'], unknown> {
+  return performers[type];
+}

@@ -1,0 +1,150 @@
+/** Fills in placeholders. Each place that text can go has its own engine, which escapes for that place. */
+import { rowsAt, type Answer, type Answers } from '@intray/core/answers/answers';
+import { displayAnswer } from '@intray/core/answers/describe';
+import { dayIn } from '@intray/core/calendar/time-zones';
+import { escapeXml } from '@intray/core/exports/xml';
+import { findField, isQuestion } from '@intray/core/forms/fields';
+import { localiser } from '@intray/core/languages/text';
+import { formatDate } from '@intray/core/notation/dates';
+import type { Reader } from '@intray/core/questions/question-type';
+import { remembered } from '@intray/core/remembered';
+import { respondentTexts } from '@intray/core/respondent-texts/catalogue';
+import { templateEngine, type PlaceholderName } from '@intray/core/workflow/placeholders';
+import { findState } from '@intray/core/workflow/states';
+import { Drop, toValue, type Liquid } from 'liquidjs';
+import { pluginFunctions } from '../integrations/plugins';
+import { CallFailure } from '../platform/outbound/failure';
+import { linkTo } from '../submissions/design';
+import type { CallContext } from './performer';
+
+/** Stands where `{{ answersTable }}` did. No answer can hold it, since answers lose their control characters. */
+export const TABLE_MARK = '\u0001';
+
+/** People read its words, as in "Rented"; machines and comparisons get its value. */
+class Worded extends Drop {
+  readonly #value: unknown;
+  readonly #words: () => string;
+
+  constructor(value: unknown, words: () => string) {
+    super();
+    this.#value = value;
+    this.#words = words;
+  }
+
+  get text(): string {
+    return this.#words();
+  }
+
+  override valueOf(): unknown {
+    return this.#value;
+  }
+
+  toJSON(): unknown {
+    return this.#value;
+  }
+}
+
+function plain(given: unknown): string {
+  const value: unknown = toValue(given) ?? '';
+  if (Array.isArray(value) && value.every((part) => typeof part === 'string'))
+    return value.join(', ');
+  return typeof value === 'string' ? value : JSON.stringify(value);
+}
+
+const ESCAPES = {
+  words: (value: unknown) => (value instanceof Worded ? value.text : plain(value)),
+  plain,
+  json: (value: unknown) => JSON.stringify(toValue(value) ?? null),
+  xml: (value: unknown) => escapeXml(plain(value)),
+  url: (value: unknown) => encodeURIComponent(plain(value)),
+  header: (value: unknown) =>
+    plain(value)
+      .replace(/\s+/g, ' ')
+      .replace(/[^ -~]+/g, encodeURIComponent),
+};
+
+export type Place = keyof typeof ESCAPES;
+
+export function readerFor({ design: { definition }, language }: CallContext['item']): Reader {
+  return {
+    ...respondentTexts(definition, language),
+    language,
+    localise: localiser(language, definition.defaultLanguage),
+  };
+}
+
+const scopeOf = remembered(
+  (context: CallContext): Record<PlaceholderName | 'values' | 'kept', unknown> => {
+    const { item, callId, comment = '', now } = context;
+    const { id, reference, language, organisation, design } = item;
+    const reader = readerFor(item);
+
+    function worded(values: Answers): Record<string, unknown> {
+      const entries = Object.entries(values).map(([key, value]) => {
+        const field = findField(design.definition, key)?.field;
+        if (!field || !isQuestion(field)) return [key, rowsAt(values, key).map(worded)] as const;
+        const words = (): string => displayAnswer(field, value as Answer, reader) ?? '';
+        return [
+          key,
+          new Worded(value, Array.isArray(value) ? () => words().replaceAll('\n', ', ') : words),
+        ] as const;
+      });
+      return Object.fromEntries<unknown>(entries);
+    }
+
+    function day(instant: Date): Worded {
+      const value = dayIn(organisation.timeZone, instant);
+      return new Worded(value, () => formatDate(value, language));
+    }
+
+    return {
+      ...{ id, reference, language, callId, comment },
+      values: worded(item.values),
+      kept: item.progress.kept,
+      answersTable: TABLE_MARK,
+      link: linkTo(context, item),
+      status: new Worded(item.status, () =>
+        reader.localise(findState(design.workflow, item.status)?.label),
+      ),
+      submittedOn: day(new Date(item.submittedAt)),
+      today: day(now),
+      form: reader.localise(design.definition.title),
+      organisation: organisation.name,
+    };
+  },
+);
+
+const sharedEngine = remembered(templateEngine as (escape: (value: unknown) => string) => Liquid);
+
+/** Only a template with a filter can need the organisation's plug-ins. */
+async function engineFor(context: CallContext, template: string, place: Place): Promise<Liquid> {
+  if (!template.includes('|')) return sharedEngine(ESCAPES[place]);
+  const engine = templateEngine(ESCAPES[place]);
+  for (const [name, call] of await pluginFunctions(context))
+    engine.registerFilter(name, (...given: unknown[]) => call(given.map(toValue)));
+  return engine;
+}
+
+export async function render(
+  context: CallContext,
+  template: string | undefined,
+  place: Place,
+): Promise<string> {
+  if (!template?.includes('{')) return template ?? '';
+  const engine = await engineFor(context, template, place);
+  return (engine.parseAndRender(template, scopeOf(context)) as Promise<string>).catch(
+    (error: Error) => {
+      throw new CallFailure('bad_template', error.message);
+    },
+  );
+}
+
+export async function renderEach(
+  context: CallContext,
+  templates: Record<string, string>,
+): Promise<Record<string, string>> {
+  const entries = Object.entries(templates).map(
+    async ([name, template]) => [name, await render(context, template, 'plain')] as const,
+  );
+  return Object.fromEntries(await Promise.all(entries));
+}

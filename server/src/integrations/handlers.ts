@@ -1,0 +1,28 @@
+import { ApiError } from '@intray/core/api/problems';
+import type { integrationRoutes } from '@intray/core/api/routes/integrations';
+import type { Handlers } from '../platform/http/context';
+import { resultOfError } from '../platform/outbound/failure';
+import { withDatabase } from './databases';
+import { openIntegration } from './open';
+import { deleteIntegration, listIntegrations, saveIntegration, testIntegration } from './settings';
+
+export const integrationHandlers: Handlers<typeof integrationRoutes> = {
+  'GET /integrations': async (_, context) => ({ items: await listIntegrations(context) }),
+  'POST /integrations': ({ body }, context) => saveIntegration(context, body),
+  'PUT /integrations/{id}': async ({ params, body }, context) =>
+    void (await saveIntegration(context, body, params.id)),
+  'DELETE /integrations/{id}': ({ params }, context) => deleteIntegration(context, params.id),
+  'POST /integrations/test': ({ body }, context) => testIntegration(context, body),
+
+  'GET /integrations/{id}/tables': async ({ params }, context) => {
+    try {
+      const target = await openIntegration(context, 'database', params.id);
+      return {
+        items: await withDatabase(context.services, target, (database) => database.tables()),
+      };
+    } catch (error) {
+      const { failure, detail } = resultOfError(error);
+      throw new ApiError(failure === 'gone' ? 'not_found' : 'connection_failed', { detail });
+    }
+  },
+};

@@ -1,0 +1,127 @@
+import { ApiError } from '@intray/core/api/problems';
+import type { Parsed } from '@intray/core/api/routes';
+import {
+  integrationConfigs,
+  type Integration,
+  type IntegrationKind,
+} from '@intray/core/api/routes/integrations';
+import type { CallResult } from '@intray/core/workflow/history';
+import { audit } from '../audit/log';
+import { formsReferringTo, refuseIfUsed } from '../organisations/in-use';
+import { BY_NAME } from '../platform/database/expressions';
+import type { MemberContext } from '../platform/http/context';
+import { resultOfError } from '../platform/outbound/failure';
+import { seal } from '../platform/secret';
+import { withDatabase } from './databases';
+import { mailerFor } from './mail-server';
+import { openIntegration, type Opened } from './open';
+import { describePlugin } from './plugins';
+import { testEndpoint } from './web-endpoint';
+
+type Input = Parsed<'POST /integrations'>['body'];
+
+export function listIntegrations({ db }: MemberContext): Promise<Integration[]> {
+  return db
+    .selectFrom('integrations')
+    .select(['id', 'name', 'kind', 'config', 'secretNames', 'plugin'])
+    .orderBy(BY_NAME)
+    .execute();
+}
+
+/** Stored secrets fill in only while they would go where they went before. */
+async function completed(
+  context: MemberContext,
+  { kind, config, secrets, file }: Input,
+  id?: string,
+): Promise<Opened<IntegrationKind>> {
+  const { data, error } = integrationConfigs[kind].safeParse(config);
+  if (error)
+    throw new ApiError('invalid_request', {
+      problems: error.issues.map(({ code, path, message }) => ({
+        code,
+        key: ['config', ...path].join('.'),
+        message,
+      })),
+    });
+  if (id)
+    await context.db
+      .selectFrom('integrations')
+      .select('id')
+      .where((eb) => eb.and({ id, kind }))
+      .executeTakeFirstOrThrow();
+
+  const stored = id ? await openIntegration(context, kind, id) : undefined;
+  const hostsOf = ({ host, url, tokenUrl }: Record<string, unknown>): string =>
+    [host, ...[url, tokenUrl].map((one) => one && new URL(one as string).hostname)].join();
+  const all = {
+    ...(stored && hostsOf(stored.config) === hostsOf(data) && stored.secrets),
+    ...secrets,
+  };
+  return {
+    config: data,
+    secrets: Object.fromEntries(Object.entries(all).filter(([, secret]) => secret)),
+    file: file === undefined && stored ? stored.file : Buffer.from(file ?? '', 'base64'),
+  };
+}
+
+export function refuseFile(error: unknown): never {
+  throw new ApiError('faulty_file', { detail: resultOfError(error).detail });
+}
+
+export async function saveIntegration(
+  context: MemberContext,
+  input: Input,
+  id?: string,
+): Promise<{ id: string }> {
+  const { db, orgId, services } = context;
+  const { name, kind } = input;
+  const { config, secrets, file } = await completed(context, input, id);
+  const row = {
+    ...{ name, kind, file },
+    config: JSON.stringify(config),
+    sealedSecrets: seal(services.settings, orgId, secrets),
+    secretNames: Object.keys(secrets),
+    plugin: JSON.stringify(
+      kind === 'plugin' ? await describePlugin(services, file).catch(refuseFile) : null,
+    ),
+  };
+  const saving = id
+    ? db.updateTable('integrations').set(row).where('id', '=', id).returning('id')
+    : db
+        .insertInto('integrations')
+        .values({ ...row, orgId })
+        .returning('id');
+  const saved = await saving.executeTakeFirstOrThrow();
+  await audit(context, 'integrationSaved', name);
+  return saved;
+}
+
+export async function deleteIntegration(context: MemberContext, id: string): Promise<void> {
+  await refuseIfUsed({ workflow: formsReferringTo(context, id) });
+  const { name } = await context.db
+    .deleteFrom('integrations')
+    .where('id', '=', id)
+    .returning('name')
+    .executeTakeFirstOrThrow();
+  await audit(context, 'integrationDeleted', name);
+}
+
+const TESTS: {
+  [Kind in IntegrationKind]?: (context: MemberContext, opened: Opened<Kind>) => Promise<unknown>;
+} = {
+  smtp: async ({ services }, opened) => (await mailerFor(services, opened)).verify(),
+  webService: testEndpoint,
+  database: ({ services }, opened) =>
+    withDatabase(services, opened, (database) => database.tables()),
+};
+
+export async function testIntegration(
+  context: MemberContext,
+  input: Input & { id?: string },
+): Promise<CallResult> {
+  const opened = await completed(context, input, input.id);
+  return Promise.resolve(TESTS[input.kind]?.(context, opened as never)).then(
+    () => ({}),
+    resultOfError,
+  );
+}
