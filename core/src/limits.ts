@@ -12,6 +12,9 @@ export const limits = {
   fileBytes: 10 * MEGABYTE,
   filesPerField: 5,
   filesBytes: 100 * MEGABYTE,
+  /** A form's uploads that no submission has claimed yet. */
+  waitingFilesBytes: 2_000 * MEGABYTE,
+  integrationFileBytes: 3 * MEGABYTE,
   logoBytes: MEGABYTE / 2,
   formFileBytes: 5 * MEGABYTE,
   formulaLength: 1_000,

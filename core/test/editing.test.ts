@@ -11,6 +11,7 @@ import { record, redo, startTimeline, undo } from '../src/designing/timeline';
 import { removeField } from '../src/designing/tree';
 import { allFields, findField } from '../src/forms/fields';
 import { formFile, type Design } from '../src/forms/form-file';
+import { parseFormula } from '../src/formulas/formula';
 import { formulaNames, withKeys, withLabels } from '../src/formulas/labels';
 import { changesBetween } from '../src/publishing/changes';
 import { checkDesign } from '../src/publishing/check-design';
@@ -163,3 +164,14 @@ test.each([eventRegistration, insuranceClaim, parkingPermit])(
     }
   },
 );
+
+test('a comma between digits is a decimal mark outside a function, and is refused inside one', () => {
+  const names = new Map([['a', '[A]']]);
+  expect(withKeys('SUM([a]) * (1,19)', names)).toBe('sum(a) * (1.19)');
+  expect(parseFormula(withKeys('max([A] - 150,0)', names))).toBeUndefined();
+});
+
+test('two people who relabel one unpublished field clash, though its key has followed each label', () => {
+  const keyed = (key: string) => [{ key }, { key: 'other' }];
+  expect(merge(keyed('old'), keyed('mine'), keyed('theirs'))).toBeUndefined();
+});

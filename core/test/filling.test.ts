@@ -27,7 +27,7 @@ const form = {
 /** `open` is what a reload does: a new session on the same device. */
 function respondent(language = 'en') {
   const { world, store, api } = device();
-  const outbox = createOutbox(store, api);
+  const outbox = createOutbox(store, () => api);
   let kept: Draft | undefined;
   function open() {
     const session = createFillingSession(form, language, {

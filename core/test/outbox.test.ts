@@ -14,10 +14,10 @@ test('whatever the network does, and across restarts, each submission arrives on
       const { world, store, api } = device();
       for (const [index, weather] of spells.entries()) {
         world.weather = weather;
-        await createOutbox(store, api).submit(parcel(String(index)));
+        await createOutbox(store, () => api).submit(parcel(String(index)));
       }
       world.weather = 'fine';
-      await createOutbox(store, api).flush();
+      await createOutbox(store, () => api).flush();
       expect(world.received.map(({ id }) => Number(id))).toEqual([...spells.keys()]);
     }),
   );
@@ -25,14 +25,14 @@ test('whatever the network does, and across restarts, each submission arrives on
 
 test('a sent entry keeps its reference and no answer', async () => {
   const { store, api } = device();
-  await createOutbox(store, api).submit(parcel('a'));
+  await createOutbox(store, () => api).submit(parcel('a'));
   expect(await store.all()).toMatchObject([{ state: 'sent', reference: 'REF-1' }]);
   expect(JSON.stringify(await store.all())).not.toContain('secret');
 });
 
 test('a refused entry is kept with its reason, and holds up nothing behind it', async () => {
   const { world, store, api } = device();
-  const outbox = createOutbox(store, api);
+  const outbox = createOutbox(store, () => api);
   world.weather = new ApiError('version_retired');
   await outbox.submit(parcel('a'));
   world.weather = 'fine';
@@ -46,7 +46,21 @@ test('a refused entry is kept with its reason, and holds up nothing behind it', 
 test('being told to slow down is no refusal', async () => {
   const { world, store, api } = device();
   world.weather = new ApiError('too_many_requests');
-  expect(await createOutbox(store, api).submit(parcel('a'))).toMatchObject({
+  expect(await createOutbox(store, () => api).submit(parcel('a'))).toMatchObject({
     state: 'queued',
   });
+});
+
+test('an entry goes out under the sign-in that it was made with, whoever sends it', async () => {
+  const { world, store, api } = device();
+  world.weather = 'offline';
+  await createOutbox(store, () => api).submit({ ...parcel('a'), pass: 'of Ada' });
+  world.weather = 'fine';
+  const passes: unknown[] = [];
+  await createOutbox(store, (pass) => passes.push(pass) && api).submit({
+    ...parcel('b'),
+    pass: 'of Ben',
+  });
+  expect(passes).toEqual(['of Ada', 'of Ben']);
+  expect(JSON.stringify(await store.all())).not.toContain('of Ada');
 });

@@ -84,8 +84,8 @@ test('a workflow needs one initial status, and may name only what exists', () =>
   expect(problemsOf(form(text), { workflow: { states, triggers: [button] } })).toEqual([
     ': initial_state',
     'go: missing_label',
-    'go: unknown_role',
+    'go: missing_roles',
     'go: condition_unknown_field',
-    'go: unknown_state',
+    'go:0: unknown_state',
   ]);
 });

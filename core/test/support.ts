@@ -54,4 +54,4 @@ export function check(definition: Definition, given: Given, notation?: Notation)
   };
 }
 
-export const NO_CHOICES = { inboxes: [], groups: [], roles: [] };
+export const NO_CHOICES = { inboxes: [], groups: [], roles: [], users: [], integrations: [] };

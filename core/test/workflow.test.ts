@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { claimForm } from '../../test/support/forms';
+import { mail, setStatus } from '../../test/support/workflows';
 import type { Design } from '../src/forms/form-file';
-import { advance, newItem } from '../src/workflow/advance';
+import { advance } from '../src/workflow/advance';
 import { buttonsFor } from '../src/workflow/buttons';
 import { defaultWorkflow, statusButton } from '../src/workflow/default-workflow';
+import { hasFailed, newItem, type WorkflowEvent } from '../src/workflow/item';
 import { when } from './support';
 
 const claim = claimForm as Design;
@@ -57,3 +59,51 @@ test.each([
     expect(buttons.map(({ id }) => id)).toEqual(expected);
   },
 );
+
+test('whatever the rules, and whichever calls fail or are reported twice, each attempt is recorded once and all ends', () => {
+  const status = fc.constantFrom('received', 'review', 'approved');
+  const action = fc.oneof(
+    status.map(setStatus),
+    fc.boolean().map((stopOnError) => ({ ...mail('a@example.org'), stopOnError })),
+  );
+  const rule = fc.record({
+    kind: fc.constantFrom('submit', 'statusChange'),
+    toState: status,
+    actions: fc.array(action, { maxLength: 3 }),
+  });
+  fc.assert(
+    fc.property(
+      fc.array(rule, { maxLength: 4 }),
+      fc.infiniteStream(fc.boolean()),
+      (rules, luck) => {
+        const design = {
+          ...claim,
+          workflow: {
+            ...claim.workflow,
+            triggers: rules.map((one, id) => ({ ...one, id: String(id) })),
+          },
+        };
+        const first = advance(design, newItem(design, {}), { kind: 'submit', version: 1 });
+        const { effects } = first;
+        let { item } = first;
+        for (const effect of effects) {
+          if (effect.kind !== 'call') continue;
+          const report: WorkflowEvent = {
+            ...effect,
+            kind: 'outcome',
+            result: luck.next().value ? {} : { failure: 'timeout' },
+          };
+          const next = advance(design, item, report);
+          item = next.item;
+          effects.push(...next.effects);
+          expect(advance(design, item, report)).toEqual({ item, effects: [] });
+        }
+        const recorded = effects.flatMap((effect) =>
+          effect.kind === 'record' && effect.event.event === 'called' ? effect.event : [],
+        );
+        expect(recorded).toHaveLength(effects.filter(({ kind }) => kind === 'call').length);
+        expect(hasFailed(item.progress)).toBe(effects.some(({ kind }) => kind === 'alert'));
+      },
+    ),
+  );
+});

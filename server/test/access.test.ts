@@ -7,6 +7,7 @@ import { expect } from 'vitest';
 import { invite, signIn } from '../../dev/errands';
 import { claimAnswers, claimForm } from '../../test/support/forms';
 import { newAddress, openOffice, type Office } from '../../test/support/office';
+import { databaseIntegration, mail } from '../../test/support/workflows';
 import { outcomeOf, test } from './support';
 
 const table = Object.entries(routes) as [RouteName, Route][];
@@ -30,6 +31,8 @@ async function requestsInto(office: Office): Promise<{ [Name in RouteName]?: Inp
   const role = await api('POST /roles', { body: spare });
   const inbox = await api('POST /inboxes', { body: spare });
   const token = await api('POST /api-tokens', { body: spare });
+  const database = databaseIntegration(office.databaseUrl);
+  const integration = await api('POST /integrations', { body: database });
   const [device] = (await api('GET /me/devices')).items;
   return {
     'PATCH /users/{id}': { params: user, body: spare },
@@ -41,6 +44,18 @@ async function requestsInto(office: Office): Promise<{ [Name in RouteName]?: Inp
     'PUT /inboxes/{id}': { params: inbox, body: spare },
     'DELETE /inboxes/{id}': { params: inbox },
     'DELETE /api-tokens/{id}': { params: token },
+    'PUT /integrations/{id}': { params: integration, body: database },
+    'POST /integrations/test': { body: { ...database, ...integration } },
+    'GET /integrations/{id}/tables': { params: integration },
+    'DELETE /integrations/{id}': { params: integration },
+    'POST /forms/{id}/replay': { params: form },
+    'POST /forms/{id}/test-run': {
+      params: form,
+      body: { action: mail('a@example.org'), language: 'en', values: {} },
+    },
+    'POST /submissions/{id}/retry': { params: item, body: {} },
+    'POST /submissions/{id}/dismiss': { params: item, body: {} },
+    'POST /submissions/{id}/cancel': { params: item, body: {} },
     'PATCH /forms/{id}': { params: form, body: { inboxId: form.inboxId } },
     'GET /forms/{id}': { params: form },
     'POST /forms/{id}/publish': { params: form, body: { revision: 1 } },

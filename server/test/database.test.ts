@@ -44,5 +44,6 @@ test('every table but those of signing in belongs to an organisation', async ({ 
     'organisations',
     'sessions',
     'sign_in_codes',
+    'workers',
   ]);
 });

@@ -66,7 +66,7 @@ test('an Administrator sets up a group, its inbox, a role and its people', async
   await page.goto(`/forms/${form.id}/settings`);
   await select(page, 'Inbox', 'Claims');
   await expect(page.getByText('processors in Claims team')).toBeVisible();
-  await button(page, 'Save settings').click();
+  await button(page, 'Save draft').click();
   await page.getByRole('listitem').getByText('Saved').waitFor();
   await office.submit(form);
   await page.goto('/settings/audit?kind=settings');

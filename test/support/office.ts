@@ -16,6 +16,7 @@ import type { TestServer } from './server';
 
 export interface Office {
   orgId: string;
+  databaseUrl: string;
   admin: Person;
   /** Invites someone with the role of that name, and signs them in. */
   hire(role: string | undefined, groupIds?: string[]): Promise<Person & { id: string }>;
@@ -49,6 +50,7 @@ export async function openOffice(server: TestServer, name = 'Example Insurance')
   const { orgId, ...admin } = await foundOrganisation(server, newAddress('admin'), name);
   return {
     orgId,
+    databaseUrl: server.services.settings.DATABASE_URL,
     admin,
     async hire(role, groupIds) {
       const email = newAddress(role);

@@ -15,6 +15,7 @@ import { COMMON_SETTINGS, type TestServer } from './server';
 export interface Production extends Omit<TestServer, 'clock' | 'services' | 'drainJobs'> {
   databaseUrl: string;
   pid: number | undefined;
+  crashAndRestart(): Promise<void>;
 }
 
 /** The first line of a process's output that holds `words`. */
@@ -38,13 +39,22 @@ export async function startProduction(settings: Record<string, string> = {}): Pr
     FILES_DIR: await scratchFolder(),
   };
 
-  const child = execaNode(join(DIST, 'server/main.js'), {
-    env: { ...COMMON_SETTINGS, ...addresses, LOG_LEVEL: 'info', ...settings },
-    nodeOptions: [],
-    ipc: false,
-    stderr: 'inherit',
-  });
+  const launch = () =>
+    execaNode(join(DIST, 'server/main.js'), {
+      env: { ...COMMON_SETTINGS, ...addresses, LOG_LEVEL: 'info', ...settings },
+      nodeOptions: [],
+      ipc: false,
+      stderr: 'inherit',
+    });
+  let child = launch();
   await untilPrinted(child.stdout, 'Server listening');
+
+  async function crashAndRestart(): Promise<void> {
+    child.kill('SIGKILL');
+    await child.catch(() => undefined);
+    child = launch();
+    await untilPrinted(child.stdout, 'Server listening');
+  }
 
   const transport: Production['transport'] = (path, request) => fetch(url + path, request);
   async function stop(): Promise<void> {
@@ -63,6 +73,7 @@ export async function startProduction(settings: Record<string, string> = {}): Pr
     api: createApi(transport),
     databaseUrl: database.url,
     pid: child.pid,
+    crashAndRestart,
     stop,
   };
 }

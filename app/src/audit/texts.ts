@@ -35,6 +35,8 @@ const en = {
     formDeleted: 'Deleted form',
     formArchived: 'Archived form',
     formRestored: 'Restored form',
+    integrationSaved: 'Saved integration',
+    integrationDeleted: 'Deleted integration',
   },
 };
 
@@ -75,6 +77,8 @@ const de: typeof en = {
     formDeleted: 'Formular gelöscht',
     formArchived: 'Formular archiviert',
     formRestored: 'Formular wiederhergestellt',
+    integrationSaved: 'Anbindung gespeichert',
+    integrationDeleted: 'Anbindung gelöscht',
   },
 };
 

@@ -8,6 +8,8 @@ import type { Subject } from '@intray/core/publishing/problems';
 import { findState } from '@intray/core/workflow/states';
 import { useTranslation } from 'react-i18next';
 import { useEditor, useEditorState } from '../drafting/editor-context';
+import { selectedIn } from '../workflow/selection';
+import { useTriggerWords } from '../workflow/trigger-words';
 
 interface Names {
   text: (text: Text | undefined) => string;
@@ -40,9 +42,10 @@ export function useNames(): Names {
 }
 
 export function useSubjectName(): (subject: Subject) => string {
-  const { t } = useTranslation('designer');
+  const { t } = useTranslation(['designer', 'workflow']);
   const editor = useEditor();
   const names = useNames();
+  const triggerWords = useTriggerWords();
 
   return ({ at, key }) => {
     const { definition, workflow } = editor.state().draft;
@@ -63,9 +66,13 @@ export function useSubjectName(): (subject: Subject) => string {
       case 'state':
         return t('stateNamed', { name: names.text(findState(workflow, key)?.label) || key });
       case 'trigger':
-        return t('ruleNamed', {
-          name: names.text(workflow.triggers.find(({ id }) => id === key)?.label) || key,
+      case 'action': {
+        const { trigger, action } = selectedIn(workflow, { at, key });
+        const rule = t('ruleNamed', {
+          name: trigger ? triggerWords.sentence(trigger, { definition, workflow }) : key,
         });
+        return action ? `${rule} · ${t(`workflow:actions.${action.action.type}`)}` : rule;
+      }
     }
   };
 }

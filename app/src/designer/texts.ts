@@ -155,6 +155,7 @@ const en = {
     pdf: 'PDF',
     both: 'Pictures and PDF',
   },
+  alreadyThere: 'Left out, since the field has them already: {{count}}',
 };
 
 const de: typeof en = {
@@ -314,6 +315,7 @@ const de: typeof en = {
     pdf: 'PDF',
     both: 'Bilder und PDF',
   },
+  alreadyThere: 'Ausgelassen, weil schon vorhanden: {{count}}',
 };
 
 export const designerTexts = { en, de };

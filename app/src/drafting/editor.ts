@@ -3,9 +3,10 @@ import type { Api } from '@intray/core/api/client';
 import { hasCode } from '@intray/core/api/problems';
 import type { Input } from '@intray/core/api/routes';
 import type { Form } from '@intray/core/api/routes/forms';
-import { merge } from '@intray/core/designing/merge';
+import { mergeDesigns } from '@intray/core/designing/merge';
 import { record, redo, startTimeline, undo, type Timeline } from '@intray/core/designing/timeline';
 import type { Design } from '@intray/core/forms/form-file';
+import { differ } from '@intray/core/publishing/changes';
 import type { Subject } from '@intray/core/publishing/problems';
 
 const AUTOSAVE_AFTER_MS = 1_500;
@@ -44,6 +45,8 @@ export interface ChangeOptions {
   renamedTo?: string;
 }
 
+type Settings = Input<'PATCH /forms/{id}'>['body'];
+
 export interface Editor {
   state: () => EditorState;
   subscribe: (listener: () => void) => () => void;
@@ -53,13 +56,14 @@ export interface Editor {
   redo: () => void;
   /** Never rejects: a failure shows in `saveError`. */
   save: () => Promise<void>;
+  saveOrThrow: () => Promise<void>;
   /** Takes what is on the server. Undo brings the own draft back. */
   reload: () => Promise<void>;
   refresh: () => Promise<void>;
   showProblems: () => void;
   publish: () => Promise<number>;
-  /** Settings are no part of the draft: they take effect at once. */
-  changeSettings: (settings: Input<'PATCH /forms/{id}'>['body']) => Promise<void>;
+  /** Settings are no part of the draft: they take effect once they are saved. */
+  changeSettings: (settings: Settings) => void;
 }
 
 function draftOf({ name, definition, workflow }: Form): Draft {
@@ -74,6 +78,9 @@ export function createEditor(
   const params = { id: opened.id };
   const listeners = new Set<() => void>();
   let saved = draftOf(opened);
+  /** Sent without an answer, so the server may hold one of them. */
+  let unconfirmed: Draft[] = [];
+  let unsavedSettings: Settings | undefined;
   let timeline = startTimeline<Moment>({ draft: saved, selection: undefined });
   let state = stateWith({ form: opened, saveError: undefined, showsProblems: false });
   let serial = 0;
@@ -82,7 +89,7 @@ export function createEditor(
 
   function stateWith(rest: Pick<EditorState, 'form' | 'saveError' | 'showsProblems'>): EditorState {
     const { past, present, future } = timeline;
-    const isSaved = present.draft === saved;
+    const isSaved = present.draft === saved && !unsavedSettings;
     return { ...rest, ...present, isSaved, canUndo: past.length > 0, canRedo: future.length > 0 };
   }
 
@@ -98,12 +105,22 @@ export function createEditor(
     announce();
   }
 
+  async function sendSettings(): Promise<void> {
+    const body = unsavedSettings;
+    if (!body) return;
+    await api('PATCH /forms/{id}', { params, body });
+    if (unsavedSettings === body) unsavedSettings = undefined;
+    announce();
+  }
+
   async function send(): Promise<void> {
     const { draft, form } = state;
     // After a failure the server may hold something else, if only its reply was lost.
     if (draft === saved && !state.saveError) return;
     const body = { ...draft, revision: form.revision };
+    unconfirmed.push(draft);
     const confirmed = await api('PUT /forms/{id}/draft', { params, body });
+    unconfirmed = [];
     saved = draft;
     announce({ form: { ...state.form, ...draft, ...confirmed }, saveError: undefined });
     onSaved?.();
@@ -113,13 +130,16 @@ export function createEditor(
   async function mergeAndSend(error: unknown): Promise<void> {
     if (!hasCode(error, 'stale_revision')) throw error;
     const form = await api('GET /forms/{id}', { params });
-    const draft = merge(saved, state.draft, draftOf(form));
-    if (!draft) throw error;
-    saved = draftOf(form);
-    // Undoing past this point would take their changes back too.
-    timeline = startTimeline({ draft, selection: state.selection });
+    const theirs = draftOf(form);
+    if (unconfirmed.every((own) => differ(own, theirs))) {
+      const draft = mergeDesigns(saved, state.draft, theirs);
+      if (!draft) throw error;
+      // Undoing past this point would take their changes back too.
+      timeline = startTimeline({ draft, selection: state.selection });
+      onMerged?.();
+    }
+    saved = theirs;
     announce({ form });
-    onMerged?.();
     await send().catch(mergeAndSend);
   }
 
@@ -132,10 +152,16 @@ export function createEditor(
   function save(): Promise<void> {
     clearTimeout(autosave);
     lastSave = lastSave
+      .then(sendSettings)
       .then(send)
       .catch(mergeAndSend)
       .catch((saveError: unknown) => announce({ saveError }));
     return lastSave;
+  }
+
+  async function saveOrThrow(): Promise<void> {
+    await save();
+    if (state.saveError instanceof Error) throw state.saveError;
   }
 
   function selectionAfter({ select, renamedTo }: ChangeOptions): Selection | undefined {
@@ -161,21 +187,22 @@ export function createEditor(
     undo: () => travel(undo(timeline)),
     redo: () => travel(redo(timeline)),
     save,
+    saveOrThrow,
     async reload() {
       const form = await api('GET /forms/{id}', { params });
       saved = draftOf(form);
       timeline = record(timeline, { draft: saved, selection: undefined });
       announce({ form, saveError: undefined });
     },
-    async changeSettings(body) {
-      await api('PATCH /forms/{id}', { params, body });
-      announce({ form: { ...state.form, ...body } });
+    changeSettings(change) {
+      unsavedSettings = { ...unsavedSettings, ...change };
+      state = { ...state, form: { ...state.form, ...change } };
+      travel(timeline);
     },
     refresh,
     showProblems: () => announce({ showsProblems: true }),
     async publish() {
-      await save();
-      if (state.saveError instanceof Error) throw state.saveError;
+      await saveOrThrow();
       const { revision } = state.form;
       const { version } = await api('POST /forms/{id}/publish', { params, body: { revision } });
       // Undoing past this point could change a key that is now fixed.

@@ -13,13 +13,14 @@ export function OutboxProvider({ children }: { children: ReactNode }): ReactNode
   const services = useServices();
   const api = useApi();
   const { id } = useMember();
-  const [outbox] = useState(() => createOutbox(services.outboxOf(id), api));
+  const [outbox] = useState(() => createOutbox(services.outboxOf(id), () => api));
 
   useEffect(() => {
     const flush = (): void => void outbox.flush();
     const timer = setInterval(flush, RESEND_INTERVAL_MS);
     const stopWatching = services.watchConnection(flush);
     flush();
+    outbox.sweep(services.storage).catch(() => undefined);
     return () => {
       clearInterval(timer);
       stopWatching();

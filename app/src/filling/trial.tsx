@@ -1,10 +1,11 @@
-import type { Answers } from '@intray/core/answers/answers';
 import { matchesPattern, patternFault } from '@intray/core/answers/patterns';
 import type { Api } from '@intray/core/api/client';
+import type { NewSubmission } from '@intray/core/api/routes/respondents';
 import { localDay } from '@intray/core/calendar/days';
 import { createFillingSession, type FillingSession } from '@intray/core/filling/session';
 import { formLanguage } from '@intray/core/forms/form-language';
 import type { Definition } from '@intray/core/forms/schema';
+import type { Bytes } from '@intray/core/outbox/entries';
 import { memoryStore } from '@intray/core/outbox/memory-store';
 import { createOutbox } from '@intray/core/outbox/outbox';
 import { respondentTexts } from '@intray/core/respondent-texts/catalogue';
@@ -21,25 +22,22 @@ import { FillView } from './fill-view';
 import { LanguageMenu } from './language-menu';
 
 /** A session whose submission goes to `onSubmit` and nowhere else. */
-function useTrialSession(
-  definition: Definition,
-  onSubmit?: (values: Answers) => void,
-): FillingSession {
+function useTrialSession({ definition, onSubmit, firstStep }: Props): FillingSession {
   const { language } = useTranslation().i18n;
   const services = useServices();
   const [session] = useState(() => {
     const receive = (
       _route: string,
-      { body }: { body: { values?: Answers } },
+      { body }: { body: NewSubmission | Bytes },
     ): Promise<unknown> => {
-      if (!ArrayBuffer.isView(body) && body.values) onSubmit?.(body.values);
+      if (!ArrayBuffer.isView(body)) onSubmit?.(body);
       return Promise.resolve({ reference: `${new Date().getFullYear()}-TEST-000000` });
     };
-    return createFillingSession(
+    const trial = createFillingSession(
       { id: 'trial', version: 0, definition },
       formLanguage(definition, [language]),
       {
-        outbox: createOutbox(memoryStore(), receive as Api),
+        outbox: createOutbox(memoryStore(), () => receive as Api),
         draft: { load: () => undefined, save: () => false },
         textsIn: (tag) => respondentTexts(definition, tag),
         patternEngine: () =>
@@ -50,6 +48,8 @@ function useTrialSession(
         newId: () => services.newId(),
       },
     );
+    if (firstStep) trial.goTo(firstStep);
+    return trial;
   });
   return session;
 }
@@ -57,14 +57,16 @@ function useTrialSession(
 interface Props {
   title: string;
   definition: Definition;
-  onSubmit?: (values: Answers) => void;
+  firstStep?: string;
+  onSubmit?: (submission: NewSubmission) => void;
   onClose: () => void;
 }
 
 /** A form to fill in without storing anything. */
-export function Trial({ title, definition, onSubmit, onClose }: Props): ReactNode {
+export function Trial(props: Props): ReactNode {
+  const { title, definition, onClose } = props;
   const { t } = useTranslation(['designer', 'ui']);
-  const session = useTrialSession(definition, onSubmit);
+  const session = useTrialSession(props);
   const language = useSyncExternalStore(session.subscribe, () => session.view().voice.language);
   const actions = (
     <>

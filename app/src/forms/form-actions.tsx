@@ -26,7 +26,8 @@ function Removal(): ReactNode {
   const editor = useEditor();
   const goTo = useGoTo();
   const onError = useErrorToast();
-  const { id, status } = useEditorState(({ form }) => form);
+  const { id, name, status, hasSubmissions } = useEditorState(({ form }) => form);
+  const fate = hasSubmissions ? 'archive' : 'delete';
   const [isAsking, setIsAsking] = useState(false);
   const restoring = useChange(
     (api) => api('POST /forms/{id}/restore', { params: { id } }).then(editor.refresh),
@@ -44,19 +45,19 @@ function Removal(): ReactNode {
     return <Button label={t('restore')} icon={ArchiveRestore} onPress={() => restoring.mutate()} />;
   return (
     <>
-      <Button variant="danger" label={t('remove')} icon={Trash} onPress={() => setIsAsking(true)} />
+      <Button variant="danger" label={t(fate)} icon={Trash} onPress={() => setIsAsking(true)} />
       {isAsking && (
         <Dialog
-          title={t('remove')}
+          title={t(`${fate}Title`, { name })}
           action={{
-            label: t('remove'),
+            label: t(fate),
             variant: 'danger',
             isBusy: removing.isPending,
             onPress: () => void editor.save().then(() => removing.mutate()),
           }}
           onClose={() => setIsAsking(false)}
         >
-          <Text>{t('removeHint')}</Text>
+          <Text>{t(`${fate}Hint`)}</Text>
         </Dialog>
       )}
     </>

@@ -17,6 +17,7 @@ import { Bar } from '../ui/header';
 import { Pane } from '../ui/layout';
 import { Tabs } from '../ui/tabs';
 import { useTheme } from '../ui/theme';
+import { WorkflowTab } from '../workflow/workflow-tab';
 import { useForm } from './queries';
 import { SettingsTab } from './settings-tab';
 import { ShareTab } from './share-tab';
@@ -25,6 +26,7 @@ import { VersionsTab } from './versions-tab';
 const TABS = {
   design: Designer,
   translations: TranslationsTab,
+  workflow: WorkflowTab,
   versions: VersionsTab,
   share: ShareTab,
   settings: SettingsTab,

@@ -1,17 +1,15 @@
 import type { FormSettings } from '@intray/core/forms/form-file';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextFields } from '../designer/properties/text-fields';
 import { NumberField } from '../designer/typed-fields';
 import { useDefinition, useEditor, useEditorState } from '../drafting/editor-context';
-import { useErrorToast } from '../server/errors';
-import { useChange, useRead } from '../server/routes';
 import { Panel, Panels } from '../settings/section';
 import { useMay } from '../sign-in/queries';
-import { Button } from '../ui/button';
-import { Row } from '../ui/layout';
+import { Hint } from '../ui/labelled';
+import { ParsedField } from '../ui/parsed-field';
 import { Select } from '../ui/select';
-import { TextField } from '../ui/text-field';
+import { asOptions, useChoices } from '../workflow/choices';
 import { FormActions } from './form-actions';
 import { MomentField } from './moment-field';
 import { useReaders } from './readers';
@@ -21,18 +19,13 @@ const ACCESS = ['public', 'email', 'members'] as const;
 function Receiving(): ReactNode {
   const { t } = useTranslation(['forms', 'ui']);
   const editor = useEditor();
-  const form = useEditorState((state) => state.form);
-  const inboxes = useRead('GET /design-choices').data?.inboxes ?? [];
-  const [inboxId, setInboxId] = useState(form.inboxId);
-  const [prefix, setPrefix] = useState(form.prefix);
-  const [settings, setSettings] = useState(form.settings);
-  const set = (change: FormSettings): void => setSettings({ ...settings, ...change });
-  const saving = useChange(() => editor.changeSettings({ inboxId, prefix, settings }), {
-    toast: t('ui:saved'),
-    onError: useErrorToast(),
-  });
+  const { inboxId, prefix, settings } = useEditorState((state) => state.form);
+  const { inboxes } = useChoices();
+  const set = (change: FormSettings): void =>
+    editor.changeSettings({ settings: { ...settings, ...change } });
   return (
     <Panel title={t('settings.receiving')}>
+      <Hint>{t('settings.atOnce')}</Hint>
       <Select
         label={t('settings.access')}
         options={ACCESS.map((value) => ({ value, label: t(`access.${value}`) }))}
@@ -42,15 +35,21 @@ function Receiving(): ReactNode {
       <Select
         label={t('settings.inbox')}
         hint={useReaders()(inboxId)}
-        options={inboxes.map(({ id, name }) => ({ value: id, label: name }))}
+        options={asOptions(inboxes)}
         value={inboxId}
-        onChange={setInboxId}
+        onChange={(chosen) => editor.changeSettings({ inboxId: chosen })}
       />
-      <TextField
+      <ParsedField
         label={t('settings.prefix')}
         hint={`${new Date().getFullYear()}-${prefix}-000123`}
         value={prefix}
-        onChange={(typed) => setPrefix(typed.toUpperCase().replace(/[^A-Z0-9]/g, ''))}
+        spell={String}
+        parse={(typed) =>
+          /^[a-z\d]+$/i.test(typed)
+            ? { value: typed.toUpperCase() }
+            : { error: t('settings.notAPrefix') }
+        }
+        onChange={(typed) => editor.changeSettings({ prefix: typed })}
         maxLength={10}
       />
       <MomentField
@@ -71,14 +70,6 @@ function Receiving(): ReactNode {
         value={settings.maxSubmissions}
         onChange={(maxSubmissions) => set({ maxSubmissions })}
       />
-      <Row>
-        <Button
-          label={t('settings.save')}
-          disabled={!prefix}
-          isBusy={saving.isPending}
-          onPress={() => saving.mutate()}
-        />
-      </Row>
     </Panel>
   );
 }

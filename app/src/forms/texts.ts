@@ -24,6 +24,7 @@ const en = {
     share: 'Share',
     settings: 'Settings',
     translations: 'Translations',
+    workflow: 'Workflow',
   },
   import: {
     button: 'Import',
@@ -67,10 +68,11 @@ const en = {
     time: 'Time ({{timeZone}})',
     notATime: 'Enter a time like 17:30',
     quota: 'Most submissions (optional)',
-    save: 'Save settings',
     afterSubmitting: 'After submitting',
     confirmation: 'Confirmation text',
     confirmationHint: 'Shown under the reference, from the next version on.',
+    atOnce: 'These take effect as soon as they are saved, without publishing.',
+    notAPrefix: 'Enter letters from A to Z, or digits',
   },
   firstSteps: {
     title: 'First steps',
@@ -86,6 +88,8 @@ const en = {
     inboxes: 'Inbox “{{name}}”',
     roles: 'Role “{{name}}”',
     groups: 'Group “{{name}}”',
+    users: 'User “{{name}}”',
+    integrations: 'Integration “{{name}}”',
   },
   access: {
     public: 'Anyone who has the link',
@@ -96,12 +100,16 @@ const en = {
     title: 'This form',
     duplicate: 'Duplicate',
     export: 'Export form file',
-    remove: 'Delete or archive',
-    removeHint:
-      'A form that has had submissions is archived, and can be restored. Any other is deleted for good.',
     deleted: 'Form deleted',
     archived: 'Form archived',
     restore: 'Restore',
+    delete: 'Delete form',
+    deleteTitle: 'Delete “{{name}}” for good?',
+    deleteHint: 'Its draft and its versions go, and its link stops working. This cannot be undone.',
+    archive: 'Archive form',
+    archiveTitle: 'Archive “{{name}}”?',
+    archiveHint:
+      'It takes no more submissions. Those it has stay in their inboxes, and you can restore it.',
   },
 };
 
@@ -132,6 +140,7 @@ const de: typeof en = {
     share: 'Teilen',
     settings: 'Einstellungen',
     translations: 'Übersetzungen',
+    workflow: 'Ablauf',
   },
   import: {
     button: 'Importieren',
@@ -177,10 +186,11 @@ const de: typeof en = {
     time: 'Uhrzeit ({{timeZone}})',
     notATime: 'Geben Sie eine Uhrzeit wie 17:30 ein',
     quota: 'Höchstzahl der Einsendungen (optional)',
-    save: 'Einstellungen speichern',
     afterSubmitting: 'Nach dem Absenden',
     confirmation: 'Bestätigungstext',
     confirmationHint: 'Steht ab der nächsten Version unter der Vorgangsnummer.',
+    atOnce: 'Diese Angaben gelten, sobald sie gespeichert sind, auch ohne Veröffentlichen.',
+    notAPrefix: 'Geben Sie Buchstaben von A bis Z oder Ziffern ein',
   },
   firstSteps: {
     title: 'Erste Schritte',
@@ -196,6 +206,8 @@ const de: typeof en = {
     inboxes: 'Postfach „{{name}}“',
     roles: 'Rolle „{{name}}“',
     groups: 'Gruppe „{{name}}“',
+    users: 'Person „{{name}}“',
+    integrations: 'Anbindung „{{name}}“',
   },
   access: {
     public: 'Alle, die den Link haben',
@@ -206,12 +218,17 @@ const de: typeof en = {
     title: 'Dieses Formular',
     duplicate: 'Duplizieren',
     export: 'Formulardatei exportieren',
-    remove: 'Löschen oder archivieren',
-    removeHint:
-      'Ein Formular mit Einsendungen wird archiviert und lässt sich wiederherstellen. Jedes andere wird endgültig gelöscht.',
     deleted: 'Formular gelöscht',
     archived: 'Formular archiviert',
     restore: 'Wiederherstellen',
+    delete: 'Formular löschen',
+    deleteTitle: '„{{name}}“ endgültig löschen?',
+    deleteHint:
+      'Entwurf und Versionen werden gelöscht, und der Link gilt nicht mehr. Das lässt sich nicht rückgängig machen.',
+    archive: 'Formular archivieren',
+    archiveTitle: '„{{name}}“ archivieren?',
+    archiveHint:
+      'Es nimmt nichts mehr an. Vorhandene Vorgänge bleiben in ihren Postfächern, und Sie können es wiederherstellen.',
   },
 };
 

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormats } from '../shell/formats';
 import { useLink } from '../shell/links';
+import { AttentionBadge } from '../submissions/attention-badge';
 import { useReader } from '../submissions/reader';
 import { StatusBadge } from '../submissions/status-badge';
 import { Avatar } from '../ui/avatar';
@@ -49,7 +50,10 @@ function ItemRow({ item, columns, shown, isSelected, opening }: RowProps): React
     </View>
   );
   const status = (
-    <StatusBadge workflow={design.workflow} status={item.status} localise={reader.staffText} />
+    <>
+      <StatusBadge workflow={design.workflow} status={item.status} localise={reader.staffText} />
+      <AttentionBadge item={item} />
+    </>
   );
   const mark = item.unread && (
     <View role="img" aria-label={t('views.unread')} style={styles.unread} />
@@ -117,7 +121,10 @@ export function ItemTable({ items, shown, selectedId, opening, onEndReached }: P
   const columns: Column[] = [
     { title: t('columns.reference'), width: 144 },
     ...(own.length > 0 ? own : summary),
-    { title: t('columns.status'), width: 120 },
+    {
+      title: t('columns.status'),
+      width: items.some((item) => item.actionFailed || item.overdue) ? 200 : 120,
+    },
     { title: '', width: 24 },
     { title: t('columns.received'), width: 92, isQuiet: true },
   ];

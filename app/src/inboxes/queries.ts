@@ -16,7 +16,7 @@ import { useVersion, versionQuery } from '../forms/queries';
 import { useApi } from '../sign-in/session';
 
 const INBOXES = ['inboxes'];
-const POLL_MS = 10_000;
+const POLL_MS = 4_000;
 
 const submissionKey = (id: string): string[] => ['submission', id];
 
@@ -84,6 +84,7 @@ export function useSubmission(id: string): UseQueryResult<Submission> {
       await fetchDesigns(client, api, [submission]);
       return submission;
     },
+    refetchInterval: ({ state }) => (state.data?.isPending ? 700 : POLL_MS),
   });
 }
 
@@ -96,7 +97,7 @@ export function useMarkRead(): UseMutationResult<unknown, Error, string> {
   });
 }
 
-export type Deed = 'claim' | 'release' | { triggerId: string };
+export type Deed = 'claim' | 'release' | 'retry' | 'dismiss' | 'cancel' | { triggerId: string };
 
 export function useDeed({ id, revision }: Submission): UseMutationResult<Submission, Error, Deed> {
   const api = useApi();

@@ -1,4 +1,5 @@
 import { browserOutboxStore } from '@intray/device/browser-outbox';
+import { tabStorage } from '@intray/device/web-storage';
 import { validate as isUuid, v4 as uuid } from 'uuid';
 import { browserFiles } from './browser-files';
 import { servicesEverywhere } from './everywhere';
@@ -17,7 +18,7 @@ export function browserServices(): Services {
   return {
     arrival: takeArrival(),
     ...servicesEverywhere(location.origin),
-    storage: sessionStorage,
+    storage: tabStorage,
     outboxOf: (userId) => browserOutboxStore(`intray ${userId}`),
     watchConnection(listener) {
       const watching = new AbortController();

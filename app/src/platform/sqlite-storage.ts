@@ -17,7 +17,7 @@ export function sqliteStorage(db: Sqlite): Pick<Services, 'storage' | 'outboxOf'
     pragma secure_delete = on;
     create table if not exists texts (key text primary key, value text not null);
     create table if not exists outbox (id text primary key, owner text not null, value text not null);
-    create table if not exists files (id text primary key, owner text not null, value blob not null);
+    create table if not exists files (id text primary key, owner text not null, value blob not null, at integer not null);
   `);
 
   const run = async (statement: string, ...values: Values): Promise<void> =>
@@ -27,6 +27,7 @@ export function sqliteStorage(db: Sqlite): Pick<Services, 'storage' | 'outboxOf'
 
   return {
     storage: {
+      keys: () => db.getAllSync<{ key: string }>('select key from texts', []).map(({ key }) => key),
       getItem: (key) =>
         db.getAllSync<{ value: string }>('select value from texts where key = ?', [key])[0]
           ?.value ?? null,
@@ -42,9 +43,15 @@ export function sqliteStorage(db: Sqlite): Pick<Services, 'storage' | 'outboxOf'
         run('replace into outbox values (?, ?, ?)', entry.id, owner, JSON.stringify(entry)),
       remove: (id) => run('delete from outbox where id = ?', id),
       files: {
-        ids: () => column('select id as value from files where owner = ?', owner),
+        olderThan: (minutes) =>
+          column(
+            'select id as value from files where owner = ? and at < unixepoch() - 60 * ?',
+            owner,
+            String(minutes),
+          ),
         read: async (id) => (await column<Bytes>('select value from files where id = ?', id))[0],
-        write: (id, bytes) => run('replace into files values (?, ?, ?)', id, owner, bytes),
+        write: (id, bytes) =>
+          run('replace into files values (?, ?, ?, unixepoch())', id, owner, bytes),
         remove: (id) => run('delete from files where id = ?', id),
       },
     }),

@@ -11,22 +11,28 @@ import { Icon } from '../ui/icon';
 import { Hint } from '../ui/labelled';
 import { Row, Stack } from '../ui/layout';
 import { Text } from '../ui/text';
+import { selectedIn } from '../workflow/selection';
+import { useTriggerWords } from '../workflow/trigger-words';
 
 const MOST_LISTED = 200;
 const FOR_EXPORTS = [
   'question added',
   'question removed',
   'question renamed',
+  'question formula',
   'option removed',
   'option renamed',
 ] as const;
 
-function ChangeRow({ change }: { change: Change }): ReactNode {
+function ChangeRow({ change, design }: { change: Change; design: Design }): ReactNode {
   const { t } = useTranslation('publishing');
   const names = useNames();
   const languageName = useLanguageName();
   const { kind, of, key, label, formerLabel, within } = change;
-  const name = of === 'language' ? languageName(key) : names.text(label) || key;
+  const triggerWords = useTriggerWords();
+  const { trigger } = selectedIn(design.workflow, { at: 'trigger', key });
+  const unlabelled = of === 'trigger' && trigger ? triggerWords.sentence(trigger, design) : key;
+  const name = of === 'language' ? languageName(key) : names.text(label) || unlabelled;
   const meaning = FOR_EXPORTS.find((one) => one === `${of} ${kind}`);
   const look = { added: [Plus, 'green'], removed: [Minus, 'red'] } as const;
   const [glyph, tone] =
@@ -55,7 +61,11 @@ export function ChangeList({ before, after }: { before: Design; after: Design })
     <>
       <Stack role="list" gap={2}>
         {changes.slice(0, MOST_LISTED).map((change, index) => (
-          <ChangeRow key={index} change={change} />
+          <ChangeRow
+            key={index}
+            change={change}
+            design={change.kind === 'removed' ? before : after}
+          />
         ))}
       </Stack>
       <Hint>

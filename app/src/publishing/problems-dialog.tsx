@@ -24,14 +24,14 @@ export function ProblemsDialog({ problems, onShow, onClose }: Props): ReactNode 
   return (
     <Dialog title={t('blocked', { count: problems.length })} width={540} onClose={onClose}>
       <Stack gap={2}>
-        {problems.map(({ at, key, code, limit }, index) => (
+        {problems.map(({ at, key, code, limit, message }, index) => (
           <Touchable key={index} onPress={() => onShow({ at, key })} style={styles.problem}>
             <Icon glyph={TriangleAlert} ink="danger" />
             <Stack fill>
               <Text variant="label" numberOfLines={2}>
                 {nameOf({ at, key })}
               </Text>
-              <Text ink="muted">{t(`problems.${code}`, { limit })}</Text>
+              <Text ink="muted">{t(`problems.${code}`, { limit, message })}</Text>
             </Stack>
             <Icon glyph={ChevronRight} />
           </Touchable>

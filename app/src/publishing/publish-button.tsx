@@ -34,7 +34,7 @@ export function PublishButton({ onShowTab }: { onShowTab: (tab: string) => void 
 
   function show(subject: Subject): void {
     reset();
-    onShowTab('design');
+    onShowTab(['form', 'page', 'field'].includes(subject.at) ? 'design' : 'workflow');
     // After the dialog has handed the focus back, so that the faulty box can take it.
     setTimeout(() => editor.select(subject));
   }

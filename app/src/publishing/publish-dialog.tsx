@@ -1,10 +1,13 @@
+import { isMissing, phrasesOf } from '@intray/core/translating/phrases';
 import { useMutation } from '@tanstack/react-query';
+import Languages from 'lucide-react-native/icons/languages';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditor, useEditorState } from '../drafting/editor-context';
 import { useVersion } from '../forms/queries';
 import { useReaders } from '../forms/readers';
+import { useLanguageName } from '../languages/names';
 import { useServices } from '../platform/services';
 import { useErrorText } from '../server/errors';
 import { Loaded } from '../server/loaded';
@@ -32,6 +35,13 @@ export function PublishDialog({ onFirstVersion, onClose }: Props): ReactNode {
   const editor = useEditor();
   const form = useEditorState((state) => state.form);
   const readersOf = useReaders();
+  const languageName = useLanguageName();
+  const { draft } = editor.state();
+  const phrases = phrasesOf(draft);
+  const gaps = draft.definition.languages.flatMap((language) => {
+    const count = phrases.filter((phrase) => isMissing(phrase, language)).length;
+    return count > 0 ? `${languageName(language)} (${count})` : [];
+  });
   const { mutate, isPending, error } = useMutation({
     mutationFn: editor.publish,
     onSuccess(version) {
@@ -49,6 +59,13 @@ export function PublishDialog({ onFirstVersion, onClose }: Props): ReactNode {
       onClose={onClose}
     >
       {form.version > 0 && <ChangesSinceLive />}
+      {gaps.length > 0 && (
+        <Banner
+          tone="blue"
+          icon={Languages}
+          message={t('untranslated', { list: gaps.join(', ') })}
+        />
+      )}
       <Banner tone="grey" icon={Users} message={readersOf(form.inboxId) ?? ''} />
     </Dialog>
   );

@@ -34,10 +34,22 @@ const en = {
     too_many_clauses: 'A condition can have {{limit}} parts at most.',
     initial_state: 'Exactly one status must be the initial one.',
     unknown_state: 'It uses a status that does not exist.',
-    unknown_role: 'It names a role that this organisation does not have.',
     formula_invalid: 'The formula is incomplete or cannot be read.',
     formula_field: 'A formula can only use numbers, choices and checkboxes further up.',
     formula_rows: 'A field of a repeating section needs sum, count, min or max around it.',
+    formula_comma:
+      'In a function, 1,5 could be one number or two. Write 1.5 for one, or 1; 5 for two.',
+    formula_name: 'A name in square brackets matches no field further up. Check its spelling.',
+    missing_inboxes: 'Choose an inbox.',
+    missing_groups:
+      'It names a group that this organisation does not have. Choose its groups again.',
+    missing_roles: 'It names a role that this organisation does not have. Choose its roles again.',
+    missing_users: 'Choose someone who may process items.',
+    missing_integrations: 'Choose an integration.',
+    incomplete: 'Some of its settings are still empty.',
+    placeholder: 'A placeholder is unknown or cannot be read: {{message}}',
+    endless_loop:
+      'With the other rules, it would change the status for ever. Add a condition, or remove one.',
   } satisfies Record<PublishCode, string>,
   confirmTitle: 'Publish version {{version}}',
   confirm: 'Publish now',
@@ -54,6 +66,11 @@ const en = {
     condition: '{{subject}} has another condition.',
     rules: '{{subject}} has other settings.',
     appearance: '{{subject}} looks or reads differently.',
+    formula: '{{subject}} is calculated by another formula.',
+    limits: '{{subject}} has other limits on what it accepts.',
+    help: '{{subject}} has another help text.',
+    confirmation: '{{subject}} has another confirmation text.',
+    actions: '{{subject}} has other actions.',
   },
   subjects: {
     form: 'The form “{{name}}”',
@@ -71,7 +88,11 @@ const en = {
     'question renamed': 'Its column in exports gets the new heading; its key stays.',
     'option removed': 'Earlier items keep it, also in exports.',
     'option renamed': 'Earlier items keep the old wording; its code stays.',
+    'question formula':
+      'Earlier items keep their results, so its column holds results of both formulas.',
   },
+  untranslated:
+    'Some texts are not translated, and show in the default language: {{list}}. The Translations tab lists them.',
 };
 
 const de: typeof en = {
@@ -109,11 +130,23 @@ const de: typeof en = {
     too_many_clauses: 'Eine Bedingung darf höchstens {{limit}} Teile haben.',
     initial_state: 'Genau ein Status muss der Anfangsstatus sein.',
     unknown_state: 'Hier wird ein Status verwendet, den es nicht gibt.',
-    unknown_role: 'Hier wird eine Rolle genannt, die es in dieser Organisation nicht gibt.',
     formula_invalid: 'Die Formel ist unvollständig oder nicht lesbar.',
     formula_field: 'Eine Formel kann nur Zahlen, Auswahl- und Ankreuzfelder weiter oben verwenden.',
     formula_rows:
       'Ein Feld aus einem Wiederholungsabschnitt muss in sum, count, min oder max stehen.',
+    formula_comma:
+      'In einer Funktion kann 1,5 eine Zahl sein oder zwei. Schreiben Sie 1.5 für eine und 1; 5 für zwei.',
+    formula_name:
+      'Ein Name in eckigen Klammern passt zu keinem Feld weiter oben. Prüfen Sie die Schreibweise.',
+    missing_inboxes: 'Wählen Sie ein Postfach.',
+    missing_groups: 'Eine genannte Gruppe gibt es hier nicht. Wählen Sie die Gruppen neu.',
+    missing_roles: 'Eine genannte Rolle gibt es hier nicht. Wählen Sie die Rollen neu.',
+    missing_users: 'Wählen Sie jemanden, der Vorgänge bearbeiten darf.',
+    missing_integrations: 'Wählen Sie eine Anbindung.',
+    incomplete: 'Einige Angaben fehlen noch.',
+    placeholder: 'Ein Platzhalter ist unbekannt oder nicht lesbar: {{message}}',
+    endless_loop:
+      'Zusammen mit den anderen Regeln würde der Status endlos wechseln. Ergänzen Sie eine Bedingung oder entfernen Sie eine Regel.',
   },
   confirmTitle: 'Version {{version}} veröffentlichen',
   confirm: 'Jetzt veröffentlichen',
@@ -130,6 +163,11 @@ const de: typeof en = {
     condition: '{{subject}} hat eine andere Bedingung.',
     rules: '{{subject}} hat andere Einstellungen.',
     appearance: '{{subject}} hat ein anderes Aussehen oder andere Texte.',
+    formula: '{{subject}} wird mit einer anderen Formel berechnet.',
+    limits: '{{subject}} hat andere Grenzen für Eingaben.',
+    help: '{{subject}} hat einen anderen Hilfetext.',
+    confirmation: '{{subject}} hat einen anderen Bestätigungstext.',
+    actions: '{{subject}} hat andere Aktionen.',
   },
   subjects: {
     form: 'Das Formular „{{name}}“',
@@ -147,7 +185,11 @@ const de: typeof en = {
     'question renamed': 'Die Spalte in Exporten erhält die neue Überschrift; der Schlüssel bleibt.',
     'option removed': 'Frühere Vorgänge behalten sie, auch in Exporten.',
     'option renamed': 'Frühere Vorgänge behalten den alten Wortlaut; der Code bleibt.',
+    'question formula':
+      'Frühere Vorgänge behalten ihr Ergebnis; die Spalte enthält also Ergebnisse beider Formeln.',
   },
+  untranslated:
+    'Einige Texte sind nicht übersetzt und erscheinen in der Standardsprache: {{list}}. Sie stehen unter „Übersetzungen“.',
 };
 
 export const publishingTexts = { en, de };

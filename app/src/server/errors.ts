@@ -1,4 +1,10 @@
-import { ApiError, type ErrorCode, type Problem, type UseKind } from '@intray/core/api/problems';
+import {
+  ApiError,
+  hasCode,
+  type ErrorCode,
+  type Problem,
+  type UseKind,
+} from '@intray/core/api/problems';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../platform/services';
 
@@ -14,6 +20,8 @@ export function problemsOf(error: unknown): Problem[] {
 export function useErrorText(error: unknown): string | undefined {
   const { t } = useTranslation('server');
   if (!error) return undefined;
+  if (hasCode(error, 'faulty_file'))
+    return `${t('errors.faulty_file')}\n${(error as ApiError).message}`;
   const uses = codeOf(error) === 'in_use' ? problemsOf(error) : [];
   const places = [...new Set(uses.map(({ code }) => code as UseKind))].map(
     (kind) =>

@@ -42,6 +42,9 @@ const en = {
     missing_files: 'A file has not arrived. Add it again.',
     not_a_logo: 'A logo must be a PNG or JPEG picture of up to 512 KB.',
     unreadable_file: 'The file cannot be read. It may be damaged or of another kind.',
+    faulty_file: 'The file cannot be used:',
+    connection_failed:
+      'The other system could not be reached. An Administrator can test the connection in Settings.',
   } satisfies Record<ErrorCode, string>,
   uses: {
     user: 'People',
@@ -102,6 +105,9 @@ const de: typeof en = {
     not_a_logo: 'Ein Logo muss ein PNG- oder JPEG-Bild mit höchstens 512 KB sein.',
     unreadable_file:
       'Die Datei lässt sich nicht lesen. Sie ist vielleicht beschädigt oder von anderer Art.',
+    faulty_file: 'Die Datei ist nicht verwendbar:',
+    connection_failed:
+      'Das andere System ist nicht erreichbar. Die Administration kann die Verbindung in den Einstellungen testen.',
   },
   uses: {
     user: 'Personen',

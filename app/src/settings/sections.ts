@@ -2,6 +2,7 @@ import Braces from 'lucide-react-native/icons/braces';
 import Building from 'lucide-react-native/icons/building';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Inbox from 'lucide-react-native/icons/inbox';
+import Plug from 'lucide-react-native/icons/plug';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Shield from 'lucide-react-native/icons/shield';
 import User from 'lucide-react-native/icons/user';
@@ -17,6 +18,7 @@ const ICONS = {
   groups: Users,
   roles: Shield,
   inboxes: Inbox,
+  integrations: Plug,
   api: Braces,
   audit: ScrollText,
 };

@@ -3,6 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AuditSection } from '../audit/audit-section';
 import { InboxesSection } from '../inboxes/settings/inboxes-section';
+import { IntegrationsSection } from '../integrations/integrations-section';
 import { GroupsSection } from '../people/groups-section';
 import { RolesSection } from '../people/roles-section';
 import { TokensSection } from '../people/tokens-section';
@@ -25,6 +26,7 @@ const screens: Record<SectionName, ComponentType> = {
   groups: GroupsSection,
   roles: RolesSection,
   inboxes: InboxesSection,
+  integrations: IntegrationsSection,
   api: TokensSection,
   audit: AuditSection,
 };

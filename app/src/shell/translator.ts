@@ -10,6 +10,7 @@ import { designerTexts } from '../designer/texts';
 import { draftingTexts } from '../drafting/texts';
 import { formTexts } from '../forms/texts';
 import { inboxTexts } from '../inboxes/texts';
+import { integrationsTexts } from '../integrations/texts';
 import { languageTexts } from '../languages/texts';
 import { peopleTexts } from '../people/texts';
 import type { Services } from '../platform/services';
@@ -20,6 +21,7 @@ import { signInTexts } from '../sign-in/texts';
 import { submissionTexts } from '../submissions/texts';
 import { translatingTexts } from '../translating/texts';
 import { uiTexts } from '../ui/texts';
+import { workflowTexts } from '../workflow/texts';
 import { shellTexts } from './texts';
 
 export const texts = {
@@ -38,6 +40,8 @@ export const texts = {
   people: peopleTexts,
   audit: auditTexts,
   translating: translatingTexts,
+  workflow: workflowTexts,
+  integrations: integrationsTexts,
   settings: settingsTexts,
 };
 

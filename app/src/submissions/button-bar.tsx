@@ -3,6 +3,7 @@ import { ApiError } from '@intray/core/api/problems';
 import type { Submission } from '@intray/core/api/routes/submissions';
 import type { Design } from '@intray/core/forms/form-file';
 import { findState } from '@intray/core/workflow/states';
+import Clock from 'lucide-react-native/icons/clock';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,15 +16,16 @@ import { Banner } from '../ui/banner';
 import { Button, type ButtonProps } from '../ui/button';
 import { Bar } from '../ui/header';
 import { isSecondClick } from '../ui/touchable';
-import { useWording } from './history';
 import { useReader } from './reader';
+import { useWording } from './wording';
 
 function Refusal({ error, design }: { error: Error; design: Design }): ReactNode {
   const { t } = useTranslation('submissions');
   const word = useWording(design);
   const reason = useErrorText(error) ?? '';
   const changes =
-    error instanceof ApiError && error.document.changes?.map((entry) => word(entry)[1]).join('; ');
+    error instanceof ApiError &&
+    error.document.changes?.map((entry) => word(entry).text).join('; ');
   return (
     <Banner isFlush tone="amber" message={changes ? t('changedMeanwhile', { changes }) : reason} />
   );
@@ -47,6 +49,7 @@ export function ButtonBar({ submission, isAtBottom }: Props): ReactNode {
 
   const { workflow, definition } = design;
   const { assignee } = submission;
+  const mayChange = mayChangeItem(member, assignee?.id);
   const { staffText } = readerOf(definition);
   const buttons = workflow.triggers.filter(({ id }) => submission.buttons.includes(id));
 
@@ -69,7 +72,20 @@ export function ButtonBar({ submission, isAtBottom }: Props): ReactNode {
       {assignee && assignee.id !== member.id && (
         <Banner isFlush tone="blue" icon={UserCheck} message={t('claimed', assignee)} />
       )}
-      {mayChangeItem(member, assignee?.id) && (
+      {submission.actionFailed && (
+        <Banner isFlush tone="red" message={t('actionFailedHint')}>
+          {mayChange && <Button label={t('commands.retried')} {...doing('retry')} />}
+          {mayChange && (
+            <Button variant="quiet" label={t('commands.dismissed')} {...doing('dismiss')} />
+          )}
+        </Banner>
+      )}
+      {submission.isPending && (
+        <Banner isFlush tone="blue" icon={Clock} message={t('pending')}>
+          {mayChange && <Button label={t('commands.cancelled')} {...doing('cancel')} />}
+        </Banner>
+      )}
+      {mayChange && (
         <Bar wrap isAtBottom={isAtBottom}>
           {buttons.map(({ id, label }, index) => (
             <Button
@@ -77,6 +93,7 @@ export function ButtonBar({ submission, isAtBottom }: Props): ReactNode {
               label={staffText(label)}
               variant={index === 0 ? 'primary' : 'secondary'}
               {...doing({ triggerId: id })}
+              disabled={!isOnline || submission.isPending}
             />
           ))}
           <Button

@@ -3,7 +3,7 @@ import type { Workflow } from '@intray/core/workflow/schema';
 import { findState } from '@intray/core/workflow/states';
 import type { ReactNode } from 'react';
 import { Badge } from '../ui/badge';
-import { tones } from '../ui/palette';
+import { toneOf } from '../ui/palette';
 
 interface Props {
   workflow: Workflow;
@@ -13,10 +13,5 @@ interface Props {
 
 export function StatusBadge({ workflow, status, localise }: Props): ReactNode {
   const state = findState(workflow, status);
-  return (
-    <Badge
-      label={localise(state?.label) || status}
-      tone={tones.find((tone) => tone === state?.colour)}
-    />
-  );
+  return <Badge label={localise(state?.label) || status} tone={toneOf(state?.colour)} />;
 }

@@ -1,5 +1,5 @@
 import { decide } from '@intray/core/answers/decide';
-import { describePages } from '@intray/core/answers/describe';
+import { describePages, type Line } from '@intray/core/answers/describe';
 import type { Submission } from '@intray/core/api/routes/submissions';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,6 +32,12 @@ export function SubmissionBody({ submission }: { submission: Submission }): Reac
     if (unread) markRead(id);
   }, [id, unread, markRead]);
   if (!design) return null;
+  const kept = Object.entries(submission.kept).map(([key, text]): Line => ({
+    kind: 'answer',
+    key,
+    label: key,
+    text,
+  }));
 
   const pages = describePages(
     decide(design.definition, submission.values).pages,
@@ -46,6 +52,11 @@ export function SubmissionBody({ submission }: { submission: Submission }): Reac
               .filter(Boolean)
               .join(' · ')}
           </Text>
+        </Part>
+      )}
+      {kept.length > 0 && (
+        <Part title={t('kept')}>
+          <AnswerLines lines={kept} notAnswered="–" />
         </Part>
       )}
       {pages.map(({ key, label, lines }) => (

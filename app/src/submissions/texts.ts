@@ -20,6 +20,34 @@ const en = {
   download: 'Download',
   signed: 'Signed',
   respondent: 'Signed in as',
+  actionFailed: 'Action failed',
+  actionFailedHint: 'An action failed. The history says why.',
+  overdue: 'Overdue',
+  pending: 'The status changes once the actions before it are done.',
+  kept: 'From other systems',
+  releasedByRule: 'Released',
+  assigned: 'Assigned to {{about}}',
+  moved: 'Moved to {{about}}',
+  byRule: 'Rule: {{rule}}',
+  timerFired: 'The time ran out',
+  restSkipped: 'The rule’s later actions were skipped',
+  loopStopped: 'Stopped after 20 automatic status changes',
+  changeDropped:
+    'Not set to {{status}}, since the item had moved on. The rest of the rule was dropped.',
+  mailSkipped: 'No e-mail was sent, since it had no recipient',
+  willRetry: '“{{action}}” failed. Next try in {{minutes}} min',
+  failedForGood: '“{{action}}” failed for good',
+  commands: {
+    retried: 'Retry',
+    dismissed: 'Give up',
+    cancelled: 'Cancel the change',
+  },
+  done: {
+    email: 'E-mail sent',
+    webService: 'Web service called',
+    dbWrite: 'Written to the database',
+    plugin: 'Plug-in run',
+  },
 };
 
 const de: typeof en = {
@@ -45,6 +73,34 @@ const de: typeof en = {
   download: 'Herunterladen',
   signed: 'Unterschrieben',
   respondent: 'Angemeldet als',
+  actionFailed: 'Aktion fehlgeschlagen',
+  actionFailedHint: 'Eine Aktion ist fehlgeschlagen. Der Verlauf nennt den Grund.',
+  overdue: 'Überfällig',
+  pending: 'Der Status wechselt, sobald die Aktionen davor erledigt sind.',
+  kept: 'Aus anderen Systemen',
+  releasedByRule: 'Freigegeben',
+  assigned: '{{about}} zugewiesen',
+  moved: 'Nach „{{about}}“ verschoben',
+  byRule: 'Regel: {{rule}}',
+  timerFired: 'Die Frist ist abgelaufen',
+  restSkipped: 'Die weiteren Aktionen der Regel wurden ausgelassen',
+  loopStopped: 'Nach 20 automatischen Statuswechseln angehalten',
+  changeDropped:
+    'Nicht auf „{{status}}“ gesetzt, weil der Vorgang schon weiter war. Der Rest der Regel entfiel.',
+  mailSkipped: 'Keine E-Mail gesendet, weil es keinen Empfänger gab',
+  willRetry: '„{{action}}“ ist fehlgeschlagen. Nächster Versuch in {{minutes}} Min.',
+  failedForGood: '„{{action}}“ ist endgültig fehlgeschlagen',
+  commands: {
+    retried: 'Wiederholen',
+    dismissed: 'Aufgeben',
+    cancelled: 'Wechsel abbrechen',
+  },
+  done: {
+    email: 'E-Mail gesendet',
+    webService: 'Webdienst aufgerufen',
+    dbWrite: 'In die Datenbank geschrieben',
+    plugin: 'Plug-in ausgeführt',
+  },
 };
 
 export const submissionTexts = { en, de };

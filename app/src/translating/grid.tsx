@@ -2,7 +2,7 @@ import { isMissing, withWording, type Phrase } from '@intray/core/translating/ph
 import { dequal } from 'dequal';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, TextInput, View } from 'react-native';
+import { FlatList, TextInput, useWindowDimensions, View } from 'react-native';
 import { useEditor } from '../drafting/editor-context';
 import { useLanguageName } from '../languages/names';
 import { useMay } from '../sign-in/queries';
@@ -11,7 +11,23 @@ import { flex, Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { themedStyles, useTheme } from '../ui/theme';
 
-const rowHeight = (isCompact: boolean): number => (isCompact ? 96 : 64);
+/** A text box does not grow by itself in a browser, so its height is reckoned from its text. */
+function useCellHeight({ phrase: { text, builtIn }, languages }: RowProps): number {
+  const { isCompact, textSize } = useTheme();
+  const width = (useWindowDimensions().width - (isCompact ? 32 : 400)) / languages.length - 30;
+  const linesOf = (wording = ''): number =>
+    wording
+      .split('\n')
+      .reduce(
+        (lines, paragraph) => lines + Math.ceil((paragraph.length * textSize * 0.62 + 1) / width),
+        0,
+      );
+  const lines = Math.max(
+    2,
+    ...languages.map((language) => linesOf(text[language] || builtIn?.[language])),
+  );
+  return Math.min(lines, 12) * (textSize + 4) + 16;
+}
 
 interface RowProps {
   phrase: Phrase;
@@ -27,6 +43,7 @@ const PhraseRow = memo(function PhraseRow({ phrase, languages }: RowProps): Reac
   const editor = useEditor();
   const nameOf = useLanguageName();
   const mayDesign = useMay('design');
+  const height = useCellHeight({ phrase, languages });
   const { id, kind, text, builtIn } = phrase;
   const source = text[languages[0] ?? ''] || (builtIn?.[languages[0] ?? ''] ?? builtIn?.en ?? '');
 
@@ -50,6 +67,7 @@ const PhraseRow = memo(function PhraseRow({ phrase, languages }: RowProps): Reac
         control.box,
         control.text,
         styles.cell,
+        { height },
         isMissing(phrase, language) && styles.missing,
       ]}
     />
@@ -60,9 +78,7 @@ const PhraseRow = memo(function PhraseRow({ phrase, languages }: RowProps): Reac
       <Text variant="caption" ink="muted" numberOfLines={2} style={styles.kind}>
         {t(`kinds.${kind}`)}
       </Text>
-      <Row fill align="stretch">
-        {languages.map(cell)}
-      </Row>
+      <Row style={styles.cells}>{languages.map(cell)}</Row>
     </View>
   );
 }, dequal);
@@ -77,7 +93,7 @@ export function Grid({
   const { isCompact } = useTheme();
   const styles = useStyles();
   const nameOf = useLanguageName();
-  const length = rowHeight(isCompact);
+
   return (
     <>
       <Row style={styles.head}>
@@ -91,7 +107,7 @@ export function Grid({
       <FlatList
         data={phrases}
         renderItem={({ item }) => <PhraseRow phrase={item} languages={languages} />}
-        getItemLayout={(_, index) => ({ length, offset: length * index, index })}
+
         initialNumToRender={14}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
@@ -110,11 +126,12 @@ const useStyles = themedStyles(({ colours, gutter, isCompact }) => ({
   row: {
     flexDirection: isCompact ? 'column' : 'row',
     columnGap: 8,
-    height: rowHeight(isCompact),
+
     paddingHorizontal: gutter,
     paddingVertical: 6,
   },
   kind: isCompact ? {} : { width: 120, paddingTop: 6 },
+  cells: isCompact ? {} : flex.fill,
   cell: { flex: 1, minWidth: 0, borderColor: colours.buttonBorder, textAlignVertical: 'top' },
   missing: {
     borderStyle: 'dashed',

@@ -11,9 +11,9 @@ import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Upload from 'lucide-react-native/icons/upload';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEditor } from '../drafting/editor-context';
+import { useDefinition, useEditor } from '../drafting/editor-context';
 import { useLanguageName } from '../languages/names';
 import { textOf } from '../platform/files';
 import { useServices } from '../platform/services';
@@ -25,6 +25,7 @@ import { Hint } from '../ui/labelled';
 import { Stack } from '../ui/layout';
 import { MenuButton } from '../ui/menu';
 import { Text } from '../ui/text';
+import { Tick } from '../ui/tick';
 
 const MOST_PREVIEWED = 100;
 
@@ -38,7 +39,13 @@ function SheetPreview({
   const { t } = useTranslation('translating');
   const editor = useEditor();
   const nameOf = useLanguageName();
-  const { rewordings, unknownIds, unknownColumns } = reading;
+  const { unknownIds, unknownColumns } = reading;
+  // The form may have been reworded while the sheet was out, so its originals are taken only on request.
+  const [takesOriginals, setTakesOriginals] = useState(false);
+  const { defaultLanguage } = useDefinition();
+  const translations = reading.rewordings.filter(({ language }) => language !== defaultLanguage);
+  const originals = reading.rewordings.length - translations.length;
+  const rewordings = takesOriginals ? reading.rewordings : translations;
   const count = rewordings.length;
 
   function apply(): void {
@@ -60,6 +67,14 @@ function SheetPreview({
         <Banner
           tone="amber"
           message={t('unknownRows', { list: unknownIds.slice(0, 10).join(', ') })}
+        />
+      )}
+      {originals > 0 && (
+        <Tick
+          role="checkbox"
+          label={t('takeOriginals', { count: originals, language: nameOf(defaultLanguage) })}
+          isChecked={takesOriginals}
+          onPress={() => setTakesOriginals(!takesOriginals)}
         />
       )}
       {rewordings.slice(0, MOST_PREVIEWED).map(({ phrase, language, before, after }, index) => (

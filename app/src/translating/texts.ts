@@ -27,7 +27,10 @@ const en = {
     status: 'Status',
     button: 'Button',
     builtIn: 'Built-in text',
+    subject: 'E-mail subject',
+    body: 'Message',
   },
+  takeOriginals: 'Also take the texts in {{language}} that differ from the form’s ({{count}})',
 };
 
 const de: typeof en = {
@@ -59,7 +62,11 @@ const de: typeof en = {
     status: 'Status',
     button: 'Schaltfläche',
     builtIn: 'Eingebauter Text',
+    subject: 'E-Mail-Betreff',
+    body: 'Nachricht',
   },
+  takeOriginals:
+    'Auch die Texte auf {{language}} übernehmen, die vom Formular abweichen ({{count}})',
 };
 
 export const translatingTexts = { en, de };

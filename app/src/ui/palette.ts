@@ -69,3 +69,8 @@ export const dark: Palette = {
     teal: { ground: '#15332f', ink: '#7fe0d3' },
   },
 };
+
+/** A form file may name any colour for a status. */
+export function toneOf(colour: string | undefined): Tone {
+  return tones.find((tone) => tone === colour) ?? 'grey';
+}

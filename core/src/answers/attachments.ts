@@ -4,7 +4,7 @@ import type { Definition } from '../forms/schema';
 import { remembered } from '../remembered';
 import type { Answers, Attachment } from './answers';
 
-const fileKeysOf = remembered((definition: Definition) =>
+export const fileKeysOf = remembered((definition: Definition) =>
   allQuestions(definition).flatMap(({ field }) => (field.type === 'file' ? field.key : [])),
 );
 

@@ -25,6 +25,11 @@ export function duplicateField(
     );
     apart = followKey({ ...design, definition: renamed }, from, to).definition;
   }
-  const copy = apart.pages[0]?.fields[0] ?? placed.field;
+  const copy = { ...(apart.pages[0]?.fields[0] ?? placed.field) };
+  if (copy.label && copy.type !== 'note') {
+    copy.label = Object.fromEntries(
+      Object.entries(copy.label).map(([tag, wording]) => [tag, wording && `${wording} (2)`]),
+    );
+  }
   return { definition: insertField(design.definition, copy, placeOf(placed, 1)), copy };
 }

@@ -1,5 +1,9 @@
 /** Brings two people's changes to one draft together. */
 import { dequal } from 'dequal';
+import { allFields, findField } from '../forms/fields';
+import type { Design } from '../forms/form-file';
+import { duplicatesIn } from '../publishing/problems';
+import { referencedKeys } from './uses';
 
 class Clash extends Error {}
 
@@ -44,6 +48,9 @@ function mergeValue(base: unknown, mine: unknown, theirs: unknown): unknown {
 
   const [old, own, other] = [base, mine, theirs].map(byIdentity);
   if (!old || !own || !other) throw new Clash();
+  // A key follows its label, so a part that both sides lack may live on under a new key.
+  const hasLost = [...old.keys()].some((id) => !own.has(id) && !other.has(id));
+  if (hasLost && [...own.keys(), ...other.keys()].some((id) => !old.has(id))) throw new Clash();
   const order = mergeOrder([...old.keys()], [...own.keys()], [...other.keys()]);
   return order.flatMap((id) => mergeValue(old.get(id), own.get(id), other.get(id)) ?? []);
 }
@@ -58,4 +65,23 @@ export function merge<Value>(base: Value, mine: Value, theirs: Value): Value | u
     if (error instanceof Clash) return undefined;
     throw error;
   }
+}
+
+function brokenKeys(design: Design): string[] {
+  const keys = allFields(design.definition).map(({ field }) => field.key);
+  return [
+    ...duplicatesIn(keys),
+    ...referencedKeys(design).filter((key) => !findField(design.definition, key)),
+  ];
+}
+
+/** Changes to different parts clash too if together they leave a key doubled, or a reference to nothing. */
+export function mergeDesigns<Whole extends Design>(
+  base: Whole,
+  mine: Whole,
+  theirs: Whole,
+): Whole | undefined {
+  const merged = merge(base, mine, theirs);
+  const brokenBefore = new Set([mine, theirs].flatMap(brokenKeys));
+  return merged && brokenKeys(merged).every((key) => brokenBefore.has(key)) ? merged : undefined;
 }

@@ -1,11 +1,9 @@
 /** Where a design refers to a field, so that a rename carries every reference along. */
 import { clausesOf, mapClauses } from '../conditions/clauses';
 import type { Clause, Condition } from '../conditions/schema';
-import { allFields } from '../forms/fields';
 import type { Design } from '../forms/form-file';
 import type { DateLimit, Field } from '../forms/schema';
 import { FIELD_NAME, keysInFormula } from '../formulas/formula';
-import type { Subject } from '../publishing/problems';
 import { templatesOf } from '../workflow/action-types';
 import type { Action } from '../workflow/schema';
 import { mapFields, mapKeepingIdentity, mapPages } from './tree';
@@ -14,7 +12,7 @@ const TAG = /\{\{.*?\}\}|\{%.*?%\}/g;
 /** A field in a placeholder: `values.amount`, or `row.price` in a loop. */
 const NAMED_KEY = /\b(values\.|row\.)(\w+)/g;
 
-function keysQuotedBy(actions: Action[]): string[] {
+export function keysQuotedBy(actions: Action[]): string[] {
   const tags = actions.flatMap(templatesOf).join().match(TAG) ?? [];
   return [...tags.join().matchAll(NAMED_KEY)].map(([, , key = '']) => key);
 }
@@ -66,11 +64,11 @@ export function followOption(design: Design, key: string, from: string, to: stri
   );
 }
 
-function keysIn(condition: Condition | undefined): string[] {
+export function keysIn(condition: Condition | undefined): string[] {
   return clausesOf(condition).map(({ fieldKey }) => fieldKey);
 }
 
-function keysReadBy(field: Field): string[] {
+export function keysReadBy(field: Field): string[] {
   const limits = field.type === 'date' ? [field.min, field.max] : [];
   const limitKeys = limits.flatMap((limit) => (typeof limit === 'object' ? limit.fieldKey : []));
   return [
@@ -80,60 +78,7 @@ function keysReadBy(field: Field): string[] {
   ];
 }
 
-export function allClauses({ definition, workflow }: Design): Clause[] {
-  const owners = [...definition.pages, ...allFields(definition).map(({ field }) => field)];
-  return [
-    ...owners.map(({ visibleIf }) => visibleIf),
-    ...workflow.triggers.map(({ condition }) => condition),
-  ].flatMap(clausesOf);
-}
-
-/** Includes the keys of deleted fields, whose references a new field must not inherit. */
-export function referencedKeys(design: Design): string[] {
-  const read = allFields(design.definition).flatMap(({ field }) => keysReadBy(field));
-  return [...read, ...allClauses(design).map(({ fieldKey }) => fieldKey)];
-}
-
 /** A field's key, and those of all that it contains. */
 export function keysWithin(field: Field): string[] {
   return [field.key, ...(field.type === 'section' ? field.fields.flatMap(keysWithin) : [])];
-}
-
-export function usesOfOption(
-  { definition, workflow }: Design,
-  key: string,
-  value: string,
-): Subject[] {
-  const names = (condition: Condition | undefined): boolean =>
-    clausesOf(condition).some((clause) => clause.fieldKey === key && clause.value === value);
-  return [
-    ...definition.pages.flatMap((page): Subject[] =>
-      names(page.visibleIf) ? [{ at: 'page', key: page.key }] : [],
-    ),
-    ...allFields(definition).flatMap(({ field }): Subject[] =>
-      names(field.visibleIf) ? [{ at: 'field', key: field.key }] : [],
-    ),
-    ...workflow.triggers.flatMap(({ id, condition }): Subject[] =>
-      names(condition) ? [{ at: 'trigger', key: id }] : [],
-    ),
-  ];
-}
-
-/** What would lose something that it reads if these fields went. */
-export function usesOf({ definition, workflow }: Design, fields: Field[]): Subject[] {
-  const leaving = new Set(fields.flatMap(keysWithin));
-  const readsOne = (keys: string[]): boolean => keys.some((key) => leaving.has(key));
-  return [
-    ...definition.pages
-      .filter((page) => readsOne(keysIn(page.visibleIf)))
-      .map(({ key }): Subject => ({ at: 'page', key })),
-    ...allFields(definition)
-      .filter(({ field }) => !leaving.has(field.key) && readsOne(keysReadBy(field)))
-      .map(({ field }): Subject => ({ at: 'field', key: field.key })),
-    ...workflow.triggers
-      .filter((trigger) =>
-        readsOne([...keysIn(trigger.condition), ...keysQuotedBy(trigger.actions)]),
-      )
-      .map(({ id }): Subject => ({ at: 'trigger', key: id })),
-  ];
 }

@@ -5,8 +5,9 @@ import type { Design } from '../forms/form-file';
 import type { Field, FieldOf, Option } from '../forms/schema';
 import type { Text } from '../languages/text';
 import { freeKey, isMadeFrom, stemOf } from './keys';
-import { allClauses, followKey, followOption, referencedKeys } from './references';
+import { followKey, followOption } from './references';
 import { replaceField } from './tree';
+import { allClauses, referencedKeys } from './uses';
 
 export type Published = readonly PublishedKey[];
 

@@ -2,7 +2,7 @@
 import type { Attachment, Slot } from '../answers/answers';
 import type { Fault } from '../answers/faults';
 import type { FieldOf } from '../forms/schema';
-import type { Bytes } from '../outbox/entries';
+import type { Bytes, Parcel } from '../outbox/entries';
 import type { Outbox } from '../outbox/outbox';
 import { fileFault } from '../questions/file';
 
@@ -19,8 +19,13 @@ export interface Attaching {
   readFile: (id: string) => Promise<Bytes | undefined>;
 }
 
-interface Host {
-  formId: string;
+interface Attachments extends Attaching {
+  untilUploaded: () => Promise<void>;
+  /** Takes every file that was attached here off the device, but for these. */
+  keepOnly: (ids: string[]) => void;
+}
+
+interface Host extends Pick<Parcel, 'formId' | 'pass'> {
   outbox: Pick<Outbox, 'attach' | 'files'>;
   newId(): string;
   filesAt(slot: Slot): Attachment[];
@@ -28,10 +33,15 @@ interface Host {
   showUploads(uploads: Uploads): void;
 }
 
-export function createAttaching(host: Host): Attaching & { untilUploaded: () => Promise<void> } {
+export function createAttaching(host: Host): Attachments {
   const { outbox } = host;
   const shares = new Map<string, number>();
+  const attached: string[] = [];
   let lastUpload = Promise.resolve();
+
+  function forget(id: string): void {
+    lastUpload.then(() => outbox.files.remove(id)).catch(() => undefined);
+  }
 
   function report(id: string, share: number | undefined): void {
     if (share === undefined) shares.delete(id);
@@ -40,11 +50,10 @@ export function createAttaching(host: Host): Attaching & { untilUploaded: () => 
   }
 
   function upload(id: string, file: PickedFile): void {
+    attached.push(id);
     report(id, 0);
     lastUpload = lastUpload
-      .then(async () =>
-        outbox.attach(host.formId, id, await file.bytes(), (share) => report(id, share)),
-      )
+      .then(async () => outbox.attach(host, id, await file.bytes(), (share) => report(id, share)))
       // The server then misses this file on Submit, and the respondent is asked for it again.
       .catch(() => undefined)
       .then(() => report(id, undefined));
@@ -69,9 +78,14 @@ export function createAttaching(host: Host): Attaching & { untilUploaded: () => 
         slot,
         host.filesAt(slot).filter((file) => file.id !== id),
       );
-      lastUpload.then(() => outbox.files.remove(id)).catch(() => undefined);
+      forget(id);
     },
     readFile: (id) => outbox.files.read(id).catch(() => undefined),
     untilUploaded: () => lastUpload,
+    keepOnly: (ids) =>
+      attached
+        .splice(0)
+        .filter((id) => !ids.includes(id))
+        .forEach(forget),
   };
 }

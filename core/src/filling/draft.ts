@@ -18,19 +18,22 @@ export interface DraftStore {
 
 /** The part of Web Storage that is needed; phones have the same on SQLite. */
 export interface TextStorage {
+  /** It stands in for storage that the browser forbids. */
+  isFleeting?: boolean;
+  keys(): string[];
   getItem(key: string): string | null;
   setItem(key: string, value: string): void;
   removeItem(key: string): void;
 }
 
-export function draftIn(storage: TextStorage & { isLasting?: boolean }, key: string): DraftStore {
+export function draftIn(storage: TextStorage, key: string): DraftStore {
   return {
     load: () => (JSON.parse(storage.getItem(key) ?? 'null') as Draft | null) ?? undefined,
     save(draft) {
       try {
         if (draft) storage.setItem(key, JSON.stringify(draft));
         else storage.removeItem(key);
-        return storage.isLasting ?? true;
+        return !storage.isFleeting;
       } catch {
         return false;
       }

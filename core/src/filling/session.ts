@@ -6,7 +6,7 @@ import type { AnswerProblem } from '../answers/faults';
 import type { PublicForm } from '../api/routes/respondents';
 import { formLanguage } from '../forms/form-language';
 import { notationOf } from '../notation/notation';
-import type { OutboxEntry } from '../outbox/entries';
+import type { OutboxEntry, Parcel } from '../outbox/entries';
 import type { Outbox } from '../outbox/outbox';
 import type { Entry } from '../questions/question-type';
 import type { RespondentTexts } from '../respondent-texts/en';
@@ -29,6 +29,7 @@ import { voiceOf } from './voice';
 
 export interface FillingServices {
   outbox: Outbox;
+  pass?: Parcel['pass'];
   draft: DraftStore;
   textsIn(language: string): RespondentTexts;
   /** Asked for on Continue and Submit, which lets the pattern engine arrive after the page. */
@@ -73,7 +74,8 @@ export function createFillingSession(
   let voice = voiceOf(definition, language, services.textsIn(language));
   let view = viewOf(definition, voice, now.state, now);
 
-  const { untilUploaded, ...attaching } = createAttaching({
+  const { untilUploaded, keepOnly, ...attaching } = createAttaching({
+    pass: services.pass,
     formId: form.id,
     outbox,
     newId: () => services.newId(),
@@ -162,7 +164,11 @@ export function createFillingSession(
     try {
       await untilUploaded();
       const fileIds = attachmentsIn(definition, values).map((file) => file.id);
-      const entry = await outbox.submit({ formId: form.id, submission, fileIds }, onStored);
+      const entry = await outbox.submit(
+        { formId: form.id, submission, fileIds, pass: services.pass },
+        onStored,
+      );
+      keepOnly(fileIds);
       onStored();
       follow(entry);
     } catch {

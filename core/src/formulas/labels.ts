@@ -23,13 +23,25 @@ export function withLabels(formula: string, names: Map<string, string>): string 
   return formula.replaceAll(',', ';').replace(FIELD_NAME, (key) => names.get(key) ?? key);
 }
 
-/** As in a spreadsheet, semicolons part a function's arguments, so a comma between digits is a decimal mark. */
+/** Stands for a comma that could be a decimal mark or could part arguments. No formula with it can be read. */
+export const UNCLEAR_COMMA = '，';
+
+/** As in a spreadsheet, semicolons part a function's arguments. Beside one, or outside a function, `1,5` is a number. */
 export function withKeys(written: string, names: Map<string, string>): string {
   const keys = new Map([...names].map(([key, name]) => [name.toLowerCase(), key]));
+  const open: string[] = [];
+  const translate = (part: string): string => {
+    if (part.startsWith('[')) return keys.get(part.toLowerCase()) ?? part;
+    if (part.endsWith('(')) open.push(part);
+    if (part === ')') open.pop();
+    return part
+      .toLowerCase()
+      .replace(
+        ',',
+        !written.includes(';') && open.some((bracket) => bracket !== '(') ? UNCLEAR_COMMA : '.',
+      );
+  };
   return written
-    .replace(
-      /\[[^\]]*\]|\d,(?=\d)/g,
-      (part) => keys.get(part.toLowerCase()) ?? part.replace(',', '.'),
-    )
+    .replace(/\[[^\]]*\]|(?:[a-z]+\s*)?\(|\)|\d,(?=\d)/gi, translate)
     .replaceAll(';', ',');
 }

@@ -8,6 +8,8 @@ export interface Parcel {
   formId: string;
   submission: NewSubmission;
   fileIds: string[];
+  /** The token of whoever signed in to the form, so that it goes out as theirs from any tab. */
+  pass?: string;
 }
 
 interface AnyEntry {
@@ -30,7 +32,7 @@ export interface OutboxStore {
   remove(id: string): Promise<void>;
   /** A device keeps a submission's files until it has the reference. */
   files: {
-    ids(): Promise<string[]>;
+    olderThan(minutes: number): Promise<string[]>;
     read(id: string): Promise<Bytes | undefined>;
     write(id: string, bytes: Bytes): Promise<void>;
     remove(id: string): Promise<void>;

@@ -9,7 +9,7 @@ export function memoryStore(): OutboxStore {
     put: (entry) => Promise.resolve(void entries.set(entry.id, entry)),
     remove: (id) => Promise.resolve(void entries.delete(id)),
     files: {
-      ids: () => Promise.resolve([...files.keys()]),
+      olderThan: () => Promise.resolve([...files.keys()]),
       read: (id) => Promise.resolve(files.get(id)),
       write: (id, bytes) => Promise.resolve(void files.set(id, bytes)),
       remove: (id) => Promise.resolve(void files.delete(id)),

@@ -3,18 +3,22 @@
  * sending again harmless, so after any doubt it is simply sent again.
  */
 import type { Api } from '../api/client';
+import type { TextStorage } from '../filling/draft';
 import type { Bytes, OutboxEntry, OutboxStore, Parcel, Queued } from './entries';
 import { send } from './send';
 
 /** How often a host calls `flush`, besides when the network returns. */
 export const RESEND_INTERVAL_MS = 15_000;
 
+/** Until then, a file may belong to a draft in another tab. */
+const STRAY_FILE_MINUTES = 12 * 60;
+
 export interface Outbox {
   /** Stores a submission and tries to send it. Rejects only if it could be neither stored nor sent. */
   submit(parcel: Parcel, onStored?: () => void): Promise<OutboxEntry>;
   /** Stores a file and tries to send it ahead. Rejects only if it could be neither stored nor sent. */
   attach(
-    formId: string,
+    to: Pick<Parcel, 'formId' | 'pass'>,
     fileId: string,
     bytes: Bytes,
     onProgress: (share: number) => void,
@@ -22,12 +26,14 @@ export interface Outbox {
   files: Pick<OutboxStore['files'], 'read' | 'remove'>;
   /** Sends what is queued, until the server cannot be reached. */
   flush(): Promise<void>;
+  /** Removes the files that were left behind: those that no entry names, and no draft in `drafts`. */
+  sweep(drafts: TextStorage): Promise<void>;
   entries(): Promise<OutboxEntry[]>;
   remove(id: string): Promise<void>;
   subscribe(listener: (entry: OutboxEntry) => void): () => void;
 }
 
-export function createOutbox(store: OutboxStore, api: Api): Outbox {
+export function createOutbox(store: OutboxStore, apiWith: (pass?: string) => Api): Outbox {
   const { files } = store;
   const listeners = new Set<(entry: OutboxEntry) => void>();
   let lastFlush = Promise.resolve();
@@ -37,7 +43,7 @@ export function createOutbox(store: OutboxStore, api: Api): Outbox {
   }
 
   async function attempt(entry: Queued): Promise<OutboxEntry> {
-    const outcome = await send(api, files, entry);
+    const outcome = await send(apiWith(entry.pass), files, entry);
     if (outcome.state !== 'queued' || outcome.serverFaults) await store.put(outcome);
     if (outcome.state === 'sent') await Promise.all(entry.fileIds.map((id) => files.remove(id)));
     return outcome;
@@ -65,7 +71,7 @@ export function createOutbox(store: OutboxStore, api: Api): Outbox {
         entry.sequence = ((await entries()).pop()?.sequence ?? 0) + 1;
         await store.put(entry);
       } catch (storageError) {
-        const outcome = await send(api, files, entry);
+        const outcome = await send(apiWith(entry.pass), files, entry);
         if (outcome.state === 'queued') throw storageError;
         return outcome;
       }
@@ -75,15 +81,23 @@ export function createOutbox(store: OutboxStore, api: Api): Outbox {
         .catch(() => []);
       return outcomes.find(({ id }) => id === entry.id) ?? entry;
     },
-    async attach(id, fileId, body, onProgress) {
+    async attach({ formId: id, pass }, fileId, body, onProgress) {
       const storing = files.write(fileId, body);
-      const sending = api('PUT /public/forms/{id}/files/{fileId}', {
+      const sending = apiWith(pass)('PUT /public/forms/{id}/files/{fileId}', {
         params: { id, fileId },
         body,
         onProgress,
       });
       const [stored, sent] = await Promise.allSettled([storing, sending]);
       if (stored.status === 'rejected' && sent.status === 'rejected') throw stored.reason;
+    },
+    async sweep(drafts) {
+      const named = JSON.stringify([
+        await entries(),
+        drafts.keys().map((key) => drafts.getItem(key)),
+      ]);
+      for (const id of await files.olderThan(STRAY_FILE_MINUTES))
+        if (!named.includes(id)) await files.remove(id);
     },
     files,
     flush,

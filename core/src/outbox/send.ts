@@ -20,8 +20,9 @@ async function deliver(
     if (!hasCode(error, 'missing_files')) throw error;
     for (const { key: fileId } of (error as ApiError).document.problems ?? []) {
       const body = await files.read(fileId);
-      if (!body) throw error;
-      await api('PUT /public/forms/{id}/files/{fileId}', { params: { id, fileId }, body });
+      // Another tab may have sent it all meanwhile, and cleared the files. Posting again tells.
+      if (body)
+        await api('PUT /public/forms/{id}/files/{fileId}', { params: { id, fileId }, body });
     }
     return post();
   }

@@ -14,6 +14,11 @@ export type ChangeKind =
   | 'nowRequired'
   | 'nowOptional'
   | 'condition'
+  | 'formula'
+  | 'limits'
+  | 'help'
+  | 'confirmation'
+  | 'actions'
   | 'rules'
   | 'appearance';
 
@@ -32,18 +37,17 @@ export interface Change {
 const KINDS: Record<string, ChangeKind> = {
   visibleIf: 'condition',
   condition: 'condition',
+  formula: 'formula',
+  min: 'limits',
+  max: 'limits',
+  pattern: 'limits',
+  help: 'help',
+  confirmation: 'confirmation',
+  actions: 'actions',
   ...Object.fromEntries(
-    [
-      'help',
-      'width',
-      'display',
-      'multiline',
-      'autocomplete',
-      'colour',
-      'patternMessage',
-      'confirmation',
-      'texts',
-    ].map((name) => [name, 'appearance']),
+    ['width', 'display', 'multiline', 'autocomplete', 'colour', 'patternMessage', 'texts'].map(
+      (name) => [name, 'appearance'],
+    ),
   ),
 };
 
@@ -52,7 +56,7 @@ const COMPARED_APART = ['key', 'label', 'fields', 'options', 'required'];
 type Part = { key: string; label?: Text; required?: boolean } & Record<string, unknown>;
 
 /** As stored, a property that is undefined is one that is absent. */
-function differ(one: unknown, other: unknown): boolean {
+export function differ(one: unknown, other: unknown): boolean {
   const stored = (value: unknown): unknown =>
     JSON.parse(JSON.stringify(value === false ? null : (value ?? null)));
   return one !== other && !dequal(stored(one), stored(other));

@@ -1,8 +1,10 @@
 import { findField, isQuestion, isRepeat, type Placed } from '../forms/fields';
 import type { Definition, Field } from '../forms/schema';
 import { AGGREGATES, parseFormula, type Formula } from '../formulas/formula';
+import { UNCLEAR_COMMA } from '../formulas/labels';
 
-export type FormulaFault = 'formula_invalid' | 'formula_field' | 'formula_rows';
+export type FormulaFault =
+  'formula_invalid' | 'formula_comma' | 'formula_name' | 'formula_field' | 'formula_rows';
 
 export function hasAmount({ type }: Field): boolean {
   return ['number', 'calculated', 'choice', 'checkbox'].includes(type);
@@ -30,6 +32,8 @@ export function formulaFault(
     return hasSeveral && !AGGREGATES.some((name) => name === within) ? 'formula_rows' : undefined;
   }
 
+  if (/\[.*\]/.test(text)) return 'formula_name';
+  if (text.includes(UNCLEAR_COMMA)) return 'formula_comma';
   const formula = parseFormula(text);
   return formula ? faultIn(formula) : 'formula_invalid';
 }

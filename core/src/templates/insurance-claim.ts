@@ -1,7 +1,7 @@
 import type { FormFile } from '../forms/form-file';
 import type { Page } from '../forms/schema';
 import { statusButton } from '../workflow/default-workflow';
-import { declaration, nameAndAddress, option, received, text } from './parts';
+import { declaration, nameAndAddress, option, receipt, received, text } from './parts';
 
 const aboutYou: Page = {
   key: 'aboutYou',
@@ -147,11 +147,32 @@ export const insuranceClaim: FormFile = {
       { key: 'rejected', label: text('Rejected', 'Abgelehnt'), colour: 'red', isFinal: true },
     ],
     triggers: [
+      receipt,
       {
         id: 'largeClaim',
         kind: 'submit',
         condition: { fieldKey: 'amount', operator: 'gt', value: '1000' },
         actions: [{ type: 'setStatus', params: { state: 'review' } }],
+      },
+      {
+        id: 'reminder',
+        kind: 'timer',
+        fromState: 'review',
+        delayMinutes: 8 * 60,
+        actions: [
+          {
+            type: 'email',
+            params: {
+              to: '',
+              toAssignee: true,
+              subject: text('{{ reference }} is waiting', '{{ reference }} wartet'),
+              body: text(
+                'The claim from {{ values.lastName }} still needs a decision.\n\n{{ link }}',
+                'Über den Schaden von {{ values.lastName }} ist noch nicht entschieden.\n\n{{ link }}',
+              ),
+            },
+          },
+        ],
       },
       statusButton('approve', text('Approve', 'Genehmigen'), 'approved'),
       statusButton('reject', text('Reject', 'Ablehnen'), 'rejected'),

@@ -1,7 +1,7 @@
 /** What the ready-made forms share. */
 import type { Field, Option } from '../forms/schema';
 import type { Text } from '../languages/text';
-import type { State } from '../workflow/schema';
+import type { State, Trigger } from '../workflow/schema';
 
 export function text(en: string, de: string): Text {
   return { en, de };
@@ -52,4 +52,23 @@ export const declaration: Field = {
     'Ich bestätige, dass diese Angaben richtig und vollständig sind',
   ),
   required: true,
+};
+
+/** It quotes no answer, since anyone can type anyone's address. */
+export const receipt: Trigger = {
+  id: 'receipt',
+  kind: 'submit',
+  actions: [
+    {
+      type: 'email',
+      params: {
+        to: '{{ values.email }}',
+        subject: text('Received: {{ reference }}', 'Eingegangen: {{ reference }}'),
+        body: text(
+          'Thank you. Please quote {{ reference }} if you contact us.\n\n{{ organisation }}',
+          'Vielen Dank. Bitte nennen Sie bei Rückfragen die Nummer {{ reference }}.\n\n{{ organisation }}',
+        ),
+      },
+    },
+  ],
 };

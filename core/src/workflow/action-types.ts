@@ -1,7 +1,7 @@
 /** What the rules need to know of each type of action. */
 import type { OutsideReference } from '../designing/outside-references';
 import { isWritten } from '../languages/text';
-import type { Action, Params } from './schema';
+import type { Action, Call, Params } from './schema';
 
 interface ActionType<Given> {
   blank: Given;
@@ -88,4 +88,8 @@ export function templatesOf(action: Action): string[] {
 
 export function isComplete(action: Action, defaultLanguage: string): boolean {
   return typeOf(action)?.isComplete?.(action.params, defaultLanguage) ?? true;
+}
+
+export function isCall(action: Action): action is Call {
+  return !['setStatus', 'inbox', 'assign'].includes(action.type);
 }

@@ -2,6 +2,8 @@
 import { Liquid, LiquidError, type LiquidOptions } from 'liquidjs';
 import { findField, isQuestion, isRepeat } from '../forms/fields';
 import type { Design } from '../forms/form-file';
+import type { Definition } from '../forms/schema';
+import { listableFields } from '../inboxes/headline';
 import type { Workflow } from './schema';
 
 export const placeholderNames = [
@@ -73,4 +75,22 @@ export function templateFaults(template: string, design: Design, functions: stri
     if (error instanceof LiquidError) return [error.message];
     throw error;
   }
+}
+
+/** A placeholder for each of a table's columns that is named like one, as `last_name` is like `lastName`. */
+export function suggestedColumns(
+  columns: string[],
+  definition: Definition,
+): Record<string, string> {
+  const plain = (name: string): string => name.replace(/^values\.|_/g, '').toLowerCase();
+  const names = [
+    ...placeholderNames.filter((name) => name !== 'id'),
+    ...listableFields(definition).map(({ key }) => `values.${key}`),
+  ];
+  const pairs = columns.flatMap((column) =>
+    names
+      .filter((name) => plain(name) === plain(column))
+      .map((name) => [column, `{{ ${name} }}`] as const),
+  );
+  return Object.fromEntries(pairs);
 }

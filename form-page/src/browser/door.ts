@@ -1,18 +1,19 @@
 /** Signing in to a form that asks for it. The token lasts as long as the tab. */
 import { createApi, type Api } from '@intray/core/api/client';
 import { httpTransport } from '@intray/device/transport';
+import { tabStorage } from '@intray/device/web-storage';
 import type { PageData } from '../page-data';
 import type { Door } from '../page/surroundings';
-import { tabStorage } from './tab-storage';
 
 const transport = httpTransport();
 const tokenKey = (formId: string): string => `intray token ${formId}`;
 
-/** Calls the public routes, each with the token that this tab has for its form. */
-export const api: Api = (name, ...input) => {
-  const formId = (input[0] as { params?: { id?: string } } | undefined)?.params?.id ?? '';
-  return createApi(transport, tabStorage.getItem(tokenKey(formId)) ?? undefined)(name, ...input);
-};
+export const apiWith = (pass?: string): Api => createApi(transport, pass);
+const api = apiWith();
+
+export function passTo(formId: string): string | undefined {
+  return tabStorage.getItem(tokenKey(formId)) ?? undefined;
+}
 
 export function createDoor(
   id: string,

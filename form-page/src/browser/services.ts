@@ -6,15 +6,16 @@ import { allQuestions } from '@intray/core/forms/fields';
 import type { Definition } from '@intray/core/forms/schema';
 import { createOutbox, RESEND_INTERVAL_MS } from '@intray/core/outbox/outbox';
 import { browserOutboxStore } from '@intray/device/browser-outbox';
+import { tabStorage } from '@intray/device/web-storage';
 import { v4 as uuid } from 'uuid';
 import { textsIn, type PageData } from '../page-data';
-import { api } from './door';
-import { tabStorage } from './tab-storage';
+import { apiWith, passTo } from './door';
 
-const outbox = createOutbox(browserOutboxStore('intray form page'), api);
+const outbox = createOutbox(browserOutboxStore('intray form page'), apiWith);
 const flush = (): void => void outbox.flush();
 addEventListener('online', flush);
 setInterval(flush, RESEND_INTERVAL_MS);
+outbox.sweep(tabStorage).catch(() => undefined);
 flush();
 
 /** If the engine cannot be fetched, patterns are left to the server, which checks them anyway. */
@@ -32,6 +33,7 @@ export function browserServices(data: PageData): FillingServices {
   const patternEngine = loadPatternEngine(data.form.definition);
   return {
     outbox,
+    pass: passTo(data.form.id),
     // The computer may be shared, so a draft lasts as long as its tab.
     draft: draftIn(tabStorage, `intray draft ${data.form.id} ${data.form.respondent?.email ?? ''}`),
     textsIn: (language) => textsIn(data, language),

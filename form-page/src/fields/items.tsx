@@ -6,6 +6,7 @@ import { useSurroundings } from '../page/surroundings';
 import { Descriptions } from './captions';
 import { controlId, describedBy } from './controls';
 import { Markdown } from './markdown';
+import { memo } from './memo';
 import { Question } from './question';
 
 function Section({ item }: { item: SectionItem }): VNode {
@@ -72,7 +73,8 @@ function Repeat({ item }: { item: RepeatItem }): VNode {
   );
 }
 
-export function Items({ items }: { items: Item[] }): VNode {
+/** The session keeps what has not changed, so a keystroke draws only its own row again. */
+export const Items = memo(function Items({ items }: { items: Item[] }): VNode {
   return (
     <div class="fields">
       {items.map((item) => (
@@ -85,4 +87,4 @@ export function Items({ items }: { items: Item[] }): VNode {
       ))}
     </div>
   );
-}
+});

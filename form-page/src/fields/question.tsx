@@ -1,11 +1,12 @@
 import type { QuestionItem } from '@intray/core/filling/items';
 import type { Question as QuestionField } from '@intray/core/forms/schema';
-import { Component, type FunctionComponent, type VNode } from 'preact';
+import { type FunctionComponent, type VNode } from 'preact';
 import { useSurroundings } from '../page/surroundings';
 import { CheckboxQuestion } from './checkbox';
 import { ChoiceQuestion } from './choice';
 import type { QuestionProps } from './controls';
 import { FileQuestion } from './file';
+import { memo } from './memo';
 import { SignatureQuestion } from './signature';
 import {
   CalculatedQuestion,
@@ -27,21 +28,9 @@ const views: { [Type in QuestionField['type']]: FunctionComponent<QuestionProps<
   calculated: CalculatedQuestion,
 };
 
-function QuestionOfType({ item }: { item: QuestionItem }): VNode {
+export const Question = memo(function Question(item: QuestionItem): VNode {
   const { session } = useSurroundings();
   const View = views[item.field.type] as FunctionComponent<QuestionProps>;
   const slot = { key: item.field.key, row: item.row };
   return <View item={item} onEnter={(entry) => session?.enter(slot, entry)} />;
-}
-
-/** A keystroke redraws only its own question. A class, since `memo` would bring in preact/compat. */
-export class Question extends Component<QuestionItem> {
-  override shouldComponentUpdate(next: QuestionItem): boolean {
-    const names = Object.keys(next) as (keyof QuestionItem)[];
-    return names.some((name) => next[name] !== this.props[name]);
-  }
-
-  override render(): VNode {
-    return <QuestionOfType item={this.props} />;
-  }
-}
+});

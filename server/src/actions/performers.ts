@@ -1,4 +1,4 @@
-import type { Action, Call, Params } from '@intray/core/workflow/schema';
+import type { Call, Params } from '@intray/core/workflow/schema';
 import { dbWrite } from './db-write';
 import { email } from './email';
 import type { Performer } from './performer';
@@ -11,10 +11,6 @@ const performers: { [Type in Call['type']]: Performer<Params<Type>, unknown> } =
   dbWrite,
   plugin,
 };
-
-export function isCall(action: Action): action is Call {
-  return action.type in performers;
-}
 
 export function performerOf({ type }: Call): Performer<Call['params'], unknown> {
   return performers[type];

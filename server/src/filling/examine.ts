@@ -14,8 +14,8 @@ import { designOf } from '../forms/versions';
 import type { OrganisationContext } from '../platform/http/context';
 import { withReadingAssignee } from '../workflow/apply';
 import { consequencesOf } from '../workflow/effects';
-import { whyClosed, type LiveForm } from './live-form';
-import { identify, needsSignIn } from './respondents';
+import { type LiveForm } from './live-form';
+import { admitRespondent } from './respondents';
 import type { Examined } from './store';
 import { missingUploads } from './uploads';
 
@@ -33,10 +33,8 @@ export async function examine(
     return new ApiError('not_found', { detail: `The form has no version ${version}.` });
   }
   if (version < form.oldestVersion) return new ApiError('version_retired');
-  const closed = whyClosed(context, form);
-  if (closed) return new ApiError(closed);
-  const respondent = await identify(context, form, authorization);
-  if (needsSignIn(form) && !respondent) return new ApiError('not_signed_in');
+  const respondent = await admitRespondent(context, form, authorization);
+  if (respondent instanceof ApiError) return respondent;
 
   const design = await designOf(context, form.id, version);
   const { definition } = design;

@@ -1,10 +1,10 @@
 import { ApiError } from '@intray/core/api/problems';
 import type { respondentRoutes } from '@intray/core/api/routes/respondents';
 import { within, type Context, type Handlers } from '../platform/http/context';
-import { findLiveForm, whyClosed, type LiveForm } from './live-form';
+import { findLiveForm, type LiveForm } from './live-form';
 import { publicFormOf } from './public-form';
 import { receive } from './receive';
-import { identify, needsSignIn, signInByCode } from './respondents';
+import { admitRespondent, signInByCode } from './respondents';
 import { storeUpload } from './uploads';
 
 async function liveForm(context: Context, id: string): Promise<LiveForm> {
@@ -23,11 +23,9 @@ export const respondentHandlers: Handlers<typeof respondentRoutes> = {
 
   'PUT /public/forms/{id}/files/{fileId}': async ({ params, body }, context, { request }) => {
     const form = await liveForm(context, params.id);
-    const closed = whyClosed(context, form);
-    if (closed) throw new ApiError(closed);
-    if (needsSignIn(form) && !(await identify(context, form, request.headers.authorization)))
-      throw new ApiError('not_signed_in');
-    await storeUpload(within(context, form.orgId), form.id, params.fileId, body);
+    const respondent = await admitRespondent(context, form, request.headers.authorization);
+    if (respondent instanceof ApiError) throw respondent;
+    await storeUpload(within(context, form.orgId), form, params.fileId, body);
   },
 
   'POST /public/forms/{id}/submissions': async ({ params, body }, { services }, { request }) => ({

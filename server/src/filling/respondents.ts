@@ -5,7 +5,7 @@ import type { Context } from '../platform/http/context';
 import { readSigned, sign } from '../platform/secret';
 import { callerWith } from '../sign-in/admit';
 import { redeemCode } from '../sign-in/codes';
-import type { LiveForm } from './live-form';
+import { whyClosed, type LiveForm } from './live-form';
 
 /** A token from the form page opens that form and nothing else, since the computer may be shared. */
 interface Pass {
@@ -77,4 +77,16 @@ export async function signInByCode(
 ): Promise<string> {
   await redeemCode(context, email, code);
   return passFor(context, form, email);
+}
+
+/** Who is sending, where the form asks; or why nothing is taken from them now. */
+export async function admitRespondent(
+  context: Context,
+  form: LiveForm,
+  authorization: string | undefined,
+): Promise<Respondent | ApiError | undefined> {
+  const closed = whyClosed(context, form);
+  if (closed) return new ApiError(closed);
+  const respondent = await identify(context, form, authorization);
+  return needsSignIn(form) && !respondent ? new ApiError('not_signed_in') : respondent;
 }

@@ -1,9 +1,13 @@
 /** Files arrive ahead of their submission. One that no submission claims within a day is swept. */
 import type { Attachment } from '@intray/core/answers/answers';
+import { fileKeysOf } from '@intray/core/answers/attachments';
 import { ApiError } from '@intray/core/api/problems';
+import { limits, MEGABYTE } from '@intray/core/limits';
+import { designOf } from '../forms/versions';
 import { daysAfter } from '../platform/clock';
 import { inTransaction, type OrganisationContext } from '../platform/http/context';
 import { enqueue, type Task } from '../platform/jobs/tasks';
+import type { LiveForm } from './live-form';
 
 export function uploadPath(orgId: string, id: string): string {
   return `orgs/${orgId}/files/${id}`;
@@ -23,18 +27,38 @@ export const sweepTask: Task<{ id: string }> = {
     }),
 };
 
+async function requireRoom(context: OrganisationContext, form: LiveForm): Promise<void> {
+  let takesFiles = false;
+  for (let version = form.version; version >= form.oldestVersion && !takesFiles; version--) {
+    takesFiles = fileKeysOf((await designOf(context, form.id, version)).definition).length > 0;
+  }
+  if (!takesFiles) throw new ApiError('not_found', { detail: 'The form takes no files.' });
+  const { waiting } = await context.db
+    .selectFrom('uploads')
+    .select((eb) => eb.fn.sum('size').as('waiting'))
+    .where('formId', '=', form.id)
+    .where('submissionId', 'is', null)
+    .executeTakeFirstOrThrow();
+  if (Number(waiting) >= limits.waitingFilesBytes) {
+    throw new ApiError('too_many_requests', {
+      detail: `${limits.waitingFilesBytes / MEGABYTE} MB of this form's files are waiting for their submissions.`,
+    });
+  }
+}
+
 /** An id that exists keeps its first content, so nobody can swap a file that was submitted. */
-export function storeUpload(
+export async function storeUpload(
   outer: OrganisationContext,
-  formId: string,
+  form: LiveForm,
   id: string,
   content: Uint8Array,
 ): Promise<void> {
+  await requireRoom(outer, form);
   return inTransaction(outer, async (context) => {
     const { db, orgId, now, services } = context;
     const isNew = await db
       .insertInto('uploads')
-      .values({ orgId, id, formId, size: content.length })
+      .values({ orgId, id, formId: form.id, size: content.length })
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();

@@ -55,6 +55,12 @@ export async function readForm({ db }: OrganisationContext, id: string): Promise
       'publishedKeys',
     ])
     .select(hasUnpublishedChanges)
+    .select((eb) =>
+      eb
+        .exists(eb.selectFrom('formCounts').whereRef('formId', '=', 'forms.id'))
+        .$castTo<boolean>()
+        .as('hasSubmissions'),
+    )
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
   return { ...row, ...summaryOf(row) };

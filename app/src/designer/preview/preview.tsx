@@ -47,37 +47,38 @@ export function Preview(): ReactNode {
 
   return (
     <Pane ground="canvas" role="region" aria-label={t('preview')}>
+      <Row wrap justify="center" style={{ paddingTop: 12, paddingBottom: 4 }}>
+        {!isCompact && (
+          <>
+            <Button
+              label={t('phone')}
+              icon={Smartphone}
+              isSelected={device === 'phone'}
+              onPress={() => setDevice('phone')}
+            />
+            <Button
+              label={t('tablet')}
+              icon={Tablet}
+              isSelected={device === 'tablet'}
+              onPress={() => setDevice('tablet')}
+            />
+          </>
+        )}
+        <LanguageMenu languages={definition.languages} language={language} onChange={setLanguage} />
+        <Button label={t('tryIt')} icon={Play} onPress={() => setIsTrying(true)} />
+      </Row>
       <RevealingScroll isCentred maxWidth={WIDTHS[device] + 2 * gutter}>
-        <Row wrap justify="center">
-          {!isCompact && (
-            <>
-              <Button
-                label={t('phone')}
-                icon={Smartphone}
-                isSelected={device === 'phone'}
-                onPress={() => setDevice('phone')}
-              />
-              <Button
-                label={t('tablet')}
-                icon={Tablet}
-                isSelected={device === 'tablet'}
-                onPress={() => setDevice('tablet')}
-              />
-            </>
-          )}
-          <LanguageMenu
-            languages={definition.languages}
-            language={language}
-            onChange={setLanguage}
-          />
-          <Button label={t('tryIt')} icon={Play} onPress={() => setIsTrying(true)} />
-        </Row>
         <SurroundingsProvider value={surroundings}>
           <Sheet>{page && <PreviewPage definition={definition} page={page} />}</Sheet>
         </SurroundingsProvider>
       </RevealingScroll>
       {isTrying && (
-        <Trial title={t('tryIt')} definition={definition} onClose={() => setIsTrying(false)} />
+        <Trial
+          title={t('tryIt')}
+          definition={definition}
+          firstStep={page?.key}
+          onClose={() => setIsTrying(false)}
+        />
       )}
     </Pane>
   );

@@ -1,7 +1,7 @@
 import { stepItem } from '@intray/core/designing/move';
 import { newOption } from '@intray/core/designing/new-parts';
-import { usesOfOption } from '@intray/core/designing/references';
 import { changeField, changeOption, relabelOption } from '@intray/core/designing/rename';
+import { usesOfOption } from '@intray/core/designing/uses';
 import type { FieldOf, Option } from '@intray/core/forms/schema';
 import { searchFor } from '@intray/core/languages/fold';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';

@@ -1,4 +1,4 @@
-import { usesOf } from '@intray/core/designing/references';
+import { usesOf } from '@intray/core/designing/uses';
 import type { Design } from '@intray/core/forms/form-file';
 import type { Field } from '@intray/core/forms/schema';
 import type { Subject } from '@intray/core/publishing/problems';

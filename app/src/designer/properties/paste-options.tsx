@@ -2,12 +2,14 @@ import { optionsFrom, type ColumnUse } from '@intray/core/designing/paste-option
 import { publishedOptions } from '@intray/core/designing/rename';
 import { parseTable } from '@intray/core/designing/table';
 import type { FieldOf, Option } from '@intray/core/forms/schema';
+import { fold } from '@intray/core/languages/fold';
 import { notationOf } from '@intray/core/notation/notation';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditorState } from '../../drafting/editor-context';
 import { useLanguageName } from '../../languages/names';
 import { Dialog } from '../../ui/dialog';
+import { Hint } from '../../ui/labelled';
 import { Select, type SelectOption } from '../../ui/select';
 import { TextField } from '../../ui/text-field';
 import { Tick } from '../../ui/tick';
@@ -51,11 +53,15 @@ export function PasteOptions({ field, onChange, onClose }: Props): ReactNode {
     ...kept.map(({ value }) => value),
     ...(uses.includes('value') ? [] : publishedOptions(published, field)),
   ];
-  const { options, faulty } = optionsFrom(rows, uses, {
+  const { options: all, faulty } = optionsFrom(rows, uses, {
     defaultLanguage: languages[0] ?? '',
     notation: notationOf(i18n.language),
     taken,
   });
+
+  const wordingOf = ({ label }: Option): string => fold(label[languages[0] ?? ''] ?? '');
+  const known = new Set(kept.map(wordingOf));
+  const options = all.filter((option) => !known.has(wordingOf(option)));
 
   function add(): void {
     onChange([...kept, ...options]);
@@ -90,6 +96,9 @@ export function PasteOptions({ field, onChange, onClose }: Props): ReactNode {
         value={pasted}
         onChange={setPasted}
       />
+      <Hint>
+        {all.length > options.length && t('alreadyThere', { count: all.length - options.length })}
+      </Hint>
       <Tick
         role="checkbox"
         label={t('hasHeader')}

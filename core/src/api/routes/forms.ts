@@ -26,6 +26,7 @@ const form = formSummary.extend({
   definition,
   workflow,
   hasUnpublishedChanges: z.boolean(),
+  hasSubmissions: z.boolean(),
   publishedKeys: z.array(publishedKey).describe('Keys and option values that publishing has fixed'),
 });
 

@@ -1,0 +1,135 @@
+import type { Api } from '@intray/core/api/client';
+import { ApiError } from '@intray/core/api/problems';
+import type { Input } from '@intray/core/api/routes';
+import type { Integration, Secrets } from '@intray/core/api/routes/integrations';
+import type { PickedFile } from '@intray/core/filling/attaching';
+import { limits } from '@intray/core/limits';
+import { fromUint8Array } from 'js-base64';
+import Check from 'lucide-react-native/icons/check';
+import Plug from 'lucide-react-native/icons/plug';
+import Upload from 'lucide-react-native/icons/upload';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../platform/services';
+import { problemsOf, useErrorToast } from '../server/errors';
+import { useChange } from '../server/routes';
+import { EditDialog } from '../settings/edit-dialog';
+import { Banner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { Hint } from '../ui/labelled';
+import { flex, Row } from '../ui/layout';
+import { Text } from '../ui/text';
+import { useFailureWords } from '../workflow/call-words';
+import { KINDS, type Values } from './kinds';
+import { SettingField } from './setting-field';
+
+interface Props {
+  integration: Pick<Integration, 'kind'> & Partial<Integration>;
+  onClose: () => void;
+}
+
+export function IntegrationDialog({
+  integration: { id, kind, ...known },
+  onClose,
+}: Props): ReactNode {
+  const { t } = useTranslation('integrations');
+  const services = useServices();
+  const failureWords = useFailureWords();
+  const { blank = {}, settings, isFile } = KINDS[kind];
+  const [values, setValues] = useState<Values>(known.config ?? blank);
+  const [file, setFile] = useState<PickedFile>();
+  const [faults, setFaults] = useState<string[]>([]);
+
+  async function bodyFor(name: string): Promise<Input<'POST /integrations'>['body']> {
+    const { password, signingSecret, ...config } = values;
+    if (file && file.size > limits.integrationFileBytes) throw new ApiError('too_large');
+    if (isFile && !file && !id) throw new ApiError('faulty_file', { detail: t('noFile') });
+    setFaults([]);
+    return {
+      name,
+      kind,
+      config,
+      secrets: { password, signingSecret } as Secrets,
+      file: file && fromUint8Array(await file.bytes()),
+    };
+  }
+
+  function markFaults(error: unknown): never {
+    setFaults(problemsOf(error).map(({ key }) => key.replace(/^.*\./, '')));
+    throw error;
+  }
+
+  async function save(api: Api, name: string): Promise<unknown> {
+    const body = await bodyFor(name);
+    return (
+      id
+        ? api('PUT /integrations/{id}', { params: { id }, body })
+        : api('POST /integrations', { body })
+    ).catch(markFaults);
+  }
+
+  const test = useChange(
+    async (api) =>
+      api('POST /integrations/test', { body: { ...(await bodyFor(kind)), id } }).catch(markFaults),
+    { onError: useErrorToast() },
+  );
+
+  function set(name: string, value: string): void {
+    test.reset();
+    setValues({
+      ...values,
+      ...(name === 'engine' && { port: value === 'mysql' ? 3306 : 5432 }),
+      [name]: value,
+    });
+  }
+
+  return (
+    <EditDialog
+      title={t(`kinds.${kind}`)}
+      name={known.name}
+      width={520}
+      save={save}
+      remove={
+        id !== undefined && { run: (api) => api('DELETE /integrations/{id}', { params: { id } }) }
+      }
+      onClose={onClose}
+    >
+      {settings?.(values).map((setting) => (
+        <SettingField
+          key={setting.name}
+          setting={setting}
+          value={values[setting.name]}
+          isStored={known.secretNames?.includes(setting.name) ?? false}
+          isFaulty={faults.includes(setting.name)}
+          onChange={(value) => set(setting.name, value)}
+        />
+      ))}
+      <Hint>{t(`hints.${kind}`)}</Hint>
+      {test.data &&
+        (test.data.failure ? (
+          <Banner tone="red" message={failureWords(test.data)} />
+        ) : (
+          <Banner tone="green" icon={Check} message={t('works')} />
+        ))}
+      <Row>
+        {isFile ? (
+          <Button
+            label={id ? t('replaceFile') : t('chooseFile')}
+            icon={Upload}
+            onPress={() => void services.pickFiles().then(([picked]) => setFile(picked ?? file))}
+          />
+        ) : (
+          <Button
+            label={t('test')}
+            icon={Plug}
+            isBusy={test.isPending}
+            onPress={() => test.mutate()}
+          />
+        )}
+        <Text numberOfLines={1} style={flex.fill}>
+          {file?.name}
+        </Text>
+      </Row>
+    </EditDialog>
+  );
+}

@@ -1,0 +1,73 @@
+/** Boxes for text with placeholders, which are picked from a list. */
+import { listableFields } from '@intray/core/inboxes/headline';
+import type { Text } from '@intray/core/languages/text';
+import { limits } from '@intray/core/limits';
+import { keptNames, placeholderNames } from '@intray/core/workflow/placeholders';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNames } from '../../designer/names';
+import { useFormLanguages } from '../../designer/properties/text-fields';
+import { useDefinition } from '../../drafting/editor-context';
+import { useLanguageName } from '../../languages/names';
+import { InsertingField, type Insertion } from '../../ui/inserting-field';
+import type { TextFieldProps } from '../../ui/text-field';
+import { useWorkflow } from '../commands';
+
+const placeholder = (name: string): string => `{{ ${name} }}`;
+
+interface Props extends TextFieldProps {
+  /** What the text is for, which decides the placeholders on offer. */
+  use?: 'addresses' | 'prose';
+}
+
+function useInsertions(use: Props['use']): Insertion[] {
+  const { t } = useTranslation('workflow');
+  const names = useNames();
+  const workflow = useWorkflow();
+  const answers = listableFields(useDefinition())
+    .filter(({ type }) => use !== 'addresses' || type === 'email')
+    .map((field) => ({ label: names.field(field), text: placeholder(`values.${field.key}`) }));
+  if (use === 'addresses') return answers;
+  return [
+    ...placeholderNames
+      .filter((name) => use === 'prose' || name !== 'answersTable')
+      .map((name) => ({ label: t(`placeholders.${name}`), text: placeholder(name) })),
+    ...keptNames(workflow).map((name) => ({
+      label: name,
+      text: placeholder(`kept[${JSON.stringify(name)}]`),
+    })),
+    ...answers,
+  ];
+}
+
+export function TemplateField({ use, ...field }: Props): ReactNode {
+  const { t } = useTranslation('workflow');
+  return (
+    <InsertingField
+      {...field}
+      maxLength={limits.wordingLength}
+      autoCapitalize={use === 'prose' ? 'sentences' : 'none'}
+      insertLabel={use === 'addresses' ? t('insertAddress') : t('insertPlaceholder')}
+      insertions={useInsertions(use)}
+    />
+  );
+}
+
+interface TextsProps extends Omit<Props, 'value' | 'onChange'> {
+  text: Text | undefined;
+  onChange: (text: Text) => void;
+}
+
+export function TemplateTexts({ label, text, onChange, ...field }: TextsProps): ReactNode {
+  const languages = useFormLanguages();
+  const nameOf = useLanguageName();
+  return languages.map((language) => (
+    <TemplateField
+      key={language}
+      {...field}
+      label={languages.length > 1 ? `${label} · ${nameOf(language)}` : label}
+      value={text?.[language] ?? ''}
+      onChange={(wording) => onChange({ ...text, [language]: wording })}
+    />
+  ));
+}

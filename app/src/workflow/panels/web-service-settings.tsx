@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Select } from '../../ui/select';
+import { Switch } from '../../ui/switch';
+import { TextField } from '../../ui/text-field';
+import type { ActionProps } from './action-props';
+import { IntegrationSelect } from './integration-select';
+import { TemplateField } from './template-field';
+
+const METHODS = ['POST', 'PUT', 'PATCH', 'GET', 'DELETE'] as const;
+const FORMATS = ['json', 'xml', 'form', 'multipart', 'template'] as const;
+const TYPES = ['application/json', 'text/xml', 'application/soap+xml', 'text/plain'] as const;
+
+type Props = ActionProps<'webService'>;
+
+function BodySettings({
+  params: { format, contentType = 'application/json', template = '' },
+  set,
+}: Props): ReactNode {
+  const { t } = useTranslation('workflow', { keyPrefix: 'web' });
+  return (
+    <>
+      <Select
+        label={t('body')}
+        options={FORMATS.map((value) => ({ value, label: t(value) }))}
+        value={format}
+        onChange={(chosen) => set({ format: chosen })}
+      />
+      {format === 'template' && (
+        <>
+          <Select
+            label={t('contentType')}
+            options={TYPES.map((value) => ({ value, label: value }))}
+            value={contentType}
+            onChange={(chosen) => set({ contentType: chosen })}
+          />
+          <TemplateField
+            label={t('templateText')}
+            hint={contentType === 'application/json' && t('jsonHint')}
+            multiline
+            value={template}
+            onChange={(typed) => set({ template: typed })}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+export function WebServiceSettings({ params, set }: Props): ReactNode {
+  const { t } = useTranslation('workflow', { keyPrefix: 'web' });
+  const { method, keep } = params;
+  return (
+    <>
+      <IntegrationSelect
+        kind="webService"
+        value={params.integrationId}
+        onChange={(integrationId) => set({ integrationId })}
+      />
+      <Select
+        label={t('method')}
+        options={METHODS.map((value) => ({ value, label: value }))}
+        value={method}
+        onChange={(chosen) => set({ method: chosen })}
+      />
+      <TemplateField
+        label={t('path')}
+        hint={t('pathHint')}
+        value={params.path}
+        onChange={(path) => set({ path })}
+      />
+      {method !== 'GET' && method !== 'DELETE' && <BodySettings params={params} set={set} />}
+      <TemplateField
+        label={t('headers')}
+        hint={t('headersHint')}
+        multiline
+        value={params.headers ?? ''}
+        onChange={(headers) => set({ headers })}
+      />
+      <Switch
+        label={t('keep')}
+        hint={t('keepHint')}
+        isOn={Boolean(keep)}
+        onChange={(isOn) => set({ keep: isOn ? { name: '', from: '' } : undefined })}
+      />
+      {keep && (
+        <>
+          <TextField
+            label={t('keepName')}
+            value={keep.name}
+            onChange={(name) => set({ keep: { ...keep, name } })}
+          />
+          <TextField
+            label={t('keepFrom')}
+            hint={t('keepFromHint')}
+            autoCapitalize="none"
+            value={keep.from}
+            onChange={(from) => set({ keep: { ...keep, from } })}
+          />
+        </>
+      )}
+    </>
+  );
+}

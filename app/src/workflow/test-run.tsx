@@ -1,0 +1,117 @@
+import type { Input } from '@intray/core/api/routes';
+import type { NewSubmission } from '@intray/core/api/routes/respondents';
+import type { CallResult } from '@intray/core/workflow/history';
+import type { Action } from '@intray/core/workflow/schema';
+import { useMutation } from '@tanstack/react-query';
+import Check from 'lucide-react-native/icons/check';
+import Play from 'lucide-react-native/icons/play';
+import Send from 'lucide-react-native/icons/send';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDefinition, useEditor } from '../drafting/editor-context';
+import { Trial } from '../filling/trial';
+import { useErrorToast } from '../server/errors';
+import { useApi } from '../sign-in/session';
+import { Banner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { Hint } from '../ui/labelled';
+import { Card, Divider, Row } from '../ui/layout';
+import { Text } from '../ui/text';
+import { useTheme } from '../ui/theme';
+import { useFailureWords } from './call-words';
+
+export type Sample = Pick<NewSubmission, 'language' | 'values'>;
+
+interface Props {
+  action: Action;
+  sample: Sample | undefined;
+  onSample: (sample: Sample) => void;
+}
+
+function Result({ result }: { result: CallResult }): ReactNode {
+  const { t } = useTranslation('workflow', { keyPrefix: 'test' });
+  const words = useFailureWords()(result);
+  if (result.failure) return <Banner tone="red" message={words} />;
+  if (result.isSkipped) return <Banner tone="amber" message={t('skipped')} />;
+  const kept = Object.entries(result.kept ?? {}).map((pair) => pair.join(': '));
+  return (
+    <Banner
+      tone="green"
+      icon={Check}
+      message={[t('sent'), words, ...kept].filter(Boolean).join('\n')}
+    />
+  );
+}
+
+/** Shows what an action would send for answers typed into the real form, and sends only when asked. */
+export function TestRun({ action, sample, onSample }: Props): ReactNode {
+  const { t } = useTranslation('workflow', { keyPrefix: 'test' });
+  const { colours } = useTheme();
+  const api = useApi();
+  const editor = useEditor();
+  const definition = useDefinition();
+  const [isFilling, setIsFilling] = useState(false);
+  const run = useMutation({
+    async mutationFn(body: Input<'POST /forms/{id}/test-run'>['body']) {
+      await editor.saveOrThrow();
+      return api('POST /forms/{id}/test-run', { params: { id: editor.state().form.id }, body });
+    },
+    onError: useErrorToast(),
+  });
+  const { preview, result } = (run.variables?.action === action && run.data) || {};
+
+  function take({ language, values }: Sample): void {
+    setIsFilling(false);
+    onSample({ language, values });
+    run.mutate({ action, language, values });
+  }
+
+  return (
+    <>
+      <Divider />
+      <Row justify="space-between">
+        <Text variant="strong" level={2}>
+          {t('title')}
+        </Text>
+        <Button
+          label={t('run')}
+          icon={Play}
+          isBusy={run.isPending}
+          onPress={() => (sample ? take(sample) : setIsFilling(true))}
+        />
+      </Row>
+      {result && <Result result={result} />}
+      {preview && (
+        <Card gap={1} role="status" style={{ padding: 12, backgroundColor: colours.canvas }}>
+          <Hint>{!result && t('nothingSent')}</Hint>
+          <Text variant="strong" selectable>
+            {preview.heading}
+          </Text>
+          <Hint>{preview.lines.join('\n')}</Hint>
+          <Text selectable>{preview.body}</Text>
+        </Card>
+      )}
+      {sample && (
+        <Row wrap justify="space-between">
+          <Button variant="link" label={t('otherSample')} onPress={() => setIsFilling(true)} />
+          {preview && (
+            <Button
+              label={t('send')}
+              icon={Send}
+              disabled={run.isPending}
+              onPress={() => run.mutate({ ...sample, action, send: true })}
+            />
+          )}
+        </Row>
+      )}
+      {isFilling && (
+        <Trial
+          title={t('title')}
+          definition={definition}
+          onSubmit={take}
+          onClose={() => setIsFilling(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,148 @@
+import { limits } from '@intray/core/limits';
+import { checkWorkflow } from '@intray/core/publishing/check-workflow';
+import type { PublishProblem } from '@intray/core/publishing/problems';
+import { isCall } from '@intray/core/workflow/action-types';
+import type { Trigger } from '@intray/core/workflow/schema';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import GitBranch from 'lucide-react-native/icons/git-branch';
+import Plus from 'lucide-react-native/icons/plus';
+import HistoryIcon from 'lucide-react-native/icons/rotate-ccw-clock';
+import { useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { PropertiesPane } from '../designer/properties/properties-pane';
+import { useEditor, useEditorState } from '../drafting/editor-context';
+import { useMay } from '../sign-in/queries';
+import { Button } from '../ui/button';
+import { EmptyState } from '../ui/empty-state';
+import { Bar } from '../ui/header';
+import { flex, Pane, Panes, Row, Scroll, Stack } from '../ui/layout';
+import { MenuButton } from '../ui/menu';
+import { Text } from '../ui/text';
+import { useTheme } from '../ui/theme';
+import { useChoices } from './choices';
+import { useWorkflow, useWorkflowCommands } from './commands';
+import { TRIGGER_ICONS } from './icons';
+import { ActionPanel } from './panels/action-panel';
+import { StatePanel } from './panels/state-panel';
+import { TriggerPanel } from './panels/trigger-panel';
+import { ReplayDialog } from './replay-dialog';
+import { RuleCard } from './rule-card';
+import { selectedIn } from './selection';
+import { Statuses } from './statuses';
+import { TestRun, type Sample } from './test-run';
+import { MINUTES_IN } from './trigger-words';
+
+function Overview({ problems }: { problems: PublishProblem[] }): ReactNode {
+  const { t } = useTranslation('workflow');
+  const { triggers } = useWorkflow();
+  const { addTrigger } = useWorkflowCommands();
+  const [isReplaying, setIsReplaying] = useState(false);
+  const scroll = useRef<ScrollView>(null);
+  const kinds = Object.keys(TRIGGER_ICONS) as Trigger['kind'][];
+
+  function add(kind: Trigger['kind']): void {
+    addTrigger({ kind, actions: [], delayMinutes: kind === 'timer' ? MINUTES_IN.days : undefined });
+    setTimeout(() => scroll.current?.scrollToEnd());
+  }
+
+  return (
+    <Pane ground="canvas">
+      <Scroll ref={scroll} gap={3}>
+        <Statuses />
+        <Row wrap>
+          <Text variant="strong" level={2} style={{ flexGrow: 1 }}>
+            {t('rules')}
+          </Text>
+          {useMay('design') && (
+            <Row wrap style={flex.shrink}>
+              <Button
+                label={t('replay.button')}
+                icon={HistoryIcon}
+                onPress={() => setIsReplaying(true)}
+              />
+              <MenuButton
+                label={t('addRule')}
+                icon={Plus}
+                disabled={triggers.length >= limits.triggers}
+                items={kinds.map((kind) => ({
+                  label: t(`triggers.${kind}`),
+                  icon: TRIGGER_ICONS[kind],
+                  onPress: () => add(kind),
+                }))}
+              />
+            </Row>
+          )}
+        </Row>
+        {triggers.length === 0 && <Text ink="muted">{t('noRules')}</Text>}
+        {triggers.map((trigger) => (
+          <RuleCard key={trigger.id} trigger={trigger} problems={problems} />
+        ))}
+      </Scroll>
+      {isReplaying && <ReplayDialog onClose={() => setIsReplaying(false)} />}
+    </Pane>
+  );
+}
+
+function useWorkflowProblems(): PublishProblem[] {
+  const choices = useChoices();
+  const draft = useDeferredValue(useEditorState((state) => state.showsProblems && state.draft));
+  return useMemo(() => (draft ? checkWorkflow(draft, choices) : []), [draft, choices]);
+}
+
+export function WorkflowTab(): ReactNode {
+  const { t } = useTranslation('workflow');
+  const { isSplit } = useTheme();
+  const editor = useEditor();
+  const workflow = useWorkflow();
+  const problems = useWorkflowProblems();
+  const selection = useEditorState((state) => state.selection);
+  const [sample, setSample] = useState<Sample>();
+  const { state, trigger, action } = selection ? selectedIn(workflow, selection) : {};
+
+  const overview = <Overview problems={problems} />;
+  const panel = (state ?? trigger) && (
+    <PropertiesPane problems={problems}>
+      {state && <StatePanel state={state} />}
+      {trigger && !action && <TriggerPanel trigger={trigger} />}
+      {trigger && action && <ActionPanel trigger={trigger} {...action} />}
+      {action && isCall(action.action) && (
+        <TestRun action={action.action} sample={sample} onSample={setSample} />
+      )}
+    </PropertiesPane>
+  );
+
+  if (!useMay('design')) return overview;
+  if (isSplit) {
+    return (
+      <Panes>
+        {overview}
+        <Pane width={380} line="start">
+          {panel ?? (
+            <EmptyState
+              icon={GitBranch}
+              title={t('nothingSelected')}
+              message={t('nothingSelectedHint')}
+            />
+          )}
+        </Pane>
+      </Panes>
+    );
+  }
+  if (!panel) return overview;
+  return (
+    <>
+      <Bar>
+        <Stack>
+          <Button
+            variant="link"
+            label={t('allRules')}
+            icon={ChevronLeft}
+            onPress={() => editor.select(undefined)}
+          />
+        </Stack>
+      </Bar>
+      {panel}
+    </>
+  );
+}
