@@ -33,6 +33,10 @@
         touch-action: none;
         user-select: none;
       }
+      /* A toast must never stand between a thumb and a button. */
+      html [data-sonner-toaster] {
+        pointer-events: none;
+      }
     </style>
   </head>
   <body>

@@ -277,6 +277,14 @@ textarea {
   border-radius: 12px;
 }
 
+/* In a long list, rows out of sight are not laid out again with each keystroke. */
+.row:nth-of-type(n + 20) > .fields {
+  margin: -6px;
+  padding: 6px;
+  content-visibility: auto;
+  contain-intrinsic-height: auto 160px;
+}
+
 .row > legend {
   margin-inline: -6px;
   padding: 0 6px;

@@ -11,7 +11,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../platform/services';
-import { problemsOf, useErrorToast } from '../server/errors';
+import { problemsOf, useErrorText } from '../server/errors';
 import { useChange } from '../server/routes';
 import { EditDialog } from '../settings/edit-dialog';
 import { Banner } from '../ui/banner';
@@ -68,11 +68,11 @@ export function IntegrationDialog({
     ).catch(markFaults);
   }
 
-  const test = useChange(
-    async (api) =>
-      api('POST /integrations/test', { body: { ...(await bodyFor(kind)), id } }).catch(markFaults),
-    { onError: useErrorToast() },
+  const test = useChange(async (api) =>
+    api('POST /integrations/test', { body: { ...(await bodyFor(kind)), id } }).catch(markFaults),
   );
+
+  const testError = useErrorText(faults.length === 0 && test.error);
 
   function set(name: string, value: string): void {
     test.reset();
@@ -105,6 +105,7 @@ export function IntegrationDialog({
         />
       ))}
       <Hint>{t(`hints.${kind}`)}</Hint>
+      {testError ? <Banner tone="red" message={testError} /> : null}
       {test.data &&
         (test.data.failure ? (
           <Banner tone="red" message={failureWords(test.data)} />
