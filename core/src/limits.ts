@@ -40,6 +40,7 @@ export const limits = {
   patternLength: 1_000,
   invitations: 500,
   columns: 8,
+  analysedDays: 3_660,
   /** Counts of items stop one past this. */
   counted: 10_000,
 } as const;

@@ -1,4 +1,5 @@
 import type { Routes } from '@intray/core/api/routes';
+import { analysisHandlers } from './analysis/handlers';
 import { respondentHandlers } from './filling/handlers';
 import { formHandlers } from './forms/handlers';
 import { inboxHandlers } from './inboxes/handlers';
@@ -20,5 +21,6 @@ export const handlers: Handlers<Routes> = {
   ...integrationHandlers,
   ...respondentHandlers,
   ...inboxHandlers,
+  ...analysisHandlers,
   ...submissionHandlers,
 };

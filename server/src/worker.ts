@@ -1,4 +1,5 @@
 import { sweepTask } from './filling/uploads';
+import { keepIndexing } from './indexing/backlog';
 import { invitationTask } from './people/invitations';
 import { runDueTasks, runTasks, type Worker } from './platform/jobs/runner';
 import type { Services } from './services';
@@ -8,8 +9,9 @@ import { callTask, timerTask } from './workflow/tasks';
 const tasks = [invitationTask, sweepTask, timerTask, callTask, alertTask];
 
 /** Runs jobs as they fall due, until it is stopped. */
-export function startWorker(services: Services): Promise<Worker> {
-  return runTasks(services, tasks);
+export async function startWorker(services: Services): Promise<Worker> {
+  const parts = [await runTasks(services, tasks), keepIndexing(services)];
+  return { stop: async () => void (await Promise.all(parts.map((part) => part.stop()))) };
 }
 
 /** Runs the jobs that are due, and those that they cause, and then returns. */

@@ -17,7 +17,8 @@ async function requestsInto(office: Office): Promise<{ [Name in RouteName]?: Inp
   const { api } = office.admin;
   const file = structuredClone(claimForm);
   file.definition.pages[0].fields.push({ key: 'photos', type: 'file', label: { en: 'Photos' } });
-  const { form } = await office.department('Claims', file);
+  const { form, inbox: claims } = await office.department('Claims', file);
+  const view = { params: claims, body: { name: 'Mine', filter: {} } };
   const photo = await office.upload(form, 'floor.jpg', 'a photo');
   const item = await office.submit(form, { ...claimAnswers, photos: [photo] });
   const user = { id: await invite(api, { email: newAddress(), name: 'Someone' }) };
@@ -54,6 +55,14 @@ async function requestsInto(office: Office): Promise<{ [Name in RouteName]?: Inp
       body: { action: mail('a@example.org'), language: 'en', values: {} },
     },
     'POST /submissions/{id}/retry': { params: item, body: {} },
+    'POST /submissions/{id}/note': { params: item, body: { text: 'Rang her' } },
+    'GET /inboxes/{id}/matches': { params: claims, query: {} },
+    'GET /inboxes/{id}/counts': { params: claims },
+    'GET /inboxes/{id}/choices': { params: claims },
+    'GET /inboxes/{id}/views': { params: claims },
+    'POST /inboxes/{id}/views': view,
+    'DELETE /views/{id}': { params: await api('POST /inboxes/{id}/views', view) },
+    'GET /analysis/{id}': { params: form, query: { from: '2027-01-01', to: '2027-01-31' } },
     'POST /submissions/{id}/dismiss': { params: item, body: {} },
     'POST /submissions/{id}/cancel': { params: item, body: {} },
     'PATCH /forms/{id}': { params: form, body: { inboxId: form.inboxId } },
@@ -138,7 +147,9 @@ test("no route finds another organisation's ids, though each finds its own", asy
     expect.arrayContaining(namesWhere(({ access, params }) => access !== 'anyone' && params)),
   );
   expect(await exceptions(stranger.api, names, requests, 'not_found')).toEqual([]);
-  expect(await exceptions(office.admin.api, names, requests, 'ok')).toEqual([]);
+  expect(await exceptions(office.admin.api, names, requests, 'ok')).toEqual([
+    'POST /submissions/{id}/retry: nothing_failed',
+  ]);
 });
 
 test("no route gives an item or a count from someone else's inbox", async ({ office }) => {

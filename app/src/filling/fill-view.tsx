@@ -10,6 +10,16 @@ import { Confirmation } from './confirmation';
 import { Step } from './step';
 import { Sheet, SurroundingsProvider, type Control } from './surroundings';
 
+/** Apart from the sheet, since drawing a view that sets a direction makes every view in it draw again. */
+function Content({ session }: { session: FillingSession }): ReactNode {
+  const view = useSyncExternalStore(session.subscribe, session.view);
+  return view.confirmation ? (
+    <Confirmation title={view.title} turn={view.turn} {...view.confirmation} />
+  ) : (
+    <Step view={view} />
+  );
+}
+
 export function FillView({
   session,
   accent,
@@ -17,9 +27,9 @@ export function FillView({
 }: Branding & { session: FillingSession }): ReactNode {
   const { serverUrl } = useServices();
   const { isCompact } = useTheme();
-  const view = useSyncExternalStore(session.subscribe, session.view);
+  const voice = useSyncExternalStore(session.subscribe, () => session.view().voice);
   const [controls] = useState(() => new Map<string, Control | null>());
-  const { voice, confirmation } = view;
+
   const surroundings = useMemo(
     () => ({ voice, session, controls, isNarrow: isCompact }),
     [voice, session, controls, isCompact],
@@ -38,11 +48,7 @@ export function FillView({
                   style={{ width: 120, height: 40 }}
                 />
               ) : null}
-              {confirmation ? (
-                <Confirmation title={view.title} turn={view.turn} {...confirmation} />
-              ) : (
-                <Step view={view} />
-              )}
+              <Content session={session} />
             </Sheet>
           </RevealingScroll>
         </Pane>

@@ -1,4 +1,5 @@
 import type { Inbox } from '@intray/core/api/routes/inboxes';
+import Clock from 'lucide-react-native/icons/clock';
 import InboxIcon from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,11 @@ import { useInboxes } from './queries';
 
 function InboxRow({ inbox, columns }: { inbox: Inbox; columns: Column[] }): ReactNode {
   const { t } = useTranslation('inboxes');
-  const amount = useFormats().count(inbox.unread);
+  const { count } = useFormats();
+  const amount = count(inbox.unread);
+  const overdue = inbox.overdue > 0 && (
+    <Badge tone="red" icon={Clock} label={t('overdueCount', { amount: count(inbox.overdue) })} />
+  );
   const unread =
     inbox.unread > 0 ? (
       <Badge tone="teal" label={t('unreadCount', { amount })} />
@@ -26,8 +31,8 @@ function InboxRow({ inbox, columns }: { inbox: Inbox; columns: Column[] }): Reac
     <TableRow
       {...useLink(to.inbox({ inboxId: inbox.id }))}
       columns={columns}
-      cells={[inbox.name, unread]}
-      compact={{ title: inbox.name, detail: unread }}
+      cells={[inbox.name, unread, overdue]}
+      compact={{ title: inbox.name, detail: unread, detailEnd: overdue }}
     />
   );
 }
@@ -37,6 +42,7 @@ export function InboxesScreen(): ReactNode {
   const columns: Column[] = [
     { title: t('columns.name') },
     { title: t('views.unread'), width: 160 },
+    { title: t('views.overdue'), width: 160 },
   ];
   return (
     <Screen title={t('shell:inboxes')}>

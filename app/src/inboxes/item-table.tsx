@@ -1,150 +1,79 @@
-import { displayByKey } from '@intray/core/answers/describe';
-import type { InboxColumn } from '@intray/core/api/routes/inboxes';
-import type { SubmissionSummary } from '@intray/core/api/routes/submissions';
-import { headlineFields } from '@intray/core/inboxes/headline';
+import { CommonActions, StackActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useFormats } from '../shell/formats';
-import { useLink } from '../shell/links';
-import { AttentionBadge } from '../submissions/attention-badge';
-import { useReader } from '../submissions/reader';
-import { StatusBadge } from '../submissions/status-badge';
-import { Avatar } from '../ui/avatar';
-import { Row } from '../ui/layout';
-import { Table, TableRow, type Column } from '../ui/table';
-import { Text } from '../ui/text';
-import { radius, themedStyles } from '../ui/theme';
-import { useColumnLabel } from './column-label';
-import { useDesign } from './queries';
-
-/** Where an item's row leads, and how. */
-export type Opening = (id: string) => Parameters<typeof useLink>;
-
-interface RowProps {
-  item: SubmissionSummary;
-  columns: Column[];
-  shown: InboxColumn[];
-  isSelected: boolean;
-  opening: Opening;
-}
-
-function ItemRow({ item, columns, shown, isSelected, opening }: RowProps): ReactNode {
-  const { t } = useTranslation('inboxes');
-  const styles = useStyles();
-  const link = useLink(...opening(item.id));
-  const age = useFormats().age(item.submittedAt);
-  const readerOf = useReader();
-  const design = useDesign(item);
-  if (!design) return null;
-
-  const reader = readerOf(design.definition);
-  const title = reader.localise(design.definition.title);
-  const answers = (shown.length > 0 ? shown : headlineFields(design.definition)).map(({ key }) =>
-    displayByKey(design.definition, item.values, key, reader),
-  );
-  const headline = answers.filter(Boolean).join(' · ');
-  const assignee = item.assignee && (
-    <View role="img" aria-label={t('claimedBy', item.assignee)}>
-      <Avatar name={item.assignee.name} />
-    </View>
-  );
-  const status = (
-    <>
-      <StatusBadge workflow={design.workflow} status={item.status} localise={reader.staffText} />
-      <AttentionBadge item={item} />
-    </>
-  );
-  const mark = item.unread && (
-    <View role="img" aria-label={t('views.unread')} style={styles.unread} />
-  );
-  const weighted = (text: string): ReactNode => (
-    <Text variant={item.unread ? 'strong' : 'body'} numberOfLines={1}>
-      {text}
-    </Text>
-  );
-
-  return (
-    <TableRow
-      {...link}
-      {...{ columns, isSelected }}
-      cells={[
-        <>
-          {mark}
-          {weighted(item.reference)}
-        </>,
-        ...(shown.length > 0 ? answers.map(weighted) : [weighted(headline), title]),
-        status,
-        assignee,
-        age,
-      ]}
-      compact={{
-        title: (
-          <>
-            {mark}
-            {weighted(headline || title)}
-          </>
-        ),
-        titleEnd: age,
-        detail: item.reference,
-        detailEnd: (
-          <Row gap={1}>
-            {assignee}
-            {status}
-          </Row>
-        ),
-      }}
-    />
-  );
-}
+import { to } from '../shell/routes';
+import { Table, type Column } from '../ui/table';
+import { useTheme } from '../ui/theme';
+import { Tick } from '../ui/tick';
+import { useDesk, type ListedItem } from './desk';
+import { useItemColumns } from './item-columns';
+import { ItemRow, type Opening } from './item-row';
+import type { ItemSelection } from './selection';
 
 interface Props {
-  items: SubmissionSummary[];
-  /** The inbox's own columns. */
-  shown: InboxColumn[];
-  selectedId: string | undefined;
-  opening: Opening;
+  items: ListedItem[];
+  /** Without one, the rows have no boxes to tick. */
+  selection: ItemSelection | undefined;
   onEndReached: () => void;
+  onScrolled: (isScrolled: boolean) => void;
 }
 
-export function ItemTable({ items, shown, selectedId, opening, onEndReached }: Props): ReactNode {
+export function ItemTable({ items, selection, ...table }: Props): ReactNode {
   const { t } = useTranslation('inboxes');
-  const labelOf = useColumnLabel();
-  const own = shown.map((column) => ({
-    title: labelOf(column),
-    isNumeric: column.type === 'number',
+  const { isSplit } = useTheme();
+  const { inboxId, inbox, openId, filter, narrow } = useDesk();
+  const shown = inbox?.columns ?? [];
+  const current = filter.sort ?? '-received';
+  const columns = useItemColumns(shown, items).map(({ sort, ...column }): Column => ({
+    ...column,
+    direction: current === sort ? 'ascending' : current === `-${sort}` ? 'descending' : undefined,
+    onSort: sort ? () => narrow({ sort: current === sort ? `-${sort}` : sort }) : undefined,
   }));
-  const summary = [
-    { title: t('columns.summary'), share: 3 },
-    { title: t('columns.form'), share: 2, isQuiet: true },
-  ];
-  const columns: Column[] = [
-    { title: t('columns.reference'), width: 144 },
-    ...(own.length > 0 ? own : summary),
-    {
-      title: t('columns.status'),
-      width: items.some((item) => item.actionFailed || item.overdue) ? 200 : 120,
-    },
-    { title: '', width: 24 },
-    { title: t('columns.received'), width: 92, isQuiet: true },
-  ];
+
+  const opening: Opening = (submissionId) => {
+    const opened = { ...filter, inboxId, submissionId };
+    return [
+      to.inbox(opened),
+      isSplit ? CommonActions.setParams(opened) : StackActions.push('Inbox', opened),
+    ];
+  };
+  const hasAll = selection?.items.length === items.length;
+
   return (
     <Table
-      {...{ columns, items, onEndReached }}
+      {...table}
+      columns={columns}
+      items={items}
+      inSight={items.findIndex(({ id }) => id === openId)}
+      lead={
+        selection && (
+          <Tick
+            role="checkbox"
+            label={t('selectAll')}
+            isLabelHidden
+            isChecked={hasAll}
+            onPress={() => selection.setAll(!hasAll)}
+          />
+        )
+      }
       row={(item) => (
-        <ItemRow {...{ item, columns, shown, opening }} isSelected={item.id === selectedId} />
+        <ItemRow
+          listed={item}
+          {...{ columns, shown, opening }}
+          isSelected={item.id === openId}
+          lead={
+            selection && (
+              <Tick
+                role="checkbox"
+                label={t('selectOne', { reference: item.reference })}
+                isLabelHidden
+                isChecked={selection.has(item.id)}
+                onPress={() => selection.toggle(item.id)}
+              />
+            )
+          }
+        />
       )}
     />
   );
 }
-
-const useStyles = themedStyles(({ colours, gutter }) => ({
-  unread: {
-    position: 'absolute',
-    start: -gutter / 2 - 3,
-    width: 6,
-    height: 6,
-    borderRadius: radius.round,
-    backgroundColor: colours.accent,
-  },
-}));

@@ -1,7 +1,11 @@
+import { newestOfEach } from '@intray/core/analysis/summarise';
 import type { Api } from '@intray/core/api/client';
-import type { Inbox, InboxFilter } from '@intray/core/api/routes/inboxes';
-import type { Submission, SubmissionSummary } from '@intray/core/api/routes/submissions';
+import type { Reply } from '@intray/core/api/routes';
+import type { InboxFilter } from '@intray/core/api/routes/desk';
+import type { Inbox } from '@intray/core/api/routes/inboxes';
+import type { Deed, Submission, SubmissionSummary } from '@intray/core/api/routes/submissions';
 import type { Design } from '@intray/core/forms/form-file';
+import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   useMutation,
@@ -10,6 +14,7 @@ import {
   type QueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useVersion, versionQuery } from '../forms/queries';
@@ -52,10 +57,9 @@ export function useInboxes(): UseQueryResult<Inbox[]> {
   });
 }
 
-export function useItems(
-  id: string,
-  filter: InboxFilter,
-): UseInfiniteQueryResult<SubmissionSummary[]> {
+export type ItemsQuery = UseInfiniteQueryResult<{ items: SubmissionSummary[]; isPartial: boolean }>;
+
+export function useItems(id: string, filter: InboxFilter): ItemsQuery {
   const api = useApi();
   return useInfiniteQuery({
     queryKey: [...INBOXES, id, filter],
@@ -69,15 +73,22 @@ export function useItems(
     },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    select: ({ pages }) => ({
+      items: newestOfEach(
+        pages.flatMap(({ items }) => items),
+        (item) => item.id,
+      ),
+      isPartial: pages.some((page) => page.isPartial),
+    }),
+    subscribed: useIsFocused(),
     placeholderData: (previous, query) => (query?.queryKey[1] === id ? previous : undefined),
-    refetchInterval: POLL_MS,
+    // Every loaded page is read again, so a long list is read less often.
+    refetchInterval: ({ state }) => POLL_MS * Math.ceil((state.data?.pages.length ?? 1) / 4),
   });
 }
 
-export function useSubmission(id: string): UseQueryResult<Submission> {
-  const api = useApi();
-  return useQuery({
+function submissionQuery(api: Api, id: string): UseQueryOptions<Submission> {
+  return {
     queryKey: submissionKey(id),
     async queryFn({ client }) {
       const submission = await api('GET /submissions/{id}', { params: { id } });
@@ -85,7 +96,11 @@ export function useSubmission(id: string): UseQueryResult<Submission> {
       return submission;
     },
     refetchInterval: ({ state }) => (state.data?.isPending ? 700 : POLL_MS),
-  });
+  };
+}
+
+export function useSubmission(id: string): UseQueryResult<Submission> {
+  return useQuery({ ...submissionQuery(useApi(), id), subscribed: useIsFocused() });
 }
 
 export function useMarkRead(): UseMutationResult<unknown, Error, string> {
@@ -97,19 +112,46 @@ export function useMarkRead(): UseMutationResult<unknown, Error, string> {
   });
 }
 
-export type Deed = 'claim' | 'release' | 'retry' | 'dismiss' | 'cancel' | { triggerId: string };
+export function useCounts(id: string): UseQueryResult<Reply<'GET /inboxes/{id}/counts'>> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...INBOXES, id, 'counts'],
+    queryFn: () => api('GET /inboxes/{id}/counts', { params: { id } }),
+    refetchInterval: POLL_MS,
+    subscribed: useIsFocused(),
+  });
+}
 
-export function useDeed({ id, revision }: Submission): UseMutationResult<Submission, Error, Deed> {
+/** An item as it was last seen open. It is never read for this. */
+export function useOpenedItem(id: string): Submission | undefined {
+  return useQuery({ ...submissionQuery(useApi(), id), enabled: false }).data;
+}
+
+export function useItemsRefresh(): () => void {
+  const cache = useQueryClient();
+  return () =>
+    [INBOXES, ['submission']].forEach((queryKey) => void cache.invalidateQueries({ queryKey }));
+}
+
+/** A deed with a route of its own, which answers with the item. */
+export type OwnDeed = Exclude<Deed, { kind: 'assign' | 'move' | 'unread' }>;
+
+export function useDeed({
+  id,
+  revision,
+}: Submission): UseMutationResult<Submission, Error, OwnDeed> {
   const api = useApi();
   const cache = useQueryClient();
-  const params = { id };
+  const queryKey = submissionKey(id);
   return useMutation({
-    mutationFn: (deed) =>
-      typeof deed === 'string'
-        ? api(`POST /submissions/{id}/${deed}`, { params, body: { revision } })
-        : api('POST /submissions/{id}/press', { params, body: { ...deed, revision } }),
-    onSuccess: (submission) => cache.setQueryData(submissionKey(id), submission),
-    onError: () => cache.invalidateQueries({ queryKey: submissionKey(id) }),
+    mutationFn: ({ kind, ...deed }) =>
+      api(`POST /submissions/{id}/${kind}`, { params: { id }, body: { ...deed, revision } }),
+    async onSuccess(submission) {
+      // A poll that is still under way would put the old state back.
+      await cache.cancelQueries({ queryKey });
+      cache.setQueryData(queryKey, submission);
+    },
+    onError: () => cache.invalidateQueries({ queryKey }),
     onSettled: () => void cache.invalidateQueries({ queryKey: INBOXES }),
   });
 }

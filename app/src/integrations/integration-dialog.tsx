@@ -110,7 +110,15 @@ export function IntegrationDialog({
         (test.data.failure ? (
           <Banner tone="red" message={failureWords(test.data)} />
         ) : (
-          <Banner tone="green" icon={Check} message={t('works')} />
+          <Banner
+            tone="green"
+            icon={Check}
+            message={
+              test.data.detail && !test.data.detail.startsWith('HTTP 2')
+                ? t('answers', { status: test.data.detail })
+                : t('works')
+            }
+          />
         ))}
       <Row>
         {isFile ? (

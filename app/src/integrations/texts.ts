@@ -7,7 +7,7 @@ const en = {
   test: 'Test connection',
   works: 'The connection works.',
   checkThis: 'This is missing or not valid',
-  stored: 'One is stored. Enter it again if you change the host.',
+  stored: 'One is stored. A new address needs the password again.',
   clear: 'Remove',
   signingHint: 'Signs each call as Standard Webhooks specifies. It starts with whsec_',
   chooseFile: 'Choose file',
@@ -53,6 +53,7 @@ const en = {
     postgresql: 'PostgreSQL',
     mysql: 'MySQL or MariaDB',
   },
+  answers: 'The server is there, but has no page at this very address ({{status}}).',
 };
 
 const de: typeof en = {
@@ -65,7 +66,7 @@ const de: typeof en = {
   test: 'Verbindung testen',
   works: 'Die Verbindung funktioniert.',
   checkThis: 'Diese Angabe fehlt oder ist ungültig',
-  stored: 'Ist gespeichert. Bei einem anderen Host geben Sie es neu ein.',
+  stored: 'Ist gespeichert. Bei einer neuen Adresse geben Sie das Passwort erneut ein.',
   clear: 'Entfernen',
   signingHint: 'Signiert jeden Aufruf nach Standard Webhooks. Er beginnt mit whsec_',
   chooseFile: 'Datei wählen',
@@ -112,6 +113,7 @@ const de: typeof en = {
     postgresql: 'PostgreSQL',
     mysql: 'MySQL oder MariaDB',
   },
+  answers: 'Der Server antwortet, hat unter genau dieser Adresse aber keine Seite ({{status}}).',
 };
 
 export const integrationsTexts = { en, de };

@@ -14,6 +14,27 @@ function takeArrival(): Services['arrival'] {
   return { email, organisationId: isUuid(org) ? org : undefined };
 }
 
+function watchKeys(listener: (key: string) => boolean): () => void {
+  const watching = new AbortController();
+  addEventListener(
+    'keydown',
+    (event) => {
+      const isTaken =
+        (event.target as Element).matches('input, textarea') ||
+        document.querySelector('[aria-modal]');
+      // A key that is held down only steps through the list. It must not decide one item after another.
+      const isStray =
+        event.ctrlKey ||
+        event.metaKey ||
+        event.altKey ||
+        (event.repeat && !'jk'.includes(event.key));
+      if (!isTaken && !isStray && listener(event.key)) event.preventDefault();
+    },
+    { signal: watching.signal },
+  );
+  return () => watching.abort();
+}
+
 export function browserServices(): Services {
   return {
     arrival: takeArrival(),
@@ -27,6 +48,7 @@ export function browserServices(): Services {
       }
       return () => watching.abort();
     },
+    watchKeys,
     ...browserFiles,
     declareLanguage: (language) => document.documentElement.setAttribute('lang', language),
     warnOnLeaving(hasUnsavedWork) {

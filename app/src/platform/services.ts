@@ -17,6 +17,8 @@ export interface Services extends FileServices {
   outboxOf(userId: string): OutboxStore;
   /** Calls back with each change, until the function that it returns is called. */
   watchConnection(listener: (isOnline: boolean) => void): () => void;
+  /** Keys pressed outside text boxes and dialogs. The listener says whether it took one. */
+  watchKeys?(listener: (key: string) => boolean): () => void;
   copy(text: string): Promise<unknown>;
   toast(message: string, kind?: 'done' | 'error'): void;
   /** Tells screen readers and spelling checkers. */

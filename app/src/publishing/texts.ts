@@ -50,6 +50,10 @@ const en = {
     placeholder: 'A placeholder is unknown or cannot be read: {{message}}',
     endless_loop:
       'With the other rules, it would change the status for ever. Add a condition, or remove one.',
+    bad_address: 'One of its addresses is not an e-mail address.',
+    bad_headers: 'Write each header on its own line, as Name: value.',
+    bad_json: 'Its template does not give JSON. Put no quotation marks around a placeholder.',
+    table_misplaced: 'The table of all answers can only stand in a message or a letter.',
   } satisfies Record<PublishCode, string>,
   confirmTitle: 'Publish version {{version}}',
   confirm: 'Publish now',
@@ -147,6 +151,11 @@ const de: typeof en = {
     placeholder: 'Ein Platzhalter ist unbekannt oder nicht lesbar: {{message}}',
     endless_loop:
       'Zusammen mit den anderen Regeln würde der Status endlos wechseln. Ergänzen Sie eine Bedingung oder entfernen Sie eine Regel.',
+    bad_address: 'Eine der Adressen ist keine E-Mail-Adresse.',
+    bad_headers: 'Schreiben Sie jeden Header in eine eigene Zeile, als Name: Wert.',
+    bad_json: 'Die Vorlage ergibt kein JSON. Setzen Sie Platzhalter nicht in Anführungszeichen.',
+    table_misplaced:
+      'Die Tabelle aller Angaben kann nur in einer Nachricht oder einem Schreiben stehen.',
   },
   confirmTitle: 'Version {{version}} veröffentlichen',
   confirm: 'Jetzt veröffentlichen',

@@ -49,7 +49,7 @@ export function usePages<Name extends PagedRoute>(
   });
 }
 
-export function loadMore({ hasNextPage, isFetching, fetchNextPage }: Pages<unknown>): void {
+export function loadMore({ hasNextPage, isFetching, fetchNextPage }: UseInfiniteQueryResult): void {
   if (hasNextPage && !isFetching) void fetchNextPage();
 }
 

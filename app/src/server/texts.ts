@@ -45,6 +45,9 @@ const en = {
     faulty_file: 'The file cannot be used:',
     connection_failed:
       'The other system could not be reached. An Administrator can test the connection in Settings.',
+    nothing_failed: 'No action of this item has failed.',
+    cannot_read: 'That person may not open this item.',
+    too_many_items: 'More than 10,000 items match. Narrow the filter, for example by date.',
   } satisfies Record<ErrorCode, string>,
   uses: {
     user: 'People',
@@ -108,6 +111,9 @@ const de: typeof en = {
     faulty_file: 'Die Datei ist nicht verwendbar:',
     connection_failed:
       'Das andere System ist nicht erreichbar. Die Administration kann die Verbindung in den Einstellungen testen.',
+    nothing_failed: 'Bei diesem Vorgang ist keine Aktion fehlgeschlagen.',
+    cannot_read: 'Diese Person darf den Vorgang nicht öffnen.',
+    too_many_items: 'Mehr als 10.000 Vorgänge passen. Grenzen Sie den Filter ein, etwa nach Datum.',
   },
   uses: {
     user: 'Personen',

@@ -11,6 +11,7 @@ import { useTheme } from '../ui/theme';
 import { BottomTabs } from './bottom-tabs';
 import {
   linking,
+  type AnalysisRoutes,
   type FormsRoutes,
   type InboxesRoutes,
   type SettingsRoutes,
@@ -21,11 +22,13 @@ import { Sidebar } from './sidebar';
 
 const FormScreen = lazy(() => import('../forms/form-screen'));
 const SettingsScreen = lazy(() => import('../settings/settings-screen'));
+const AnalysisScreen = lazy(() => import('../analysis/analysis-screen'));
 const FillScreen = lazy(() => import('../filling/fill-screen'));
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const Forms = createNativeStackNavigator<FormsRoutes>();
 const Inboxes = createNativeStackNavigator<InboxesRoutes>();
+const Analysis = createNativeStackNavigator<AnalysisRoutes>();
 const Settings = createNativeStackNavigator<SettingsRoutes>();
 
 const stack = {
@@ -48,6 +51,11 @@ const stacks: Record<keyof TabRoutes, ComponentType> = {
       <Inboxes.Screen name="Inboxes" component={InboxesScreen} />
       <Inboxes.Screen name="Inbox" component={InboxScreen} />
     </Inboxes.Navigator>
+  ),
+  AnalysisTab: () => (
+    <Analysis.Navigator {...stack}>
+      <Analysis.Screen name="Analysis" component={AnalysisScreen} />
+    </Analysis.Navigator>
   ),
   SettingsTab: () => (
     <Settings.Navigator {...stack}>

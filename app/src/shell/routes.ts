@@ -1,5 +1,5 @@
 /** The screens, what each takes, and its address. */
-import type { InboxFilter } from '@intray/core/api/routes/inboxes';
+import type { InboxFilter } from '@intray/core/api/routes/desk';
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 
 export type FormsRoutes = {
@@ -13,6 +13,10 @@ export type InboxesRoutes = {
   Inbox: InboxFilter & { inboxId: string; submissionId?: string };
 };
 
+export type AnalysisRoutes = {
+  Analysis: { formId?: string; from?: string; to?: string } | undefined;
+};
+
 export type SettingsRoutes = {
   Settings: { section?: undefined } | undefined;
   SettingsSection: { section: string; q?: string; kind?: string };
@@ -21,6 +25,7 @@ export type SettingsRoutes = {
 export type TabRoutes = {
   FormsTab: NavigatorScreenParams<FormsRoutes>;
   InboxesTab: NavigatorScreenParams<InboxesRoutes>;
+  AnalysisTab: NavigatorScreenParams<AnalysisRoutes>;
   SettingsTab: NavigatorScreenParams<SettingsRoutes>;
 };
 
@@ -36,6 +41,7 @@ export const linking: LinkingOptions<TabRoutes> = {
         initialRouteName: 'Inboxes',
         screens: { Inboxes: 'inboxes', Inbox: 'inboxes/:inboxId/:submissionId?' },
       },
+      AnalysisTab: { screens: { Analysis: 'analysis/:formId?' } },
       SettingsTab: {
         initialRouteName: 'Settings',
         screens: { Settings: 'settings', SettingsSection: 'settings/:section' },
@@ -66,6 +72,7 @@ export const to = {
     screen: 'InboxesTab',
     params: { ...ON_TOP, screen: 'Inbox', params },
   }),
+  analysis: (): Destination => ({ screen: 'AnalysisTab', params: { screen: 'Analysis' } }),
   settingsSection: (section: string): Destination => ({
     screen: 'SettingsTab',
     params: { ...ON_TOP, screen: 'SettingsSection', params: { section } },

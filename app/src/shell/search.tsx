@@ -1,14 +1,15 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { IconButton } from '../ui/button';
 import { Bar } from '../ui/header';
 import { Stack } from '../ui/layout';
 import { SearchField } from '../ui/search-field';
 import { useTheme } from '../ui/theme';
+import { useShortcuts } from './shortcuts';
 
 const PAUSE_MS = 200;
 
@@ -40,7 +41,11 @@ export function useSearch(
     commit(typed);
   }
 
-  const field = <SearchField label={label} value={text} onChange={type} autoFocus={isOpen} />;
+  const input = useRef<TextInput>(null);
+  useShortcuts({ '/': () => input.current?.focus() });
+  const field = (
+    <SearchField ref={input} label={label} value={text} onChange={type} autoFocus={isOpen} />
+  );
   if (!isCompact)
     return { text, inHeader: <View style={{ width: 220 }}>{field}</View>, underHeader: null };
   return {

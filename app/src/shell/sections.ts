@@ -1,3 +1,4 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileText from 'lucide-react-native/icons/file-text';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Settings from 'lucide-react-native/icons/settings';
@@ -21,6 +22,7 @@ export function useSections(): Section[] {
   return [
     hasForms && { label: t('forms'), icon: FileText, home: to.forms() },
     mayProcess && { label: t('inboxes'), icon: Inbox, home: to.inboxes() },
+    useMay('analyse') && { label: t('analysis'), icon: ChartColumn, home: to.analysis() },
     { label: t('settings'), icon: Settings, home: to.settings() },
   ].filter((section) => section !== false);
 }

@@ -15,6 +15,7 @@ const en = {
   minutes: '{{minutes}} min',
   hours: '{{hours}} h',
   yesterday: 'Yesterday',
+  analysis: 'Analysis',
 };
 
 const de: typeof en = {
@@ -34,6 +35,7 @@ const de: typeof en = {
   minutes: '{{minutes}} Min.',
   hours: '{{hours}} Std.',
   yesterday: 'Gestern',
+  analysis: 'Auswertung',
 };
 
 export const shellTexts = { en, de };

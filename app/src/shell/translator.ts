@@ -4,6 +4,7 @@ import {
   interfaceLanguages,
 } from '@intray/core/languages/interface-languages';
 import { createInstance, type i18n } from 'i18next';
+import { analysisTexts } from '../analysis/texts';
 import { auditTexts } from '../audit/texts';
 import { conditionTexts } from '../conditions/texts';
 import { designerTexts } from '../designer/texts';
@@ -42,6 +43,7 @@ export const texts = {
   translating: translatingTexts,
   workflow: workflowTexts,
   integrations: integrationsTexts,
+  analysis: analysisTexts,
   settings: settingsTexts,
 };
 

@@ -1,109 +1,114 @@
 import { mayChangeItem } from '@intray/core/access/claims';
-import { ApiError } from '@intray/core/api/problems';
 import type { Submission } from '@intray/core/api/routes/submissions';
-import type { Design } from '@intray/core/forms/form-file';
+import { limits } from '@intray/core/limits';
+import type { Trigger } from '@intray/core/workflow/schema';
 import { findState } from '@intray/core/workflow/states';
-import Clock from 'lucide-react-native/icons/clock';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeed, useDesign, type Deed } from '../inboxes/queries';
+import { useDeed, useDesign, type OwnDeed } from '../inboxes/queries';
 import { useServices } from '../platform/services';
 import { useIsOnline } from '../server/connection';
-import { useErrorText } from '../server/errors';
+import { useShortcuts } from '../shell/shortcuts';
 import { useMember } from '../sign-in/queries';
-import { Banner } from '../ui/banner';
-import { Button, type ButtonProps } from '../ui/button';
+import { Button } from '../ui/button';
 import { Bar } from '../ui/header';
+import { Stack } from '../ui/layout';
+import { TextField } from '../ui/text-field';
 import { isSecondClick } from '../ui/touchable';
+import { ItemMenu } from './item-menu';
+import { Notices } from './notices';
 import { useReader } from './reader';
-import { useWording } from './wording';
-
-function Refusal({ error, design }: { error: Error; design: Design }): ReactNode {
-  const { t } = useTranslation('submissions');
-  const word = useWording(design);
-  const reason = useErrorText(error) ?? '';
-  const changes =
-    error instanceof ApiError &&
-    error.document.changes?.map((entry) => word(entry).text).join('; ');
-  return (
-    <Banner isFlush tone="amber" message={changes ? t('changedMeanwhile', { changes }) : reason} />
-  );
-}
+import { useUnsentText } from './unsent-text';
 
 interface Props {
   submission: Submission;
   isAtBottom?: boolean;
+  onLeave: () => void;
 }
 
 /** The workflow's buttons that apply to this item and this clerk, with Claim or Release. */
-export function ButtonBar({ submission, isAtBottom }: Props): ReactNode {
+export function ButtonBar({ submission, isAtBottom, onLeave }: Props): ReactNode {
   const { t } = useTranslation('submissions');
   const services = useServices();
-  const member = useMember();
   const isOnline = useIsOnline();
   const readerOf = useReader();
   const design = useDesign(submission);
-  const { mutate, isPending, error } = useDeed(submission);
-  if (!design) return null;
+  const { mutateAsync, isPending, error } = useDeed(submission);
+  const [comment, setComment] = useUnsentText(`comment ${submission.id}`);
+  const mayChange = mayChangeItem(useMember(), submission.assignee?.id);
+  const buttons =
+    design?.workflow.triggers.filter(({ id }) => submission.buttons.includes(id)) ?? [];
+  const claiming = submission.assignee ? 'release' : 'claim';
+  const staffText = design && readerOf(design.definition).staffText;
 
-  const { workflow, definition } = design;
-  const { assignee } = submission;
-  const mayChange = mayChangeItem(member, assignee?.id);
-  const { staffText } = readerOf(definition);
-  const buttons = workflow.triggers.filter(({ id }) => submission.buttons.includes(id));
-
-  function announce({ reference, status }: Submission): void {
-    if (status === submission.status) return;
+  async function perform(deed: OwnDeed): Promise<void> {
+    // A refusal shows among the notices.
+    const after =
+      !isPending && isOnline && mayChange && (await mutateAsync(deed).catch(() => undefined));
+    if (after && deed.kind === 'press') setComment(undefined);
+    if (!after || !design || after.status === submission.status) return;
     services.toast(
-      t('nowIn', { reference, status: staffText(findState(workflow, status)?.label) }),
+      t('nowIn', {
+        reference: after.reference,
+        status: staffText?.(findState(design.workflow, after.status)?.label),
+      }),
     );
   }
 
-  const doing = (deed: Deed): Omit<ButtonProps, 'label'> => ({
-    disabled: !isOnline,
-    onPress: (event) => isPending || isSecondClick(event) || mutate(deed, { onSuccess: announce }),
-    style: isAtBottom && { flexGrow: 1 },
+  const act = (deed: OwnDeed): void => void perform(deed);
+  const press = ({ id }: Trigger): void => act({ kind: 'press', triggerId: id, comment });
+  useShortcuts({
+    c: () => act({ kind: claiming }),
+    ...Object.fromEntries(buttons.map((button, index) => [index + 1, () => press(button)])),
   });
+  if (!design || !staffText) return null;
 
   return (
-    <>
-      {error && <Refusal error={error} design={design} />}
-      {assignee && assignee.id !== member.id && (
-        <Banner isFlush tone="blue" icon={UserCheck} message={t('claimed', assignee)} />
-      )}
-      {submission.actionFailed && (
-        <Banner isFlush tone="red" message={t('actionFailedHint')}>
-          {mayChange && <Button label={t('commands.retried')} {...doing('retry')} />}
-          {mayChange && (
-            <Button variant="quiet" label={t('commands.dismissed')} {...doing('dismiss')} />
-          )}
-        </Banner>
-      )}
-      {submission.isPending && (
-        <Banner isFlush tone="blue" icon={Clock} message={t('pending')}>
-          {mayChange && <Button label={t('commands.cancelled')} {...doing('cancel')} />}
-        </Banner>
-      )}
-      {mayChange && (
-        <Bar wrap isAtBottom={isAtBottom}>
-          {buttons.map(({ id, label }, index) => (
-            <Button
-              key={id}
-              label={staffText(label)}
-              variant={index === 0 ? 'primary' : 'secondary'}
-              {...doing({ triggerId: id })}
-              disabled={!isOnline || submission.isPending}
+    <Stack style={{ flexDirection: isAtBottom ? 'column-reverse' : 'column' }}>
+      <Bar wrap isAtBottom={isAtBottom}>
+        {comment !== undefined && (
+          <Stack style={{ width: '100%' }}>
+            <TextField
+              label={t('comment')}
+              hint={t('commentHint')}
+              multiline
+              autoFocus={!comment}
+              maxLength={limits.textLength}
+              value={comment}
+              onChange={setComment}
             />
-          ))}
+          </Stack>
+        )}
+        {buttons.map((button, index) => (
+          <Button
+            key={button.id}
+            label={staffText(button.label)}
+            variant={index === 0 ? 'primary' : 'secondary'}
+            disabled={!isOnline || submission.isPending}
+            onPress={(event) => isSecondClick(event) || press(button)}
+            style={isAtBottom && { flexGrow: 1 }}
+          />
+        ))}
+        {mayChange && (
           <Button
             variant="quiet"
-            label={assignee ? t('release') : t('claim')}
+            label={t(claiming)}
             icon={UserCheck}
-            {...doing(assignee ? 'release' : 'claim')}
+            isIconOnly={isAtBottom && buttons.length > 1}
+            disabled={!isOnline}
+            onPress={(event) => isSecondClick(event) || act({ kind: claiming })}
           />
-        </Bar>
-      )}
-    </>
+        )}
+        <ItemMenu
+          {...{ submission, mayChange, onLeave }}
+          onComment={() => setComment(comment ?? '')}
+        />
+      </Bar>
+      <Notices
+        {...{ submission, design, error }}
+        onDeed={mayChange && isOnline ? act : undefined}
+      />
+    </Stack>
   );
 }

@@ -22,15 +22,20 @@ function Part({ title, children }: { title: string; children: ReactNode }): Reac
   );
 }
 
-export function SubmissionBody({ submission }: { submission: Submission }): ReactNode {
+interface Props {
+  submission: Submission;
+  before?: ReactNode;
+  after?: ReactNode;
+}
+
+export function SubmissionBody({ submission, before, after }: Props): ReactNode {
   const { t } = useTranslation('submissions');
   const readerOf = useReader();
   const design = useDesign(submission);
   const { mutate: markRead } = useMarkRead();
-  const { id, unread } = submission;
-  useEffect(() => {
-    if (unread) markRead(id);
-  }, [id, unread, markRead]);
+  const { id } = submission;
+  // Once, on opening, so that a colleague's "Mark as unread" is not undone by an open pane.
+  useEffect(() => markRead(id), [id, markRead]);
   if (!design) return null;
   const kept = Object.entries(submission.kept).map(([key, text]): Line => ({
     kind: 'answer',
@@ -45,6 +50,7 @@ export function SubmissionBody({ submission }: { submission: Submission }): Reac
   );
   return (
     <Scroll gap={6}>
+      {before}
       {submission.respondent && (
         <Part title={t('respondent')}>
           <Text selectable>
@@ -71,6 +77,7 @@ export function SubmissionBody({ submission }: { submission: Submission }): Reac
       <Part title={t('history')}>
         <History entries={submission.history} design={design} />
       </Part>
+      {after}
     </Scroll>
   );
 }

@@ -1,7 +1,5 @@
 /** An item in its two frames: a pane beside the list, and a screen of its own. */
 import type { Submission } from '@intray/core/api/routes/submissions';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +7,13 @@ import { useWindowDimensions } from 'react-native';
 import { useDesign, useSubmission } from '../inboxes/queries';
 import { Loaded } from '../server/loaded';
 import { Screen } from '../shell/screen';
+import { useShortcuts } from '../shell/shortcuts';
 import { IconButton } from '../ui/button';
-import { Header } from '../ui/header';
+import { Bar, Header } from '../ui/header';
 import { Pane, Row } from '../ui/layout';
+import { AttentionBadge } from './attention-badge';
 import { ButtonBar } from './button-bar';
+import { NoteBox } from './note-box';
 import { useReader } from './reader';
 import { StatusBadge } from './status-badge';
 import { SubmissionBody } from './submission-body';
@@ -31,19 +32,18 @@ function Status({ submission }: { submission: Submission }): ReactNode {
   );
 }
 
-interface PaneProps {
+interface Props {
   id: string;
-  /** The list that the item is in. */
-  neighbours: { id: string }[];
-  onShow: (id: string | undefined) => void;
+  /** The buttons that lead to its neighbours. */
+  steps: ReactNode;
+  onClose: () => void;
 }
 
-export function SubmissionPane({ id, neighbours, onShow }: PaneProps): ReactNode {
+export function SubmissionPane({ id, steps, onClose }: Props): ReactNode {
   const { t } = useTranslation(['submissions', 'ui']);
   const query = useSubmission(id);
   const width = Math.min(600, useWindowDimensions().width * 0.31);
-  const index = neighbours.findIndex((item) => item.id === id);
-  const [previous, next] = [neighbours[index - 1], neighbours[index + 1]];
+  useShortcuts({ Escape: onClose });
   return (
     <Pane width={width} line="start" role="region" aria-label={t('item')}>
       <Header
@@ -53,27 +53,19 @@ export function SubmissionPane({ id, neighbours, onShow }: PaneProps): ReactNode
         badges={query.data && <Status submission={query.data} />}
         actions={
           <Row gap={0} style={{ marginEnd: -10 }}>
-            <IconButton
-              label={t('previous')}
-              icon={ChevronUp}
-              disabled={!previous}
-              onPress={() => onShow(previous?.id)}
-            />
-            <IconButton
-              label={t('next')}
-              icon={ChevronDown}
-              disabled={!next}
-              onPress={() => onShow(next?.id)}
-            />
-            <IconButton label={t('ui:close')} icon={X} onPress={() => onShow(undefined)} />
+            {steps}
+            <IconButton label={t('ui:close')} icon={X} onPress={onClose} />
           </Row>
         }
       />
       <Loaded query={query}>
         {(submission) => (
           <Pane key={id}>
-            <ButtonBar submission={submission} />
+            <ButtonBar submission={submission} onLeave={onClose} />
             <SubmissionBody submission={submission} />
+            <Bar isAtBottom>
+              <NoteBox submission={submission} />
+            </Bar>
           </Pane>
         )}
       </Loaded>
@@ -81,22 +73,35 @@ export function SubmissionPane({ id, neighbours, onShow }: PaneProps): ReactNode
   );
 }
 
-export function SubmissionScreen({ id, onBack }: { id: string; onBack: () => void }): ReactNode {
+export function SubmissionScreen({ id, steps, onClose }: Props): ReactNode {
   const { t } = useTranslation('submissions');
   const query = useSubmission(id);
   return (
     <Screen
       title={query.data?.reference ?? t('item')}
       isSmall
-      onBack={onBack}
-      actions={query.data && <Status submission={query.data} />}
+      onBack={onClose}
+      actions={<Row gap={0}>{steps}</Row>}
     >
       <Loaded query={query}>
         {(submission) => (
-          <>
-            <SubmissionBody submission={submission} />
-            <ButtonBar submission={submission} isAtBottom />
-          </>
+          <Pane key={id}>
+            <SubmissionBody
+              submission={submission}
+              before={
+                <Row>
+                  <Status submission={submission} />
+                  <AttentionBadge item={submission} />
+                </Row>
+              }
+              after={
+                <Row>
+                  <NoteBox submission={submission} />
+                </Row>
+              }
+            />
+            <ButtonBar submission={submission} onLeave={onClose} isAtBottom />
+          </Pane>
         )}
       </Loaded>
     </Screen>

@@ -34,7 +34,6 @@ const en = {
   loopStopped: 'Stopped after 20 automatic status changes',
   changeDropped:
     'Not set to {{status}}, since the item had moved on. The rest of the rule was dropped.',
-  mailSkipped: 'No e-mail was sent, since it had no recipient',
   willRetry: '“{{action}}” failed. Next try in {{minutes}} min',
   failedForGood: '“{{action}}” failed for good',
   commands: {
@@ -48,6 +47,14 @@ const en = {
     dbWrite: 'Written to the database',
     plugin: 'Plug-in run',
   },
+  note: 'Add a note for colleagues',
+  addNote: 'Add note',
+  noted: '{{name}} noted',
+  noted_you: 'You noted',
+  addComment: 'Decide with a comment',
+  comment: 'Comment',
+  commentHint: 'It goes with the button you press. Its mails and letters may quote it.',
+  retrying: 'An action has not worked yet, and is being tried again.',
 };
 
 const de: typeof en = {
@@ -87,7 +94,6 @@ const de: typeof en = {
   loopStopped: 'Nach 20 automatischen Statuswechseln angehalten',
   changeDropped:
     'Nicht auf „{{status}}“ gesetzt, weil der Vorgang schon weiter war. Der Rest der Regel entfiel.',
-  mailSkipped: 'Keine E-Mail gesendet, weil es keinen Empfänger gab',
   willRetry: '„{{action}}“ ist fehlgeschlagen. Nächster Versuch in {{minutes}} Min.',
   failedForGood: '„{{action}}“ ist endgültig fehlgeschlagen',
   commands: {
@@ -101,6 +107,15 @@ const de: typeof en = {
     dbWrite: 'In die Datenbank geschrieben',
     plugin: 'Plug-in ausgeführt',
   },
+  note: 'Notiz für das Team hinzufügen',
+  addNote: 'Notiz speichern',
+  noted: 'Notiz von {{name}}',
+  noted_you: 'Ihre Notiz',
+  addComment: 'Mit Kommentar entscheiden',
+  comment: 'Kommentar',
+  commentHint:
+    'Er gehört zur gewählten Schaltfläche. Deren E-Mails und Schreiben können ihn zitieren.',
+  retrying: 'Eine Aktion hat noch nicht geklappt und wird wiederholt.',
 };
 
 export const submissionTexts = { en, de };

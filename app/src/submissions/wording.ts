@@ -5,6 +5,7 @@ import { findState } from '@intray/core/workflow/states';
 import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import GitBranch from 'lucide-react-native/icons/git-branch';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
 import Send from 'lucide-react-native/icons/send';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -45,7 +46,9 @@ export function useWording(design: Design): (entry: HistoryEntry) => Wording {
     if (entry.ok)
       return {
         icon: ACTION_ICONS[type],
-        text: entry.isSkipped ? t('mailSkipped') : t(`done.${type}`),
+        text: entry.isSkipped
+          ? t(type === 'email' ? 'workflow:noRecipient' : 'workflow:rowWasThere')
+          : t(`done.${type}`),
         detail,
       };
     const names = { action: t(`workflow:actions.${type}`), minutes: entry.retryInMinutes };
@@ -97,6 +100,8 @@ export function useWording(design: Design): (entry: HistoryEntry) => Wording {
           text: t('pressed', { ...actor, button: staffText(trigger?.label) }),
           detail: entry.comment,
         };
+      case 'noted':
+        return { icon: MessageSquare, text: t('noted', actor), detail: entry.text };
       case 'timerFired':
         return { icon: Clock, text: t('timerFired'), cause };
       case 'restSkipped':

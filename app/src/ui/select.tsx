@@ -76,3 +76,7 @@ export function Select<Value>(props: Props<Value>): ReactNode {
 }
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center', gap: 6 } });
+
+export function asOptions(things: { id: string; name: string }[]): SelectOption<string>[] {
+  return things.map(({ id, name }) => ({ value: id, label: name }));
+}

@@ -19,6 +19,9 @@ const en = {
   nameMissing: 'Enter a name',
   remove: 'Remove {{name}}',
   moveUp: 'Move {{name}} up',
+  sortBy: 'Sort by {{title}}',
+  ascending: '{{title}}, ascending',
+  descending: '{{title}}, descending',
 };
 
 const de: typeof en = {
@@ -42,6 +45,9 @@ const de: typeof en = {
   nameMissing: 'Geben Sie einen Namen ein',
   remove: '{{name}} entfernen',
   moveUp: '{{name}} nach oben',
+  sortBy: 'Nach {{title}} sortieren',
+  ascending: '{{title}}, aufsteigend',
+  descending: '{{title}}, absteigend',
 };
 
 export const uiTexts = { en, de };

@@ -70,7 +70,7 @@ export function layOut(
   }));
   const ways = arrows.map((arrow) => ({
     ...arrow,
-    width: Math.min(isDownward ? 84 : 120, arrow.label.length * 7.5 + 8),
+    width: Math.min(120, arrow.label.length * 8 + 12),
     height: arrow.label.length > 12 ? 36 : 18,
     labelpos: 'c',
     points: [] as Point[],

@@ -15,12 +15,13 @@ import { useTriggerWords } from './trigger-words';
 /** With more arrows than this, a diagram shows nothing that the rules do not say better. */
 const MOST_ARROWS = 60;
 
-/** One arrow per pair of statuses, with the words of all its rules. */
+/** One arrow per pair of statuses, with the words of all its rules where there is room. */
 function useArrows(design: Design): Arrow[] {
   const words = useTriggerWords();
+  const { isCompact } = useTheme();
   const arrows = new Map<string, Arrow>();
   for (const { from, to, trigger } of transitionsOf(design.workflow)) {
-    const labels = [arrows.get(`${from} ${to}`)?.label, words.short(trigger, design)];
+    const labels = [arrows.get(`${from} ${to}`)?.label, !isCompact && words.short(trigger, design)];
     arrows.set(`${from} ${to}`, { from, to, label: labels.filter(Boolean).join(' / ') });
   }
   return arrows.size > MOST_ARROWS ? [] : [...arrows.values()];

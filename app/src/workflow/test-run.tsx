@@ -6,8 +6,9 @@ import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import Send from 'lucide-react-native/icons/send';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 import { useDefinition, useEditor } from '../drafting/editor-context';
 import { Trial } from '../filling/trial';
 import { useErrorToast } from '../server/errors';
@@ -15,7 +16,8 @@ import { useApi } from '../sign-in/session';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Hint } from '../ui/labelled';
-import { Card, Divider, Row } from '../ui/layout';
+import { Card, Divider, Row, Stack } from '../ui/layout';
+import { useReveal } from '../ui/revealing-scroll';
 import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';
 import { useFailureWords } from './call-words';
@@ -29,16 +31,17 @@ interface Props {
 }
 
 function Result({ result }: { result: CallResult }): ReactNode {
-  const { t } = useTranslation('workflow', { keyPrefix: 'test' });
+  const { t } = useTranslation('workflow');
   const words = useFailureWords()(result);
   if (result.failure) return <Banner tone="red" message={words} />;
-  if (result.isSkipped) return <Banner tone="amber" message={t('skipped')} />;
+  if (result.isSkipped)
+    return <Banner tone="amber" message={result.detail ? t('rowWasThere') : t('noRecipient')} />;
   const kept = Object.entries(result.kept ?? {}).map((pair) => pair.join(': '));
   return (
     <Banner
       tone="green"
       icon={Check}
-      message={[t('sent'), words, ...kept].filter(Boolean).join('\n')}
+      message={[t('test.sent'), words, ...kept].filter(Boolean).join('\n')}
     />
   );
 }
@@ -60,6 +63,10 @@ export function TestRun({ action, sample, onSample }: Props): ReactNode {
   });
   const { preview, result } = (run.variables?.action === action && run.data) || {};
 
+  const reveal = useReveal();
+  const outcome = useRef<View>(null);
+  useEffect(() => run.data && reveal(outcome.current), [run.data, reveal]);
+
   function take({ language, values }: Sample): void {
     setIsFilling(false);
     onSample({ language, values });
@@ -80,17 +87,19 @@ export function TestRun({ action, sample, onSample }: Props): ReactNode {
           onPress={() => (sample ? take(sample) : setIsFilling(true))}
         />
       </Row>
-      {result && <Result result={result} />}
-      {preview && (
-        <Card gap={1} role="status" style={{ padding: 12, backgroundColor: colours.canvas }}>
-          <Hint>{!result && t('nothingSent')}</Hint>
-          <Text variant="strong" selectable>
-            {preview.heading}
-          </Text>
-          <Hint>{preview.lines.join('\n')}</Hint>
-          <Text selectable>{preview.body}</Text>
-        </Card>
-      )}
+      <Stack ref={outcome} collapsable={false} gap={3}>
+        {result && <Result result={result} />}
+        {preview && (
+          <Card gap={1} role="status" style={{ padding: 12, backgroundColor: colours.canvas }}>
+            <Hint>{!result && t('nothingSent')}</Hint>
+            <Text variant="strong" selectable>
+              {preview.heading}
+            </Text>
+            <Hint>{preview.lines.join('\n')}</Hint>
+            <Text selectable>{preview.body}</Text>
+          </Card>
+        )}
+      </Stack>
       {sample && (
         <Row wrap justify="space-between">
           <Button variant="link" label={t('otherSample')} onPress={() => setIsFilling(true)} />

@@ -164,12 +164,13 @@ const en = {
     address_refused: 'This address is in a private network. The operator must allow it first.',
     certificate: 'No trusted, encrypted connection could be made.',
     credentials: 'The sign-in was refused.',
-    rejected: 'The other side refused it.',
+    rejected: 'The other side answered with an error.',
     mail_cap: 'Today’s limit for mail is reached. Your own mail server has none.',
     bad_template: 'A placeholder could not be filled in.',
     bad_reply: 'The reply lacks the value to keep.',
     plugin: 'The plug-in failed.',
     gone: 'Its integration does not exist.',
+    bad_address: 'This is not an e-mail address:',
   },
   test: {
     title: 'Test with a sample',
@@ -177,7 +178,6 @@ const en = {
     nothingSent: 'Preview. Nothing was sent.',
     send: 'Send it for real',
     sent: 'It was sent.',
-    skipped: 'Nothing was sent, since there is no recipient.',
     otherSample: 'Another sample',
   },
   replay: {
@@ -195,6 +195,10 @@ const en = {
     user: '{{amount}} would be assigned to {{name}}',
     action: '{{amount}} would set off “{{name}}”',
   },
+  noRecipient: 'No e-mail was sent, since it had no recipient',
+  rowWasThere: 'Nothing was written, since the table has a row with this key',
+  unknownPlaceholder: '{{name}} stands for nothing in this form',
+  brokenPlaceholder: 'A placeholder is not closed, or uses an unknown function',
 };
 
 const de: typeof en = {
@@ -365,12 +369,13 @@ const de: typeof en = {
       'Diese Adresse liegt in einem privaten Netz. Der Betreiber muss sie erst freigeben.',
     certificate: 'Es kam keine vertrauenswürdige, verschlüsselte Verbindung zustande.',
     credentials: 'Die Anmeldung wurde abgelehnt.',
-    rejected: 'Die Gegenseite hat abgelehnt.',
+    rejected: 'Die Gegenseite hat mit einem Fehler geantwortet.',
     mail_cap: 'Das heutige E-Mail-Limit ist erreicht. Für einen eigenen Mailserver gilt keines.',
     bad_template: 'Ein Platzhalter ließ sich nicht füllen.',
     bad_reply: 'In der Antwort fehlt der gesuchte Wert.',
     plugin: 'Das Plug-in ist fehlgeschlagen.',
     gone: 'Die Anbindung gibt es nicht.',
+    bad_address: 'Das ist keine E-Mail-Adresse:',
   },
   test: {
     title: 'Mit einem Beispiel testen',
@@ -378,7 +383,6 @@ const de: typeof en = {
     nothingSent: 'Vorschau. Es wurde nichts gesendet.',
     send: 'Wirklich senden',
     sent: 'Es wurde gesendet.',
-    skipped: 'Es wurde nichts gesendet, weil es keinen Empfänger gibt.',
     otherSample: 'Anderes Beispiel',
   },
   replay: {
@@ -396,6 +400,10 @@ const de: typeof en = {
     user: '{{amount}} bei {{name}}',
     action: '{{amount}} mit der Aktion „{{name}}“',
   },
+  noRecipient: 'Keine E-Mail gesendet, weil es keinen Empfänger gab',
+  rowWasThere: 'Nichts geschrieben, weil die Tabelle schon eine Zeile mit diesem Schlüssel hat',
+  unknownPlaceholder: '{{name}} steht in diesem Formular für nichts',
+  brokenPlaceholder: 'Ein Platzhalter ist nicht geschlossen oder nutzt eine unbekannte Funktion',
 };
 
 export const workflowTexts = { en, de };

@@ -133,7 +133,7 @@ export function WorkflowTab(): ReactNode {
   return (
     <>
       <Bar>
-        <Stack>
+        <Stack fill>
           <Button
             variant="link"
             label={t('allRules')}

@@ -14,6 +14,7 @@ export const abilities = {
   administer: ['manage_users'],
   design: ['design_forms'],
   publish: ['publish'],
+  analyse: ['analyse'],
   readDrafts: ['design_forms', 'publish'],
   processItems: ['process', 'manage_users'],
   readVersions: ['design_forms', 'publish', 'process', 'manage_users'],

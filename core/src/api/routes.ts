@@ -1,5 +1,7 @@
 /** The route table. It types the server's handlers and the clients, and yields the OpenAPI document. */
 import type { z } from 'zod';
+import { analysisRoutes } from './routes/analysis';
+import { deskRoutes } from './routes/desk';
 import { formRoutes } from './routes/forms';
 import { inboxRoutes } from './routes/inboxes';
 import { integrationRoutes } from './routes/integrations';
@@ -19,6 +21,8 @@ export const routes = {
   ...integrationRoutes,
   ...respondentRoutes,
   ...inboxRoutes,
+  ...deskRoutes,
+  ...analysisRoutes,
   ...submissionRoutes,
 };
 

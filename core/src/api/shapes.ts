@@ -60,3 +60,6 @@ export function listOf<Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item> }> {
   return z.object({ items: z.array(item) });
 }
+
+/** A day in the organisation's time zone. */
+export const day = z.iso.date().regex(/^2/);

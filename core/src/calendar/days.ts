@@ -25,3 +25,7 @@ export function localDay(instant: Date): string {
 export function daysBetween(from: string, to: string): number {
   return (midnightUtc(to).getTime() - midnightUtc(from).getTime()) / DAY_MS;
 }
+
+export function dayAfter(day: string, days = 1): string {
+  return new Date(midnightUtc(day).getTime() + days * DAY_MS).toISOString().slice(0, 10);
+}

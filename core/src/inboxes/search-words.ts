@@ -1,4 +1,5 @@
-import type { Answer } from '../answers/answers';
+import type { Answer, Attachment } from '../answers/answers';
+import { toDay } from '../calendar/days';
 import { answersTo, type Scope } from '../conditions/scope';
 import { allQuestions } from '../forms/fields';
 import type { Question } from '../forms/schema';
@@ -9,19 +10,36 @@ export function wordsOf(text: string): string[] {
   return [...new Set(fold(text).match(/[\p{L}\p{M}\p{N}]+(?:[-./@][\p{L}\p{M}\p{N}]+)*/gu))];
 }
 
+export function searchWords(scope: Scope): string[] {
+  const texts = allQuestions(scope.definition).flatMap(({ field }) =>
+    answersTo(field.key, scope).flatMap((answer) => searchable(field, answer)),
+  );
+  return wordsOf(texts.join(' '));
+}
+
 /** A choice is found by its label in any language, since that is what people saw. */
 function searchable(field: Question, answer: Answer | undefined): string[] {
   if (answer === undefined || typeof answer === 'boolean') return [];
-  if (field.type !== 'choice') return [String(answer)];
+  if (field.type === 'file') return (answer as Attachment[]).map(({ name }) => name);
+  if (field.type !== 'choice') return typeof answer === 'object' ? [] : [String(answer)];
   const chosen = [answer].flat();
   return field.options
     .filter(({ value }) => chosen.includes(value))
     .flatMap(({ label }) => Object.values(label));
 }
 
-export function searchWords(scope: Scope): string[] {
-  const texts = allQuestions(scope.definition).flatMap(({ field }) =>
-    answersTo(field.key, scope).flatMap((answer) => searchable(field, answer)),
-  );
-  return wordsOf(texts.join(' '));
+/** Dates and amounts are stored as 2026-10-13 and 1500.5, but typed as they are shown. */
+function asStored(typed: string): string {
+  const [, day, month, year] = /^(\d\d?)[./](\d\d?)[./](\d{4})$/.exec(typed) ?? [];
+  if (year) return toDay(Number(year), Number(month), Number(day));
+  const [, whole, cents = ''] =
+    /^\p{Sc}?([1-9]\d{0,2}(?:[.,]\d{3})+|\d+)(?:[.,](\d\d?))?\p{Sc}?$/u.exec(typed) ?? [];
+  return whole ? whole.replace(/\D/g, '') + `.${cents}`.replace(/\.?0*$/, '') : typed;
+}
+
+/** An item matches a search if it holds every word of one of these readings. */
+export function readingsOfSearch(search: string): string[][] {
+  return [...new Set([search, search.replace(/\S+/g, asStored)])]
+    .map(wordsOf)
+    .filter((words) => words.length > 0);
 }

@@ -3,6 +3,7 @@ import { clausesOf } from '../conditions/clauses';
 import type { Design } from '../forms/form-file';
 import { isWritten } from '../languages/text';
 import {
+  faultsOf,
   integrationKindFor,
   isComplete,
   referencesOfAction,
@@ -75,6 +76,8 @@ function checkAction(
         integration &&
         !integration.plugin?.actions.some(({ name }) => name === params.action) &&
         'incomplete',
+      ...faultsOf(action),
+      JSON.stringify({ ...params, body: undefined }).includes('answersTable') && 'table_misplaced',
       !isComplete(action, design.definition.defaultLanguage) && 'incomplete',
     ]),
     ...[...faults].map((message): PublishProblem => ({

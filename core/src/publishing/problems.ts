@@ -1,5 +1,6 @@
 import type { PatternFault } from '../answers/patterns';
 import type { DesignChoices } from '../api/routes/forms';
+import type { ActionFault } from '../workflow/action-types';
 import type { FormulaFault } from './check-formula';
 
 export type ConditionFault =
@@ -11,6 +12,8 @@ export type LimitFault =
 export type PublishCode =
   | PatternFault
   | FormulaFault
+  | ActionFault
+  | 'table_misplaced'
   | ConditionFault
   | LimitFault
   | 'missing_title'

@@ -1,6 +1,7 @@
 /** What the rules need to know of each type of action. */
 import type { OutsideReference } from '../designing/outside-references';
 import { isWritten } from '../languages/text';
+import { areHeaders, isAddressList, mayGiveJson } from './action-syntax';
 import type { Action, Call, Params } from './schema';
 
 interface ActionType<Given> {
@@ -10,7 +11,10 @@ interface ActionType<Given> {
   /** Its texts that may hold placeholders. */
   templates?(params: Given): (string | undefined)[];
   isComplete?(params: Given, defaultLanguage: string): boolean;
+  faults?(params: Given): (ActionFault | false)[];
 }
+
+export type ActionFault = 'bad_address' | 'bad_headers' | 'bad_json';
 
 function integration({ integrationId }: { integrationId: string }): OutsideReference[] {
   return [{ kind: 'integrations', id: integrationId }];
@@ -27,6 +31,7 @@ export const actionTypes: { [Type in Action['type']]: ActionType<Params<Type>> }
   setStatus: { blank: { state: '' } },
   email: {
     blank: { to: '', subject: {}, body: {} },
+    faults: ({ to, replyTo }) => [![to, replyTo].every(isAddressList) && 'bad_address'],
     references: ({ groupIds = [] }) => groupIds.map((id) => ({ kind: 'groups', id })),
     templates: ({ to, replyTo, subject, body }) => [
       to,
@@ -49,6 +54,13 @@ export const actionTypes: { [Type in Action['type']]: ActionType<Params<Type>> }
   },
   webService: {
     blank: { integrationId: '', method: 'POST', path: '', format: 'json' },
+    faults: ({ headers, format, contentType = 'application/json', template }) => [
+      !areHeaders(headers) && 'bad_headers',
+      format === 'template' &&
+        contentType === 'application/json' &&
+        !mayGiveJson(template) &&
+        'bad_json',
+    ],
     references: integration,
     templates: ({ path, headers, template, format }) => [
       path,
@@ -84,6 +96,10 @@ export function referencesOfAction(action: Action): OutsideReference[] {
 
 export function templatesOf(action: Action): string[] {
   return (typeOf(action)?.templates?.(action.params) ?? []).flatMap((template) => template || []);
+}
+
+export function faultsOf(action: Action): (ActionFault | false)[] {
+  return typeOf(action)?.faults?.(action.params) ?? [];
 }
 
 export function isComplete(action: Action, defaultLanguage: string): boolean {

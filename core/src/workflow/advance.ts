@@ -18,7 +18,9 @@ function takeOutcome(turn: Turn, { result, ...attempt }: EventOf<'outcome'>): vo
   if (!run || !call || !action) return;
 
   const ok = result.failure === undefined;
-  const retryInMinutes = ok ? undefined : RETRY_MINUTES[call.retriesUsed++];
+  // A reply that lacks the value to keep still means that the other side took the call.
+  const retryInMinutes =
+    ok || result.failure === 'bad_reply' ? undefined : RETRY_MINUTES[call.retriesUsed++];
   const { triggerId } = run;
   turn.record({
     ...result,
@@ -85,6 +87,8 @@ function take(turn: Turn, design: Design, event: WorkflowEvent): void {
       return takeOutcome(turn, event);
     case 'assign':
       return turn.assign(event.assigneeId, event.actorId);
+    case 'note':
+      return turn.record({ event: 'noted', text: event.text }, event.actorId);
     case 'move':
       return turn.move(event.inboxId, event.actorId);
     case 'retry':

@@ -29,7 +29,7 @@ export function templateEngine(outputEscape?: LiquidOptions['outputEscape']): Li
     outputEscape,
     templates: {},
     strictFilters: true,
-    renderLimit: 10_000,
+    renderLimit: 400,
     memoryLimit: 20e6,
   });
   // The built-in one would let an answer through unescaped.

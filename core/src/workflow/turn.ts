@@ -6,7 +6,7 @@ import type { HistoryEvent } from './history';
 import type { Effect, Item, OpenCall, Outcome, Progress, Run } from './item';
 import type { Action, Trigger } from './schema';
 
-type Cause = Pick<Run, 'actorId' | 'comment'>;
+type Cause = Pick<Run, 'actorId' | 'comment'> & { visit?: number };
 
 export class Turn {
   readonly item: Item;
@@ -48,7 +48,7 @@ export class Turn {
       ...cause,
       id: ++progress.lastRun,
       triggerId,
-      visit: progress.visit,
+      visit: cause.visit ?? progress.visit,
       next: 0,
       calls: [],
       changes: 0,
@@ -156,7 +156,8 @@ export class Turn {
     }
 
     item.status = to;
-    run.visit = ++progress.visit;
+    const visit = ++progress.visit;
+    run.visit = visit;
     progress.firedTimers = [];
     this.record({ event: 'statusChanged', triggerId, from, to }, run.actorId);
     const following = this.matching(
@@ -164,7 +165,7 @@ export class Turn {
         kind === 'statusChange' && fromState === from && toState === to,
     );
     this.followers.push(
-      ...following.map((trigger) => () => this.fire(trigger, { actorId: null, comment })),
+      ...following.map((trigger) => () => this.fire(trigger, { actorId: null, comment, visit })),
     );
   }
 }

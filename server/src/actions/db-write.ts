@@ -23,9 +23,9 @@ export const dbWrite: Performer<Params<'dbWrite'>, Record<string, string>> = {
 
   async perform(context, row, params) {
     const target = await openIntegration(context, 'database', params.integrationId);
-    await withDatabase(context.services, target, (database) =>
+    const isNew = await withDatabase(context.services, target, (database) =>
       database.insertOnce(params.table, row, keyColumnOf(params) ?? ''),
     );
-    return { detail: params.table };
+    return { detail: params.table, isSkipped: !isNew };
   },
 };

@@ -1,5 +1,6 @@
 import { isEmailAddress } from '@intray/core/answers/email-address';
 import { hasCode } from '@intray/core/api/problems';
+import { partsOfAddressList } from '@intray/core/workflow/action-syntax';
 import type { Params } from '@intray/core/workflow/schema';
 import { ownMailServer } from '../integrations/mail-server';
 import { spendMailAllowance } from '../platform/mail/allowance';
@@ -16,12 +17,12 @@ type Prepared = Pick<Mail, 'to' | 'replyTo' | 'subject' | 'text' | 'html'> & {
 
 /** Each part of the list is filled in by itself, so that one answer can never add a second address. */
 async function addressesIn(context: CallContext, list = ''): Promise<string[]> {
-  const parts = list.match(/(?:\{\{.*?\}\}|\{%.*?%\}|[^,;\s])+/g) ?? [];
+  const parts = partsOfAddressList(list);
   const addresses = (await Promise.all(parts.map((part) => render(context, part, 'plain'))))
     .map((one) => one.trim())
     .filter(Boolean);
   const faulty = addresses.find((address) => !isEmailAddress(address));
-  if (faulty) throw new CallFailure('bad_template', `Not an e-mail address: ${faulty}`);
+  if (faulty) throw new CallFailure('bad_address', faulty);
   return addresses;
 }
 
@@ -56,7 +57,12 @@ async function operatorsMailServer(
     throw hasCode(error, 'mail_cap') ? new CallFailure('mail_cap') : error;
   });
   const { mailer, settings } = context.services;
-  return { mailer, address: settings.MAIL_FROM.replace(/^.*<|>$/g, '') };
+  const send: Mailer['send'] = (mail) =>
+    mailer.send(mail).catch(async (error: unknown) => {
+      await spendMailAllowance(context, -recipients);
+      throw error;
+    });
+  return { mailer: { ...mailer, send }, address: settings.MAIL_FROM.replace(/^.*<|>$/g, '') };
 }
 
 export const email: Performer<Params<'email'>, Prepared> = {

@@ -16,7 +16,7 @@ export const plugin: Performer<Params<'plugin'>, object> = {
 
   perform: async (context, input, { integrationId, action }) =>
     runPluginAction(
-      context.services,
+      context,
       (await openIntegration(context, 'plugin', integrationId)).file,
       action,
       input,

@@ -116,29 +116,6 @@ const scopeOf = remembered(
 
 const sharedEngine = remembered(templateEngine as (escape: (value: unknown) => string) => Liquid);
 
-/** Only a template with a filter can need the organisation's plug-ins. */
-async function engineFor(context: CallContext, template: string, place: Place): Promise<Liquid> {
-  if (!template.includes('|')) return sharedEngine(ESCAPES[place]);
-  const engine = templateEngine(ESCAPES[place]);
-  for (const [name, call] of await pluginFunctions(context))
-    engine.registerFilter(name, (...given: unknown[]) => call(given.map(toValue)));
-  return engine;
-}
-
-export async function render(
-  context: CallContext,
-  template: string | undefined,
-  place: Place,
-): Promise<string> {
-  if (!template?.includes('{')) return template ?? '';
-  const engine = await engineFor(context, template, place);
-  return (engine.parseAndRender(template, scopeOf(context)) as Promise<string>).catch(
-    (error: Error) => {
-      throw new CallFailure('bad_template', error.message);
-    },
-  );
-}
-
 export async function renderEach(
   context: CallContext,
   templates: Record<string, string>,
@@ -147,4 +124,52 @@ export async function renderEach(
     async ([name, template]) => [name, await render(context, template, 'plain')] as const,
   );
   return Object.fromEntries(await Promise.all(entries));
+}
+
+const MOST_FUNCTION_CALLS = 20;
+
+/**
+ * A plug-in's function answers later, while rendering must end at once to keep to its time limit. So
+ * the template is rendered again with each result, until none is missing.
+ */
+async function renderWithPlugins(
+  context: CallContext,
+  template: string,
+  place: Place,
+): Promise<string> {
+  const engine = templateEngine(ESCAPES[place]);
+  const results = new Map<string, unknown>();
+  const missing: (() => Promise<unknown>)[] = [];
+  if (place === 'json') engine.registerFilter('json', (value: unknown) => value);
+  for (const [name, call] of await pluginFunctions(context)) {
+    engine.registerFilter(name, (...given: unknown[]) => {
+      const key = JSON.stringify([name, given]);
+      if (!results.has(key))
+        missing.push(async () => results.set(key, await call(given.map(toValue))));
+      return results.get(key);
+    });
+  }
+  while (results.size <= MOST_FUNCTION_CALLS) {
+    const text = engine.parseAndRenderSync(template, scopeOf(context)) as string;
+    const [next] = missing.splice(0);
+    if (!next) return text;
+    await next();
+  }
+  throw new Error(`A template can call plug-in functions ${MOST_FUNCTION_CALLS} times`);
+}
+
+export async function render(
+  context: CallContext,
+  template: string | undefined,
+  place: Place,
+): Promise<string> {
+  if (!template?.includes('{')) return template ?? '';
+  try {
+    // Other requests get their turn between templates that may loop.
+    if (template.includes('{%')) await new Promise(setImmediate);
+    if (template.includes('|')) return await renderWithPlugins(context, template, place);
+    return sharedEngine(ESCAPES[place]).parseAndRenderSync(template, scopeOf(context)) as string;
+  } catch (error) {
+    throw new CallFailure('bad_template', (error as Error).message);
+  }
 }

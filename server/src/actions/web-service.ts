@@ -1,5 +1,6 @@
 import type { Answers } from '@intray/core/answers/answers';
 import { submissionXml, XML_DECLARATION } from '@intray/core/exports/xml';
+import { isJson, parseHeaders } from '@intray/core/workflow/action-syntax';
 import type { Params } from '@intray/core/workflow/schema';
 import { openIntegration } from '../integrations/open';
 import { callEndpoint, urlOf } from '../integrations/web-endpoint';
@@ -59,10 +60,10 @@ async function bodyOf(
           : contentType === 'text/plain'
             ? 'plain'
             : 'xml';
-      return {
-        type: `${contentType}; charset=utf-8`,
-        text: await render(context, template, place),
-      };
+      const text = await render(context, template, place);
+      if (place === 'json' && !isJson(text))
+        throw new CallFailure('bad_template', 'The template does not give JSON');
+      return { type: `${contentType}; charset=utf-8`, text };
     }
   }
 }
@@ -93,15 +94,11 @@ export const webService: Performer<Given, Prepared> = {
     // Dots survive URL encoding, so an answer of ".." could climb out of the path.
     if (/(^|[/\\])(\.|%2e){1,2}([/\\?#]|$)/i.test(path))
       throw new CallFailure('bad_template', `The path has a part of dots only: ${path}`);
-    const lines = (await render(context, params.headers, 'header')).matchAll(
-      /^\s*([\w-]+)\s*:(.*)$/gm,
-    );
+
     return {
       path,
       headers: {
-        ...Object.fromEntries(
-          [...lines].map(([, name = '', value = '']) => [name.toLowerCase(), value.trim()]),
-        ),
+        ...parseHeaders(await render(context, params.headers, 'header')),
         'idempotency-key': context.callId,
       },
       body:
@@ -133,7 +130,7 @@ export const webService: Performer<Given, Prepared> = {
       body: encoded?.content,
     });
     return {
-      detail: `HTTP ${status}`,
+      detail: `${new URL(endpoint.config.url).host}: HTTP ${status}`,
       kept: keep && { [keep.name]: await keptFrom(text, keep.from) },
     };
   },

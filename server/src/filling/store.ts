@@ -46,6 +46,8 @@ const insertArrivals: Statement = {
         version, language, answers, respondent, status, "inboxId", "assigneeId", progress,
         "actionFailed", "dueAt", lower(reference) || ' ' || "searchText"
       from arrivals
+    ), stale as (
+      insert into stale_items (org_id, id) select $1, id from arrivals
     ), claims as (
       -- A file that is gone or taken gets no size here, which the table refuses.
       insert into uploads (org_id, id, form_id, submission_id, size)

@@ -53,3 +53,19 @@ export async function readVersion(
   if (!summary) throw new ApiError('not_found');
   return { ...summary, ...(await designOf(context, formId, version)) };
 }
+
+/** Newest first. */
+export async function allDesignsOf(
+  context: OrganisationContext,
+  formId: string,
+): Promise<Design[]> {
+  const form = await context.db
+    .selectFrom('forms')
+    .select('version')
+    .where('id', '=', formId)
+    .executeTakeFirstOrThrow();
+  const all = [];
+  for (let { version } = form; version > 0; version--)
+    all.push(await designOf(context, formId, version));
+  return all;
+}

@@ -1,37 +1,71 @@
+import type { Reply } from '@intray/core/api/routes';
+import type { InboxView } from '@intray/core/api/routes/desk';
 import type { Inbox } from '@intray/core/api/routes/inboxes';
 import { limits } from '@intray/core/limits';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type AliasedRawBuilder } from 'kysely';
 import { BY_NAME } from '../platform/database/expressions';
 import { linkedIds } from '../platform/database/links';
 import type { MemberContext } from '../platform/http/context';
 import { readableBy } from './access';
+import { VIEWS } from './filter';
 
 /** Stops one past the limit, so that a huge inbox costs no more than a large one. */
-function cappedCount(rows: Expression<unknown>): RawBuilder<number> {
-  return sql`(select count(*)::integer from (select from ${rows} found limit ${limits.counted + 1}) capped)`;
+function countOf<View extends InboxView>(
+  context: MemberContext,
+  view: View,
+): AliasedRawBuilder<number, View> {
+  // The order is that of the view's own index, which keeps the planner to it.
+  const items = context.db
+    .selectFrom('submissions')
+    .select('inboxId')
+    .where('inboxId', '=', sql<string>`inboxes.id`)
+    .where(VIEWS[view](context))
+    .orderBy(view === 'overdue' ? 'dueAt' : 'submittedAt');
+  return sql<number>`(select count(*)::integer from ${items.limit(limits.counted + 1)} capped)`.as(
+    view,
+  );
 }
 
-export function listInboxes({ db, member }: MemberContext): Promise<Inbox[]> {
-  return db
+export function listInboxes(context: MemberContext): Promise<Inbox[]> {
+  return context.db
     .selectFrom('inboxes')
-    .select(['id', 'name', 'columns', linkedIds('ownersOfInbox', 'inboxes').as('groupIds')])
-    .select((eb) => {
-      const items = eb.selectFrom('submissions').whereRef('inboxId', '=', 'inboxes.id');
-      return cappedCount(items.where('unread', '=', true)).as('unread');
-    })
-    .where(readableBy(member, 'id'))
+    .select([
+      'id',
+      'name',
+      'columns',
+      linkedIds('ownersOfInbox', 'inboxes').as('groupIds'),
+      countOf(context, 'unread'),
+      countOf(context, 'overdue'),
+    ])
+    .where(readableBy(context.member, 'id'))
     .orderBy(BY_NAME)
     .execute();
+}
+
+export function countViews(
+  context: MemberContext,
+  id: string,
+): Promise<Reply<'GET /inboxes/{id}/counts'>> {
+  return context.db
+    .selectFrom('inboxes')
+    .select(
+      (['open', 'mine', 'unread', 'overdue', 'failed'] as const).map((view) =>
+        countOf(context, view),
+      ),
+    )
+    .where('id', '=', id)
+    .where(readableBy(context.member, 'id'))
+    .executeTakeFirstOrThrow();
 }
 
 /** An inbox that the member may not read is as unknown to them as one that does not exist. */
 export function requireInbox(
   { db, member }: MemberContext,
   id: string,
-): Promise<Pick<Inbox, 'name' | 'columns'>> {
+): Promise<Pick<Inbox, 'id' | 'name' | 'columns'>> {
   return db
     .selectFrom('inboxes')
-    .select(['name', 'columns'])
+    .select(['id', 'name', 'columns'])
     .where('id', '=', id)
     .where(readableBy(member, 'id'))
     .executeTakeFirstOrThrow();

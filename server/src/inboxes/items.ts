@@ -1,66 +1,36 @@
 import type { Parsed, Reply } from '@intray/core/api/routes';
+import type { InboxFilter, Match } from '@intray/core/api/routes/desk';
 import type { SubmissionSummary } from '@intray/core/api/routes/submissions';
 import { headlineFields } from '@intray/core/inboxes/headline';
-import { wordsOf } from '@intray/core/inboxes/search-words';
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
-import { z } from 'zod';
 import { designOf } from '../forms/versions';
-import { pageFrom, positionIn } from '../platform/database/pages';
-import type { Tables } from '../platform/database/tables';
+import { isAmong } from '../platform/database/expressions';
+import { pageFrom } from '../platform/database/pages';
 import type { MemberContext } from '../platform/http/context';
 import { ASSIGNEE, isOverdue, SUMMARY } from '../submissions/read';
+import { findAll, findItems, inOrderOf } from './find';
 import { requireInbox } from './inboxes';
 
 type Query = Parsed<'GET /inboxes/{id}/submissions'>['query'];
-
-const eb = expressionBuilder<Tables, 'submissions'>();
-
-const VIEWS: Record<NonNullable<Query['view']>, (userId: string) => Expression<SqlBool>> = {
-  open: () => eb('closedAt', 'is', null),
-  mine: (userId) => eb('closedAt', 'is', null).and('assigneeId', '=', userId),
-  closed: () => eb('closedAt', 'is not', null),
-  unread: () => eb('unread', '=', true),
-};
-
-function after(cursor: string): Expression<SqlBool> {
-  const [time, serial] = positionIn(
-    cursor,
-    z.tuple([z.iso.datetime(), z.string().regex(/^\d{1,18}$/)]),
-  );
-  return eb(eb.refTuple('submittedAt', 'serial'), '<', eb.tuple(new Date(time), serial));
-}
-
-function matching({ status, view, q = '', cursor }: Query, userId: string): Expression<SqlBool> {
-  const conditions: Expression<SqlBool>[] = wordsOf(q).map((word) =>
-    eb('searchText', 'like', `%${word}%`),
-  );
-  if (status) conditions.push(eb('status', '=', status));
-  if (view) conditions.push(VIEWS[view](userId));
-  if (cursor) conditions.push(after(cursor));
-  return eb.and(conditions);
-}
 
 export async function listItems(
   context: MemberContext,
   inboxId: string,
   query: Query,
 ): Promise<Reply<'GET /inboxes/{id}/submissions'>> {
-  const { columns } = await requireInbox(context, inboxId);
+  const inbox = await requireInbox(context, inboxId);
+  const { rows: found, isPartial } = await findItems(context, inbox, query, query.limit + 1);
+  const page = pageFrom(found, query.limit, ({ position }) => position);
+  const ids = page.items.map(({ id }) => id);
   const rows = await context.db
     .selectFrom('submissions')
-    .select([...SUMMARY, ASSIGNEE, isOverdue(context.now).as('overdue'), 'serial'])
-    .where('inboxId', '=', inboxId)
-    .where(matching(query, context.member.id))
-    .orderBy('submittedAt', 'desc')
-    .orderBy('serial', 'desc')
-    .limit(query.limit + 1)
+    .select([...SUMMARY, ASSIGNEE, isOverdue(context.now).as('overdue')])
+    .where(isAmong('id', ids))
     .execute();
 
   const items: SubmissionSummary[] = [];
-  const page = pageFrom(rows, query.limit, (last) => [last.submittedAt, last.serial]);
-  for (const row of page.items) {
+  for (const row of inOrderOf(ids, rows)) {
     const { definition } = await designOf(context, row.formId, row.version);
-    const shown = [...columns, ...headlineFields(definition)].map(({ key }) => key);
+    const shown = [...inbox.columns, ...headlineFields(definition)].map(({ key }) => key);
     const values = Object.entries(row.values).filter(([key]) => shown.includes(key));
     items.push({
       ...row,
@@ -68,5 +38,21 @@ export async function listItems(
       values: Object.fromEntries(values),
     });
   }
-  return { items, next: page.next };
+  return { items, next: page.next, isPartial };
+}
+
+export async function listMatches(
+  context: MemberContext,
+  inboxId: string,
+  filter: InboxFilter,
+): Promise<Match[]> {
+  const ids = await findAll(context, inboxId, filter);
+  return inOrderOf(
+    ids,
+    await context.db
+      .selectFrom('submissions')
+      .select(['id', 'reference', 'revision'])
+      .where(isAmong('id', ids))
+      .execute(),
+  );
 }

@@ -4,6 +4,7 @@ import type { InboxColumn, OfferedColumn } from '@intray/core/api/routes/inboxes
 import { listableFields } from '@intray/core/inboxes/headline';
 import { audit } from '../audit/log';
 import { designOf } from '../forms/versions';
+import { indexAgain } from '../indexing/backlog';
 import { formsReferringTo, refuseIfUsed } from '../organisations/in-use';
 import { changeAccess, namesOf } from '../people/change-access';
 import { BY_NAME } from '../platform/database/expressions';
@@ -61,6 +62,13 @@ async function apply(
     .executeTakeFirstOrThrow();
   const columns = JSON.stringify(await columnsFor(context, [...new Set(keys)], before.columns));
   await db.updateTable('inboxes').set({ name, columns }).where('id', '=', id).execute();
+  if (
+    before.columns
+      .map(({ key }) => key)
+      .sort()
+      .join() !== [...keys].sort().join()
+  )
+    await indexAgain(context, id);
   await replaceLinks(context, 'ownersOfInbox', id, groupIds);
   await audit(context, 'inboxSaved', name, await namesOf(context, { groups: groupIds }));
 }

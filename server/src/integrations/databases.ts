@@ -2,7 +2,6 @@
 import { connect } from 'node:net';
 import type { Table } from '@intray/core/api/routes/integrations';
 import pg from 'pg';
-import { CallFailure } from '../platform/outbound/failure';
 import type { Services } from '../services';
 import type { Opened } from './open';
 
@@ -104,7 +103,7 @@ async function insertOnce(
   table: string,
   row: Record<string, string>,
   keyColumn: string,
-): Promise<void> {
+): Promise<boolean> {
   const name = table
     .split('.')
     .map((part) => connection.quote(part))
@@ -116,17 +115,18 @@ async function insertOnce(
     `select 1 from ${name} where ${connection.quote(keyColumn)} = ${connection.mark(0)} limit 1`,
     [key],
   );
-  if (existing.length > 0) return;
+  if (existing.length > 0) return false;
   await connection.query(
     `insert into ${name} (${columns.map((column) => connection.quote(column)).join(', ')}) values (${columns.map((_, index) => connection.mark(index)).join(', ')})`,
     Object.values(row).map((value) => value || null),
   );
+  return true;
 }
 
 interface OwnDatabase {
   tables(): Promise<Table[]>;
-  /** An empty value is written as NULL. */
-  insertOnce(table: string, row: Record<string, string>, keyColumn: string): Promise<void>;
+  /** An empty value is written as NULL. Gives false if the row was there already. */
+  insertOnce(table: string, row: Record<string, string>, keyColumn: string): Promise<boolean>;
 }
 
 export async function withDatabase<Result>(

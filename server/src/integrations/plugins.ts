@@ -10,8 +10,6 @@ import type { Services } from '../services';
 import { openIntegration } from './open';
 import type { SandboxRequest } from './sandbox';
 
-const MOST_FETCHES = 20;
-
 const fetchRequest = z.object({
   url: z.url({ protocol: /^https?$/ }),
   method: z.string(),
@@ -26,10 +24,8 @@ const actionReply = z.object({
     .optional(),
 });
 
-async function fetchFor(services: Services, index: number, request: string): Promise<object> {
+async function fetchFor(services: Services, request: string): Promise<object> {
   try {
-    if (index >= MOST_FETCHES)
-      return { error: `A plug-in can fetch ${MOST_FETCHES} times per run` };
     return await guardedRequest(services, fetchRequest.parse(JSON.parse(request)));
   } catch (error) {
     const { failure, detail } = resultOfError(error);
@@ -38,7 +34,7 @@ async function fetchFor(services: Services, index: number, request: string): Pro
 }
 
 async function run<Value>(
-  services: Services,
+  { services, orgId }: OrganisationContext,
   file: Buffer,
   call: SandboxRequest['call'],
   shape: z.ZodType<Value>,
@@ -47,12 +43,12 @@ async function run<Value>(
   port1.on('message', ([index, request]: [number, string]) => {
     const reply =
       'action' in call
-        ? fetchFor(services, index, request)
+        ? fetchFor(services, request)
         : Promise.resolve({ error: 'Only an action can fetch' });
     void reply.then((content) => port1.postMessage([index, JSON.stringify(content)]));
   });
   try {
-    const options = { seconds: services.settings.CALL_TIMEOUT_SECONDS, transfer: [port] };
+    const options = { orgId, seconds: services.settings.CALL_TIMEOUT_SECONDS, transfer: [port] };
     const { value, error, log } = await services.sandbox.run(
       'runPlugin',
       { source: file.toString(), call, port },
@@ -70,17 +66,20 @@ async function run<Value>(
   }
 }
 
-export async function describePlugin(services: Services, file: Buffer): Promise<PluginManifest> {
-  return (await run(services, file, { describe: true }, pluginManifest)).value;
+export async function describePlugin(
+  context: OrganisationContext,
+  file: Buffer,
+): Promise<PluginManifest> {
+  return (await run(context, file, { describe: true }, pluginManifest)).value;
 }
 
 export async function runPluginAction(
-  services: Services,
+  context: OrganisationContext,
   file: Buffer,
   action: string,
   input: object,
 ): Promise<CallResult> {
-  const { value, log } = await run(services, file, { action, input }, actionReply);
+  const { value, log } = await run(context, file, { action, input }, actionReply);
   return { detail: log, kept: value.keep };
 }
 
@@ -96,7 +95,7 @@ export async function pluginFunctions(
   const caller = (id: string, name: string) => async (given: unknown[]) =>
     (
       await run(
-        context.services,
+        context,
         (await openIntegration(context, 'plugin', id)).file,
         { function: name, given },
         z.unknown(),

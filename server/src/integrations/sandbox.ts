@@ -10,6 +10,8 @@ import {
 /** In pages of 64 KB. QuickJS's own memory limit does not hold, but WebAssembly's does. */
 const MEMORY = { initial: 256, maximum: 1024 };
 const LONGEST_LOG = 2_000;
+const MOST_FETCHES = 20;
+const LARGEST_FETCH = 3_000_000;
 
 export interface SandboxRequest {
   source: string;
@@ -72,8 +74,11 @@ export async function runInSandbox({ source, call, port }: SandboxRequest): Prom
     host,
     'fetch',
     vm.newFunction('fetch', (request) => {
+      const json = vm.getString(request);
+      if (fetches.length >= MOST_FETCHES || json.length > LARGEST_FETCH)
+        throw new Error(`A plug-in can fetch ${MOST_FETCHES} times per run, sending 3 MB each`);
       const reply = vm.newPromise();
-      port.postMessage([fetches.push(reply) - 1, vm.getString(request)]);
+      port.postMessage([fetches.push(reply) - 1, json]);
       return reply.handle;
     }),
   );

@@ -51,12 +51,24 @@ async function completed(
       .executeTakeFirstOrThrow();
 
   const stored = id ? await openIntegration(context, kind, id) : undefined;
-  const hostsOf = ({ host, url, tokenUrl }: Record<string, unknown>): string =>
-    [host, ...[url, tokenUrl].map((one) => one && new URL(one as string).hostname)].join();
-  const all = {
-    ...(stored && hostsOf(stored.config) === hostsOf(data) && stored.secrets),
-    ...secrets,
-  };
+  const targetOf = ({ host, port, security, url, tokenUrl }: Record<string, unknown>): string =>
+    [
+      host,
+      port,
+      security,
+      ...[url, tokenUrl].map((one) => one && new URL(one as string).origin),
+    ].join();
+  if (
+    stored?.secrets.password &&
+    secrets?.password === undefined &&
+    targetOf(stored.config) !== targetOf(data)
+  ) {
+    const message = 'Give the password again, since it would go somewhere else.';
+    throw new ApiError('invalid_request', {
+      problems: [{ code: 'required', key: 'secrets.password', message }],
+    });
+  }
+  const all = { ...stored?.secrets, ...secrets };
   return {
     config: data,
     secrets: Object.fromEntries(Object.entries(all).filter(([, secret]) => secret)),
@@ -82,7 +94,7 @@ export async function saveIntegration(
     sealedSecrets: seal(services.settings, orgId, secrets),
     secretNames: Object.keys(secrets),
     plugin: JSON.stringify(
-      kind === 'plugin' ? await describePlugin(services, file).catch(refuseFile) : null,
+      kind === 'plugin' ? await describePlugin(context, file).catch(refuseFile) : null,
     ),
   };
   const saving = id
@@ -121,7 +133,7 @@ export async function testIntegration(
 ): Promise<CallResult> {
   const opened = await completed(context, input, input.id);
   return Promise.resolve(TESTS[input.kind]?.(context, opened as never)).then(
-    () => ({}),
+    (detail) => (typeof detail === 'string' ? { detail } : {}),
     resultOfError,
   );
 }

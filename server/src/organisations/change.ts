@@ -1,6 +1,7 @@
 import { ApiError } from '@intray/core/api/problems';
 import type { Parsed } from '@intray/core/api/routes';
 import { audit } from '../audit/log';
+import { indexAgain } from '../indexing/backlog';
 import { findPerson } from '../people/users';
 import { daysAfter } from '../platform/clock';
 import { inTransaction, type MemberContext } from '../platform/http/context';
@@ -13,6 +14,8 @@ export function changeOrganisation(
 ): Promise<void> {
   return inTransaction(outer, async (context) => {
     const languages = [...new Set([change.defaultLanguage, ...change.languages])];
+    if ((await describeOrganisation(context)).timeZone !== change.timeZone)
+      await indexAgain(context);
     await context.db
       .updateTable('organisations')
       .set({ ...change, languages })

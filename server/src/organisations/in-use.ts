@@ -51,7 +51,7 @@ export function formsReferringTo({ db, now }: OrganisationContext, id: string): 
         or exists (
           select from submissions s
           where s.org_id = v.org_id and s.form_id = v.form_id and s.workflow_version = v.version
-            and s.closed_at is null)))`;
+            and (s.closed_at is null or s.progress -> 'runs' <> '[]'))))`;
   return db
     .selectFrom('forms')
     .select('name')

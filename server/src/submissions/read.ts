@@ -4,7 +4,7 @@ import type { Named } from '@intray/core/api/shapes';
 import { buttonsFor, pendingRuns } from '@intray/core/workflow/buttons';
 import { sql, type RawBuilder } from 'kysely';
 import { auditOpening } from '../audit/log';
-import { readableBy } from '../inboxes/access';
+import { mayRead, readableBy } from '../inboxes/access';
 import type { MemberContext } from '../platform/http/context';
 import { designFor } from './design';
 import { historyOf } from './history';
@@ -18,6 +18,7 @@ export const SUMMARY = [
   'status',
   'actionFailed',
   'unread',
+  'revision',
   'submittedAt',
   'answers as values',
 ] as const;
@@ -30,7 +31,16 @@ export function isOverdue(now: Date): RawBuilder<boolean> {
   return sql`(due_at is not null and due_at <= ${now})`;
 }
 
-export async function readSubmission(context: MemberContext, id: string): Promise<Submission> {
+export function readSubmission(context: MemberContext, id: string): Promise<Submission> {
+  return describeSubmission(context, id, readableBy(context.member, 'inboxId'));
+}
+
+/** Without `mayBeRead`, only for a caller whose access was checked in this request. */
+export async function describeSubmission(
+  context: MemberContext,
+  id: string,
+  mayBeRead = sql<boolean>`true`,
+): Promise<Submission> {
   const { db, member } = context;
   const item = await db
     .selectFrom('submissions')
@@ -43,36 +53,44 @@ export async function readSubmission(context: MemberContext, id: string): Promis
       'inboxId',
       'language',
       'respondent',
-      'revision',
     ])
     .where('id', '=', id)
-    .where(readableBy(member, 'inboxId'))
+    .where(mayBeRead)
     .executeTakeFirstOrThrow();
   const [design, history] = await Promise.all([
     designFor(context, item),
     historyOf(context, id),
     auditOpening(context, item.reference),
   ]);
-  const buttons = mayChangeItem(member, item.assigneeId)
-    ? buttonsFor(design, item, member.roleIds)
-    : [];
+  const buttons =
+    mayRead(member, item.inboxId) && mayChangeItem(member, item.assigneeId)
+      ? buttonsFor(design, item, member.roleIds)
+      : [];
   return {
     ...item,
     submittedAt: item.submittedAt.toISOString(),
     buttons: buttons.map((button) => button.id),
     isPending: pendingRuns(design.workflow, item.progress).length > 0,
+    isRetrying: item.progress.runs.some(({ calls }) =>
+      calls.some((call) => call.attempt > 1 && !call.hasFailed),
+    ),
     kept: item.progress.kept,
     history,
     documents: [],
   };
 }
 
-export async function markRead({ db, member }: MemberContext, id: string): Promise<void> {
-  await db
-    .updateTable('submissions')
-    .set({ unread: false })
+export async function setUnread(
+  { db, member }: MemberContext,
+  id: string,
+  unread: boolean,
+): Promise<void> {
+  const item = await db
+    .selectFrom('submissions')
+    .select('unread')
     .where('id', '=', id)
     .where(readableBy(member, 'inboxId'))
-    .returning('id')
     .executeTakeFirstOrThrow();
+  if (item.unread !== unread)
+    await db.updateTable('submissions').set({ unread }).where('id', '=', id).execute();
 }

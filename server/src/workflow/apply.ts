@@ -68,7 +68,7 @@ const saveItem: Statement = {
     with saved as (
       update submissions s set
         status = c.status, inbox_id = c."inboxId", assignee_id = c."assigneeId", progress = c.progress,
-        action_failed = c."actionFailed", revision = $4, writes = $3 + 1,
+        action_failed = c."actionFailed", revision = $4, writes = $3 + 1, changed_in = pg_current_xact_id(),
         unread = unread or inbox_id <> c."inboxId",
         closed_at = case when c."isClosed" then coalesce(closed_at, $5) end,
         due_at = case when s.progress -> 'visit' = c.progress -> 'visit' then due_at else c."dueAt" end
@@ -81,6 +81,8 @@ const saveItem: Statement = {
       insert into history (org_id, submission_id, at, revision, actor_id, event)
       select $1, $2, $5, $4, "actorId", event
       from saved, jsonb_to_recordset($6 -> 'entries') e ("actorId" uuid, event jsonb)
+    ), stale as (
+      insert into stale_items (org_id, id) select $1, $2 from saved where $8
     ), finished as (
       delete from calls using saved where org_id = $1 and submission_id = $2 and key <> all($7)
     )
@@ -141,6 +143,7 @@ export async function apply(
     context.now,
     JSON.stringify(consequencesOf(context, before.design, before.id, outcome)),
     openCallKeys(item.progress),
+    item.progress.visit !== before.progress.visit || item.inboxId !== before.inboxId,
   ]);
   return rows.length > 0;
 }

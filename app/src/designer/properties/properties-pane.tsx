@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditorState } from '../../drafting/editor-context';
 import { Banner } from '../../ui/banner';
-import { Pane, Scroll } from '../../ui/layout';
+import { Pane } from '../../ui/layout';
+import { RevealingScroll } from '../../ui/revealing-scroll';
 
 interface Props {
   problems: PublishProblem[];
@@ -17,9 +18,9 @@ export function PropertiesPane({ problems, children }: Props): ReactNode {
   const own = problems.filter(({ at, key }) => at === selection?.at && key === selection.key);
   return (
     <Pane role="region" aria-label={t('properties')}>
-      <Scroll key={selection?.serial} gap={3}>
+      <RevealingScroll key={selection?.serial} gap={3}>
         {children}
-      </Scroll>
+      </RevealingScroll>
       {own.map(({ code, limit, message }, index) => (
         <Banner
           key={index}

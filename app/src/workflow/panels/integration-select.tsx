@@ -6,8 +6,8 @@ import { to } from '../../shell/routes';
 import { useMay } from '../../sign-in/queries';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Select } from '../../ui/select';
-import { asOptions, useChoices } from '../choices';
+import { asOptions, Select } from '../../ui/select';
+import { useChoices } from '../choices';
 
 interface Props {
   kind: IntegrationKind;

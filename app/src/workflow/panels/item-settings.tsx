@@ -2,8 +2,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReaders } from '../../forms/readers';
-import { Select } from '../../ui/select';
-import { asOptions, useChoices } from '../choices';
+import { asOptions, Select } from '../../ui/select';
+import { useChoices } from '../choices';
 import type { ActionProps } from './action-props';
 import { StatusSelect } from './status-select';
 

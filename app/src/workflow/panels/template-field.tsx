@@ -2,15 +2,16 @@
 import { listableFields } from '@intray/core/inboxes/headline';
 import type { Text } from '@intray/core/languages/text';
 import { limits } from '@intray/core/limits';
-import { keptNames, placeholderNames } from '@intray/core/workflow/placeholders';
+import { keptNames, placeholderNames, templateFaults } from '@intray/core/workflow/placeholders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNames } from '../../designer/names';
 import { useFormLanguages } from '../../designer/properties/text-fields';
-import { useDefinition } from '../../drafting/editor-context';
+import { useDefinition, useEditorState } from '../../drafting/editor-context';
 import { useLanguageName } from '../../languages/names';
 import { InsertingField, type Insertion } from '../../ui/inserting-field';
 import type { TextFieldProps } from '../../ui/text-field';
+import { useChoices } from '../choices';
 import { useWorkflow } from '../commands';
 
 const placeholder = (name: string): string => `{{ ${name} }}`;
@@ -42,8 +43,20 @@ function useInsertions(use: Props['use']): Insertion[] {
 
 export function TemplateField({ use, ...field }: Props): ReactNode {
   const { t } = useTranslation('workflow');
+  const { integrations } = useChoices();
+  const faults = templateFaults(
+    field.value,
+    useEditorState(({ draft }) => draft),
+    integrations.flatMap(({ plugin }) => plugin?.functions ?? []),
+  );
   return (
     <InsertingField
+      error={
+        faults[0] &&
+        (faults[0].startsWith('{{')
+          ? t('unknownPlaceholder', { name: faults[0] })
+          : t('brokenPlaceholder'))
+      }
       {...field}
       maxLength={limits.wordingLength}
       autoCapitalize={use === 'prose' ? 'sentences' : 'none'}

@@ -33,7 +33,11 @@ function TimerSettings({ trigger: { fromState, delayMinutes }, set }: Props): Re
     setUnit(chosenUnit);
     set({
       delayMinutes:
-        chosenCount && Math.min(limits.delayMinutes, chosenCount * MINUTES_IN[chosenUnit]),
+        chosenCount &&
+        Math.min(
+          limits.delayMinutes,
+          Math.round(Math.max(0, chosenCount) * MINUTES_IN[chosenUnit]),
+        ),
     });
   }
 
@@ -48,7 +52,7 @@ function TimerSettings({ trigger: { fromState, delayMinutes }, set }: Props): Re
         <Stack fill>
           <NumberField
             label={t('after')}
-            countsTo={100_000}
+
             value={count}
             onChange={(typed) => wait(typed, unit)}
           />

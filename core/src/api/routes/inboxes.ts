@@ -3,8 +3,7 @@ import { key } from '../../forms/schema';
 import { text } from '../../languages/schema';
 import { limits } from '../../limits';
 import type { RouteGroup } from '../route';
-import { byId, id, ids, listOf, name, pageOf, paging, search } from '../shapes';
-import { submissionSummary } from './submissions';
+import { byId, id, ids, listOf, name } from '../shapes';
 
 const column = z.object({ key, label: text, type: z.string() });
 const offeredColumn = column.extend({
@@ -17,6 +16,7 @@ const inbox = z.object({
   groupIds: ids.describe('The groups that own it'),
   columns: z.array(column).describe("Without any, the list shows each item's headline"),
   unread: z.int().describe('Counted up to 10,001'),
+  overdue: z.int(),
 });
 
 const inboxInput = z.object({
@@ -25,20 +25,9 @@ const inboxInput = z.object({
   columns: z.array(key).max(limits.columns).default([]),
 });
 
-const inboxFilter = z.object({
-  status: key.optional(),
-  view: z
-    .enum(['open', 'mine', 'unread', 'closed'])
-    .optional()
-    .describe('Closed: in a final status'),
-  q: search.optional().describe('Words of the answers or reference'),
-});
-
 export type Inbox = z.infer<typeof inbox>;
 export type InboxColumn = z.infer<typeof column>;
 export type OfferedColumn = z.infer<typeof offeredColumn>;
-export type InboxFilter = z.infer<typeof inboxFilter>;
-
 export const inboxRoutes = {
   'GET /inboxes': {
     summary: 'List the inboxes that the caller may read, by name',
@@ -67,12 +56,5 @@ export const inboxRoutes = {
     summary: "List the published forms' fields that an inbox can show as columns",
     access: 'administer',
     reply: listOf(offeredColumn),
-  },
-  'GET /inboxes/{id}/submissions': {
-    summary: "List an inbox's items, newest first, with only the answers that the list shows",
-    access: 'processItems',
-    params: byId,
-    query: inboxFilter.extend(paging.shape),
-    reply: pageOf(submissionSummary),
   },
 } as const satisfies RouteGroup;

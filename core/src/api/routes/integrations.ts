@@ -56,7 +56,9 @@ const input = z.object({
   config: z.record(z.string(), z.union([z.string(), z.number()])),
   secrets: secrets
     .optional()
-    .describe('One that is left out stays, unless the address changes. An empty one is removed.'),
+    .describe(
+      'One that is left out stays, and an empty one is removed. A new address needs the password again.',
+    ),
   file: z.base64().optional().describe("A plug-in's module. If left out, it stays."),
 });
 

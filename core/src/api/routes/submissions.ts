@@ -1,8 +1,20 @@
 import { z } from 'zod';
+import { cleanText } from '../../answers/clean-text';
+import { limits } from '../../limits';
 import { historyEvent } from '../../workflow/history';
 import { triggerId } from '../../workflow/schema';
 import type { RouteGroup } from '../route';
-import { byId, download, id, instant, named, serial, storedAnswers } from '../shapes';
+import {
+  byId,
+  download,
+  id,
+  instant,
+  listOf,
+  named,
+  paging,
+  serial,
+  storedAnswers,
+} from '../shapes';
 import { respondent } from './respondents';
 
 export const submissionSummary = z.object({
@@ -15,6 +27,7 @@ export const submissionSummary = z.object({
   actionFailed: z.boolean(),
   unread: z.boolean(),
   overdue: z.boolean(),
+  revision: z.int(),
   assignee: named.nullable(),
   submittedAt: instant,
   values: storedAnswers,
@@ -33,16 +46,37 @@ const submission = submissionSummary.extend({
   inboxId: id,
   language: z.string(),
   respondent: respondent.nullable().describe('Who had signed in, on a form that asks for it'),
-  revision: z.int(),
+
   buttons: z.array(triggerId).describe('The manual triggers that the caller may press now'),
   isPending: z
     .boolean()
     .describe("A button's status change waits for a call, so no button can be pressed"),
+  isRetrying: z.boolean().describe('A call has failed, and will be tried again'),
   kept: z.record(z.string(), z.string()),
   history: z.array(historyEntry).describe('Oldest first'),
   documents: z.array(z.object({ format: z.string(), url: z.string() })),
 });
 
+const remark = z.string().max(limits.textLength).overwrite(cleanText);
+const press = { triggerId, comment: remark.optional() };
+const note = { text: remark.min(1) };
+
+const anyDeed = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('claim') }),
+  z.object({ kind: z.literal('release') }),
+  z.object({ kind: z.literal('unread') }),
+  z.object({ kind: z.literal(['retry', 'dismiss', 'cancel']) }),
+  z.object({ kind: z.literal('assign'), userId: id }),
+  z.object({ kind: z.literal('move'), inboxId: id }),
+  z.object({ kind: z.literal('note'), ...note }),
+  z.object({
+    kind: z.literal('press'),
+    ...press,
+    formId: id.optional().describe("Refuses other forms' items"),
+  }),
+]);
+
+export type Deed = z.infer<typeof anyDeed>;
 export type SubmissionSummary = z.infer<typeof submissionSummary>;
 export type Submission = z.infer<typeof submission>;
 export type HistoryEntry = z.infer<typeof historyEntry>;
@@ -83,6 +117,25 @@ export const submissionRoutes = {
   'POST /submissions/{id}/press': {
     ...deed,
     summary: 'Press a manual button',
-    body: deed.body.extend({ triggerId }),
+    body: deed.body.extend(press),
+  },
+  'POST /submissions/{id}/note': {
+    ...deed,
+    summary: 'Add a note for colleagues',
+    body: z.object(note),
+  },
+  'POST /submissions/bulk': {
+    summary: 'Do one thing to up to 100 items, each by itself',
+    access: 'processItems',
+    body: z.object({ items: z.array(deed.body.extend({ id })).max(100), deed: anyDeed }),
+    reply: listOf(z.object({ id, refusal: z.string().nullable().describe('An error code') })),
+  },
+  'GET /changes': {
+    summary: 'List the items that have arrived or changed since the cursor, missing none',
+    access: 'processItems',
+    query: paging,
+    reply: listOf(submissionSummary.extend({ inboxId: id }).omit({ values: true })).extend({
+      next: z.string(),
+    }),
   },
 } as const satisfies RouteGroup;

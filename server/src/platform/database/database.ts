@@ -75,7 +75,13 @@ export function connectionFault(error: unknown): string {
 
 /** Connects, and brings the schema up to date. */
 export async function openDatabase(url: string): Promise<Database> {
-  const pool = new pg.Pool({ connectionString: url, max: 16, connectionTimeoutMillis: 5_000 });
+  // Compiling a query costs more than any of ours takes to run.
+  const pool = new pg.Pool({
+    connectionString: url,
+    options: '-c jit=off',
+    max: 16,
+    connectionTimeoutMillis: 5_000,
+  });
   // A lost connection fails the query that is using it, and the pool replaces it. Unheard, the
   // same error would end the process.
   const ignore = (): void => undefined;

@@ -11,3 +11,8 @@ export const BY_NAME = sql`lower(name)`;
 export function takeTurns(key: string): RawBuilder<unknown> {
   return sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`;
 }
+
+/** Unlike `in`, it takes one parameter however many values there are, and none is fine. */
+export function isAmong(column: string, values: string[]): RawBuilder<boolean> {
+  return sql`${sql.ref(column)} = any(${values})`;
+}

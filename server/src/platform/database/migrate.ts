@@ -8,6 +8,7 @@ import { inboxes } from './migrations/003-inboxes';
 import { forms } from './migrations/004-forms';
 import { submissions } from './migrations/005-submissions';
 import { workflow } from './migrations/006-workflow';
+import { desk } from './migrations/007-desk';
 import type { Tables } from './tables';
 
 function running(statements: string): Migration {
@@ -25,6 +26,7 @@ const migrations: Record<string, Migration> = {
   '004-forms': running(forms),
   '005-submissions': running(submissions),
   '006-workflow': running(workflow),
+  '007-desk': running(desk),
 };
 
 /** Both schemas are migrated under a lock, so instances may start together. */

@@ -9,7 +9,7 @@ export function pageFrom<Row>(
   positionOf: (last: Row) => unknown,
 ): { items: Row[]; next: string | null } {
   const last = rows.length > limit ? rows[limit - 1] : undefined;
-  const next = last ? Buffer.from(JSON.stringify(positionOf(last))).toString('base64url') : null;
+  const next = last ? cursorAt(positionOf(last)) : null;
   return { items: rows.slice(0, limit), next };
 }
 
@@ -21,4 +21,8 @@ export function positionIn<Position>(cursor: string, shape: z.ZodType<Position>)
       problems: [{ code: 'invalid_format', key: 'cursor' }],
     });
   }
+}
+
+export function cursorAt(position: unknown): string {
+  return Buffer.from(JSON.stringify(position)).toString('base64url');
 }

@@ -1,7 +1,9 @@
 /** The tables as queries see them, in camel case. The migrations explain the columns. */
 import type { AuditAction } from '@intray/core/access/audit';
 import type { Permission } from '@intray/core/access/permissions';
+import type { Total } from '@intray/core/analysis/summarise';
 import type { Answers } from '@intray/core/answers/answers';
+import type { InboxFilter } from '@intray/core/api/routes/desk';
 import type { PublishedKey } from '@intray/core/api/routes/forms';
 import type { InboxColumn } from '@intray/core/api/routes/inboxes';
 import type { IntegrationKind, PluginManifest } from '@intray/core/api/routes/integrations';
@@ -139,7 +141,12 @@ export interface Tables {
     dueAt: Date | null;
     progress: Json<Progress>;
     writes: Generated<number>;
+    changedIn: Generated<string>;
   };
+  savedViews: Named & { userId: string; inboxId: string; filter: Json<InboxFilter> };
+  staleItems: Owned & { serial: GeneratedAlways<string>; id: string };
+  sortValues: Owned & { itemId: string; name: string; sortedIn: string; value: string };
+  totals: Owned & Total & { formId: string; day: string };
   calls: Owned & { submissionId: string; key: string; prepared: Json<unknown> };
   integrations: Named & {
     kind: IntegrationKind;

@@ -7,16 +7,18 @@ export async function spendMailAllowance(
   count: number,
 ): Promise<void> {
   const cap = services.settings.MAILS_PER_DAY;
-  const spent = await db
+  const refusal = (): ApiError =>
+    new ApiError('mail_cap', { detail: `The limit is ${cap} mails a day.` });
+  if (count > cap) throw refusal();
+  await db
     .insertInto('mailCounts')
     .values({ orgId, day: now.toISOString().slice(0, 10), count })
     .onConflict((conflict) =>
       conflict
         .columns(['orgId', 'day'])
-        .doUpdateSet((eb) => ({ count: eb('mailCounts.count', '+', count) })),
+        .doUpdateSet((eb) => ({ count: eb('mailCounts.count', '+', count) }))
+        .where('mailCounts.count', '<=', cap - count),
     )
     .returning('count')
-    .executeTakeFirstOrThrow();
-  if (spent.count > cap)
-    throw new ApiError('mail_cap', { detail: `The limit is ${cap} mails a day.` });
+    .executeTakeFirstOrThrow(refusal);
 }

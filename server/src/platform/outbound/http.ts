@@ -20,7 +20,6 @@ const agentOf = remembered(async ({ guard }: Services): Promise<Dispatcher> => {
   const { Agent, buildConnector } = await import('undici');
   const connect = buildConnector({});
   return new Agent({
-    maxResponseSize: LARGEST_REPLY,
     connect(target, done) {
       // The certificate is still checked against `host`, which keeps the name.
       guard(target.hostname).then(
@@ -41,5 +40,12 @@ export async function guardedRequest(
   const reply = await (
     await agentOf(services)
   ).request({ origin, path: pathname + search, method, headers, body, signal });
-  return { status: reply.statusCode, text: await reply.body.text() };
+  const chunks: Buffer[] = [];
+  let size = 0;
+  // The rest of a long reply is dropped. Its status still says whether the call was taken.
+  for await (const chunk of reply.body as AsyncIterable<Buffer>) {
+    if ((size += chunk.length) > LARGEST_REPLY) break;
+    chunks.push(chunk);
+  }
+  return { status: reply.statusCode, text: new TextDecoder().decode(Buffer.concat(chunks)) };
 }

@@ -2,6 +2,7 @@
 import { availableParallelism } from 'node:os';
 import { pathToFileURL } from 'node:url';
 import type { MessagePort } from 'node:worker_threads';
+import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import type * as work from '../../thread';
@@ -9,6 +10,8 @@ import type * as work from '../../thread';
 type Work = typeof work;
 
 interface Options {
+  /** One organisation never gets all the threads. */
+  orgId?: string;
   seconds?: number;
   transfer?: MessagePort[];
 }
@@ -34,15 +37,19 @@ export function workerThreads(script: string): Threads {
     execArgv: [],
     resourceLimits: { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 32 },
   });
-  const inTurn = pLimit(maxThreads);
+  const anyThread = pLimit(maxThreads);
+  const shares = new LRUCache<string, typeof anyThread>({
+    max: 1_000,
+    memoMethod: () => pLimit(maxThreads - 1),
+  });
 
   // The deadline starts once a thread is free, so that waiting behind a runaway costs nothing.
   function run(
     name: string,
     input: unknown,
-    { seconds = 30, transfer }: Options = {},
+    { orgId = '', seconds = 30, transfer }: Options = {},
   ): Promise<unknown> {
-    return inTurn(() => {
+    return shares.memo(orgId)(anyThread, () => {
       const signal = AbortSignal.timeout(seconds * 1000);
       return pool
         .run(input, { name, signal, transferList: transfer as never })

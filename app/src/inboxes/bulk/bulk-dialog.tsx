@@ -1,0 +1,134 @@
+import type { Api } from '@intray/core/api/client';
+import type { ErrorCode } from '@intray/core/api/problems';
+import type { Match } from '@intray/core/api/routes/desk';
+import type { Deed } from '@intray/core/api/routes/submissions';
+import { limits } from '@intray/core/limits';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../platform/services';
+import { useErrorText } from '../../server/errors';
+import { Dialog } from '../../ui/dialog';
+import { flex, Row, Stack } from '../../ui/layout';
+import { Progress } from '../../ui/progress';
+import { Select } from '../../ui/select';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { useColumnLabel } from '../column-label';
+import { useInboxChoices } from '../desk';
+import { useBulkRun, type BulkResult } from './run';
+
+const MOST_LISTED = 200;
+
+export type BulkKind = 'claim' | 'release' | 'assign' | 'move' | 'unread' | 'press' | 'retry';
+
+/** The deeds of a kind to choose from; none if the kind says it all. */
+function useVariants(kind: BulkKind, inboxId: string): { label: string; deed: Deed }[] | undefined {
+  const { users, inboxes, buttons, forms } = useInboxChoices(inboxId);
+  const labelOf = useColumnLabel();
+  if (kind === 'assign')
+    return users.map(({ id, name }) => ({ label: name, deed: { kind, userId: id } }));
+  if (kind === 'move')
+    return inboxes.map(({ id, name }) => ({ label: name, deed: { kind, inboxId: id } }));
+  if (kind !== 'press') return undefined;
+  return buttons.map(({ formId, triggerId, label }) => ({
+    label: [
+      labelOf({ key: triggerId, label }),
+      forms.length > 1 && forms.find(({ id }) => id === formId)?.name,
+    ]
+      .filter(Boolean)
+      .join(' · '),
+    deed: { kind, formId, triggerId },
+  }));
+}
+
+function Results({ results, total }: { results: BulkResult[]; total: number }): ReactNode {
+  const { t } = useTranslation(['inboxes', 'server']);
+  const refused = results.filter(({ refusal }) => refusal);
+  const listed = [...refused, ...results.filter(({ refusal }) => !refusal)].slice(0, MOST_LISTED);
+  return (
+    <>
+      <Progress share={results.length / total} />
+      <Text variant="strong" role="status">
+        {t('bulk.progress', {
+          done: results.length - refused.length,
+          total,
+          refused: refused.length,
+        })}
+      </Text>
+      <Stack role="list" gap={1}>
+        {listed.map(({ id, reference, refusal }) => (
+          <Row key={id} role="listitem" gap={4} align="flex-start">
+            <Text>{reference}</Text>
+            <Text ink={refusal ? 'danger' : 'muted'} style={flex.fill}>
+              {refusal ? t(`server:errors.${refusal as ErrorCode}`) : t('bulk.done')}
+            </Text>
+          </Row>
+        ))}
+      </Stack>
+    </>
+  );
+}
+
+interface Props {
+  kind: BulkKind;
+  inboxId: string;
+  /** Says which items, as "3 selected" does. */
+  scope: string;
+  itemsOf: (api: Api) => Promise<Match[]>;
+  onClose: (hasActed: boolean) => void;
+}
+
+export function BulkDialog({ kind, inboxId, scope, itemsOf, onClose }: Props): ReactNode {
+  const { t } = useTranslation(['inboxes', 'submissions']);
+  const services = useServices();
+  const variants = useVariants(kind, inboxId);
+  const [chosen, setChosen] = useState(-1);
+  const [comment, setComment] = useState('');
+  const run = useBulkRun(itemsOf, (count) => {
+    services.toast(t('bulk.allDone', { count }));
+    onClose(true);
+  });
+  const deed = variants ? variants[chosen]?.deed : ({ kind } as Deed);
+  const hasResults = run.results.length > 0;
+
+  function close(): void {
+    run.stop();
+    if (!run.isRunning) onClose(hasResults);
+  }
+
+  const start = {
+    label: t('apply'),
+    disabled: !deed,
+    isBusy: run.isRunning,
+    onPress: () => deed && run.start(deed.kind === 'press' ? { ...deed, comment } : deed),
+  };
+  return (
+    <Dialog
+      title={`${t(`deeds.${kind}`)} · ${scope}`}
+      width={540}
+      action={hasResults && !run.isRunning ? undefined : start}
+      error={useErrorText(run.error)}
+      onClose={close}
+    >
+      {hasResults && <Results {...run} />}
+      {!hasResults && variants && (
+        <Select
+          label={t(`bulk.${kind as 'assign' | 'move' | 'press'}`)}
+          options={variants.map(({ label }, value) => ({ label, value }))}
+          value={chosen}
+          onChange={setChosen}
+        />
+      )}
+      {!hasResults && kind === 'press' && (
+        <TextField
+          label={t('submissions:comment')}
+          hint={t('submissions:commentHint')}
+          multiline
+          maxLength={limits.textLength}
+          value={comment}
+          onChange={setComment}
+        />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DateField } from '../designer/typed-fields';
+import { Dialog } from '../ui/dialog';
+import { Row, Stack } from '../ui/layout';
+import { asOptions, Select, type SelectOption } from '../ui/select';
+import { useColumnLabel } from './column-label';
+import { useDesk, useInboxChoices } from './desk';
+import { useItemColumns } from './item-columns';
+
+export function FilterDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation(['inboxes', 'ui']);
+  const { inboxId, inbox, filter: applied, replaceFilter } = useDesk();
+  const { forms, statuses, users } = useInboxChoices(inboxId);
+  const labelOf = useColumnLabel();
+  const [filter, setFilter] = useState(applied);
+  const sorts = useItemColumns(inbox?.columns ?? []).flatMap(({ sort, title }) =>
+    sort
+      ? [
+          { value: sort, label: t('ui:ascending', { title }) },
+          { value: `-${sort}`, label: t('ui:descending', { title }) },
+        ]
+      : [],
+  );
+
+  function choice(
+    name: 'status' | 'formId' | 'assignee',
+    options: SelectOption<string>[],
+  ): ReactNode {
+    return (
+      <Select<string | undefined>
+        label={t(`filters.${name}`)}
+        options={[{ value: undefined, label: t('any') }, ...options]}
+        value={filter[name]}
+        onChange={(value) => setFilter({ ...filter, [name]: value })}
+      />
+    );
+  }
+
+  function apply(): void {
+    replaceFilter(filter);
+    onClose();
+  }
+
+  return (
+    <Dialog title={t('filter')} action={{ label: t('apply'), onPress: apply }} onClose={onClose}>
+      {choice(
+        'status',
+        statuses.map((status) => ({ value: status.key, label: labelOf(status) })),
+      )}
+      {choice('formId', asOptions(forms))}
+      {choice('assignee', [{ value: 'none', label: t('nobody') }, ...asOptions(users)])}
+      <Row align="flex-end">
+        {(['from', 'to'] as const).map((name) => (
+          <Stack key={name} fill>
+            <DateField
+              label={t(`filters.${name}`)}
+              value={filter[name]}
+              onChange={(day) => setFilter({ ...filter, [name]: day })}
+            />
+          </Stack>
+        ))}
+      </Row>
+      <Select
+        label={t('sortBy')}
+        options={sorts}
+        value={filter.sort ?? '-received'}
+        onChange={(sort) => setFilter({ ...filter, sort })}
+      />
+    </Dialog>
+  );
+}

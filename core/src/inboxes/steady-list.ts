@@ -1,0 +1,19 @@
+export interface Steady<Row> {
+  rows: (Row & { isGone?: boolean })[];
+  /** New rows that are held back, since they would push others down. */
+  waiting: number;
+}
+
+/** The fresh rows in the places that they are shown in. One that has gone keeps its place, and further pages join at the end. */
+export function heldSteady<Row extends { id: string }>(shown: Row[], fresh: Row[]): Steady<Row> {
+  const known = new Set(shown.map(({ id }) => id));
+  const byId = new Map(fresh.map((row) => [row.id, row]));
+  const end = fresh.reduce((last, { id }, index) => (known.has(id) ? index + 1 : last), 0);
+  return {
+    rows: [
+      ...shown.map((row) => byId.get(row.id) ?? { ...row, isGone: true }),
+      ...fresh.slice(end),
+    ],
+    waiting: fresh.slice(0, end).filter(({ id }) => !known.has(id)).length,
+  };
+}

@@ -1,0 +1,97 @@
+/** Brings search words, sort values and chart totals up to date for items that have changed or gone. */
+import { derive } from '@intray/core/inboxes/derive';
+import { sql } from 'kysely';
+import { designOf } from '../forms/versions';
+import { prepared, type Statement } from '../platform/database/database';
+import { isAmong } from '../platform/database/expressions';
+import type { OrganisationContext } from '../platform/http/context';
+
+/** Takes back what these items added to the totals before, and adds what they amount to now. */
+const replaceTallies: Statement = {
+  name: 'replace tallies',
+  text: /* sql */ `
+    with before as (
+      delete from item_index where (org_id = $1) is true and id = any($2) returning form_id, day, tallies, -1 as sign
+    ), unsorted as (
+      delete from sort_values where (org_id = $1) is true and item_id = any($2)
+    ), changes as (
+      select * from before union all select *, 1 from jsonb_to_recordset($3) as after ("formId" uuid, day text, tallies jsonb)
+    )
+    insert into totals
+    select $1, form_id, day, kind, key, coalesce(option, ''), sum(sign), coalesce(sum(sign * amount), 0)
+    from changes, jsonb_to_recordset(tallies) as tally (kind text, key text, option text, amount numeric)
+    group by 2, 3, 4, 5, 6 having sum(sign) <> 0 or sum(sign * amount) <> 0
+    on conflict (org_id, form_id, day, kind, key, md5(option))
+    do update set count = totals.count + excluded.count, sum = totals.sum + excluded.sum`,
+};
+
+const insertDerived: Statement = {
+  name: 'insert derived',
+  text: /* sql */ `
+    with items as (
+      select * from jsonb_to_recordset($2) as item (
+        id uuid, "formId" uuid, "inboxId" uuid, day text, words text[], tallies jsonb, "sortValues" jsonb)
+    ), indexed as (
+      insert into item_index select $1, id, "formId", day, words, tallies from items
+    ), sorted as (
+      insert into sort_values select $1, id, key, "inboxId", value from items, jsonb_each_text("sortValues")
+    )
+    insert into words select distinct $1::uuid, unnest(words) from items on conflict do nothing`,
+};
+
+async function departuresOf(
+  { db }: OrganisationContext,
+  ids: string[],
+): Promise<{ id: string; status: string; at: Date }[]> {
+  return db
+    .selectFrom('history')
+    .select(['submissionId as id', 'at', sql<string>`event ->> 'from'`.as('status')])
+    .where(isAmong('submissionId', ids))
+    .where(sql<boolean>`event ->> 'event' = 'statusChanged'`)
+    .orderBy('serial')
+    .execute();
+}
+
+export async function indexItems(context: OrganisationContext, ids: string[]): Promise<void> {
+  const { db, orgId } = context;
+  const { timeZone } = await db
+    .selectFrom('organisations')
+    .select('timeZone')
+    .executeTakeFirstOrThrow();
+  const inboxes = await db.selectFrom('inboxes').select(['id', 'columns']).execute();
+  const items = await db
+    .selectFrom('submissions')
+    .select([
+      'id',
+      'formId',
+      'version',
+      'inboxId',
+      'reference',
+      'answers as values',
+      'status',
+      'submittedAt',
+    ])
+    .where(isAmong('id', ids))
+    .execute();
+  const departures = await departuresOf(context, ids);
+
+  const derived = [];
+  for (const { id, formId, inboxId, ...item } of items) {
+    const { definition } = await designOf(context, formId, item.version);
+    const columns =
+      inboxes.find((inbox) => inbox.id === inboxId)?.columns.map(({ key }) => key) ?? [];
+    derived.push({
+      id,
+      formId,
+      inboxId,
+      ...derive(
+        definition,
+        { ...item, departures: departures.filter((one) => one.id === id) },
+        { timeZone, columns },
+      ),
+    });
+  }
+  const json = JSON.stringify(derived);
+  await prepared(db, replaceTallies, [orgId, ids, json]);
+  await prepared(db, insertDerived, [orgId, json]);
+}
