@@ -10,6 +10,10 @@ const UNBUNDLED = [
   'quickjs-emscripten',
   'mysql2',
   'undici',
+  '@myriaddreamin/typst-ts-node-compiler',
+  '@resvg/resvg-wasm',
+  'docx',
+  'easy-template-x',
   'read-excel-file',
   'write-excel-file',
 ];

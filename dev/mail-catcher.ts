@@ -9,6 +9,7 @@ export interface CaughtMail {
   subject: string;
   text: string;
   html: string;
+  attachments: string[];
 }
 
 export interface MailCatcher {
@@ -34,12 +35,13 @@ export async function startMailCatcher(): Promise<MailCatcher> {
     closeTimeout: 100,
     onConnect: (_session, done) => done(isDown ? new Error('The mail server is down') : undefined),
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '', html }) => {
+      simpleParser(stream).then(({ subject = '', text = '', html, attachments }) => {
         const mail = {
           to: envelope.rcptTo.map(({ address }) => address),
           subject,
           text,
           html: html || '',
+          attachments: attachments.map(({ filename = '' }) => filename),
         };
         caught.push(mail);
         events.emit('mail', mail);

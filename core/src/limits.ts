@@ -40,6 +40,8 @@ export const limits = {
   patternLength: 1_000,
   invitations: 500,
   columns: 8,
+  exportedAnswersBytes: 100 * MEGABYTE,
+  exportedFilesBytes: 500 * MEGABYTE,
   analysedDays: 3_660,
   /** Counts of items stop one past this. */
   counted: 10_000,

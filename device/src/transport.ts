@@ -2,6 +2,7 @@ import type { Transport, TransportResponse } from '@intray/core/api/client';
 
 /** A request is given up when nothing has moved for this long, however large it is. */
 const SILENCE_MS = 10_000;
+const SLOW_SILENCE_MS = 180_000;
 
 /** Handing a body to the network is not yet sending it, so each byte buys time at 20 KB a second. */
 const BYTES_PER_MS = 20;
@@ -21,20 +22,26 @@ function responseOf(request: XMLHttpRequest): TransportResponse {
 
 /** XMLHttpRequest, because `fetch` tells nothing of an upload's progress. */
 export function httpTransport(origin = '', commonHeaders: Record<string, string> = {}): Transport {
-  return (path, { method, headers, body, onProgress, onStart }) =>
+  return (path, { method, headers, body, onProgress, onReceived, onStart, isSlow }) =>
     new Promise((resolve, reject) => {
       const request = new XMLHttpRequest();
       let timer: ReturnType<typeof setTimeout> | undefined;
       function keepWaiting(): void {
         clearTimeout(timer);
-        timer = setTimeout(() => request.abort(), SILENCE_MS + (body?.length ?? 0) / BYTES_PER_MS);
+        timer = setTimeout(
+          () => request.abort(),
+          (isSlow ? SLOW_SILENCE_MS : SILENCE_MS) + (body?.length ?? 0) / BYTES_PER_MS,
+        );
       }
 
       request.open(method, origin + path);
       request.responseType = 'arraybuffer';
       for (const [name, value] of Object.entries({ ...commonHeaders, ...headers }))
         request.setRequestHeader(name, value);
-      request.onprogress = keepWaiting;
+      request.onprogress = ({ loaded, total }) => {
+        keepWaiting();
+        if (total > 0) onReceived?.(loaded / total);
+      };
       if (onProgress) request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
       request.onloadend = () => {
         clearTimeout(timer);

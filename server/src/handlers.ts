@@ -1,5 +1,6 @@
 import type { Routes } from '@intray/core/api/routes';
 import { analysisHandlers } from './analysis/handlers';
+import { documentHandlers } from './documents/handlers';
 import { respondentHandlers } from './filling/handlers';
 import { formHandlers } from './forms/handlers';
 import { inboxHandlers } from './inboxes/handlers';
@@ -22,5 +23,6 @@ export const handlers: Handlers<Routes> = {
   ...respondentHandlers,
   ...inboxHandlers,
   ...analysisHandlers,
+  ...documentHandlers,
   ...submissionHandlers,
 };

@@ -7,7 +7,7 @@ import { expect } from 'vitest';
 import { invite, signIn } from '../../dev/errands';
 import { claimAnswers, claimForm } from '../../test/support/forms';
 import { newAddress, openOffice, type Office } from '../../test/support/office';
-import { databaseIntegration, mail } from '../../test/support/workflows';
+import { claimWith, databaseIntegration, mail, onSubmit } from '../../test/support/workflows';
 import { outcomeOf, test } from './support';
 
 const table = Object.entries(routes) as [RouteName, Route][];
@@ -15,7 +15,7 @@ const table = Object.entries(routes) as [RouteName, Route][];
 /** A valid request for each route that names something of an organisation's. */
 async function requestsInto(office: Office): Promise<{ [Name in RouteName]?: Input<Name> }> {
   const { api } = office.admin;
-  const file = structuredClone(claimForm);
+  const file = claimWith(onSubmit({ type: 'document', params: { format: 'xml' } }));
   file.definition.pages[0].fields.push({ key: 'photos', type: 'file', label: { en: 'Photos' } });
   const { form, inbox: claims } = await office.department('Claims', file);
   const view = { params: claims, body: { name: 'Mine', filter: {} } };
@@ -34,6 +34,7 @@ async function requestsInto(office: Office): Promise<{ [Name in RouteName]?: Inp
   const token = await api('POST /api-tokens', { body: spare });
   const database = databaseIntegration(office.databaseUrl);
   const integration = await api('POST /integrations', { body: database });
+  await office.drainJobs();
   const [device] = (await api('GET /me/devices')).items;
   return {
     'PATCH /users/{id}': { params: user, body: spare },
@@ -50,6 +51,10 @@ async function requestsInto(office: Office): Promise<{ [Name in RouteName]?: Inp
     'GET /integrations/{id}/tables': { params: integration },
     'DELETE /integrations/{id}': { params: integration },
     'POST /forms/{id}/replay': { params: form },
+    'GET /forms/{id}/word-template': { params: form },
+    'GET /submissions/{id}/documents/{key}': { params: { id: item.id, key: '1-0' } },
+    'GET /submissions/{id}/download': { params: item, query: { format: 'xml' } },
+    'POST /inboxes/{id}/export': { params: claims, body: { format: 'csv' } },
     'POST /forms/{id}/test-run': {
       params: form,
       body: { action: mail('a@example.org'), language: 'en', values: {} },
@@ -60,7 +65,7 @@ async function requestsInto(office: Office): Promise<{ [Name in RouteName]?: Inp
     'GET /inboxes/{id}/counts': { params: claims },
     'GET /inboxes/{id}/choices': { params: claims },
     'GET /inboxes/{id}/views': { params: claims },
-    'POST /inboxes/{id}/views': view,
+    'POST /inboxes/{id}/views': { ...view, body: { name: 'Another', filter: {} } },
     'DELETE /views/{id}': { params: await api('POST /inboxes/{id}/views', view) },
     'GET /analysis/{id}': { params: form, query: { from: '2027-01-01', to: '2027-01-31' } },
     'POST /submissions/{id}/dismiss': { params: item, body: {} },

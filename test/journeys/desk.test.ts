@@ -58,6 +58,8 @@ test('a chart leads to its items, which are saved as a view', async ({ page, vis
   await expectAccessible(page);
   await button(region(page, 'Type of claim'), 'Fire').click();
   await expect(link(page, /-CLM-/)).toHaveCount(2);
+  await page.goBack();
+  await button(region(page, 'Type of claim'), 'Fire').click();
   await button(page, 'Sort by Reference').click();
   await button(page, 'Save view').click();
   await textbox(page, 'Name').fill('Fires');

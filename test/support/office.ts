@@ -17,6 +17,7 @@ import type { TestServer } from './server';
 export interface Office {
   orgId: string;
   databaseUrl: string;
+  drainJobs(): Promise<void>;
   admin: Person;
   /** Invites someone with the role of that name, and signs them in. */
   hire(role: string | undefined, groupIds?: string[]): Promise<Person & { id: string }>;
@@ -51,6 +52,7 @@ export async function openOffice(server: TestServer, name = 'Example Insurance')
   return {
     orgId,
     databaseUrl: server.services.settings.DATABASE_URL,
+    drainJobs: () => server.drainJobs(),
     admin,
     async hire(role, groupIds) {
       const email = newAddress(role);

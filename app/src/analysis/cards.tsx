@@ -85,7 +85,7 @@ export function StatusCard({ analysis: { statuses, total }, drill }: Props): Rea
   );
 }
 
-export function StaysCard({ analysis: { stays } }: Props): ReactNode {
+export function StaysCard({ analysis: { stays }, drill }: Props): ReactNode {
   const { t, i18n } = useTranslation('analysis');
   const { tones } = useTheme().colours;
   const labelOf = useColumnLabel();
@@ -99,6 +99,7 @@ export function StaysCard({ analysis: { stays } }: Props): ReactNode {
   const unit = unitFor(Math.max(...stays.map(({ meanSeconds }) => meanSeconds)));
   const figures = stays.map((stay) => ({
     label: labelOf(stay),
+    onPress: drill && (() => drill({ status: stay.key })),
     value: inUnit(stay.meanSeconds, unit),
     colour: tones[toneOf(stay.colour)].ink,
     cells: [formatNumber(stay.count, i18n.language), spell(stay.meanSeconds)],
@@ -124,7 +125,10 @@ export function ChoiceCards({ analysis: { choices, total }, drill }: Props): Rea
         label: labelOf(option),
         value: option.count,
         cells: cellsOf(option.count),
-        onPress: drill && (() => drill({ answer: `${field.key}:${option.key}` })),
+        onPress:
+          drill && option.count > 0
+            ? () => drill({ answer: `${field.key}:${option.key}` })
+            : undefined,
       }))
       .sort((one, other) => other.value - one.value);
     return (
@@ -139,7 +143,7 @@ export function ChoiceCards({ analysis: { choices, total }, drill }: Props): Rea
   });
 }
 
-export function NumbersCard({ analysis: { numbers } }: Props): ReactNode {
+export function NumbersCard({ analysis: { numbers }, drill }: Props): ReactNode {
   const { t, i18n } = useTranslation('analysis');
   const labelOf = useColumnLabel();
   const figures = numbers.map((field) => {
@@ -152,16 +156,18 @@ export function NumbersCard({ analysis: { numbers } }: Props): ReactNode {
           })
         : '–';
     return {
-      label: labelOf(field),
+      label: `${labelOf(field)} (${formatNumber(field.count, i18n.language)})`,
       value: field.sum,
-      cells: [formatNumber(field.count, i18n.language), ...amounts.map(spell)],
+      cells: amounts.map(spell),
+      onPress: drill && (() => drill({})),
     };
   });
   return (
     figures.length > 0 && (
       <ChartCard
         title={t('numbers')}
-        heads={[t('field'), t('answers'), t('sum'), t('mean')]}
+        cellWidth={112}
+        heads={[t('field'), t('sum'), t('mean')]}
         figures={figures}
       />
     )

@@ -22,7 +22,8 @@ function FigureLine({
   colour,
   onPress,
   isHead,
-}: Omit<Figure, 'value'> & { isHead?: boolean }): ReactNode {
+  width,
+}: Omit<Figure, 'value'> & { isHead?: boolean; width: number }): ReactNode {
   const styles = useStyles();
   const look = isHead
     ? ({ variant: 'caption', ink: 'muted', role: 'columnheader' } as const)
@@ -42,7 +43,7 @@ function FigureLine({
         )}
       </Row>
       {cells.map((cell, index) => (
-        <Text key={index} {...look} style={[styles.cell, { width: cells.length > 2 ? '23%' : 76 }]}>
+        <Text key={index} {...look} style={[styles.cell, { minWidth: width }]}>
           {cell}
         </Text>
       ))}
@@ -58,6 +59,7 @@ interface Props {
   /** How many lines of the table show before it is opened. */
   firstLines?: number;
   isWide?: boolean;
+  cellWidth?: number;
   chart?: (width: number) => ReactNode;
 }
 
@@ -68,6 +70,7 @@ export function ChartCard({
   heads: [head, ...heads],
   figures,
   firstLines = 8,
+  cellWidth = 76,
   isWide,
   chart,
 }: Props): ReactNode {
@@ -99,9 +102,9 @@ export function ChartCard({
       )}
       {lines.length > 0 && (
         <View role="table" aria-label={title}>
-          <FigureLine isHead label={head} cells={heads} />
+          <FigureLine isHead label={head} cells={heads} width={cellWidth} />
           {lines.map((figure, index) => (
-            <FigureLine key={index} {...figure} />
+            <FigureLine key={index} {...figure} width={cellWidth} />
           ))}
         </View>
       )}

@@ -4,7 +4,6 @@ import type { Named } from '@intray/core/api/shapes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGoTo } from '../shell/links';
-import { to } from '../shell/routes';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 
@@ -21,7 +20,10 @@ export function useDrill(
 
   function open({ id }: Named, filter: InboxFilter | undefined): void {
     setAsked(undefined);
-    goTo(to.inbox({ ...base, ...filter, inboxId: id }));
+    goTo({
+      screen: 'InboxesTab',
+      params: { screen: 'Inbox', params: { ...base, ...filter, inboxId: id } },
+    });
   }
 
   return {

@@ -37,6 +37,7 @@ const en = {
     formRestored: 'Restored form',
     integrationSaved: 'Saved integration',
     integrationDeleted: 'Deleted integration',
+    exported: 'Exported',
   },
 };
 
@@ -79,6 +80,7 @@ const de: typeof en = {
     formRestored: 'Formular wiederhergestellt',
     integrationSaved: 'Anbindung gespeichert',
     integrationDeleted: 'Anbindung gelöscht',
+    exported: 'Exportiert',
   },
 };
 

@@ -40,6 +40,7 @@ export function useInboxChoices(id: string): InboxChoices {
   return (
     useRead('GET /inboxes/{id}/choices', { params: { id } }).data ?? {
       forms: [],
+      layouts: [],
       statuses: [],
       buttons: [],
       users: [],
@@ -61,7 +62,10 @@ export function useSteadyRows(
   const anew = { fresh, list, isHeld, rows: fresh ?? [], waiting: 0 };
   const [state, setState] = useState(anew);
   if (state.fresh !== fresh || state.list !== list || state.isHeld !== isHeld) {
-    setState({ ...anew, ...(isHeld && list === state.list && heldSteady(state.rows, anew.rows)) });
+    setState({
+      ...anew,
+      ...(isHeld && list === state.list && heldSteady(state.rows, anew.rows, query.hasNextPage)),
+    });
   }
   return { ...state, refresh: () => setState(anew) };
 }

@@ -14,6 +14,8 @@ export function FilterDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { forms, statuses, users } = useInboxChoices(inboxId);
   const labelOf = useColumnLabel();
   const [filter, setFilter] = useState(applied);
+  const [readable, setReadable] = useState({ from: true, to: true });
+  const isBackwards = Boolean(filter.from && filter.to && filter.from > filter.to);
   const sorts = useItemColumns(inbox?.columns ?? []).flatMap(({ sort, title }) =>
     sort
       ? [
@@ -38,12 +40,18 @@ export function FilterDialog({ onClose }: { onClose: () => void }): ReactNode {
   }
 
   function apply(): void {
+    if (isBackwards || !readable.from || !readable.to) return;
     replaceFilter(filter);
     onClose();
   }
 
   return (
-    <Dialog title={t('filter')} action={{ label: t('apply'), onPress: apply }} onClose={onClose}>
+    <Dialog
+      error={isBackwards ? t('backwards') : undefined}
+      title={t('filter')}
+      action={{ label: t('apply'), onPress: apply }}
+      onClose={onClose}
+    >
       {choice(
         'status',
         statuses.map((status) => ({ value: status.key, label: labelOf(status) })),
@@ -54,6 +62,7 @@ export function FilterDialog({ onClose }: { onClose: () => void }): ReactNode {
         {(['from', 'to'] as const).map((name) => (
           <Stack key={name} fill>
             <DateField
+              onReadable={(is) => setReadable({ ...readable, [name]: is })}
               label={t(`filters.${name}`)}
               value={filter[name]}
               onChange={(day) => setFilter({ ...filter, [name]: day })}

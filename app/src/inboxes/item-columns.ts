@@ -36,6 +36,6 @@ export function useItemColumns(
       ),
     },
     { title: '', width: 24 },
-    { title: t('columns.received'), sort: 'received', width: 84, isQuiet: true },
+    { title: t('columns.received'), sort: 'received', width: 92, isQuiet: true },
   ];
 }

@@ -1,4 +1,5 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Download from 'lucide-react-native/icons/download';
 import InboxIcon from 'lucide-react-native/icons/inbox';
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -7,11 +8,14 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ExportDialog } from '../exporting/export-dialog';
+import { useIsOnline } from '../server/connection';
 import { Loaded } from '../server/loaded';
 import { loadMore } from '../server/routes';
 import { Screen } from '../shell/screen';
 import { useSearch } from '../shell/search';
 import { useShortcuts } from '../shell/shortcuts';
+import { useMay } from '../sign-in/queries';
 import { SubmissionPane } from '../submissions/submission-views';
 import { Banner } from '../ui/banner';
 import { Button, IconButton } from '../ui/button';
@@ -41,10 +45,12 @@ function NoItems(): ReactNode {
 }
 
 export function ItemList({ onBack }: { onBack: () => void }): ReactNode {
-  const { t } = useTranslation(['inboxes', 'shell', 'ui']);
+  const { t } = useTranslation(['inboxes', 'shell', 'exporting']);
   const { isCompact } = useTheme();
   const { inboxId, inbox, openId, filter, narrow, show } = useDesk();
-  const [dialog, setDialog] = useState<'filter' | 'shortcuts'>();
+  const [dialog, setDialog] = useState<'filter' | 'shortcuts' | 'export'>();
+  const mayExport = useMay('export');
+  const isOnline = useIsOnline();
   const [isScrolled, setIsScrolled] = useState(false);
   const [isSelecting, setIsSelecting] = useState(false);
   const query = useItems(inboxId, filter);
@@ -60,9 +66,11 @@ export function ItemList({ onBack }: { onBack: () => void }): ReactNode {
   // On a phone the boxes are asked for. Elsewhere they are always there, and the first tick starts it.
   if (!isCompact && isSelecting !== selection.items.length > 0) setIsSelecting(!isSelecting);
 
+  const [lastOpenId, setLastOpenId] = useState(openId);
+  if (openId && openId !== lastOpenId) setLastOpenId(openId);
   useShortcuts({
     '?': () => setDialog('shortcuts'),
-    j: !openId && (() => show(rows[0]?.id)),
+    j: !openId && (() => show(rows[rows.findIndex(({ id }) => id === lastOpenId) + 1]?.id)),
     x: () => openId && selection.toggle(openId),
   });
 
@@ -81,6 +89,16 @@ export function ItemList({ onBack }: { onBack: () => void }): ReactNode {
         variant={isCompact ? 'quiet' : 'secondary'}
         onPress={() => setDialog('filter')}
       />
+      {mayExport && (
+        <Button
+          label={t('exporting:export')}
+          icon={Download}
+          isIconOnly={isCompact}
+          variant={isCompact ? 'quiet' : 'secondary'}
+          disabled={!isOnline || rows.length === 0}
+          onPress={() => setDialog('export')}
+        />
+      )}
       {isCompact ? (
         <IconButton label={t('select')} icon={ListChecks} onPress={() => setIsSelecting(true)} />
       ) : (
@@ -140,6 +158,12 @@ export function ItemList({ onBack }: { onBack: () => void }): ReactNode {
           selection={selection}
           hasMore={query.hasNextPage || selection.items.length < rows.length}
           onEnd={endSelecting}
+        />
+      )}
+      {dialog === 'export' && (
+        <ExportDialog
+          ids={selection.isEverything ? [] : selection.items.map(({ id }) => id)}
+          onClose={closeDialog}
         />
       )}
       {dialog === 'filter' && <FilterDialog onClose={closeDialog} />}

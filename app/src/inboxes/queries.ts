@@ -1,10 +1,10 @@
-import { newestOfEach } from '@intray/core/analysis/summarise';
 import type { Api } from '@intray/core/api/client';
 import type { Reply } from '@intray/core/api/routes';
 import type { InboxFilter } from '@intray/core/api/routes/desk';
 import type { Inbox } from '@intray/core/api/routes/inboxes';
 import type { Deed, Submission, SubmissionSummary } from '@intray/core/api/routes/submissions';
 import type { Design } from '@intray/core/forms/form-file';
+import { newestOfEach } from '@intray/core/newest-of-each';
 import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
@@ -82,8 +82,11 @@ export function useItems(id: string, filter: InboxFilter): ItemsQuery {
     }),
     subscribed: useIsFocused(),
     placeholderData: (previous, query) => (query?.queryKey[1] === id ? previous : undefined),
-    // Every loaded page is read again, so a long list is read less often.
-    refetchInterval: ({ state }) => POLL_MS * Math.ceil((state.data?.pages.length ?? 1) / 4),
+    // Every loaded page is read again, so a long list is read less often, as is a search.
+    refetchInterval: ({ state }) =>
+      POLL_MS *
+      ((filter.q ?? filter.answer) ? 4 : 1) *
+      Math.ceil((state.data?.pages.length ?? 1) / 4),
   });
 }
 

@@ -83,6 +83,8 @@ const en = {
     progress: '{{done, number}} of {{total, number}} done, {{refused, number}} refused',
     allDone_one: 'Done',
     allDone_other: 'Done for all {{count, number}} items',
+    applies_one: 'This applies to 1 item.',
+    applies_other: 'This applies to {{count, number}} items.',
   },
   shortcuts: {
     title: 'Keyboard shortcuts',
@@ -97,6 +99,7 @@ const en = {
     close: 'Close the item',
     use: 'Use these shortcuts',
   },
+  backwards: 'The first day must not come after the last.',
 };
 
 const de: typeof en = {
@@ -186,6 +189,8 @@ const de: typeof en = {
     progress: '{{done, number}} von {{total, number}} erledigt, {{refused, number}} abgelehnt',
     allDone_one: 'Erledigt',
     allDone_other: 'Für alle {{count, number}} Vorgänge erledigt',
+    applies_one: 'Das betrifft 1 Vorgang.',
+    applies_other: 'Das betrifft {{count, number}} Vorgänge.',
   },
   shortcuts: {
     title: 'Tastenkürzel',
@@ -200,6 +205,7 @@ const de: typeof en = {
     close: 'Vorgang schließen',
     use: 'Tastenkürzel verwenden',
   },
+  backwards: 'Der erste Tag darf nicht nach dem letzten liegen.',
 };
 
 export const inboxTexts = { en, de };

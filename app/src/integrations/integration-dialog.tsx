@@ -21,6 +21,7 @@ import { flex, Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { useFailureWords } from '../workflow/call-words';
 import { KINDS, type Values } from './kinds';
+import { SampleButton } from './sample-button';
 import { SettingField } from './setting-field';
 
 interface Props {
@@ -139,6 +140,9 @@ export function IntegrationDialog({
           {file?.name}
         </Text>
       </Row>
+      {isFile && kind !== 'plugin' && (file ?? id) && (
+        <SampleButton bodyOf={async () => ({ ...(await bodyFor(kind)), id })} />
+      )}
     </EditDialog>
   );
 }

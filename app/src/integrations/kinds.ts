@@ -2,6 +2,8 @@
 
 import type { Integration, IntegrationKind } from '@intray/core/api/routes/integrations';
 import Database from 'lucide-react-native/icons/database';
+import FileCode from 'lucide-react-native/icons/file-code';
+import FileText from 'lucide-react-native/icons/file-text';
 import Globe from 'lucide-react-native/icons/globe';
 import Mail from 'lucide-react-native/icons/mail';
 import Puzzle from 'lucide-react-native/icons/puzzle';
@@ -75,4 +77,6 @@ export const KINDS: Record<IntegrationKind, Kind> = {
     ],
   },
   plugin: { icon: Puzzle, isFile: true },
+  xsl: { icon: FileCode, isFile: true },
+  wordTemplate: { icon: FileText, isFile: true },
 };

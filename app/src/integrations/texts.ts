@@ -18,12 +18,17 @@ const en = {
     webService: 'Web service',
     database: 'Database',
     plugin: 'Plug-in',
+    xsl: 'XSL stylesheet',
+    wordTemplate: 'Word template',
   },
   hints: {
     smtp: 'All workflow mail then goes through this server. Sign-in codes and invitations do not.',
     webService: 'Each action adds its own path to the address. The test sends a HEAD request.',
     database: 'The user needs SELECT and INSERT on the tables that workflows write to.',
     plugin: 'One JavaScript module of up to 3 MB. It runs in a sandbox.',
+    xsl: 'XSLT 1.0 with EXSLT, in one file of up to 3 MB.',
+    wordTemplate:
+      'A .docx file of up to 3 MB. The action “Make a document” offers a starter for each form.',
   },
   settings: {
     host: 'Host',
@@ -54,6 +59,7 @@ const en = {
     mysql: 'MySQL or MariaDB',
   },
   answers: 'The server is there, but has no page at this very address ({{status}}).',
+  trySample: 'Try it on a sample of a form',
 };
 
 const de: typeof en = {
@@ -77,6 +83,8 @@ const de: typeof en = {
     webService: 'Webdienst',
     database: 'Datenbank',
     plugin: 'Plug-in',
+    xsl: 'XSL-Stylesheet',
+    wordTemplate: 'Word-Vorlage',
   },
   hints: {
     smtp: 'Alle E-Mails aus Abläufen gehen dann über diesen Server, Anmeldecodes und Einladungen nicht.',
@@ -84,6 +92,9 @@ const de: typeof en = {
       'Jede Aktion hängt ihren Pfad an die Adresse an. Der Test sendet eine HEAD-Anfrage.',
     database: 'Das Konto braucht SELECT und INSERT auf den Tabellen, in die Abläufe schreiben.',
     plugin: 'Ein JavaScript-Modul bis 3 MB. Es läuft abgeschottet.',
+    xsl: 'XSLT 1.0 mit EXSLT, in einer Datei bis 3 MB.',
+    wordTemplate:
+      'Eine .docx-Datei bis 3 MB. Die Aktion „Dokument erstellen“ bietet zu jedem Formular eine Startvorlage.',
   },
   settings: {
     host: 'Host',
@@ -114,6 +125,7 @@ const de: typeof en = {
     mysql: 'MySQL oder MariaDB',
   },
   answers: 'Der Server antwortet, hat unter genau dieser Adresse aber keine Seite ({{status}}).',
+  trySample: 'Mit einem Beispiel zu einem Formular testen',
 };
 
 export const integrationsTexts = { en, de };

@@ -5,6 +5,7 @@ import {
   type Problem,
   type UseKind,
 } from '@intray/core/api/problems';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../platform/services';
 
@@ -19,9 +20,12 @@ export function problemsOf(error: unknown): Problem[] {
 /** An error in words, or nothing if there is none. */
 export function useErrorText(error: unknown): string | undefined {
   const { t } = useTranslation('server');
-  if (!error) return undefined;
-  if (hasCode(error, 'faulty_file'))
-    return `${t('errors.faulty_file')}\n${(error as ApiError).message}`;
+  return error ? wordError(error, t) : undefined;
+}
+
+function wordError(error: unknown, t: TFunction<'server'>): string {
+  if (hasCode(error, 'faulty_file') || hasCode(error, 'unknown_placeholders'))
+    return `${t(`errors.${codeOf(error)}`)}\n${(error as ApiError).message}`;
   const uses = codeOf(error) === 'in_use' ? problemsOf(error) : [];
   const places = [...new Set(uses.map(({ code }) => code as UseKind))].map(
     (kind) =>
@@ -34,5 +38,5 @@ export function useErrorText(error: unknown): string | undefined {
 export function useErrorToast(): (error: Error) => void {
   const { t } = useTranslation('server');
   const services = useServices();
-  return (error) => services.toast(t(`errors.${codeOf(error)}`), 'error');
+  return (error) => services.toast(wordError(error, t), 'error');
 }

@@ -48,6 +48,9 @@ const en = {
     nothing_failed: 'No action of this item has failed.',
     cannot_read: 'That person may not open this item.',
     too_many_items: 'More than 10,000 items match. Narrow the filter, for example by date.',
+    export_too_large:
+      'This export is too large: it can hold 100 MB of answers, less in Excel, and 500 MB of files. Narrow the filter.',
+    unknown_placeholders: 'No form has these placeholders:',
   } satisfies Record<ErrorCode, string>,
   uses: {
     user: 'People',
@@ -114,6 +117,9 @@ const de: typeof en = {
     nothing_failed: 'Bei diesem Vorgang ist keine Aktion fehlgeschlagen.',
     cannot_read: 'Diese Person darf den Vorgang nicht öffnen.',
     too_many_items: 'Mehr als 10.000 Vorgänge passen. Grenzen Sie den Filter ein, etwa nach Datum.',
+    export_too_large:
+      'Dieser Export ist zu groß: Er fasst 100 MB Angaben, in Excel weniger, und 500 MB Dateien. Grenzen Sie den Filter ein.',
+    unknown_placeholders: 'Diese Platzhalter gibt es in keinem Formular:',
   },
   uses: {
     user: 'Personen',

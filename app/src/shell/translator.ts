@@ -9,6 +9,7 @@ import { auditTexts } from '../audit/texts';
 import { conditionTexts } from '../conditions/texts';
 import { designerTexts } from '../designer/texts';
 import { draftingTexts } from '../drafting/texts';
+import { exportingTexts } from '../exporting/texts';
 import { formTexts } from '../forms/texts';
 import { inboxTexts } from '../inboxes/texts';
 import { integrationsTexts } from '../integrations/texts';
@@ -44,6 +45,7 @@ export const texts = {
   workflow: workflowTexts,
   integrations: integrationsTexts,
   analysis: analysisTexts,
+  exporting: exportingTexts,
   settings: settingsTexts,
 };
 

@@ -2,6 +2,7 @@ import { ApiError } from '@intray/core/api/problems';
 import type { Submission } from '@intray/core/api/routes/submissions';
 import type { Design } from '@intray/core/forms/form-file';
 import Clock from 'lucide-react-native/icons/clock';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
@@ -38,7 +39,7 @@ interface Props {
 
 /** What a clerk must know before deciding an item. */
 export function Notices({
-  submission: { assignee, actionFailed, isPending, isRetrying, overdue },
+  submission: { assignee, actionFailed, isPending, isRetrying, overdue, history },
   design,
   error,
   onDeed,
@@ -46,6 +47,7 @@ export function Notices({
   const { t } = useTranslation('submissions');
   const member = useMember();
   const { isSplit } = useTheme();
+  const note = history.filter((entry) => entry.event === 'noted').at(-1);
   return (
     <>
       {error && <Refusal error={error} design={design} />}
@@ -65,6 +67,14 @@ export function Notices({
             </Row>
           )}
         </Banner>
+      )}
+      {note && (
+        <Banner
+          isFlush
+          tone="grey"
+          icon={MessageSquare}
+          message={`${note.actor?.name}: ${note.text.replace(/(?<=^[^]{140})[^]+/u, '…')}`}
+        />
       )}
       {isRetrying && <Banner isFlush tone="amber" icon={RotateCw} message={t('retrying')} />}
       {overdue && isSplit && <Banner isFlush tone="red" icon={Clock} message={t('overdue')} />}

@@ -8,6 +8,7 @@ import { useDesign, useMarkRead } from '../inboxes/queries';
 import { Scroll, Stack } from '../ui/layout';
 import { Text } from '../ui/text';
 import { AttachedFile } from './attachment';
+import { Documents } from './documents';
 import { History } from './history';
 import { useReader } from './reader';
 
@@ -74,6 +75,9 @@ export function SubmissionBody({ submission, before, after }: Props): ReactNode 
           />
         </Part>
       ))}
+      <Part title={t('documents')}>
+        <Documents submission={submission} />
+      </Part>
       <Part title={t('history')}>
         <History entries={submission.history} design={design} />
       </Part>

@@ -46,6 +46,7 @@ const en = {
     webService: 'Web service called',
     dbWrite: 'Written to the database',
     plugin: 'Plug-in run',
+    document: 'Document made',
   },
   note: 'Add a note for colleagues',
   addNote: 'Add note',
@@ -55,6 +56,7 @@ const en = {
   comment: 'Comment',
   commentHint: 'It goes with the button you press. Its mails and letters may quote it.',
   retrying: 'An action has not worked yet, and is being tried again.',
+  documents: 'Documents',
 };
 
 const de: typeof en = {
@@ -106,6 +108,7 @@ const de: typeof en = {
     webService: 'Webdienst aufgerufen',
     dbWrite: 'In die Datenbank geschrieben',
     plugin: 'Plug-in ausgeführt',
+    document: 'Dokument erstellt',
   },
   note: 'Notiz für das Team hinzufügen',
   addNote: 'Notiz speichern',
@@ -116,6 +119,7 @@ const de: typeof en = {
   commentHint:
     'Er gehört zur gewählten Schaltfläche. Deren E-Mails und Schreiben können ihn zitieren.',
   retrying: 'Eine Aktion hat noch nicht geklappt und wird wiederholt.',
+  documents: 'Dokumente',
 };
 
 export const submissionTexts = { en, de };

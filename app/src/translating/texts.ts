@@ -29,6 +29,7 @@ const en = {
     builtIn: 'Built-in text',
     subject: 'E-mail subject',
     body: 'Message',
+    letter: 'Letter',
   },
   takeOriginals: 'Also take the texts in {{language}} that differ from the form’s ({{count}})',
 };
@@ -64,6 +65,7 @@ const de: typeof en = {
     builtIn: 'Eingebauter Text',
     subject: 'E-Mail-Betreff',
     body: 'Nachricht',
+    letter: 'Schreiben',
   },
   takeOriginals:
     'Auch die Texte auf {{language}} übernehmen, die vom Formular abweichen ({{count}})',

@@ -4,6 +4,8 @@ import { TextField, type TextFieldProps } from './text-field';
 export interface ParsedFieldProps<Value> extends Omit<TextFieldProps, 'value' | 'onChange'> {
   value: Value;
   onChange: (value: Value) => void;
+  /** Says whether what is in the box can be read. */
+  onReadable?: (isReadable: boolean) => void;
 }
 
 interface Props<Value> extends ParsedFieldProps<Value> {
@@ -15,6 +17,7 @@ interface Props<Value> extends ParsedFieldProps<Value> {
 export function ParsedField<Value>({
   value,
   onChange,
+  onReadable,
   spell,
   parse,
   ...field
@@ -28,6 +31,7 @@ export function ParsedField<Value>({
     // On the way to a refused 6000 lies 600, which must not be what stays.
     const reading = { text, value, ...atFocus, ...parse(text) };
     setTyping(reading);
+    onReadable?.(!('error' in reading));
     if (reading.value !== value) onChange(reading.value);
   }
 

@@ -9,7 +9,7 @@ import { useChoices } from './choices';
 
 /** Says what an action does, as in "Set status to Review". */
 export function useActionWords(): (action: Action) => string {
-  const { t } = useTranslation('workflow');
+  const { t } = useTranslation(['workflow', 'exporting']);
   const editor = useEditor();
   const names = useNames();
   const choices = useChoices();
@@ -36,6 +36,10 @@ export function useActionWords(): (action: Action) => string {
         return names.text(findState(editor.state().draft.workflow, params.state)?.label) || '…';
       case 'email':
         return recipients(params);
+      case 'document':
+        return [names.text(params.title), t(`exporting:formats.${params.format}`)]
+          .filter(Boolean)
+          .join(', ');
       case 'inbox':
         return nameOf('inboxes', params.inboxId);
       case 'assign':

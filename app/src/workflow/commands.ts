@@ -76,7 +76,11 @@ export function useWorkflowCommands(): WorkflowCommands {
     removeTrigger: ({ id }) =>
       set({ triggers: now().triggers.filter((other) => other.id !== id) }, { select: null }),
     addAction(trigger, type) {
-      const action = { type, params: actionTypes[type].blank } as Action;
+      const action = {
+        type,
+        params: actionTypes[type].blank,
+        stopOnError: type === 'document' || undefined,
+      } as Action;
       changeTrigger(
         trigger,
         { actions: [...trigger.actions, action] },

@@ -1,6 +1,7 @@
 import type { Action, Trigger } from '@intray/core/workflow/schema';
 import Clock from 'lucide-react-native/icons/clock';
 import Database from 'lucide-react-native/icons/database';
+import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import GitBranch from 'lucide-react-native/icons/git-branch';
 import Globe from 'lucide-react-native/icons/globe';
@@ -22,6 +23,7 @@ export const TRIGGER_ICONS: Record<Trigger['kind'], Glyph> = {
 export const ACTION_ICONS: Record<Action['type'], Glyph> = {
   setStatus: Flag,
   email: Mail,
+  document: FileText,
   inbox: Inbox,
   assign: UserCheck,
   webService: Globe,

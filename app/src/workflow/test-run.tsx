@@ -21,6 +21,7 @@ import { useReveal } from '../ui/revealing-scroll';
 import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';
 import { useFailureWords } from './call-words';
+import { DocumentPreview } from './document-preview';
 
 export type Sample = Pick<NewSubmission, 'language' | 'values'>;
 
@@ -57,7 +58,11 @@ export function TestRun({ action, sample, onSample }: Props): ReactNode {
   const run = useMutation({
     async mutationFn(body: Input<'POST /forms/{id}/test-run'>['body']) {
       await editor.saveOrThrow();
-      return api('POST /forms/{id}/test-run', { params: { id: editor.state().form.id }, body });
+      return api('POST /forms/{id}/test-run', {
+        params: { id: editor.state().form.id },
+        body,
+        isSlow: true,
+      });
     },
     onError: useErrorToast(),
   });
@@ -96,6 +101,7 @@ export function TestRun({ action, sample, onSample }: Props): ReactNode {
               {preview.heading}
             </Text>
             <Hint>{preview.lines.join('\n')}</Hint>
+            {preview.file && <DocumentPreview name={preview.heading} file={preview.file} />}
             <Text selectable>{preview.body}</Text>
           </Card>
         )}
@@ -103,7 +109,7 @@ export function TestRun({ action, sample, onSample }: Props): ReactNode {
       {sample && (
         <Row wrap justify="space-between">
           <Button variant="link" label={t('otherSample')} onPress={() => setIsFilling(true)} />
-          {preview && (
+          {preview && !preview.file && (
             <Button
               label={t('send')}
               icon={Send}

@@ -99,6 +99,7 @@ const en = {
     webService: 'Call web service',
     dbWrite: 'Write to database',
     plugin: 'Run plug-in',
+    document: 'Make a document',
   },
   does: {
     setStatus: 'Set status to {{name}}',
@@ -111,6 +112,7 @@ const en = {
     addressIn: 'the address in “{{field}}”',
     assignee: 'the assignee',
     nobody: 'nobody',
+    document: 'Make a document: {{name}}',
   },
   email: {
     to: 'To',
@@ -143,6 +145,7 @@ const en = {
     keepName: 'Call it',
     keepFrom: 'Where it is in the reply',
     keepFromHint: 'A JSON property or XML element, such as case.number',
+    document: 'The last document that this rule made',
   },
   placeholders: {
     reference: 'Reference',
@@ -171,6 +174,8 @@ const en = {
     plugin: 'The plug-in failed.',
     gone: 'Its integration does not exist.',
     bad_address: 'This is not an e-mail address:',
+    bad_layout: 'The document could not be made.',
+    no_document: 'The document to send has not been made.',
   },
   test: {
     title: 'Test with a sample',
@@ -199,6 +204,20 @@ const en = {
   rowWasThere: 'Nothing was written, since the table has a row with this key',
   unknownPlaceholder: '{{name}} stands for nothing in this form',
   brokenPlaceholder: 'A placeholder is not closed, or uses an unknown function',
+  document: {
+    title: 'Title',
+    titleHint: 'It names the file too. Without one, the form’s title is used.',
+    letter: 'Letter',
+    letterHint: 'Without a letter, the document lists all answers.',
+    layout: 'Layout',
+    layoutHint: 'An Administrator uploads your own in Settings › Integrations.',
+    usualLayout: 'Standard',
+    starter: 'Download a starter template',
+    attach: 'Attach documents',
+    none: 'None',
+    rule: 'Those that this rule made',
+    all: 'All of the item’s',
+  },
 };
 
 const de: typeof en = {
@@ -303,6 +322,7 @@ const de: typeof en = {
     webService: 'Webdienst aufrufen',
     dbWrite: 'In Datenbank schreiben',
     plugin: 'Plug-in ausführen',
+    document: 'Dokument erstellen',
   },
   does: {
     setStatus: 'Status auf „{{name}}“ setzen',
@@ -315,6 +335,7 @@ const de: typeof en = {
     addressIn: 'die Adresse in „{{field}}“',
     assignee: 'die zuständige Person',
     nobody: 'niemanden',
+    document: 'Dokument erstellen: {{name}}',
   },
   email: {
     to: 'An',
@@ -347,6 +368,7 @@ const de: typeof en = {
     keepName: 'Bezeichnung',
     keepFrom: 'Stelle in der Antwort',
     keepFromHint: 'Eine JSON-Eigenschaft oder ein XML-Element, etwa case.number',
+    document: 'Das zuletzt von dieser Regel erstellte Dokument',
   },
   placeholders: {
     reference: 'Vorgangsnummer',
@@ -376,6 +398,8 @@ const de: typeof en = {
     plugin: 'Das Plug-in ist fehlgeschlagen.',
     gone: 'Die Anbindung gibt es nicht.',
     bad_address: 'Das ist keine E-Mail-Adresse:',
+    bad_layout: 'Das Dokument ließ sich nicht erstellen.',
+    no_document: 'Das zu sendende Dokument wurde nicht erstellt.',
   },
   test: {
     title: 'Mit einem Beispiel testen',
@@ -404,6 +428,20 @@ const de: typeof en = {
   rowWasThere: 'Nichts geschrieben, weil die Tabelle schon eine Zeile mit diesem Schlüssel hat',
   unknownPlaceholder: '{{name}} steht in diesem Formular für nichts',
   brokenPlaceholder: 'Ein Platzhalter ist nicht geschlossen oder nutzt eine unbekannte Funktion',
+  document: {
+    title: 'Titel',
+    titleHint: 'Er benennt auch die Datei. Ohne Angabe gilt der Titel des Formulars.',
+    letter: 'Schreiben',
+    letterHint: 'Ohne Schreiben führt das Dokument alle Angaben auf.',
+    layout: 'Layout',
+    layoutHint: 'Eigene Vorlagen lädt die Administration unter Einstellungen › Anbindungen hoch.',
+    usualLayout: 'Standard',
+    starter: 'Startvorlage herunterladen',
+    attach: 'Dokumente anhängen',
+    none: 'Keine',
+    rule: 'Die von dieser Regel erstellten',
+    all: 'Alle des Vorgangs',
+  },
 };
 
 export const workflowTexts = { en, de };

@@ -1,7 +1,7 @@
 /** What the audit log records, by the kind that it can be filtered by. */
 export const auditActions = {
   signIns: ['signedIn'],
-  items: ['itemOpened'],
+  items: ['itemOpened', 'exported'],
   forms: ['formPublished', 'formSettingsChanged', 'formDeleted', 'formArchived', 'formRestored'],
   settings: [
     'organisationChanged',

@@ -15,6 +15,7 @@ export const abilities = {
   design: ['design_forms'],
   publish: ['publish'],
   analyse: ['analyse'],
+  export: ['export'],
   readDrafts: ['design_forms', 'publish'],
   processItems: ['process', 'manage_users'],
   readVersions: ['design_forms', 'publish', 'process', 'manage_users'],

@@ -3,17 +3,12 @@ import { allQuestions } from '../forms/fields';
 import type { Design } from '../forms/form-file';
 import type { Option } from '../forms/schema';
 import type { Tally } from '../inboxes/derive';
+import { newestOfEach } from '../newest-of-each';
 
 /** The tallies of many items, added up. */
 export interface Total extends Required<Omit<Tally, 'amount'>> {
   count: number;
   sum: number;
-}
-
-/** Each thing once, in the order and wording of the newest version that has it. */
-export function newestOfEach<Thing>(things: Thing[], keyOf: (thing: Thing) => string): Thing[] {
-  const seen = new Set<string>();
-  return things.filter((thing) => !seen.has(keyOf(thing)) && seen.add(keyOf(thing)));
 }
 
 /** `designs` are the form's versions, newest first. */

@@ -8,6 +8,10 @@ export const API_ROOT = '/api/v1';
 export interface Watch {
   /** The share of the upload that is done, from 0 to 1. */
   onProgress?: (share: number) => void;
+  /** The same for the reply. */
+  onReceived?: (share: number) => void;
+  /** The server may take minutes before it answers. */
+  isSlow?: boolean;
   /** Is handed the function that cancels the request. */
   onStart?: (cancel: () => void) => void;
 }
@@ -80,7 +84,7 @@ export function createApi(transport: Transport, token?: string): Api {
     input: AnyInput,
   ): Promise<{ ok: boolean; content: unknown }> {
     const [method, template] = name.split(' ') as [string, string];
-    const { onProgress, onStart } = input;
+    const { onProgress, onReceived, onStart, isSlow } = input;
     const isBytes = ArrayBuffer.isView(input.body);
     const body = isBytes ? (input.body as Uint8Array<ArrayBuffer>) : JSON.stringify(input.body);
     const headers: Record<string, string> = {};
@@ -91,6 +95,8 @@ export function createApi(transport: Transport, token?: string): Api {
       method,
       headers,
       body,
+      onReceived,
+      isSlow,
       onProgress,
       onStart,
     });

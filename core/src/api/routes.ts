@@ -2,6 +2,7 @@
 import type { z } from 'zod';
 import { analysisRoutes } from './routes/analysis';
 import { deskRoutes } from './routes/desk';
+import { documentRoutes } from './routes/documents';
 import { formRoutes } from './routes/forms';
 import { inboxRoutes } from './routes/inboxes';
 import { integrationRoutes } from './routes/integrations';
@@ -22,6 +23,7 @@ export const routes = {
   ...respondentRoutes,
   ...inboxRoutes,
   ...deskRoutes,
+  ...documentRoutes,
   ...analysisRoutes,
   ...submissionRoutes,
 };

@@ -1,9 +1,10 @@
 import type { Answer, Attachment } from '../answers/answers';
-import { toDay } from '../calendar/days';
 import { answersTo, type Scope } from '../conditions/scope';
 import { allQuestions } from '../forms/fields';
 import type { Question } from '../forms/schema';
 import { fold } from '../languages/fold';
+import { parseDate } from '../notation/dates';
+import { notationOf } from '../notation/notation';
 
 /** The distinct folded words of a text. A reference or an address stays one word. */
 export function wordsOf(text: string): string[] {
@@ -30,8 +31,10 @@ function searchable(field: Question, answer: Answer | undefined): string[] {
 
 /** Dates and amounts are stored as 2026-10-13 and 1500.5, but typed as they are shown. */
 function asStored(typed: string): string {
-  const [, day, month, year] = /^(\d\d?)[./](\d\d?)[./](\d{4})$/.exec(typed) ?? [];
-  if (year) return toDay(Number(year), Number(month), Number(day));
+  const day =
+    /^\d+[./]\d+[./]\d{4}$/.test(typed) &&
+    (parseDate(typed, notationOf('de')).value ?? parseDate(typed, notationOf('en')).value);
+  if (day) return day;
   const [, whole, cents = ''] =
     /^\p{Sc}?([1-9]\d{0,2}(?:[.,]\d{3})+|\d+)(?:[.,](\d\d?))?\p{Sc}?$/u.exec(typed) ?? [];
   return whole ? whole.replace(/\D/g, '') + `.${cents}`.replace(/\.?0*$/, '') : typed;

@@ -1,5 +1,6 @@
 import type { DesignChoices } from '../api/routes/forms';
 import { clausesOf } from '../conditions/clauses';
+import { isKnownInWord } from '../documents/word-template';
 import type { Design } from '../forms/form-file';
 import { isWritten } from '../languages/text';
 import {
@@ -64,6 +65,8 @@ function checkAction(
   const faults = new Set(
     templatesOf(action).flatMap((template) => templateFaults(template, design, functions)),
   );
+  for (const name of integration?.placeholders ?? [])
+    if (!isKnownInWord(name, design)) faults.add(`{{ ${name} }}`);
   return [
     ...problemsAt('action', key, [
       type === 'setStatus' && checkState(design.workflow, params.state),
@@ -77,7 +80,8 @@ function checkAction(
         !integration.plugin?.actions.some(({ name }) => name === params.action) &&
         'incomplete',
       ...faultsOf(action),
-      JSON.stringify({ ...params, body: undefined }).includes('answersTable') && 'table_misplaced',
+      JSON.stringify({ ...params, body: undefined, letter: undefined }).includes('answersTable') &&
+        'table_misplaced',
       !isComplete(action, design.definition.defaultLanguage) && 'incomplete',
     ]),
     ...[...faults].map((message): PublishProblem => ({

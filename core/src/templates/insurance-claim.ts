@@ -149,6 +149,37 @@ export const insuranceClaim: FormFile = {
     triggers: [
       receipt,
       {
+        id: 'decisionLetter',
+        kind: 'statusChange',
+        toState: 'approved',
+        actions: [
+          {
+            type: 'document',
+            stopOnError: true,
+            params: {
+              format: 'pdf',
+              title: text('Decision', 'Entscheidung'),
+              letter: text(
+                'Dear {{ values.firstName }} {{ values.lastName }},\n\nWe have approved your claim of {{ submittedOn }} for {{ values.amount }}.\n\n{{ comment }}\n\nYours sincerely,\n{{ organisation }}',
+                'Guten Tag {{ values.firstName }} {{ values.lastName }},\n\nwir haben Ihren Schaden vom {{ submittedOn }} über {{ values.amount }} anerkannt.\n\n{{ comment }}\n\nMit freundlichen Grüßen\n{{ organisation }}',
+              ),
+            },
+          },
+          {
+            type: 'email',
+            params: {
+              to: '{{ values.email }}',
+              documents: 'rule',
+              subject: text(
+                'Our decision on {{ reference }}',
+                'Unsere Entscheidung zu {{ reference }}',
+              ),
+              body: text('Our decision is attached.', 'Unsere Entscheidung finden Sie im Anhang.'),
+            },
+          },
+        ],
+      },
+      {
         id: 'largeClaim',
         kind: 'submit',
         condition: { fieldKey: 'amount', operator: 'gt', value: '1000' },

@@ -19,6 +19,7 @@ export type PhraseKind =
   | 'button'
   | 'subject'
   | 'body'
+  | 'letter'
   | 'builtIn';
 
 export interface Phrase {
@@ -77,16 +78,13 @@ export function phrasesOf({ definition, workflow }: Design): Phrase[] {
     ...workflow.triggers.flatMap(({ id, label, actions }, index) => [
       ...phrase('button', [id], label, ['workflow', 'triggers', index, 'label']),
       ...actions.flatMap(({ params }, position) =>
-        (['subject', 'body'] as const).flatMap((kind) =>
-          phrase(kind, [id, String(position + 1)], 'body' in params ? params[kind] : undefined, [
-            'workflow',
-            'triggers',
-            index,
-            'actions',
-            position,
-            'params',
+        (['subject', 'body', 'title', 'letter'] as const).flatMap((kind) =>
+          phrase(
             kind,
-          ]),
+            [id, String(position + 1)],
+            (params as Partial<Record<PhraseKind, Text>>)[kind],
+            ['workflow', 'triggers', index, 'actions', position, 'params', kind],
+          ),
         ),
       ),
     ]),

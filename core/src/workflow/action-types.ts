@@ -44,6 +44,14 @@ export const actionTypes: { [Type in Action['type']]: ActionType<Params<Type>> }
       isWritten(subject, language) &&
       isWritten(body, language),
   },
+  document: {
+    blank: { format: 'pdf' },
+    references: ({ integrationId, format }) =>
+      integrationId || format === 'xslOutput'
+        ? integration({ integrationId: integrationId ?? '' })
+        : [],
+    templates: ({ letter = {} }) => Object.values(letter),
+  },
   inbox: {
     blank: { inboxId: '' },
     references: ({ inboxId }) => [{ kind: 'inboxes', id: inboxId }],
@@ -86,10 +94,6 @@ function typeOf({ type }: Action): ActionType<Action['params']> | undefined {
   return actionTypes[type];
 }
 
-export function integrationKindFor({ type }: Action): string {
-  return type === 'dbWrite' ? 'database' : type;
-}
-
 export function referencesOfAction(action: Action): OutsideReference[] {
   return typeOf(action)?.references?.(action.params) ?? [];
 }
@@ -108,4 +112,17 @@ export function isComplete(action: Action, defaultLanguage: string): boolean {
 
 export function isCall(action: Action): action is Call {
   return !['setStatus', 'inbox', 'assign'].includes(action.type);
+}
+
+export function layoutKindFor(
+  format: Params<'document'>['format'],
+): 'wordTemplate' | 'xsl' | undefined {
+  return ({ docx: 'wordTemplate', xslOutput: 'xsl', pdf: undefined, xml: undefined } as const)[
+    format
+  ];
+}
+
+export function integrationKindFor({ type, params }: Action): string | undefined {
+  if (type === 'document') return layoutKindFor(params.format);
+  return type === 'dbWrite' ? 'database' : type;
 }

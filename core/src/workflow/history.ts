@@ -14,6 +14,8 @@ export const callResult = z.object({
       'mail_cap',
       'bad_template',
       'bad_address',
+      'bad_layout',
+      'no_document',
       'bad_reply',
       'plugin',
       'gone',

@@ -23,6 +23,10 @@ function actionOf<Type extends string, Params extends z.ZodRawShape>(type: Type,
   });
 }
 
+export const documentFormat = z.enum(['pdf', 'docx', 'xml', 'xslOutput']);
+/** Those that this firing of the rule has made, or all of the item's. */
+const documents = z.enum(['rule', 'all']).optional();
+
 export const action = z.discriminatedUnion('type', [
   actionOf('setStatus', { state: string }),
   actionOf('inbox', { inboxId: string }),
@@ -35,13 +39,21 @@ export const action = z.discriminatedUnion('type', [
     subject: text,
     body: text,
     attachFiles: z.boolean().optional(),
+    documents,
+  }),
+  actionOf('document', {
+    format: documentFormat,
+    title: text.optional(),
+    letter: text.optional(),
+    integrationId: string.optional(),
   }),
   actionOf('webService', {
     integrationId: string,
     method: z.enum(['POST', 'PUT', 'PATCH', 'GET', 'DELETE']),
     path: template,
     headers: template.optional(),
-    format: z.enum(['json', 'xml', 'form', 'multipart', 'template']),
+    format: z.enum(['json', 'xml', 'form', 'multipart', 'template', 'document']),
+    documents,
     contentType: z
       .enum(['application/json', 'text/xml', 'application/soap+xml', 'text/plain'])
       .optional(),

@@ -6,7 +6,7 @@ import { ownMailServer } from '../integrations/mail-server';
 import { spendMailAllowance } from '../platform/mail/allowance';
 import type { Mail, Mailer } from '../platform/mail/mailer';
 import { CallFailure } from '../platform/outbound/failure';
-import { contentOf, uploadsOf, type Enclosure } from './enclosures';
+import { contentOf, documentsFor, uploadsOf, type Enclosure } from './enclosures';
 import { mailBody } from './mail-body';
 import type { CallContext, Performer } from './performer';
 import { readerFor, render } from './templates';
@@ -78,7 +78,10 @@ export const email: Performer<Params<'email'>, Prepared> = {
       replyTo: await addressesIn(context, params.replyTo),
       subject: (await render(context, localise(params.subject), 'words')).replace(/\s+/g, ' '),
       ...mailBody(context, await render(context, localise(params.body), 'words')),
-      enclosures: params.attachFiles ? uploadsOf(context) : [],
+      enclosures: [
+        ...(await documentsFor(context, params.documents)),
+        ...(params.attachFiles ? uploadsOf(context) : []),
+      ],
     };
   },
 

@@ -1,6 +1,9 @@
 import { buffer } from 'node:stream/consumers';
 import { attachmentsIn } from '@intray/core/answers/attachments';
+import type { Params } from '@intray/core/workflow/schema';
+import { documentsOf } from '../documents/stored';
 import { uploadPath } from '../filling/uploads';
+import { CallFailure } from '../platform/outbound/failure';
 import type { CallContext } from './performer';
 
 /** A stored file that goes with a call. */
@@ -26,4 +29,20 @@ export async function contentOf(
   { path }: Enclosure,
 ): Promise<Buffer<ArrayBuffer>> {
   return isSample ? Buffer.from('A sample file') : buffer(await services.files.read(path));
+}
+
+/** A call that lacks its document fails, and so waits for a retry rather than going out without. */
+export async function documentsFor(
+  context: CallContext,
+  which: Params<'email'>['documents'],
+): Promise<Enclosure[]> {
+  if (!which) return [];
+  if (context.isSample)
+    return [{ key: 'documents', name: 'sample.txt', type: 'text/plain', path: '' }];
+  const run = context.callId.split('-').at(-2);
+  const found = (await documentsOf(context, context.item.id)).filter(
+    ({ key }) => which === 'all' || key.startsWith(`${run}-`),
+  );
+  if (found.length === 0) throw new CallFailure('no_document');
+  return found.map((stored) => ({ ...stored, key: 'documents' }));
 }

@@ -1,5 +1,6 @@
 import type { Call, Params } from '@intray/core/workflow/schema';
 import { dbWrite } from './db-write';
+import { documentAction } from './document';
 import { email } from './email';
 import type { Performer } from './performer';
 import { plugin } from './plugin';
@@ -9,6 +10,7 @@ const performers: { [Type in Call['type']]: Performer<Params<Type>, unknown> } =
   email,
   webService,
   dbWrite,
+  document: documentAction,
   plugin,
 };
 

@@ -5,14 +5,16 @@ import type { Params } from '@intray/core/workflow/schema';
 import { openIntegration } from '../integrations/open';
 import { callEndpoint, urlOf } from '../integrations/web-endpoint';
 import { CallFailure } from '../platform/outbound/failure';
-import { contentOf, uploadsOf, type Enclosure } from './enclosures';
+import { contentOf, documentsFor, uploadsOf, type Enclosure } from './enclosures';
 import { keptFrom } from './kept';
 import type { CallContext, Performer } from './performer';
 import { render } from './templates';
 
 type Given = Params<'webService'>;
 type Body =
-  { type: string; text: string } | { fields: [string, string][]; enclosures: Enclosure[] };
+  | { type: string; text: string }
+  | Enclosure
+  | { fields: [string, string][]; enclosures: Enclosure[] };
 
 interface Prepared {
   path: string;
@@ -33,7 +35,7 @@ function formFields(value: Answers | Answers[string], name = ''): [string, strin
 
 async function bodyOf(
   context: CallContext,
-  { format, template, contentType = 'application/json' }: Given,
+  { format, template, documents, contentType = 'application/json' }: Given,
 ): Promise<Body> {
   const { id, reference, formId, version, language, status, submittedAt, values, design } =
     context.item;
@@ -52,7 +54,12 @@ async function bodyOf(
         text: new URLSearchParams(formFields(item)).toString(),
       };
     case 'multipart':
-      return { fields: formFields(item), enclosures: uploadsOf(context) };
+      return {
+        fields: formFields(item),
+        enclosures: [...uploadsOf(context), ...(await documentsFor(context, documents))],
+      };
+    case 'document':
+      return (await documentsFor(context, 'rule')).at(-1) as Enclosure;
     case 'template': {
       const place =
         contentType === 'application/json'
@@ -73,6 +80,7 @@ async function encode(
   body: Body,
 ): Promise<{ type: string; content: string | Uint8Array }> {
   if ('text' in body) return { type: body.type, content: body.text };
+  if ('path' in body) return { type: body.type, content: await contentOf(context, body) };
   const form = new FormData();
   for (const [name, value] of body.fields) form.append(name, value);
   for (const file of body.enclosures)

@@ -16,7 +16,7 @@ async function analyse(
 ): Promise<Analysis> {
   const { db, member } = context;
   const designs = await allDesignsOf(context, formId);
-  const { isPartial } = await catchUp(context);
+  const { isPartial } = await catchUp(context, null);
   const inRange = db
     .selectFrom('totals')
     .select(sql<number>`sum(count)::integer`.as('count'))

@@ -79,7 +79,7 @@ export async function designChoices({ db }: OrganisationContext): Promise<Design
       .execute(),
     db
       .selectFrom('integrations')
-      .select(['id', 'name', 'kind', 'plugin'])
+      .select(['id', 'name', 'kind', 'plugin', 'placeholders'])
       .orderBy(BY_NAME)
       .execute(),
   ]);

@@ -1,5 +1,5 @@
-import { newestOfEach } from '@intray/core/analysis/summarise';
 import type { InboxChoices } from '@intray/core/api/routes/desk';
+import { newestOfEach } from '@intray/core/newest-of-each';
 import { sql, type RawBuilder } from 'kysely';
 import { BY_NAME, isAmong } from '../platform/database/expressions';
 import type { MemberContext, OrganisationContext } from '../platform/http/context';
@@ -42,6 +42,12 @@ export async function inboxChoices(context: MemberContext, inboxId: string): Pro
   );
   return {
     forms,
+    layouts: await db
+      .selectFrom('integrations')
+      .select(['id', 'name', 'kind'])
+      .where('kind', 'in', ['xsl', 'wordTemplate'])
+      .orderBy(BY_NAME)
+      .execute(),
     statuses: newestOfEach(
       versions.flatMap(({ workflow }) => workflow.states),
       ({ key }) => key,

@@ -28,7 +28,10 @@ export async function findItems(
   const { q } = query;
   const order = orderOf(query.sort, inbox.columns);
   const { sortValue = '' } = order;
-  const { isPartial } = q || sortValue ? await catchUp(context) : { isPartial: false };
+  const { isPartial } =
+    q || sortValue
+      ? await catchUp(context, sortValue ? inbox.id : undefined)
+      : { isPartial: false };
   const ordered = db
     .selectFrom('submissions')
     .$if(sortValue !== '', (items) =>

@@ -24,9 +24,7 @@ export async function saveView(
   return db
     .insertInto('savedViews')
     .values({ orgId, inboxId, userId: member.id, name: view.name, filter })
-    .onConflict((conflict) =>
-      conflict.columns(['orgId', 'userId', 'inboxId', 'name']).doUpdateSet({ filter }),
-    )
+
     .returning('id')
     .executeTakeFirstOrThrow();
 }

@@ -4,7 +4,13 @@ import type { Handlers } from '../platform/http/context';
 import { resultOfError } from '../platform/outbound/failure';
 import { withDatabase } from './databases';
 import { openIntegration } from './open';
-import { deleteIntegration, listIntegrations, saveIntegration, testIntegration } from './settings';
+import {
+  deleteIntegration,
+  listIntegrations,
+  sampleDocument,
+  saveIntegration,
+  testIntegration,
+} from './settings';
 
 export const integrationHandlers: Handlers<typeof integrationRoutes> = {
   'GET /integrations': async (_, context) => ({ items: await listIntegrations(context) }),
@@ -12,6 +18,7 @@ export const integrationHandlers: Handlers<typeof integrationRoutes> = {
   'PUT /integrations/{id}': async ({ params, body }, context) =>
     void (await saveIntegration(context, body, params.id)),
   'DELETE /integrations/{id}': ({ params }, context) => deleteIntegration(context, params.id),
+  'POST /integrations/sample': ({ body }, context) => sampleDocument(context, body),
   'POST /integrations/test': ({ body }, context) => testIntegration(context, body),
 
   'GET /integrations/{id}/tables': async ({ params }, context) => {

@@ -5,13 +5,20 @@ import {
   type Integration,
   type IntegrationKind,
 } from '@intray/core/api/routes/integrations';
+import { localDay } from '@intray/core/calendar/days';
+import { sampleAnswers } from '@intray/core/documents/sample';
+import { isKnownInWord } from '@intray/core/documents/word-template';
 import type { CallResult } from '@intray/core/workflow/history';
 import { audit } from '../audit/log';
+import { makeDocument } from '../documents/make';
+import { listForms, readForm } from '../forms/read';
 import { formsReferringTo, refuseIfUsed } from '../organisations/in-use';
 import { BY_NAME } from '../platform/database/expressions';
 import type { MemberContext } from '../platform/http/context';
+import type { Download } from '../platform/http/downloads';
 import { resultOfError } from '../platform/outbound/failure';
 import { seal } from '../platform/secret';
+import { sampleCall } from '../workflow/test-run';
 import { withDatabase } from './databases';
 import { mailerFor } from './mail-server';
 import { openIntegration, type Opened } from './open';
@@ -80,6 +87,38 @@ export function refuseFile(error: unknown): never {
   throw new ApiError('faulty_file', { detail: resultOfError(error).detail });
 }
 
+/** A template serves any form, so a placeholder is refused only if none of them has it. */
+async function placeholdersOf(context: MemberContext, template: Buffer): Promise<string[]> {
+  const names = await context.services.threads
+    .run('readWordTemplate', template, context)
+    .catch(refuseFile);
+  let unknown = names;
+  for (const { id } of await listForms(context)) {
+    const form = await readForm(context, id);
+    unknown = unknown.filter((name) => !isKnownInWord(name, form));
+  }
+  if (unknown.length > 0)
+    throw new ApiError('unknown_placeholders', {
+      detail: unknown.map((name) => `{{ ${name} }}`).join(', '),
+    });
+  return names;
+}
+
+export async function sampleDocument(
+  context: MemberContext,
+  { id, formId, ...input }: Parsed<'POST /integrations/sample'>['body'],
+): Promise<Download> {
+  const { file } = await completed(context, input, id);
+  const { definition } = await readForm(context, formId);
+  const sample = await sampleCall(context, formId, {
+    language: definition.defaultLanguage,
+    values: sampleAnswers(definition, localDay(context.now)),
+  });
+  return makeDocument(sample, { format: input.kind === 'xsl' ? 'xslOutput' : 'docx' }, file).catch(
+    refuseFile,
+  );
+}
+
 export async function saveIntegration(
   context: MemberContext,
   input: Input,
@@ -88,7 +127,10 @@ export async function saveIntegration(
   const { db, orgId, services } = context;
   const { name, kind } = input;
   const { config, secrets, file } = await completed(context, input, id);
+  if (kind === 'xsl')
+    await services.threads.run('checkStylesheet', file, context).catch(refuseFile);
   const row = {
+    placeholders: kind === 'wordTemplate' ? await placeholdersOf(context, file) : [],
     ...{ name, kind, file },
     config: JSON.stringify(config),
     sealedSecrets: seal(services.settings, orgId, secrets),

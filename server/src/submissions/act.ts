@@ -22,7 +22,8 @@ export function act(
     await db
       .selectFrom('users')
       .select('id')
-      .where((eb) => eb.and({ id: member.id, active: true }))
+      .where('id', 'in', [member.id, ...(deed.kind === 'assign' ? [deed.userId] : [])])
+      .where('active', '=', true)
       .forShare()
       .executeTakeFirstOrThrow();
     const item = await lockItem(context, id);

@@ -2,31 +2,29 @@ import { attachmentsIn } from '@intray/core/answers/attachments';
 import { ApiError } from '@intray/core/api/problems';
 import { auditOpening } from '../audit/log';
 import { uploadPath } from '../filling/uploads';
-import { readableBy } from '../inboxes/access';
+import { mayRead } from '../inboxes/access';
 import type { MemberContext } from '../platform/http/context';
 import type { Download } from '../platform/http/downloads';
-import { designFor } from './design';
-import { SUMMARY } from './read';
+import { findItem, type StoredItem } from '../workflow/apply';
+
+export async function readableItem(context: MemberContext, id: string): Promise<StoredItem> {
+  const item = await findItem(context, id);
+  if (!item || !mayRead(context.member, item.inboxId)) throw new ApiError('not_found');
+  await auditOpening(context, item.reference);
+  return item;
+}
 
 export async function downloadAttachment(
   context: MemberContext,
   id: string,
   fileId: string,
 ): Promise<Download> {
-  const { db, orgId, member, services } = context;
-  const item = await db
-    .selectFrom('submissions')
-    .select(SUMMARY)
-    .where('id', '=', id)
-    .where(readableBy(member, 'inboxId'))
-    .executeTakeFirstOrThrow();
-  const { definition } = await designFor(context, item);
-  const file = attachmentsIn(definition, item.values).find((one) => one.id === fileId);
+  const { design, values } = await readableItem(context, id);
+  const file = attachmentsIn(design.definition, values).find((one) => one.id === fileId);
   if (!file) throw new ApiError('not_found');
-  await auditOpening(context, item.reference);
   return {
     name: file.name,
     type: 'application/octet-stream',
-    content: await services.files.read(uploadPath(orgId, fileId)),
+    content: await context.services.files.read(uploadPath(context.orgId, fileId)),
   };
 }

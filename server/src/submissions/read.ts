@@ -1,9 +1,11 @@
 import { mayChangeItem } from '@intray/core/access/claims';
+import { API_ROOT } from '@intray/core/api/client';
 import type { Submission } from '@intray/core/api/routes/submissions';
 import type { Named } from '@intray/core/api/shapes';
 import { buttonsFor, pendingRuns } from '@intray/core/workflow/buttons';
 import { sql, type RawBuilder } from 'kysely';
 import { auditOpening } from '../audit/log';
+import { documentsOf } from '../documents/stored';
 import { mayRead, readableBy } from '../inboxes/access';
 import type { MemberContext } from '../platform/http/context';
 import { designFor } from './design';
@@ -57,9 +59,10 @@ export async function describeSubmission(
     .where('id', '=', id)
     .where(mayBeRead)
     .executeTakeFirstOrThrow();
-  const [design, history] = await Promise.all([
+  const [design, history, documents] = await Promise.all([
     designFor(context, item),
     historyOf(context, id),
+    documentsOf(context, id),
     auditOpening(context, item.reference),
   ]);
   const buttons =
@@ -76,7 +79,10 @@ export async function describeSubmission(
     ),
     kept: item.progress.kept,
     history,
-    documents: [],
+    documents: documents.map((stored) => ({
+      ...stored,
+      url: `${API_ROOT}/submissions/${id}/documents/${stored.key}`,
+    })),
   };
 }
 

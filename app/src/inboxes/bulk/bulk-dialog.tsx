@@ -98,7 +98,7 @@ export function BulkDialog({ kind, inboxId, scope, itemsOf, onClose }: Props): R
 
   const start = {
     label: t('apply'),
-    disabled: !deed,
+    disabled: !deed || !run.total,
     isBusy: run.isRunning,
     onPress: () => deed && run.start(deed.kind === 'press' ? { ...deed, comment } : deed),
   };
@@ -106,11 +106,14 @@ export function BulkDialog({ kind, inboxId, scope, itemsOf, onClose }: Props): R
     <Dialog
       title={`${t(`deeds.${kind}`)} · ${scope}`}
       width={540}
-      action={hasResults && !run.isRunning ? undefined : start}
+      action={hasResults && run.results.length === run.total ? undefined : start}
       error={useErrorText(run.error)}
       onClose={close}
     >
-      {hasResults && <Results {...run} />}
+      {hasResults && <Results results={run.results} total={run.total ?? 0} />}
+      {!hasResults && run.total !== undefined && (
+        <Text>{t('bulk.applies', { count: run.total })}</Text>
+      )}
       {!hasResults && variants && (
         <Select
           label={t(`bulk.${kind as 'assign' | 'move' | 'press'}`)}

@@ -1,8 +1,8 @@
 import type { Api } from '@intray/core/api/client';
 import type { Match } from '@intray/core/api/routes/desk';
 import type { Deed } from '@intray/core/api/routes/submissions';
-import { useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useId, useRef, useState } from 'react';
 import { useApi } from '../../sign-in/session';
 import { useItemsRefresh } from '../queries';
 
@@ -11,7 +11,8 @@ const AT_ONCE = 25;
 export type BulkResult = Match & { refusal: string | null };
 
 interface BulkRun {
-  total: number;
+  /** Unknown until the items have been named. */
+  total: number | undefined;
   results: BulkResult[];
   isRunning: boolean;
   error: Error | null;
@@ -19,37 +20,47 @@ interface BulkRun {
   stop: () => void;
 }
 
-/** Does one deed to many items, a few at a time, so that it shows progress and can be stopped. */
+/**
+ * Does one deed to many items, a few at a time, so that it shows progress and can be stopped. The items
+ * are named once, with their revisions, so that starting again after a lost reply does nothing twice.
+ */
 export function useBulkRun(
   itemsOf: (api: Api) => Promise<Match[]>,
   onFlawless: (count: number) => void,
 ): BulkRun {
   const api = useApi();
   const refresh = useItemsRefresh();
-  const [progress, setProgress] = useState({ total: 0, results: [] as BulkResult[] });
+  const naming = useQuery({
+    queryKey: ['bulk', useId()],
+    queryFn: () => itemsOf(api),
+    staleTime: 'static',
+    gcTime: 0,
+  });
+  const [results, setResults] = useState<BulkResult[]>([]);
   const isStopped = useRef(false);
   const { mutate, isPending, error } = useMutation({
     async mutationFn(deed: Deed) {
-      const all = await itemsOf(api);
-      const results: BulkResult[] = [];
-      while (results.length < all.length && !isStopped.current) {
-        const some = all.slice(results.length, results.length + AT_ONCE);
+      const [all = [], done] = [naming.data, [...results]];
+      isStopped.current = false as boolean;
+      while (done.length < all.length && !isStopped.current) {
+        const some = all.slice(done.length, done.length + AT_ONCE);
         const reply = await api('POST /submissions/bulk', {
           body: { deed, items: some.map(({ id, revision }) => ({ id, revision })) },
         });
-        results.push(
+        done.push(
           ...some.map((item, index) => ({ ...item, refusal: reply.items[index]?.refusal ?? null })),
         );
-        setProgress({ total: all.length, results: [...results] });
+        setResults([...done]);
       }
-      if (results.filter(({ refusal }) => !refusal).length === all.length) onFlawless(all.length);
+      if (done.filter(({ refusal }) => !refusal).length === all.length) onFlawless(all.length);
     },
     onSettled: refresh,
   });
   return {
-    ...progress,
+    total: naming.data?.length,
+    results,
     isRunning: isPending,
-    error,
+    error: error ?? naming.error,
     start: mutate,
     stop: () => (isStopped.current = true),
   };

@@ -11,6 +11,7 @@ import { actionSubject, useWorkflowCommands } from '../commands';
 import { ACTION_ICONS } from '../icons';
 import type { ActionProps } from './action-props';
 import { DatabaseSettings } from './database-settings';
+import { DocumentSettings } from './document-settings';
 import { EmailSettings } from './email-settings';
 import { AssignSettings, InboxSettings, StatusSettings } from './item-settings';
 import { PluginSettings } from './plugin-settings';
@@ -21,6 +22,7 @@ const settings: { [Type in Action['type']]: ComponentType<ActionProps<Type>> } =
   inbox: InboxSettings,
   assign: AssignSettings,
   email: EmailSettings,
+  document: DocumentSettings,
   webService: WebServiceSettings,
   dbWrite: DatabaseSettings,
   plugin: PluginSettings,

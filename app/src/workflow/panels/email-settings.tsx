@@ -5,6 +5,7 @@ import { Switch } from '../../ui/switch';
 import { TickList } from '../../ui/tick-list';
 import { useChoices } from '../choices';
 import type { ActionProps } from './action-props';
+import { DocumentsSelect } from './document-settings';
 import { TemplateField, TemplateTexts } from './template-field';
 
 export function EmailSettings({ params, set }: ActionProps<'email'>): ReactNode {
@@ -37,6 +38,7 @@ export function EmailSettings({ params, set }: ActionProps<'email'>): ReactNode 
         isOn={Boolean(params.attachFiles)}
         onChange={(attachFiles) => set({ attachFiles })}
       />
+      <DocumentsSelect params={params} set={set} />
       <Disclosure
         title={t('colleagues')}
         startsOpen={groupIds.length > 0 || toAssignee || replyTo !== ''}

@@ -4,17 +4,18 @@ import { Select } from '../../ui/select';
 import { Switch } from '../../ui/switch';
 import { TextField } from '../../ui/text-field';
 import type { ActionProps } from './action-props';
+import { DocumentsSelect } from './document-settings';
 import { IntegrationSelect } from './integration-select';
 import { TemplateField } from './template-field';
 
 const METHODS = ['POST', 'PUT', 'PATCH', 'GET', 'DELETE'] as const;
-const FORMATS = ['json', 'xml', 'form', 'multipart', 'template'] as const;
+const FORMATS = ['json', 'xml', 'form', 'multipart', 'template', 'document'] as const;
 const TYPES = ['application/json', 'text/xml', 'application/soap+xml', 'text/plain'] as const;
 
 type Props = ActionProps<'webService'>;
 
 function BodySettings({
-  params: { format, contentType = 'application/json', template = '' },
+  params: { format, documents, contentType = 'application/json', template = '' },
   set,
 }: Props): ReactNode {
   const { t } = useTranslation('workflow', { keyPrefix: 'web' });
@@ -26,6 +27,7 @@ function BodySettings({
         value={format}
         onChange={(chosen) => set({ format: chosen })}
       />
+      {format === 'multipart' && <DocumentsSelect params={{ documents }} set={set} />}
       {format === 'template' && (
         <>
           <Select

@@ -32,6 +32,7 @@ export const inboxFilter = z
 
 const choices = z.object({
   forms: z.array(named),
+  layouts: z.array(named.extend({ kind: z.string() })).describe('Stylesheets and Word templates'),
   statuses: z.array(z.object({ key, label: text })),
   buttons: z.array(z.object({ formId: id, triggerId, label: text })),
   users: z.array(named).describe('Those who can read the inbox'),
@@ -83,7 +84,7 @@ export const deskRoutes = {
   },
   'POST /inboxes/{id}/views': {
     ...ofInbox,
-    summary: 'Save a view for the caller, in place of one with that name',
+    summary: 'Save a view for the caller',
     body: savedView.omit({ id: true }),
     reply: byId,
   },

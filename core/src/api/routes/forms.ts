@@ -45,7 +45,13 @@ const designChoices = z.object({
   groups: z.array(named),
   roles: z.array(named),
   users: z.array(named).describe('Those who can be assigned an item'),
-  integrations: z.array(named.extend({ kind: integrationKind, plugin: pluginManifest.nullable() })),
+  integrations: z.array(
+    named.extend({
+      kind: integrationKind,
+      plugin: pluginManifest.nullable(),
+      placeholders: z.array(z.string()),
+    }),
+  ),
 });
 
 export type DesignChoices = z.infer<typeof designChoices>;

@@ -3,7 +3,7 @@ import { storableString } from '../../languages/schema';
 import { limits } from '../../limits';
 import { callResult } from '../../workflow/history';
 import type { RouteGroup } from '../route';
-import { byId, emailAddress, id, listOf, name } from '../shapes';
+import { byId, download, emailAddress, id, listOf, name } from '../shapes';
 
 const string = storableString.trim().max(2_000);
 const url = z
@@ -31,6 +31,8 @@ export const integrationConfigs = {
     security: z.enum(['tls', 'none']),
   }),
   plugin: z.object({}),
+  xsl: z.object({}),
+  wordTemplate: z.object({}),
 };
 
 export const pluginManifest = z.object({
@@ -59,7 +61,10 @@ const input = z.object({
     .describe(
       'One that is left out stays, and an empty one is removed. A new address needs the password again.',
     ),
-  file: z.base64().optional().describe("A plug-in's module. If left out, it stays."),
+  file: z
+    .base64()
+    .optional()
+    .describe('A plug-in, stylesheet or Word template. If left out, it stays.'),
 });
 
 const integration = input.pick({ name: true, kind: true, config: true }).extend({
@@ -110,6 +115,13 @@ export const integrationRoutes = {
     access,
     body: input.extend({ id: id.optional() }),
     reply: callResult,
+  },
+  'POST /integrations/sample': {
+    summary: 'Try a stylesheet or a Word template on made-up answers to a form',
+    access,
+    body: input.extend({ id: id.optional(), formId: id }),
+    bodyLimit,
+    reply: download,
   },
   'GET /integrations/{id}/tables': {
     summary: "List a database's tables and columns",

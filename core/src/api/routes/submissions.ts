@@ -54,7 +54,9 @@ const submission = submissionSummary.extend({
   isRetrying: z.boolean().describe('A call has failed, and will be tried again'),
   kept: z.record(z.string(), z.string()),
   history: z.array(historyEntry).describe('Oldest first'),
-  documents: z.array(z.object({ format: z.string(), url: z.string() })),
+  documents: z.array(
+    z.object({ key: z.string(), name: z.string(), format: z.string(), url: z.string() }),
+  ),
 });
 
 const remark = z.string().max(limits.textLength).overwrite(cleanText);
@@ -134,7 +136,9 @@ export const submissionRoutes = {
     summary: 'List the items that have arrived or changed since the cursor, missing none',
     access: 'processItems',
     query: paging,
-    reply: listOf(submissionSummary.extend({ inboxId: id }).omit({ values: true })).extend({
+    reply: listOf(
+      submissionSummary.extend({ inboxId: id }).omit({ values: true, unread: true }),
+    ).extend({
       next: z.string(),
     }),
   },

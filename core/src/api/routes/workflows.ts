@@ -6,7 +6,15 @@ import { action } from '../../workflow/schema';
 import type { RouteGroup } from '../route';
 import { byId, id } from '../shapes';
 
-const preview = z.object({ heading: z.string(), lines: z.array(z.string()), body: z.string() });
+const preview = z.object({
+  heading: z.string(),
+  lines: z.array(z.string()),
+  body: z.string(),
+  file: z
+    .object({ type: z.string(), content: z.string(), picture: z.string().optional() })
+    .optional()
+    .describe('A document, and a PNG of it, in Base64'),
+});
 
 const difference = z.object({
   kind: z.enum(['status', 'inbox', 'user', 'action']),

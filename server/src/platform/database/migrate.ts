@@ -9,6 +9,7 @@ import { forms } from './migrations/004-forms';
 import { submissions } from './migrations/005-submissions';
 import { workflow } from './migrations/006-workflow';
 import { desk } from './migrations/007-desk';
+import { documents } from './migrations/008-documents';
 import type { Tables } from './tables';
 
 function running(statements: string): Migration {
@@ -27,6 +28,7 @@ const migrations: Record<string, Migration> = {
   '005-submissions': running(submissions),
   '006-workflow': running(workflow),
   '007-desk': running(desk),
+  '008-documents': running(documents),
 };
 
 /** Both schemas are migrated under a lock, so instances may start together. */

@@ -144,11 +144,26 @@ export interface Tables {
     changedIn: Generated<string>;
   };
   savedViews: Named & { userId: string; inboxId: string; filter: Json<InboxFilter> };
+  rebuilds: Owned & {
+    serial: GeneratedAlways<string>;
+    inboxId: string | null;
+    reachedId: Generated<string>;
+  };
   staleItems: Owned & { serial: GeneratedAlways<string>; id: string };
   sortValues: Owned & { itemId: string; name: string; sortedIn: string; value: string };
   totals: Owned & Total & { formId: string; day: string };
   calls: Owned & { submissionId: string; key: string; prepared: Json<unknown> };
+  documents: Owned & {
+    submissionId: string;
+    key: string;
+    format: string;
+    name: string;
+    type: string;
+    createdAt: Date;
+  };
+  runningExports: Owned & { id: string; share: number };
   integrations: Named & {
+    placeholders: Generated<string[]>;
     kind: IntegrationKind;
     config: Json<Record<string, string | number>>;
     sealedSecrets: Buffer;

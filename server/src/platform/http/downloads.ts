@@ -22,3 +22,12 @@ export function sendDownload(reply: FastifyReply, { name, type, content }: Downl
     .header('content-security-policy', "sandbox; default-src 'none'")
     .send(content);
 }
+
+/** A name that every file system takes, and that cannot lead out of its folder. */
+export function fileName(wanted: string): string {
+  return (
+    [...wanted.replace(/[\p{Cc}<>:"/\\|?*]+/gu, '_').replace(/^[. ]+|[. ]+$/g, '')]
+      .slice(-120)
+      .join('') || '_'
+  );
+}

@@ -13,6 +13,7 @@ interface Options {
   /** One organisation never gets all the threads. */
   orgId?: string;
   seconds?: number;
+  signal?: AbortSignal;
   transfer?: MessagePort[];
 }
 
@@ -47,14 +48,15 @@ export function workerThreads(script: string): Threads {
   function run(
     name: string,
     input: unknown,
-    { orgId = '', seconds = 30, transfer }: Options = {},
+    { orgId = '', seconds = 30, signal: own, transfer }: Options = {},
   ): Promise<unknown> {
     return shares.memo(orgId)(anyThread, () => {
-      const signal = AbortSignal.timeout(seconds * 1000);
+      const deadline = AbortSignal.timeout(seconds * 1000);
+      const signal = AbortSignal.any(own ? [deadline, own] : [deadline]);
       return pool
         .run(input, { name, signal, transferList: transfer as never })
         .catch((error: unknown) => {
-          throw signal.aborted
+          throw deadline.aborted
             ? new DeadlineError(`It took longer than ${seconds} seconds`)
             : error;
         });

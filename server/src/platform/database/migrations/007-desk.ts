@@ -19,7 +19,7 @@ create table saved_views (
   name text not null,
   filter jsonb not null,
   primary key (org_id, id),
-  unique (org_id, user_id, inbox_id, name),
+  constraint saved_views_name_taken unique (org_id, user_id, inbox_id, name),
   foreign key (org_id, user_id) references users on delete cascade,
   foreign key (org_id, inbox_id) references inboxes on delete cascade
 );
@@ -30,6 +30,14 @@ create table stale_items (
   serial bigint generated always as identity,
   id uuid not null,
   primary key (org_id, serial)
+);
+
+-- An inbox, or without one an organisation, whose items are all being indexed again, by id.
+create table rebuilds (
+  org_id uuid not null,
+  serial bigint generated always as identity primary key,
+  inbox_id uuid,
+  reached_id uuid not null default '00000000-0000-0000-0000-000000000000'
 );
 
 create table item_index (

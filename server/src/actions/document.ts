@@ -1,0 +1,36 @@
+import type { Params } from '@intray/core/workflow/schema';
+import iconv from 'iconv-lite';
+import { makeDocument, paperOf } from '../documents/make';
+import { storeDocument } from '../documents/stored';
+import type { Performer } from './performer';
+
+const LONGEST_PREVIEW = 20_000;
+
+export const documentAction: Performer<Params<'document'>, null> = {
+  prepare: () => Promise.resolve(null),
+
+  async preview(context, _, params) {
+    const { name, type, content } = await makeDocument(context, params);
+    const charset = params.format === 'xml' ? 'utf-8' : /charset=(.*)/.exec(type)?.[1];
+    const hasUsualLayout = !charset && (params.format === 'pdf' || !params.integrationId);
+    const picture = hasUsualLayout
+      ? await context.services.threads.run('picturePaper', await paperOf(context, params), context)
+      : undefined;
+    return {
+      heading: name,
+      lines: [],
+      body: charset ? iconv.decode(Buffer.from(content), charset).slice(0, LONGEST_PREVIEW) : '',
+      file: {
+        type,
+        content: Buffer.from(content).toString('base64'),
+        picture: picture && Buffer.from(picture).toString('base64'),
+      },
+    };
+  },
+
+  async perform(context, _, params) {
+    const made = await makeDocument(context, params);
+    if (!context.isSample) await storeDocument(context, params.format, made);
+    return { detail: made.name };
+  },
+};

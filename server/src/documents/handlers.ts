@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError } from '@intray/core/api/problems';
+import type { documentRoutes } from '@intray/core/api/routes/documents';
+import { exportInbox } from '../exports/export';
+import { refuseFile } from '../integrations/settings';
+import type { Handlers } from '../platform/http/context';
+import { readableItem } from '../submissions/files';
+import { makeDocument, starterTemplate } from './make';
+import { documentsOf } from './stored';
+
+export const documentHandlers: Handlers<typeof documentRoutes> = {
+  async 'GET /submissions/{id}/documents/{key}'({ params: { id, key } }, context) {
+    await readableItem(context, id);
+    const stored = (await documentsOf(context, id)).find((one) => one.key === key);
+    if (!stored) throw new ApiError('not_found');
+    return { ...stored, content: await context.services.files.read(stored.path) };
+  },
+  'GET /submissions/{id}/download': async ({ params: { id }, query }, context) =>
+    makeDocument({ ...context, item: await readableItem(context, id), callId: id }, query).catch(
+      refuseFile,
+    ),
+  'GET /forms/{id}/word-template': ({ params }, context) => starterTemplate(context, params.id),
+  'POST /inboxes/{id}/export'({ params, body }, context, reply) {
+    const leaving = new AbortController();
+    reply.raw.once('close', () => leaving.abort());
+    return exportInbox(context, params.id, body, leaving.signal);
+  },
+  'GET /exports': async ({ query }, { db }) =>
+    (await db
+      .selectFrom('runningExports')
+      .select('share')
+      .where('id', '=', query.progressId ?? randomUUID())
+      .executeTakeFirst()) ?? { share: 0 },
+};

@@ -1,0 +1,63 @@
+import { cellText, type ExportSheet, type SheetCell } from '@intray/core/exports/sheets';
+import writeExcelFile, { type Cell, type Feature, type FileContent } from 'write-excel-file/node';
+import { getCellAddress } from 'write-excel-file/utility';
+
+const ROWS_MEASURED = 200;
+/** Excel's own limit. */
+const LONGEST_NAME = 31;
+
+function cellOf(cell: SheetCell): Cell {
+  if (typeof cell === 'string') return cell || null;
+  if ('day' in cell)
+    return {
+      type: Date,
+      value: new Date(`${cell.day}T${cell.time ?? '00:00'}Z`),
+      format: cell.time ? 'yyyy-mm-dd hh:mm' : 'yyyy-mm-dd',
+    };
+  return cell.decimals
+    ? { type: Number, value: cell.number, format: `#,##0.${'0'.repeat(cell.decimals)}` }
+    : cell.number;
+}
+
+function widthsOf({ heads, rows }: ExportSheet): { width: number }[] {
+  return heads.map((head, column) => {
+    const lengths = rows.slice(0, ROWS_MEASURED).map((row) => cellText(row[column] ?? '').length);
+    return { width: Math.min(60, Math.max(8, Math.min(30, head.length), ...lengths) + 4) };
+  });
+}
+
+export function excelOf(sheets: ExportSheet[]): Promise<Buffer> {
+  const taken = new Set(['history']);
+  function nameOf({ name }: ExportSheet, index: number): string {
+    const plain = name
+      .replace(/[[\]:*?/\\'\s]+/g, ' ')
+      .trim()
+      .slice(0, LONGEST_NAME - 5)
+      .replace(/\p{Surrogate}/u, '');
+    const free = !plain || taken.has(plain.toLowerCase()) ? `${plain} ${index + 1}`.trim() : plain;
+    taken.add(free.toLowerCase());
+    return free;
+  }
+
+  const corners = sheets.map(({ heads, rows }) => getCellAddress(rows.length, heads.length - 1));
+  const filters: Feature<FileContent> = {
+    files: {
+      transform: {
+        'xl/worksheets/sheet{id}.xml': {
+          transform: (xml, _, { sheetIndex }) =>
+            xml.replace('</sheetData>', `$&<autoFilter ref="A1:${corners[sheetIndex]}"/>`),
+        },
+      },
+    },
+  };
+  const content = sheets.map((sheet, index) => ({
+    sheet: nameOf(sheet, index),
+    data: [
+      sheet.heads.map((value): Cell => ({ value, type: String, fontWeight: 'bold' })),
+      ...sheet.rows.map((row) => row.map(cellOf)),
+    ],
+    columns: widthsOf(sheet),
+    stickyRowsCount: 1,
+  }));
+  return writeExcelFile(content, { features: [filters] }).toBuffer();
+}
