@@ -8,6 +8,12 @@ export function expo(parameters: string[], options: Options = {}): ResultPromise
     ...options,
     cwd: join(ROOT, 'app'),
     preferLocal: true,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', ...options.env },
+    env: {
+      INTRAY_UNPINNED: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      ...options.env,
+    },
   });
 }

@@ -7,7 +7,8 @@ import { ROOT } from '../build/folders';
 import { createDatabaseIfMissing, DATABASE_URL } from './databases';
 import { scratchFolder } from './scratch';
 
-const HOST = '127.0.0.1';
+const { DEV_HOST } = process.env;
+const HOST = DEV_HOST ?? '127.0.0.1';
 
 await createDatabaseIfMissing(DATABASE_URL).catch((error: unknown) => {
   console.error((error as Error).message);
@@ -28,7 +29,8 @@ const untilStopped = {
   stderr: 'inherit',
 } as const;
 
-const metro = expo(['start', '--localhost', '--port', metroPort], {
+if (DEV_HOST) console.log(`For a phone: exp://${DEV_HOST}:${metroPort}`);
+const metro = expo(['start', DEV_HOST ? '--lan' : '--localhost', '--port', metroPort], {
   ...untilStopped,
   stdout: 'ignore',
   // Metro stops watching files where CI is set.

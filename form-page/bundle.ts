@@ -33,5 +33,13 @@ export async function bundleFormPage(outdir: string, moreScripts: string[] = [])
     if (path.endsWith('.css')) assets.styles = text.trim();
     else await writeFile(path, text);
   }
+  await build({
+    absWorkingDir: import.meta.dirname,
+    entryPoints: ['src/embed.ts', 'src/service-worker.ts'],
+    outdir,
+    bundle: true,
+    minify: true,
+    target: 'es2020',
+  });
   await writeFile(join(outdir, 'assets.json'), JSON.stringify(assets));
 }

@@ -1,5 +1,7 @@
+import { createApi } from '@intray/core/api/client';
 import { configure, render, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { expect, test } from 'vitest';
 import { App } from '../src/app';
 import { codeSentTo, newPhone } from './phone';
 
@@ -53,4 +55,49 @@ test('a form is designed, published, filled in and, after a restart, decided in 
   await press('link', /01067/);
   await press('button', 'Mark as done');
   expect(await screen.findByText('Set to Done')).toBeVisible();
+});
+
+test('acceptance 8: without an account or a network, a draft survives a restart, is queued, and arrives', async () => {
+  const phone = await newPhone();
+  const email = `guest.${Platform.OS}@example.org`;
+  await createApi(phone.transport)('POST /auth/code', { body: { email } });
+  const account = await createApi(phone.transport)('POST /auth/verify', {
+    body: { email, code: await codeSentTo(email) },
+  });
+  const { token } = await createApi(phone.transport, account.token)('POST /organisations', {
+    body: { name: 'Fair', defaultLanguage: 'en', timeZone: 'UTC' },
+  });
+  const api = createApi(phone.transport, token);
+  const pages = [
+    { key: 'page', fields: [{ key: 'who', type: 'text', label: { en: 'Who' }, required: true }] },
+  ];
+  const form = await api('POST /forms', {
+    body: {
+      format: 1,
+      name: 'Visit',
+      definition: { defaultLanguage: 'en', languages: ['en'], title: { en: 'Visit' }, pages },
+    },
+  });
+  await api('POST /forms/{id}/publish', { params: form, body: form });
+  async function restart(transport = phone.transport) {
+    screen.unmount();
+    render(<App services={{ ...phone, transport }} />);
+    await press('button', 'Fill in a form');
+  }
+
+  render(<App services={phone} />);
+  await press('button', 'Fill in a form');
+  await type('Link to a form', `${phone.serverUrl}/f/${form.id}`);
+  await press('button', 'Open');
+  await type('Who', 'Ada');
+
+  await restart(() => Promise.reject(new Error('No network')));
+  await press('button', 'Continue');
+  expect(await screen.findByDisplayValue('Ada')).toBeVisible();
+  await press('button', 'Submit');
+  expect(await screen.findByText('Your form is queued')).toBeVisible();
+
+  await restart();
+  expect(await screen.findByText(/-VIS-000001$/)).toBeVisible();
+  expect(screen.queryByText('Draft')).toBeNull();
 });

@@ -53,3 +53,8 @@ export function httpTransport(origin = '', commonHeaders: Record<string, string>
       onStart?.(() => request.abort());
     });
 }
+
+/** How long Submit waits for the server before it says "queued". */
+export function patience(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 5_000));
+}

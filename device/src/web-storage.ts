@@ -27,3 +27,4 @@ function open(name: 'sessionStorage' | 'localStorage'): TextStorage {
 }
 
 export const tabStorage = open('sessionStorage');
+export const lastingStorage = open('localStorage');

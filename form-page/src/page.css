@@ -417,6 +417,7 @@ button:hover {
 
 .draft {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: center;
   gap: 8px;
@@ -553,4 +554,8 @@ dl > div {
     grid-template-columns: 1fr 1fr;
     gap: 16px;
   }
+}
+
+.earlier {
+  margin-top: 32px;
 }

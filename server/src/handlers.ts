@@ -1,6 +1,7 @@
 import type { Routes } from '@intray/core/api/routes';
 import { analysisHandlers } from './analysis/handlers';
 import { documentHandlers } from './documents/handlers';
+import { embeddingHandlers } from './embedding/handlers';
 import { respondentHandlers } from './filling/handlers';
 import { formHandlers } from './forms/handlers';
 import { inboxHandlers } from './inboxes/handlers';
@@ -23,6 +24,7 @@ export const handlers: Handlers<Routes> = {
   ...respondentHandlers,
   ...inboxHandlers,
   ...analysisHandlers,
+  ...embeddingHandlers,
   ...documentHandlers,
   ...submissionHandlers,
 };

@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import { API_ROOT } from '@intray/core/api/client';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { addEmbedding } from './embedding/framing';
 import { formPages } from './filling/form-pages';
 import { handlers } from './handlers';
 import { api } from './platform/http/api';
@@ -23,6 +24,7 @@ export async function createServer(services: Services): Promise<FastifyInstance>
 
   server.get('/healthz', () => ({ status: 'ok' }));
   await server.register(api, { prefix: API_ROOT, services, handlers, admit });
+  await addEmbedding(server, services);
   await server.register(formPages, { prefix: '/f', services });
   await server.register(services.site);
   return server;

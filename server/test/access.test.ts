@@ -48,6 +48,7 @@ async function requestsInto(office: Office): Promise<{ [Name in RouteName]?: Inp
     'DELETE /api-tokens/{id}': { params: token },
     'PUT /integrations/{id}': { params: integration, body: database },
     'POST /integrations/test': { body: { ...database, ...integration } },
+    'GET /integrations/{id}/file': { params: integration },
     'GET /integrations/{id}/tables': { params: integration },
     'DELETE /integrations/{id}': { params: integration },
     'POST /forms/{id}/replay': { params: form },

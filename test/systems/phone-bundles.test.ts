@@ -14,3 +14,13 @@ test('the app exports for iOS, Android and the web', async () => {
   });
   expect(await readdir(join(folder, '_expo/static/js'))).toEqual(['android', 'ios', 'web']);
 });
+
+test('a release configuration needs its pins', async () => {
+  const env = { INTRAY_UNPINNED: '', EXPO_PUBLIC_SERVER_URL: 'https://forms.example.org' };
+  const pin = `${'A'.repeat(43)}=`;
+  await expect(expo(['config'], { env })).rejects.toThrow('EXPO_PUBLIC_PINS');
+  const { stdout } = await expo(['config', '--type', 'introspect', '--json'], {
+    env: { ...env, EXPO_PUBLIC_PINS: `${pin},${pin}` },
+  });
+  expect(stdout).toContain('applinks:forms.example.org');
+});

@@ -29,7 +29,7 @@ export function Bars({ figures, width }: { figures: Figure[]; width: number }): 
         height={150}
         barWidth={barWidth}
         spacing={slot - barWidth}
-        initialSpacing={(slot - barWidth) / 2}
+        initialSpacing={0}
         endSpacing={0}
         barBorderTopLeftRadius={3}
         barBorderTopRightRadius={3}

@@ -156,6 +156,7 @@ const en = {
     both: 'Pictures and PDF',
   },
   alreadyThere: 'Left out, since the field has them already: {{count}}',
+  prefill: 'The link may fill this in',
 };
 
 const de: typeof en = {
@@ -316,6 +317,7 @@ const de: typeof en = {
     both: 'Bilder und PDF',
   },
   alreadyThere: 'Ausgelassen, weil schon vorhanden: {{count}}',
+  prefill: 'Der Link darf dies vorbelegen',
 };
 
 export const designerTexts = { en, de };

@@ -123,6 +123,7 @@ export function ExportDialog({ ids, onClose }: Props): ReactNode {
       {request.format === 'xml' && stylesheets.length > 0 && (
         <Select<string | undefined>
           label={t('stylesheet')}
+          hint={t('stylesheetHint')}
           options={[{ value: undefined, label: t('none') }, ...asOptions(stylesheets)]}
           value={request.stylesheetId}
           onChange={(stylesheetId) => set({ stylesheetId })}

@@ -24,6 +24,7 @@ const en = {
     xlsx: 'Excel',
     csv: 'CSV',
   },
+  stylesheetHint: 'It must expect <submissions> around the items.',
 };
 
 const de: typeof en = {
@@ -52,6 +53,7 @@ const de: typeof en = {
     xlsx: 'Excel',
     csv: 'CSV',
   },
+  stylesheetHint: 'Es muss <submissions> um die Vorgänge erwarten.',
 };
 
 export const exportingTexts = { en, de };

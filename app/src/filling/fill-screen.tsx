@@ -1,5 +1,6 @@
 import { matchesPattern } from '@intray/core/answers/patterns';
 import type { PublicForm } from '@intray/core/api/routes/respondents';
+import type { Me } from '@intray/core/api/routes/sign-in';
 import { localDay } from '@intray/core/calendar/days';
 import { draftIn } from '@intray/core/filling/draft';
 import { createFillingSession, type FillingSession } from '@intray/core/filling/session';
@@ -7,7 +8,7 @@ import { formLanguage } from '@intray/core/forms/form-language';
 import { respondentTexts } from '@intray/core/respondent-texts/catalogue';
 import { wordClosure } from '@intray/core/respondent-texts/wording';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import { useLayoutEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,23 +17,39 @@ import { Loaded } from '../server/loaded';
 import type { FormsRoutes } from '../shell/routes';
 import { Screen } from '../shell/screen';
 import { useUrlMirror } from '../shell/url-state';
-import { useMe, useMember } from '../sign-in/queries';
-import { useApi } from '../sign-in/session';
+import { ME } from '../sign-in/queries';
 import { EmptyState } from '../ui/empty-state';
+import { Row } from '../ui/layout';
+import { DeviceLink } from './device-link';
+import { Door } from './door';
 import { FillView } from './fill-view';
+import { openForm } from './kept-forms';
 import { LanguageMenu } from './language-menu';
-import { useOutbox } from './outbox';
+import { draftPrefix, useSender } from './outbox';
 
-function useFillingSession(form: PublicForm): FillingSession {
+interface FillingProps {
+  form: PublicForm;
+  language: string;
+  pass: string | undefined;
+  /** Besides the form's id, the link may name a refused entry to edit, or bring answers. */
+  params: FormsRoutes['Fill'];
+  onBack: () => void;
+}
+
+function useFillingSession({ form, language, pass, params }: FillingProps): FillingSession {
   const services = useServices();
-  const outbox = useOutbox();
-  const member = useMember();
-  const wishes = [useMe().language, ...services.languages, form.organisation.defaultLanguage];
+  const { owner, outbox } = useSender();
   const [session] = useState(() =>
-    createFillingSession(form, formLanguage(form.definition, wishes), {
+    createFillingSession(form, language, {
       outbox,
-      draft: draftIn(services.storage, `intray draft ${member.id} ${form.id}`),
-      textsIn: (language) => respondentTexts(form.definition, language),
+      pass,
+      prefill: params,
+      entryId: params.entryId,
+      draft: draftIn(
+        services.lasting,
+        `${draftPrefix(owner)}${form.id} ${params.entryId ?? ''}`.trim(),
+      ),
+      textsIn: (tag) => respondentTexts(form.definition, tag),
       patternEngine: () => Promise.resolve(matchesPattern),
       today: () => localDay(new Date()),
       newId: () => services.newId(),
@@ -42,23 +59,31 @@ function useFillingSession(form: PublicForm): FillingSession {
   return session;
 }
 
-function Filling({ form, onBack }: { form: PublicForm; onBack: () => void }): ReactNode {
-  const session = useFillingSession(form);
-  const language = useSyncExternalStore(session.subscribe, () => session.view().voice.language);
-  const { languages } = form.definition;
+function Filling(props: FillingProps): ReactNode {
+  const { form, onBack } = props;
+  const session = useFillingSession(props);
+  const voice = useSyncExternalStore(session.subscribe, () => session.view().voice);
   const step = useSyncExternalStore(session.subscribe, () => session.view().step);
+  const isBlank = useSyncExternalStore(
+    session.subscribe,
+    () => !session.view().confirmation && session.view().draft === 'none',
+  );
   useUrlMirror('step', step, (visited) => visited && session.goTo(visited), Boolean);
+  const actions = (
+    <Row gap={0}>
+      <LanguageMenu
+        variant="quiet"
+        languages={form.definition.languages}
+        language={voice.language}
+        onChange={session.setLanguage}
+      />
+      <DeviceLink />
+    </Row>
+  );
   return (
-    <Screen
-      title={form.organisation.name}
-      isSmall
-      onBack={onBack}
-      actions={
-        <LanguageMenu variant="quiet" {...{ languages, language }} onChange={session.setLanguage} />
-      }
-    >
-      {form.closed && !session.view().confirmation ? (
-        <EmptyState icon={Lock} title={wordClosure(form, session.view().voice)} />
+    <Screen title={form.organisation.name} isSmall onBack={onBack} actions={actions} worksOffline>
+      {form.closed && isBlank ? (
+        <EmptyState icon={Lock} title={wordClosure(form, voice)} />
       ) : (
         <FillView session={session} {...form.organisation} />
       )}
@@ -66,28 +91,42 @@ function Filling({ form, onBack }: { form: PublicForm; onBack: () => void }): Re
   );
 }
 
-export default function FillScreen({
-  route,
+export function FillScreen({
+  route: { params },
   navigation,
 }: NativeStackScreenProps<FormsRoutes, 'Fill'>): ReactNode {
   const { t } = useTranslation('shell');
-  const api = useApi();
-  const id = route.params.formId;
+  const services = useServices();
+  const { owner, apiWith } = useSender();
+  const ownLanguage = useQueryClient().getQueryData<Me>(ME)?.language;
+  const [pass, setPass] = useState<string>();
   const query = useQuery({
-    queryKey: ['public form', id],
-    queryFn: () => api('GET /public/forms/{id}', { params: { id } }),
+    queryKey: ['public form', params.formId, pass],
+    queryFn: () => openForm(apiWith(pass), services, owner, params.formId),
+    networkMode: 'always',
   });
-  const goBack = (): void => navigation.goBack();
+  const onBack = (): void => navigation.goBack();
+  const frame = (content: ReactNode): ReactNode => (
+    <Screen title={t('forms')} onBack={onBack}>
+      {content}
+    </Screen>
+  );
   return (
-    <Loaded
-      query={query}
-      frame={(state) => (
-        <Screen title={t('forms')} onBack={goBack}>
-          {state}
-        </Screen>
-      )}
-    >
-      {(form) => <Filling key={`${form.id} ${form.version}`} form={form} onBack={goBack} />}
+    <Loaded query={query} frame={frame}>
+      {(form) => {
+        const language = formLanguage(form.definition, [
+          ownLanguage,
+          ...services.languages,
+          form.organisation.defaultLanguage,
+        ]);
+        if (form.signIn) return frame(<Door form={form} language={language} onPass={setPass} />);
+        return (
+          <Filling
+            key={`${form.id} ${form.version} ${params.entryId}`}
+            {...{ form, language, pass, params, onBack }}
+          />
+        );
+      }}
     </Loaded>
   );
 }

@@ -1,8 +1,11 @@
 import type { Branding } from '@intray/core/api/routes/organisations';
 import type { FillingSession } from '@intray/core/filling/session';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { Image } from 'react-native';
 import { useServices } from '../platform/services';
+import { Button } from '../ui/button';
+import { EmptyState } from '../ui/empty-state';
 import { Pane } from '../ui/layout';
 import { RevealingScroll } from '../ui/revealing-scroll';
 import { Accented, useTheme } from '../ui/theme';
@@ -13,6 +16,15 @@ import { Sheet, SurroundingsProvider, type Control } from './surroundings';
 /** Apart from the sheet, since drawing a view that sets a direction makes every view in it draw again. */
 function Content({ session }: { session: FillingSession }): ReactNode {
   const view = useSyncExternalStore(session.subscribe, session.view);
+  const { texts } = view.voice;
+  if (view.draft === 'outdated') {
+    return (
+      <EmptyState icon={RotateCw} title={view.title} message={texts.outdated}>
+        <Button label={texts.discard} onPress={session.discard} />
+        <Button variant="primary" label={texts.carryOver} onPress={session.carryOver} />
+      </EmptyState>
+    );
+  }
   return view.confirmation ? (
     <Confirmation title={view.title} turn={view.turn} {...view.confirmation} />
   ) : (

@@ -1,31 +1,57 @@
+import { createApi, type Api } from '@intray/core/api/client';
+import type { OutboxEntry } from '@intray/core/outbox/entries';
 import { createOutbox, RESEND_INTERVAL_MS, type Outbox } from '@intray/core/outbox/outbox';
+import { patience } from '@intray/device/transport';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useServices } from '../platform/services';
-import { useMember } from '../sign-in/queries';
 import { useApi } from '../sign-in/session';
 import { requiredContext } from '../ui/required-context';
 
-const [Provider, useOutbox] = requiredContext<Outbox>('Outbox');
-export { useOutbox };
+interface Sender {
+  /** Whose drafts and entries these are: a member's id, or "guest". */
+  owner: string;
+  outbox: Outbox;
+  apiWith: (pass?: string) => Api;
+}
 
-/** The member's outbox. It keeps sending on whichever screen they are. */
-export function OutboxProvider({ children }: { children: ReactNode }): ReactNode {
+const [Provider, useSender] = requiredContext<Sender>('Outbox');
+export { useSender };
+
+export const draftPrefix = (owner: string): string => `intray draft ${owner} `;
+
+/** One person's outbox. It keeps sending on whichever screen they are. */
+export function OutboxProvider({
+  owner,
+  children,
+}: {
+  owner: string;
+  children: ReactNode;
+}): ReactNode {
   const services = useServices();
   const api = useApi();
-  const { id } = useMember();
-  const [outbox] = useState(() => createOutbox(services.outboxOf(id), () => api));
+  const [sender] = useState(() => {
+    const apiWith = (pass?: string): Api => (pass ? createApi(services.transport, pass) : api);
+    return { owner, apiWith, outbox: createOutbox(services.outboxOf(owner), apiWith, patience) };
+  });
 
   useEffect(() => {
-    const flush = (): void => void outbox.flush();
+    const flush = (): void => void sender.outbox.flush();
     const timer = setInterval(flush, RESEND_INTERVAL_MS);
     const stopWatching = services.watchConnection(flush);
     flush();
-    outbox.sweep(services.storage).catch(() => undefined);
+    sender.outbox.sweep(services.lasting).catch(() => undefined);
     return () => {
       clearInterval(timer);
       stopWatching();
     };
-  }, [outbox, services]);
+  }, [sender, services]);
 
-  return <Provider value={outbox}>{children}</Provider>;
+  return <Provider value={sender}>{children}</Provider>;
+}
+
+export function useOutboxEntries(): OutboxEntry[] {
+  const { outbox } = useSender();
+  const [entries, setEntries] = useState<OutboxEntry[]>([]);
+  useEffect(() => outbox.watch(setEntries), [outbox]);
+  return entries;
 }

@@ -12,12 +12,14 @@ import { Loaded } from '../server/loaded';
 import type { FormsRoutes } from '../shell/routes';
 import { Screen } from '../shell/screen';
 import { useUrlMirror } from '../shell/url-state';
+import { useSession } from '../sign-in/session';
 import { TranslationsTab } from '../translating/translations-tab';
 import { Bar } from '../ui/header';
 import { Pane } from '../ui/layout';
 import { Tabs } from '../ui/tabs';
 import { useTheme } from '../ui/theme';
 import { WorkflowTab } from '../workflow/workflow-tab';
+import { ChooseFormButton } from './embed-panel';
 import { useForm } from './queries';
 import { SettingsTab } from './settings-tab';
 import { ShareTab } from './share-tab';
@@ -55,11 +57,13 @@ function OpenForm({ route, navigation }: Props): ReactNode {
   const { isCompact, isSplit } = useTheme();
   const name = useEditorState((state) => state.draft.name);
   const tab = tabNames.find((one) => one === route.params.tab) ?? 'design';
+  const { frame } = useSession().state();
   const Content = TABS[tab];
   const showTab = (chosen: string): void => navigation.setParams({ tab: chosen });
   const actions = (
     <>
       <DraftActions />
+      <ChooseFormButton />
       <PublishButton onShowTab={showTab} />
     </>
   );
@@ -68,7 +72,7 @@ function OpenForm({ route, navigation }: Props): ReactNode {
     <Screen
       title={name}
       isSmall={isCompact}
-      onBack={isCompact ? () => navigation.popTo('Forms') : undefined}
+      onBack={isCompact || frame ? () => navigation.popTo('Forms') : undefined}
       badges={<DraftBadges />}
       actions={isSplit && actions}
     >
@@ -82,12 +86,16 @@ function OpenForm({ route, navigation }: Props): ReactNode {
       <Pane>
         <Content />
       </Pane>
-      {!isSplit && <Bar isAtBottom>{actions}</Bar>}
+      {!isSplit && (
+        <Bar isAtBottom wrap={Boolean(frame)}>
+          {actions}
+        </Bar>
+      )}
     </Screen>
   );
 }
 
-export default function FormScreen(props: Props): ReactNode {
+export function FormScreen(props: Props): ReactNode {
   const { t } = useTranslation('shell');
   return (
     <Loaded<Form>

@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeviceLink } from '../filling/device-link';
 import { Loaded } from '../server/loaded';
 import { useFormats } from '../shell/formats';
 import { useLink } from '../shell/links';
@@ -13,6 +14,7 @@ import { to, type FormsRoutes } from '../shell/routes';
 import { Screen } from '../shell/screen';
 import { useSearch } from '../shell/search';
 import { useMay, useMember } from '../sign-in/queries';
+import { useSession } from '../sign-in/session';
 import { Badge } from '../ui/badge';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
@@ -97,6 +99,7 @@ export function FormsScreen({
   const { t } = useTranslation(['forms', 'shell']);
   const { isCompact } = useTheme();
   const query = useForms();
+  const { frame } = useSession().state();
   const mayDesign = useMay('design');
   const [isCreating, setIsCreating] = useState(false);
   const search = useSearch(t('search'), route.params?.q, (q) => navigation.setParams({ q }));
@@ -117,6 +120,7 @@ export function FormsScreen({
   const actions = (
     <>
       {search.inHeader}
+      {!frame && <DeviceLink />}
       {waysToStart(isCompact)}
     </>
   );
@@ -125,7 +129,7 @@ export function FormsScreen({
     <Screen title={t('shell:forms')} actions={Boolean(query.data?.length) && actions}>
       {search.underHeader}
       <TrialEnded />
-      {mayDesign && <FirstSteps onCreate={() => setIsCreating(true)} />}
+      {mayDesign && !frame && <FirstSteps onCreate={() => setIsCreating(true)} />}
       <Loaded query={query}>
         {(forms) =>
           forms.length > 0 ? (

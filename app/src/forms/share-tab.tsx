@@ -12,6 +12,7 @@ import { to } from '../shell/routes';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { Card, Pane, Row, Scroll } from '../ui/layout';
+import { EmbedPanel } from './embed-panel';
 import { QrCode } from './qr-code';
 
 export function ShareTab(): ReactNode {
@@ -40,6 +41,7 @@ export function ShareTab(): ReactNode {
           </Row>
           <QrCode url={url} name={form.name} />
         </Card>
+        <EmbedPanel />
       </Scroll>
     </Pane>
   );

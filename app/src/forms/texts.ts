@@ -54,6 +54,16 @@ const en = {
     fillIn: 'Fill in here',
     qrCode: 'QR code of the link',
     saveQrCode: 'Save the QR code',
+    embed: 'On your own site',
+    script: 'Script',
+    scriptHint:
+      'Paste it where the form should stand. It sizes itself and takes the page’s language.',
+    iframe: 'Plain iframe',
+    iframeHint: 'For sites that allow no scripts.',
+    origins: 'Only on these sites',
+    originsHint: 'One per line. With none, any site may show the form.',
+    notASite: 'Enter addresses like https://www.example.org',
+    choose: 'Use this form',
   },
   settings: {
     inbox: 'Inbox',
@@ -172,6 +182,16 @@ const de: typeof en = {
     fillIn: 'Hier ausfüllen',
     qrCode: 'QR-Code des Links',
     saveQrCode: 'QR-Code speichern',
+    embed: 'Auf Ihrer Website',
+    script: 'Skript',
+    scriptHint:
+      'Fügen Sie es dort ein, wo das Formular stehen soll. Es passt seine Höhe an und übernimmt die Sprache der Seite.',
+    iframe: 'Einfacher iframe',
+    iframeHint: 'Für Websites, die keine Skripte erlauben.',
+    origins: 'Nur auf diesen Websites',
+    originsHint: 'Eine je Zeile. Ohne Eintrag darf jede Website das Formular zeigen.',
+    notASite: 'Geben Sie Adressen wie https://www.example.org ein',
+    choose: 'Dieses Formular verwenden',
   },
   settings: {
     inbox: 'Postfach',

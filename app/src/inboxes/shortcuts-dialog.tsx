@@ -23,11 +23,11 @@ const KEYS = {
 
 export function ShortcutsDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation('inboxes', { keyPrefix: 'shortcuts' });
-  const { storage } = useServices();
-  const [isOn, setIsOn] = useState(!storage.getItem(SHORTCUTS_OFF));
+  const { lasting } = useServices();
+  const [isOn, setIsOn] = useState(!lasting.getItem(SHORTCUTS_OFF));
 
   function turn(on: boolean): void {
-    storage.setItem(SHORTCUTS_OFF, on ? '' : 'yes');
+    lasting.setItem(SHORTCUTS_OFF, on ? '' : 'yes');
     setIsOn(on);
   }
 

@@ -11,6 +11,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../platform/services';
+import { useDownload } from '../server/download';
 import { problemsOf, useErrorText } from '../server/errors';
 import { useChange } from '../server/routes';
 import { EditDialog } from '../settings/edit-dialog';
@@ -35,6 +36,7 @@ export function IntegrationDialog({
 }: Props): ReactNode {
   const { t } = useTranslation('integrations');
   const services = useServices();
+  const downloading = useDownload();
   const failureWords = useFailureWords();
   const { blank = {}, settings, isFile } = KINDS[kind];
   const [values, setValues] = useState<Values>(known.config ?? blank);
@@ -140,6 +142,15 @@ export function IntegrationDialog({
           {file?.name}
         </Text>
       </Row>
+      {isFile && id !== undefined && (
+        <Button
+          variant="link"
+          label={t('downloadFile')}
+          onPress={() =>
+            downloading.mutate((api) => api('GET /integrations/{id}/file', { params: { id } }))
+          }
+        />
+      )}
       {isFile && kind !== 'plugin' && (file ?? id) && (
         <SampleButton bodyOf={async () => ({ ...(await bodyFor(kind)), id })} />
       )}

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useForms } from '../forms/queries';
 import { useDownload } from '../server/download';
+import { useErrorText } from '../server/errors';
+import { Banner } from '../ui/banner';
 import { MenuButton } from '../ui/menu';
 
 /** Tries a stylesheet or a Word template on made-up answers to a form. */
@@ -14,7 +16,8 @@ export function SampleButton({
 }): ReactNode {
   const { t } = useTranslation('integrations');
   const forms = useForms().data ?? [];
-  const { mutate, isPending } = useDownload();
+  const { mutate, isPending, error } = useDownload({ showsOwnError: true });
+  const fault = useErrorText(error);
   const items = forms.map(({ id: formId, name }) => ({
     label: name,
     onPress: () =>
@@ -23,12 +26,15 @@ export function SampleButton({
       ),
   }));
   return (
-    <MenuButton
-      variant="link"
-      label={t('trySample')}
-      icon={Play}
-      isBusy={isPending}
-      items={items}
-    />
+    <>
+      <MenuButton
+        variant="link"
+        label={t('trySample')}
+        icon={Play}
+        isBusy={isPending}
+        items={items}
+      />
+      {fault ? <Banner tone="red" message={fault} /> : null}
+    </>
   );
 }

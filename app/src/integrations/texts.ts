@@ -60,6 +60,7 @@ const en = {
   },
   answers: 'The server is there, but has no page at this very address ({{status}}).',
   trySample: 'Try it on a sample of a form',
+  downloadFile: 'Download the stored file',
 };
 
 const de: typeof en = {
@@ -126,6 +127,7 @@ const de: typeof en = {
   },
   answers: 'Der Server antwortet, hat unter genau dieser Adresse aber keine Seite ({{status}}).',
   trySample: 'Mit einem Beispiel zu einem Formular testen',
+  downloadFile: 'Gespeicherte Datei herunterladen',
 };
 
 export const integrationsTexts = { en, de };

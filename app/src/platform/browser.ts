@@ -1,17 +1,19 @@
 import { browserOutboxStore } from '@intray/device/browser-outbox';
-import { tabStorage } from '@intray/device/web-storage';
+import { keepForOffline } from '@intray/device/offline';
+import { lastingStorage, tabStorage } from '@intray/device/web-storage';
+import { clear, createStore, del, get, set } from 'idb-keyval';
 import { validate as isUuid, v4 as uuid } from 'uuid';
 import { browserFiles } from './browser-files';
 import { servicesEverywhere } from './everywhere';
 import type { Services } from './services';
 
-/** Reads the link's `org` and `email`, and takes them out of the address bar. */
+/** Reads the link's own parameters, and takes them out of the address bar. */
 function takeArrival(): Services['arrival'] {
   const url = new URL(location.href);
-  const { org = '', email } = Object.fromEntries(url.searchParams);
-  for (const name of ['org', 'email']) url.searchParams.delete(name);
+  const { org = '', email, ticket } = Object.fromEntries(url.searchParams);
+  for (const name of ['org', 'email', 'ticket']) url.searchParams.delete(name);
   history.replaceState(history.state, '', url);
-  return { email, organisationId: isUuid(org) ? org : undefined };
+  return { email, ticket, organisationId: isUuid(org) ? org : undefined };
 }
 
 function watchKeys(listener: (key: string) => boolean): () => void {
@@ -36,12 +38,23 @@ function watchKeys(listener: (key: string) => boolean): () => void {
 }
 
 export function browserServices(): Services {
+  const copies = createStore('intray copies', 'texts');
+  keepForOffline('/');
   return {
     arrival: takeArrival(),
+    lasting: lastingStorage,
+    copies: {
+      getItem: (key) => get(key, copies),
+      setItem: (key, value) => set(key, value, copies),
+      removeItem: (key) => del(key, copies),
+      clear: () => clear(copies),
+    },
+    tellHost: (message, origin) => parent.postMessage(message, origin),
     ...servicesEverywhere(location.origin),
     storage: tabStorage,
     outboxOf: (userId) => browserOutboxStore(`intray ${userId}`),
     watchConnection(listener) {
+      if (!navigator.onLine) listener(false);
       const watching = new AbortController();
       for (const event of ['online', 'offline']) {
         addEventListener(event, () => listener(navigator.onLine), { signal: watching.signal });

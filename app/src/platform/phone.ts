@@ -5,6 +5,7 @@ import { openDatabaseSync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { servicesEverywhere } from './everywhere';
 import { phoneFiles } from './phone-files';
+import { pinned } from './pinning';
 import type { Services } from './services';
 import { sqliteStorage } from './sqlite-storage';
 
@@ -13,10 +14,12 @@ const REFRESH_TOKEN = 'refresh-token';
 export function phoneServices(): Services {
   const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
   if (!serverUrl) throw new Error('Build the app with EXPO_PUBLIC_SERVER_URL set');
+  const common = servicesEverywhere(new URL(serverUrl).origin, {
+    'user-agent': `Intray (${Platform.OS === 'ios' ? 'iOS' : 'Android'})`,
+  });
   return {
-    ...servicesEverywhere(serverUrl, {
-      'user-agent': `Intray (${Platform.OS === 'ios' ? 'iOS' : 'Android'})`,
-    }),
+    ...common,
+    transport: pinned(common.transport, serverUrl, process.env.EXPO_PUBLIC_PINS),
     ...sqliteStorage(openDatabaseSync('intray.db')),
     refreshToken: {
       load: () => getItemAsync(REFRESH_TOKEN),

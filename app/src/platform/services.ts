@@ -9,11 +9,21 @@ export interface Services extends FileServices {
   serverUrl: string;
   transport: Transport;
   /** What the link that opened the site said about whom and where it is for. */
-  arrival?: { organisationId?: string; email?: string };
+  arrival?: { organisationId?: string; email?: string; ticket?: string };
   /** A browser has none: its refresh token is a cookie that scripts cannot read. */
   refreshToken?: { load(): Promise<string | null>; save(token: string | null): Promise<void> };
   /** In a browser, it lasts as long as the tab. */
   storage: TextStorage;
+  lasting: TextStorage;
+  /** Copies of what the server has, for when it cannot be reached. */
+  copies: {
+    getItem: (key: string) => Promise<string | undefined>;
+    setItem: (key: string, value: string) => Promise<void>;
+    removeItem: (key: string) => Promise<void>;
+    clear: () => Promise<void>;
+  };
+  /** Speaks to the page that frames the designer. */
+  tellHost?(message: object, origin: string): void;
   outboxOf(userId: string): OutboxStore;
   /** Calls back with each change, until the function that it returns is called. */
   watchConnection(listener: (isOnline: boolean) => void): () => void;

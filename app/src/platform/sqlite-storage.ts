@@ -1,3 +1,4 @@
+import type { TextStorage } from '@intray/core/filling/draft';
 import type { Bytes, OutboxEntry } from '@intray/core/outbox/entries';
 import type { Services } from './services';
 
@@ -12,10 +13,13 @@ export interface Sqlite {
   getAllAsync<Row>(statement: string, values: Values): Promise<Row[]>;
 }
 
-export function sqliteStorage(db: Sqlite): Pick<Services, 'storage' | 'outboxOf'> {
+export function sqliteStorage(
+  db: Sqlite,
+): Pick<Services, 'storage' | 'lasting' | 'copies' | 'outboxOf'> {
   db.execSync(`
     pragma secure_delete = on;
     create table if not exists texts (key text primary key, value text not null);
+    create table if not exists copies (key text primary key, value text not null);
     create table if not exists outbox (id text primary key, owner text not null, value text not null);
     create table if not exists files (id text primary key, owner text not null, value blob not null, at integer not null);
   `);
@@ -25,14 +29,24 @@ export function sqliteStorage(db: Sqlite): Pick<Services, 'storage' | 'outboxOf'
   const column = async <Value>(statement: string, ...values: Values): Promise<Value[]> =>
     (await db.getAllAsync<{ value: Value }>(statement, values)).map(({ value }) => value);
 
+  const storage: TextStorage = {
+    keys: () => db.getAllSync<{ key: string }>('select key from texts', []).map(({ key }) => key),
+    getItem: (key) =>
+      db.getAllSync<{ value: string }>('select value from texts where key = ?', [key])[0]?.value ??
+      null,
+    setItem: (key, value) => db.runSync('replace into texts values (?, ?)', [key, value]),
+    removeItem: (key) => db.runSync('delete from texts where key = ?', [key]),
+  };
+
   return {
-    storage: {
-      keys: () => db.getAllSync<{ key: string }>('select key from texts', []).map(({ key }) => key),
-      getItem: (key) =>
-        db.getAllSync<{ value: string }>('select value from texts where key = ?', [key])[0]
-          ?.value ?? null,
-      setItem: (key, value) => db.runSync('replace into texts values (?, ?)', [key, value]),
-      removeItem: (key) => db.runSync('delete from texts where key = ?', [key]),
+    storage,
+    lasting: storage,
+    copies: {
+      getItem: async (key) =>
+        (await column<string>('select value from copies where key = ?', key))[0],
+      setItem: (key, value) => run('replace into copies values (?, ?)', key, value),
+      removeItem: (key) => run('delete from copies where key = ?', key),
+      clear: () => run('delete from copies'),
     },
     outboxOf: (owner) => ({
       all: async () =>

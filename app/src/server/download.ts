@@ -5,15 +5,16 @@ import { useApi } from '../sign-in/session';
 import { useErrorToast } from './errors';
 
 /** Fetches a file, and hands it to the user. */
-export function useDownload(): UseMutationResult<
+export function useDownload({ showsOwnError = false } = {}): UseMutationResult<
   void,
   Error,
   (api: Api) => Promise<DownloadedFile>
 > {
   const api = useApi();
   const services = useServices();
+  const toast = useErrorToast();
   return useMutation({
     mutationFn: async (fetchFile) => services.saveFile(await fetchFile(api)),
-    onError: useErrorToast(),
+    onError: showsOwnError ? undefined : toast,
   });
 }

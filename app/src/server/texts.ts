@@ -50,7 +50,8 @@ const en = {
     too_many_items: 'More than 10,000 items match. Narrow the filter, for example by date.',
     export_too_large:
       'This export is too large: it can hold 100 MB of answers, less in Excel, and 500 MB of files. Narrow the filter.',
-    unknown_placeholders: 'No form has these placeholders:',
+    unknown_placeholders: 'No form has these placeholders (filters do not work in Word):',
+    template_misfits: 'This template is for another form.',
   } satisfies Record<ErrorCode, string>,
   uses: {
     user: 'People',
@@ -61,6 +62,7 @@ const en = {
     workflow: 'Workflows',
     item: 'Items',
   },
+  offlineFilling: 'You are offline. You can go on: the form is sent once you are back.',
 };
 
 const de: typeof en = {
@@ -119,7 +121,9 @@ const de: typeof en = {
     too_many_items: 'Mehr als 10.000 Vorgänge passen. Grenzen Sie den Filter ein, etwa nach Datum.',
     export_too_large:
       'Dieser Export ist zu groß: Er fasst 100 MB Angaben, in Excel weniger, und 500 MB Dateien. Grenzen Sie den Filter ein.',
-    unknown_placeholders: 'Diese Platzhalter gibt es in keinem Formular:',
+    unknown_placeholders:
+      'Diese Platzhalter gibt es in keinem Formular (Filter wirken in Word nicht):',
+    template_misfits: 'Diese Vorlage gehört zu einem anderen Formular.',
   },
   uses: {
     user: 'Personen',
@@ -130,6 +134,7 @@ const de: typeof en = {
     workflow: 'Abläufe',
     item: 'Vorgänge',
   },
+  offlineFilling: 'Sie sind offline. Sie können weitermachen: Das Formular wird später gesendet.',
 };
 
 export const serverTexts = { en, de };

@@ -15,6 +15,7 @@ import { Select } from '../ui/select';
 import { Text } from '../ui/text';
 import { TextField } from '../ui/text-field';
 import { ColourField, LogoPanel } from './branding';
+import { DesignerOrigins } from './designer-origins';
 import { Panel, Panels, Section } from './section';
 
 function Particulars(): ReactNode {
@@ -111,6 +112,7 @@ export function OrganisationSection(): ReactNode {
         <Plan />
         <Particulars />
         <LogoPanel />
+        <DesignerOrigins />
       </Panels>
     </Section>
   );

@@ -36,6 +36,10 @@ const en = {
   logo: 'Logo',
   logoHint: 'A PNG or JPEG picture of up to 512 KB. It stands above your forms.',
   chooseLogo: 'Choose a picture',
+  cms: 'Designing inside a CMS',
+  cmsOrigins: 'Sites that may show the designer',
+  cmsHint: 'One per line, as https://cms.example.org. Each also needs an API token.',
+  saveSites: 'Save sites',
 };
 
 const de: typeof en = {
@@ -76,6 +80,10 @@ const de: typeof en = {
   logo: 'Logo',
   logoHint: 'Ein PNG- oder JPEG-Bild mit höchstens 512 KB. Es steht über Ihren Formularen.',
   chooseLogo: 'Bild wählen',
+  cms: 'Gestalten in einem CMS',
+  cmsOrigins: 'Websites, die den Designer zeigen dürfen',
+  cmsHint: 'Eine je Zeile, etwa https://cms.example.org. Jede braucht außerdem ein API-Token.',
+  saveSites: 'Websites speichern',
 };
 
 export const settingsTexts = { en, de };

@@ -1,29 +1,41 @@
 /** Decides between signing in, founding an organisation, and the office itself. */
 import { interfaceLanguageFor } from '@intray/core/languages/interface-languages';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useLayoutEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { saveDrafts } from '../drafting/unsaved';
+import { Platform } from 'react-native';
+import { keepPublishedForms } from '../filling/kept-forms';
 import { OutboxProvider } from '../filling/outbox';
+import { useForms } from '../forms/queries';
 import { useServices } from '../platform/services';
-import { createCache } from '../server/cache';
 import { FirstOrganisation } from '../sign-in/new-organisation';
 import { MeProvider, useMeQuery } from '../sign-in/queries';
-import { useSession } from '../sign-in/session';
+import { useApi, useSession } from '../sign-in/session';
 import { SignInScreen, SignInUnavailable } from '../sign-in/sign-in-screen';
 import { Loading } from '../ui/empty-state';
+import { GuestNavigator } from './guest-navigator';
 import { Navigator } from './navigator';
+import { OwnCache } from './own-cache';
 
-/** Whatever was read goes with this component: on signing out, and on changing organisation. */
-function OwnCache({ children }: { children: ReactNode }): ReactNode {
-  const [cache] = useState(createCache);
+function KeepForms({ owner }: { owner: string }): ReactNode {
+  const api = useApi();
   const services = useServices();
-  useEffect(() => () => cache.clear(), [cache]);
+  const forms = useForms().data;
   useEffect(
-    () => services.watchConnection((isOnline) => isOnline && void saveDrafts(cache)),
-    [services, cache],
+    () => void keepPublishedForms(api, services, owner, forms ?? []).catch(() => undefined),
+    [api, services, owner, forms],
   );
-  return <QueryClientProvider client={cache}>{children}</QueryClientProvider>;
+  return null;
+}
+
+/** In a browser, respondents have the form page. */
+function SignedOut(): ReactNode {
+  return Platform.OS === 'web' ? (
+    <SignInScreen />
+  ) : (
+    <OutboxProvider owner="guest">
+      <GuestNavigator />
+    </OutboxProvider>
+  );
 }
 
 function SignedIn(): ReactNode {
@@ -42,7 +54,8 @@ function SignedIn(): ReactNode {
   if (!me.member) return <FirstOrganisation {...me} />;
   return (
     <MeProvider value={me}>
-      <OutboxProvider>
+      <OutboxProvider owner={me.member.id}>
+        <KeepForms owner={me.member.id} />
         <Navigator />
       </OutboxProvider>
     </MeProvider>
@@ -58,7 +71,7 @@ export function Gate(): ReactNode {
     <OwnCache key={identity}>
       {status === 'starting' && <Loading />}
       {status === 'unavailable' && <SignInUnavailable onRetry={() => void session.restore()} />}
-      {status === 'signedOut' && <SignInScreen />}
+      {status === 'signedOut' && <SignedOut />}
       {status === 'signedIn' && <SignedIn />}
     </OwnCache>
   );

@@ -1,16 +1,26 @@
 /** One navigator for every width: its tab bar is a sidebar when there is room. */
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, Suspense, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { type ComponentType, type ReactNode } from 'react';
 import { FormsScreen } from '../forms/forms-screen';
 import { InboxScreen } from '../inboxes/inbox-screen';
 import { InboxesScreen } from '../inboxes/inboxes-screen';
-import { Loading } from '../ui/empty-state';
+import { useServices } from '../platform/services';
+import { useSession } from '../sign-in/session';
 import { useTheme } from '../ui/theme';
 import { BottomTabs } from './bottom-tabs';
 import {
+  AnalysisScreen,
+  DeviceScreen,
+  FillScreen,
+  FormScreen,
+  SettingsScreen,
+  stack,
+} from './lazy-screens';
+import {
   linking,
+  navigationTheme,
   type AnalysisRoutes,
   type FormsRoutes,
   type InboxesRoutes,
@@ -20,23 +30,11 @@ import {
 import { useSections } from './sections';
 import { Sidebar } from './sidebar';
 
-const FormScreen = lazy(() => import('../forms/form-screen'));
-const SettingsScreen = lazy(() => import('../settings/settings-screen'));
-const AnalysisScreen = lazy(() => import('../analysis/analysis-screen'));
-const FillScreen = lazy(() => import('../filling/fill-screen'));
-
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const Forms = createNativeStackNavigator<FormsRoutes>();
 const Inboxes = createNativeStackNavigator<InboxesRoutes>();
 const Analysis = createNativeStackNavigator<AnalysisRoutes>();
 const Settings = createNativeStackNavigator<SettingsRoutes>();
-
-const stack = {
-  screenOptions: { headerShown: false },
-  screenLayout: ({ children }: { children: ReactNode }): ReactElement => (
-    <Suspense fallback={<Loading />}>{children}</Suspense>
-  ),
-};
 
 const stacks: Record<keyof TabRoutes, ComponentType> = {
   FormsTab: () => (
@@ -44,6 +42,7 @@ const stacks: Record<keyof TabRoutes, ComponentType> = {
       <Forms.Screen name="Forms" component={FormsScreen} />
       <Forms.Screen name="Form" component={FormScreen} />
       <Forms.Screen name="Fill" component={FillScreen} />
+      <Forms.Screen name="Device" component={DeviceScreen} />
     </Forms.Navigator>
   ),
   InboxesTab: () => (
@@ -68,10 +67,12 @@ const stacks: Record<keyof TabRoutes, ComponentType> = {
 export function Navigator(): ReactNode {
   const { colours, isCompact } = useTheme();
   const sections = useSections();
+  const { serverUrl } = useServices();
+  const { frame } = useSession().state();
   return (
     <NavigationContainer
-      linking={linking}
-      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colours.surface } }}
+      linking={{ ...linking, prefixes: [...linking.prefixes, serverUrl] }}
+      theme={navigationTheme(colours)}
       documentTitle={{
         formatter: (options) => [options?.title, 'Intray'].filter(Boolean).join(' · '),
       }}
@@ -80,7 +81,7 @@ export function Navigator(): ReactNode {
         initialRouteName={sections[0]?.home.screen}
         backBehavior="fullHistory"
         tabBar={({ state }) =>
-          isCompact ? <BottomTabs state={state} /> : <Sidebar state={state} />
+          !frame && (isCompact ? <BottomTabs state={state} /> : <Sidebar state={state} />)
         }
         screenOptions={{ headerShown: false, tabBarPosition: isCompact ? 'bottom' : 'left' }}
       >

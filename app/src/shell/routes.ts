@@ -1,11 +1,17 @@
 /** The screens, what each takes, and its address. */
 import type { InboxFilter } from '@intray/core/api/routes/desk';
-import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  type LinkingOptions,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { Palette } from '../ui/palette';
 
 export type FormsRoutes = {
   Forms: { q?: string } | undefined;
   Form: { formId: string; tab?: string };
-  Fill: { formId: string };
+  Fill: { formId: string; entryId?: string };
+  Device: undefined;
 };
 
 export type InboxesRoutes = {
@@ -35,7 +41,12 @@ export const linking: LinkingOptions<TabRoutes> = {
     screens: {
       FormsTab: {
         initialRouteName: 'Forms',
-        screens: { Forms: 'forms', Form: 'forms/:formId/:tab?', Fill: 'fill/:formId' },
+        screens: {
+          Forms: 'forms',
+          Form: 'forms/:formId/:tab?',
+          Fill: { path: 'fill/:formId', alias: ['f/:formId'] },
+          Device: 'outbox',
+        },
       },
       InboxesTab: {
         initialRouteName: 'Inboxes',
@@ -82,3 +93,7 @@ export const to = {
     params: { screen: 'Settings', pop: true },
   }),
 };
+
+export function navigationTheme({ surface }: Palette): typeof DefaultTheme {
+  return { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: surface } };
+}

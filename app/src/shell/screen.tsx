@@ -14,11 +14,12 @@ import { takesWholeScreen } from './whereabouts';
 interface Props extends HeaderProps {
   /** A pane beside the whole screen, header included. */
   aside?: ReactNode;
+  worksOffline?: boolean;
   children: ReactNode;
 }
 
 /** What every screen has: its title, a header, the offline banner, and room for notch and keyboard. */
-export function Screen({ aside, children, ...header }: Props): ReactNode {
+export function Screen({ aside, worksOffline, children, ...header }: Props): ReactNode {
   const { t } = useTranslation('server');
   const { isCompact } = useTheme();
   const navigation = useNavigation();
@@ -43,7 +44,14 @@ export function Screen({ aside, children, ...header }: Props): ReactNode {
         <Panes>
           <Pane>
             <Header {...header} />
-            {!isOnline && <Banner isFlush tone="amber" icon={WifiOff} message={t('offline')} />}
+            {!isOnline && (
+              <Banner
+                isFlush
+                tone="amber"
+                icon={WifiOff}
+                message={t(worksOffline ? 'offlineFilling' : 'offline')}
+              />
+            )}
             {children}
           </Pane>
           {aside}

@@ -9,7 +9,7 @@ export function useShortcuts(actions: Record<string, (() => unknown) | false | u
   const services = useServices();
   const isFocused = useIsFocused();
   const press = useEffectEvent((key: string): boolean => {
-    const action = !services.storage.getItem(SHORTCUTS_OFF) && actions[key];
+    const action = !services.lasting.getItem(SHORTCUTS_OFF) && actions[key];
     if (action) action();
     return Boolean(action);
   });

@@ -10,6 +10,7 @@ import { conditionTexts } from '../conditions/texts';
 import { designerTexts } from '../designer/texts';
 import { draftingTexts } from '../drafting/texts';
 import { exportingTexts } from '../exporting/texts';
+import { fillingTexts } from '../filling/texts';
 import { formTexts } from '../forms/texts';
 import { inboxTexts } from '../inboxes/texts';
 import { integrationsTexts } from '../integrations/texts';
@@ -46,6 +47,7 @@ export const texts = {
   integrations: integrationsTexts,
   analysis: analysisTexts,
   exporting: exportingTexts,
+  filling: fillingTexts,
   settings: settingsTexts,
 };
 

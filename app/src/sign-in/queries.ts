@@ -8,15 +8,21 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { saveDrafts } from '../drafting/unsaved';
+import { useIsOnline } from '../server/connection';
 import { useErrorToast } from '../server/errors';
 import { requiredContext } from '../ui/required-context';
-import { useApi, useSession } from './session';
+import { useSession } from './session';
 
 export const ME = ['me'];
 
 export function useMeQuery(): UseQueryResult<Me> {
-  const api = useApi();
-  return useQuery({ queryKey: ME, queryFn: () => api('GET /me'), refetchInterval: 60_000 });
+  const { api, state } = useSession();
+  // While the server is out of reach, this is what finds out that it is back.
+  return useQuery({
+    queryKey: ME,
+    queryFn: () => state().frame?.me ?? api('GET /me'),
+    refetchInterval: useIsOnline() ? 60_000 : 5_000,
+  });
 }
 
 export const [MeProvider, useMe] = requiredContext<Me>('Me');

@@ -2,12 +2,20 @@
 import { createApi, type Api } from '@intray/core/api/client';
 import { hasCode } from '@intray/core/api/problems';
 import type { Reply } from '@intray/core/api/routes';
+import type { Me } from '@intray/core/api/routes/sign-in';
 import type { Services } from '../platform/services';
+import { noteReachable } from '../server/connection';
 import { requiredContext } from '../ui/required-context';
 
 const ORGANISATION = 'intray organisation';
 
+const IDENTITY = 'intray identity';
+
 interface SessionState {
+  /** The server could not be asked, so this is whoever was signed in last. */
+  beganOffline?: boolean;
+  /** Set inside another system's frame, where only forms can be designed. */
+  frame?: { origin: string; me: Me };
   status: 'starting' | 'unavailable' | 'signedOut' | 'signedIn';
   /** Differs for each person and organisation. */
   identity?: string;
@@ -33,6 +41,8 @@ export function useApi(): Api {
 export function createSession({
   transport,
   storage,
+  lasting,
+  copies,
   refreshToken: keeper,
   arrival,
   forgetAddress,
@@ -55,14 +65,36 @@ export function createSession({
     await keeper?.save(issued.refreshToken ?? null);
     token = issued.token;
     if (issued.organisationId) storage.setItem(ORGANISATION, issued.organisationId);
-    become({ status: 'signedIn', identity: `${issued.accountId} ${issued.organisationId ?? ''}` });
+    const identity = `${issued.accountId} ${issued.organisationId ?? ''}`;
+    lasting.setItem(IDENTITY, identity);
+    become({ status: 'signedIn', identity });
   }
 
   async function forget(): Promise<void> {
+    const known = lasting.getItem(IDENTITY);
     await keeper?.save(null);
     token = undefined;
     storage.removeItem(ORGANISATION);
+    lasting.removeItem(IDENTITY);
     become({ status: 'signedOut' });
+    if (known) await copies.clear().catch(() => undefined);
+  }
+
+  function goOnOffline(): void {
+    const identity = lasting.getItem(IDENTITY);
+    const organisationId = identity?.split(' ')[1];
+    if (!identity || !organisationId) return become({ status: 'unavailable' });
+    storage.setItem(ORGANISATION, organisationId);
+    noteReachable(false);
+    become({ status: 'signedIn', identity, beganOffline: true });
+  }
+
+  async function enterFrame(ticket: string): Promise<void> {
+    const { token: granted, ...frame } = await signedOutApi('POST /auth/designer-link', {
+      body: { ticket },
+    });
+    token = granted;
+    become({ status: 'signedIn', identity: ticket, frame });
   }
 
   async function refresh(
@@ -83,9 +115,12 @@ export function createSession({
   const api: Api = async (name, ...input) => {
     const { identity } = state;
     try {
-      return await createApi(transport, token)(name, ...input);
+      const reply = await createApi(transport, token)(name, ...input);
+      noteReachable(true);
+      return reply;
     } catch (error) {
-      if (!hasCode(error, 'not_signed_in')) throw error;
+      // A frame must never fall back on a session that this browser has besides.
+      if (!hasCode(error, 'not_signed_in') || state.frame) throw error;
       renewal ??= refresh().finally(() => (renewal = undefined));
       await renewal;
       // What was meant for one organisation must never be done in another.
@@ -103,7 +138,9 @@ export function createSession({
     },
     async restore() {
       become({ status: 'starting' });
-      await refresh().catch(() => become({ status: 'unavailable' }));
+      if (arrival?.ticket)
+        await enterFrame(arrival.ticket).catch(() => become({ status: 'unavailable' }));
+      else await refresh().catch(goOnOffline);
     },
     async signIn(email, code) {
       const refreshBy = keeper ? 'token' : 'cookie';

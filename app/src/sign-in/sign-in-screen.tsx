@@ -1,12 +1,14 @@
 import { isEmailAddress } from '@intray/core/answers/email-address';
 import { hasCode, isRefusal } from '@intray/core/api/problems';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../platform/services';
 import { useErrorText } from '../server/errors';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
+import { EmptyState } from '../ui/empty-state';
 import { Row } from '../ui/layout';
 import { TextField } from '../ui/text-field';
 import { useApi, useSession } from './session';
@@ -29,7 +31,9 @@ function Trouble({ error }: { error: Error | null }): ReactNode {
 function AddressStep({
   known,
   onSent,
+  onFillIn,
 }: {
+  onFillIn: (() => void) | undefined;
   known: string;
   onSent: (email: string) => void;
 }): ReactNode {
@@ -60,6 +64,7 @@ function AddressStep({
         autoFocus
       />
       <Button variant="primary" label={t('sendCode')} isBusy={request.isPending} onPress={send} />
+      {onFillIn && <Button label={t('fillIn')} onPress={onFillIn} />}
       {hasCode(request.error, 'too_many_codes') && (
         <Button label={t('haveCode')} onPress={() => onSent(email)} />
       )}
@@ -109,7 +114,7 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }): Rea
   );
 }
 
-export function SignInScreen(): ReactNode {
+export function SignInScreen({ onFillIn }: { onFillIn?: () => void }): ReactNode {
   const [{ email, isSent }, setProgress] = useState({
     email: useServices().arrival?.email ?? '',
     isSent: false,
@@ -117,12 +122,17 @@ export function SignInScreen(): ReactNode {
   return isSent ? (
     <CodeStep email={email} onBack={() => setProgress({ email, isSent: false })} />
   ) : (
-    <AddressStep known={email} onSent={(sentTo) => setProgress({ email: sentTo, isSent: true })} />
+    <AddressStep
+      onFillIn={onFillIn}
+      known={email}
+      onSent={(sentTo) => setProgress({ email: sentTo, isSent: true })}
+    />
   );
 }
 
 export function SignInUnavailable({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation(['signIn', 'server', 'ui']);
+  if (useServices().arrival?.ticket) return <EmptyState icon={Clock} title={t('linkLapsed')} />;
   return (
     <Welcome title={t('unavailable')} lead={t('server:errors.unavailable')}>
       <Button variant="primary" label={t('ui:retry')} onPress={onRetry} />

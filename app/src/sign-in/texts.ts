@@ -22,6 +22,8 @@ const en = {
   joinInstead: 'To join one that exists, ask its Administrator to invite {{email}}.',
   noOrganisation: 'You are in no organisation',
   deactivatedIn: 'Your access to {{names}} has been deactivated. Ask an Administrator there.',
+  fillIn: 'Fill in a form',
+  linkLapsed: 'This link has been used or has expired. Reload the page.',
 };
 
 const de: typeof en = {
@@ -50,6 +52,8 @@ const de: typeof en = {
   noOrganisation: 'Sie gehören zu keiner Organisation',
   deactivatedIn:
     'Ihr Zugang zu {{names}} wurde deaktiviert. Wenden Sie sich an die dortige Administration.',
+  fillIn: 'Ein Formular ausfüllen',
+  linkLapsed: 'Dieser Link wurde schon benutzt oder ist abgelaufen. Laden Sie die Seite neu.',
 };
 
 export const signInTexts = { en, de };

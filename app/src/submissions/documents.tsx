@@ -51,7 +51,7 @@ export function Documents({
             making(t(`formats.${format}`), { format }),
           ),
           ...layouts.map((layout) =>
-            making(layout.name, {
+            making(`${layout.kind === 'xsl' ? 'XSL' : 'Word'}: ${layout.name}`, {
               format: layout.kind === 'xsl' ? 'xslOutput' : 'docx',
               integrationId: layout.id,
             }),

@@ -34,6 +34,7 @@ const catalogue = {
   not_a_logo: { status: 422, title: 'A logo must be a PNG or JPEG picture' },
   faulty_file: { status: 422, title: 'The file has a fault' },
   unknown_placeholders: { status: 422, title: 'The template has placeholders that no form has' },
+  template_misfits: { status: 422, title: 'The template is for another form' },
   connection_failed: { status: 422, title: 'The other system could not be reached' },
   unreadable_file: { status: 422, title: 'The file cannot be read' },
   version_retired: { status: 410, title: 'This version of the form no longer takes submissions' },

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { analysisRoutes } from './routes/analysis';
 import { deskRoutes } from './routes/desk';
 import { documentRoutes } from './routes/documents';
+import { embeddingRoutes } from './routes/embedding';
 import { formRoutes } from './routes/forms';
 import { inboxRoutes } from './routes/inboxes';
 import { integrationRoutes } from './routes/integrations';
@@ -23,6 +24,7 @@ export const routes = {
   ...respondentRoutes,
   ...inboxRoutes,
   ...deskRoutes,
+  ...embeddingRoutes,
   ...documentRoutes,
   ...analysisRoutes,
   ...submissionRoutes,

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import type { Answers } from '../answers/answers';
 import { isEmailAddress } from '../answers/email-address';
+import { ORIGIN } from '../forms/origins';
 import { storableString } from '../languages/schema';
 import { limits } from '../limits';
 import type { DownloadedFile } from './client';
@@ -63,3 +64,5 @@ export function listOf<Item extends z.ZodType>(
 
 /** A day in the organisation's time zone. */
 export const day = z.iso.date().regex(/^2/);
+
+export const origin = z.string().max(300).regex(ORIGIN);

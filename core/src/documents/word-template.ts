@@ -41,14 +41,27 @@ export function answerFillers(fields: Shown[], reader: Reader, prefix = 'values'
   return new Map(entries);
 }
 
+/** A row's placeholder is named after the loops around it, as in `values.items › row.price`. */
+export const WITHIN = ' › ';
+
 export function isKnownInWord(placeholder: string, design: Design): boolean {
-  const [name, ...rest] = placeholder.split('.');
+  const loops = placeholder.split(WITHIN);
+  const [name, ...rest] = loops.pop()?.split('.') ?? [];
   const key = rest.join('.');
-  if (name === 'row') return findField(design.definition, key)?.repeat !== undefined;
+  if (name === 'row')
+    return loops.includes(`values.${findField(design.definition, key)?.repeat?.key}`);
   const hasKey = name === 'values' || name === 'kept';
   return (
     hasKey === Boolean(key) && name !== 'answersTable' && isKnownPlaceholder([name, key], design)
   );
+}
+
+/** The placeholders that none of these designs has, as they are written. */
+export function unknownInWord(placeholders: string[], designs: Design[]): string {
+  return placeholders
+    .filter((name) => !designs.some((design) => isKnownInWord(name, design)))
+    .map((name) => `{{ ${name} }}`)
+    .join(', ');
 }
 
 /** The usual layout with a placeholder for each answer, for an organisation to start from. */

@@ -3,13 +3,16 @@ import { cellText, sheetsOf, type ExportPlan, type ExportRow, type SheetCell } f
 
 /** With semicolons come decimal commas, as spreadsheets expect where they use those. */
 export function csvOf(plan: ExportPlan, items: ExportRow[], separator: ',' | ';'): string {
-  const spell = (cell: SheetCell): string => cellText(cell, separator === ';' ? ',' : '.');
+  const decimalMark = separator === ';' ? ',' : '.';
   // A spreadsheet would run text that starts like a formula. A negative number is left alone.
   const safely = (cell: SheetCell): string =>
-    typeof cell === 'string' && /^[=+\-@\t\r]/.test(cell) ? `'${cell}` : spell(cell);
-  const rows = sheetsOf(plan, items, (cells) =>
-    cells.map((cell) => spell(cell).replaceAll('\n', ' ')).join('\n'),
-  ).flatMap((sheet) => [sheet.heads, ...sheet.rows]);
+    typeof cell === 'string' && /^[=+\-@\t\r]/.test(cell)
+      ? `'${cell}`
+      : cellText(cell, decimalMark);
+  const rows = sheetsOf(plan, items, { decimalMark }).flatMap((sheet) => [
+    sheet.heads,
+    ...sheet.rows,
+  ]);
   return `\ufeff${Papa.unparse(
     rows.map((row) => row.map(safely)),
     { delimiter: separator },

@@ -12,14 +12,14 @@ import { headlineFields } from '../inboxes/headline';
 import type { InterfaceLanguage } from '../languages/interface-languages';
 import { localiser, type Text } from '../languages/text';
 import { newestOfEach } from '../newest-of-each';
-import { typedNumber } from '../notation/numbers';
+import { typedNumber, type NumberStyle } from '../notation/numbers';
 import type { Reader } from '../questions/question-type';
 import { remembered } from '../remembered';
 import { findState } from '../workflow/states';
 import type { ExportedItem } from './xml';
 
 export type SheetCell =
-  string | { number: number; decimals?: number } | { day: string; time?: string };
+  string | { number: number; decimals?: number; unit?: string } | { day: string; time?: string };
 
 export interface ExportSheet {
   name: string;
@@ -102,7 +102,11 @@ function columnsOf({ versions, columns, language }: ExportPlan): AnswerColumn[] 
 function cellOf(field: Field | undefined, answer: Answer | undefined, reader: Reader): SheetCell {
   if (!field || !isQuestion(field) || answer === undefined) return '';
   if (typeof answer === 'number')
-    return { number: answer, decimals: 'decimals' in field ? field.decimals : undefined };
+    return {
+      number: answer,
+      decimals: (field as NumberStyle).decimals,
+      unit: (field as NumberStyle).unit,
+    };
   return field.type === 'date'
     ? { day: answer as string }
     : (displayAnswer(field, answer, reader) ?? '');
@@ -114,16 +118,16 @@ export function cellText(cell: SheetCell, decimalMark: '.' | ',' = '.'): string 
   return cell.time ? `${cell.day} ${cell.time}` : cell.day;
 }
 
-/** With `linesOf`, a repeating section gets no sheet: each of its fields is one cell, with a line per row. */
+/** With `flat`, a repeating section gets no sheet: each of its fields is one cell, with a line per row. */
 export function sheetsOf(
   plan: ExportPlan,
   items: ExportRow[],
-  linesOf?: (cells: SheetCell[]) => string,
+  flat?: { decimalMark: '.' | ',' },
 ): ExportSheet[] {
   const { language } = plan;
   const words = WORDS[language];
   const columns = columnsOf(plan);
-  const main = columns.filter(({ repeat }) => linesOf ?? !repeat);
+  const main = columns.filter(({ repeat }) => flat ?? !repeat);
   const hasSeveralForms = new Set(plan.versions.map(({ formId }) => formId)).size > 1;
   const readerOf = remembered((definition: Definition): Reader => ({
     ...words,
@@ -136,11 +140,14 @@ export function sheetsOf(
     const reader = readerOf(definition);
     const cellIn = (row: Answers, key: string): SheetCell =>
       cellOf(findField(definition, key)?.field, answerAt(row, key) as Answer | undefined, reader);
-    return own.map(({ key, repeat, formId = item.formId }) => {
+    return own.map(({ key, formId = item.formId }) => {
       if (formId !== item.formId) return '';
-      return repeat && linesOf
-        ? linesOf(rowsAt(values, repeat.key).map((row) => cellIn(row, key)))
-        : cellIn(values, key);
+      const repeat = values === item.values && findField(definition, key)?.repeat;
+      if (!repeat) return cellIn(values, key);
+      const cells = rowsAt(values, repeat.key).map((row) => cellIn(row, key));
+      return cells.length > 1
+        ? cells.map((cell) => cellText(cell, flat?.decimalMark).replaceAll('\n', ' ')).join('\n')
+        : (cells[0] ?? '');
     });
   }
 
@@ -159,7 +166,7 @@ export function sheetsOf(
   }
 
   function repeatSheet({ formId, repeat }: AnswerColumn): ExportSheet[] {
-    if (!repeat || linesOf) return [];
+    if (!repeat || flat) return [];
     const own = columns.filter(
       (column) => column.formId === formId && column.repeat?.key === repeat.key,
     );

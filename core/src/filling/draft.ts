@@ -6,6 +6,11 @@ export interface Draft {
   /** Absent once the answers have moved to the outbox. */
   entries?: Entries;
   step?: string;
+  title?: string;
+  /** The form's version when this was last changed. */
+  version?: number;
+  /** The respondent asked for it to outlast the tab. */
+  isLasting?: boolean;
   /** The outbox entry that these answers became, or came back from. */
   outboxId?: string;
 }

@@ -22,6 +22,7 @@ import {
   withRow,
   type Entries,
 } from './entries';
+import { withPrefill } from './prefill';
 import { sharedWith } from './shared';
 import * as filling from './state';
 import { NOT_STARTED, viewOf, type Delivery, type FillingView } from './view';
@@ -31,6 +32,10 @@ export interface FillingServices {
   outbox: Outbox;
   pass?: Parcel['pass'];
   draft: DraftStore;
+  /** What the link brings, by key. */
+  prefill?: Readonly<Record<string, string>>;
+  /** A refused entry to start from. */
+  entryId?: string;
   textsIn(language: string): RespondentTexts;
   /** Asked for on Continue and Submit, which lets the pattern engine arrive after the page. */
   patternEngine(): Promise<Circumstances['matchesPattern']>;
@@ -54,6 +59,12 @@ export interface FillingSession extends Attaching {
   discard: () => void;
   undoDiscard: () => void;
   startAgain: () => void;
+  carryOver: () => void;
+  keepOnDevice: () => void;
+  /** For a refused entry among the earlier ones. */
+  takeUp: (entry: OutboxEntry) => void;
+  sendAgain: (id: string) => void;
+  throwAway: (id: string) => void;
 }
 
 interface Progress extends Delivery {
@@ -63,13 +74,15 @@ interface Progress extends Delivery {
 }
 
 export function createFillingSession(
-  form: Pick<PublicForm, 'id' | 'version' | 'definition'>,
+  form: Pick<PublicForm, 'id' | 'version' | 'definition' | 'respondent'>,
   language: string,
   services: FillingServices,
 ): FillingSession {
   const { definition } = form;
   const { outbox } = services;
   const listeners = new Set<() => void>();
+  const sender = form.respondent?.email;
+  let own: OutboxEntry[] = [];
   let now = fresh(language, 0);
   let voice = voiceOf(definition, language, services.textsIn(language));
   let view = viewOf(definition, voice, now.state, now);
@@ -99,6 +112,9 @@ export function createFillingSession(
 
   function show(change: Partial<Progress>): void {
     now = { ...now, ...change };
+    now.earlier = own.filter(
+      (entry) => entry.id !== now.outboxId && (entry.wasDelayed || entry.state === 'refused'),
+    );
     const spoken = now.state.language;
     if (spoken !== voice.language) voice = voiceOf(definition, spoken, services.textsIn(spoken));
     view = sharedWith(view, viewOf(definition, voice, now.state, now));
@@ -111,11 +127,19 @@ export function createFillingSession(
 
   function keep(state: filling.FillingState, change: Partial<Progress> = {}): void {
     const { entries, step } = state;
-    const { outboxId } = { ...now, ...change };
+    const { outboxId, isLasting } = { ...now, ...change };
     show({
       ...change,
       state,
-      draft: remember({ language: state.language, entries, step, outboxId }),
+      draft: remember({
+        language: state.language,
+        entries,
+        step,
+        outboxId,
+        isLasting,
+        title: view.title,
+        version: form.version,
+      }),
     });
   }
 
@@ -165,7 +189,7 @@ export function createFillingSession(
       await untilUploaded();
       const fileIds = attachmentsIn(definition, values).map((file) => file.id);
       const entry = await outbox.submit(
-        { formId: form.id, submission, fileIds, pass: services.pass },
+        { formId: form.id, title: view.title, sender, submission, fileIds, pass: services.pass },
         onStored,
       );
       keepOnly(fileIds);
@@ -177,12 +201,45 @@ export function createFillingSession(
     }
   }
 
-  /** Only the draft's own entry: on a shared computer, the others are other people's. */
-  async function followUnsent(outboxId: string | undefined): Promise<void> {
-    const entries = await outbox.entries().catch(() => []);
-    const entry = entries.find(({ id }) => id === outboxId);
-    const isUntouched = now.draft === 'none' && !now.confirmation && !now.isSending;
-    if (entry && isUntouched) follow(entry);
+  function restore(saved: Draft | undefined): void {
+    if (!saved?.entries) {
+      const entries = withPrefill(
+        definition,
+        now.state.entries,
+        services.prefill ?? {},
+        voice.notation,
+      );
+      return show({
+        state: filling.inLanguage(
+          definition,
+          { ...now.state, entries },
+          formLanguage(definition, [saved?.language, language]),
+        ),
+      });
+    }
+    const { entries, step, outboxId, isLasting = false, version = form.version } = saved;
+    const state = filling.inLanguage(
+      definition,
+      { ...now.state, language: saved.language, entries, step },
+      formLanguage(definition, [saved.language, language]),
+    );
+    show({ state, outboxId, isLasting, draft: version === form.version ? 'kept' : 'outdated' });
+  }
+
+  /** At first it takes up the entry that was left; later it follows the one that is awaited. */
+  function watchOutbox(leftId: string | undefined): () => void {
+    let wantedId = leftId;
+    return outbox.watch((entries) => {
+      own = entries.filter((entry) => entry.formId === form.id && entry.sender === sender);
+      const isUntouched = now.draft === 'none' && !now.confirmation && !now.isSending;
+      const isAwaited = now.confirmation !== undefined && !now.confirmation.reference;
+      const entry = own.find(({ id, state }) =>
+        isAwaited ? id === now.outboxId && state !== 'queued' : isUntouched && id === wantedId,
+      );
+      wantedId = undefined;
+      if (entry) follow(entry);
+      else if (own.length + now.earlier.length > 0) show({});
+    });
   }
 
   return {
@@ -194,17 +251,8 @@ export function createFillingSession(
     },
     resume() {
       const saved = services.draft.load();
-      if (saved) {
-        const state = { ...now.state, ...saved, entries: saved.entries ?? now.state.entries };
-        const spoken = formLanguage(definition, [saved.language, language]);
-        const kept = saved.entries && ({ draft: 'kept', outboxId: saved.outboxId } as const);
-        show({ ...kept, state: filling.inLanguage(definition, state, spoken) });
-      }
-      void followUnsent(saved?.outboxId);
-      return outbox.subscribe((entry) => {
-        const isAwaited = now.confirmation !== undefined && !now.confirmation.reference;
-        if (isAwaited && entry.id === now.outboxId) follow(entry);
-      });
+      restore(saved);
+      return watchOutbox(saved?.outboxId ?? services.entryId);
     },
     enter: (slot, entry) => edit(withEntry(definition, now.state.entries, slot, entry)),
     addRow: (key) =>
@@ -237,6 +285,11 @@ export function createFillingSession(
       show({ ...fresh(now.state.language, now.turn), draft: 'discarded', discarded: now.state });
     },
     undoDiscard: () => keep(now.discarded ?? now.state),
+    carryOver: () => keep(filling.atStep(now.state, undefined)),
+    keepOnDevice: () => keep(now.state, { isLasting: true }),
+    takeUp: follow,
+    sendAgain: (id) => void outbox.sendAgain(id, services.pass),
+    throwAway: (id) => void outbox.throwAway(id),
     startAgain() {
       remember(undefined);
       show(fresh(now.state.language, now.turn + 1));

@@ -1,4 +1,5 @@
 import type { Definition } from '../forms/schema';
+import type { OutboxEntry } from '../outbox/entries';
 import type { Voice } from './items';
 import { startFilling, type FillingState } from './state';
 import { stepView, type StepView } from './step-view';
@@ -6,7 +7,11 @@ import { stepView, type StepView } from './step-view';
 /** How far the answers have got on their way to the office. */
 export interface Delivery {
   isSending: boolean;
-  draft: 'none' | 'kept' | 'discarded';
+  /** An outdated one is from an earlier version, and waits to be carried over or discarded. */
+  draft: 'none' | 'kept' | 'discarded' | 'outdated';
+  isLasting: boolean;
+  /** This form's other entries in the outbox, as far as they could not be sent at once. */
+  earlier: OutboxEntry[];
   /** Set once submitted. Without a reference, the submission is still queued. */
   confirmation: { reference: string | undefined } | undefined;
   /** Grows whenever the focus should move: to the summary if there is one, else to the heading. */
@@ -22,6 +27,8 @@ export interface FillingView extends StepView, Delivery {
 export const NOT_STARTED: Delivery = {
   isSending: false,
   draft: 'none',
+  isLasting: false,
+  earlier: [],
   confirmation: undefined,
   turn: 0,
 };
@@ -30,13 +37,15 @@ export function viewOf(
   definition: Definition,
   voice: Voice,
   state: FillingState,
-  { isSending, draft, confirmation, turn }: Delivery,
+  { isSending, draft, isLasting, earlier, confirmation, turn }: Delivery,
 ): FillingView {
   const title = voice.localise(definition.title);
   return {
     ...stepView(definition, state, voice),
     voice,
     title,
+    isLasting,
+    earlier,
     isSending,
     draft,
     confirmation,

@@ -1,6 +1,6 @@
 /** The form file: the one shape in which a form is stored, imported and exported. */
 import { z } from 'zod';
-import { id, name } from '../api/shapes';
+import { id, name, origin } from '../api/shapes';
 import { storableString } from '../languages/schema';
 import { workflow, type Workflow } from '../workflow/schema';
 import { definition, type Definition } from './schema';
@@ -12,6 +12,7 @@ export const formSettings = z
   .strictObject({
     access: z.enum(['public', 'email', 'members']),
     encrypted: z.literal(false),
+    embedOrigins: z.array(origin).max(50),
     opensAt: moment,
     closesAt: moment,
     maxSubmissions: z.int32().nonnegative(),

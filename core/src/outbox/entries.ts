@@ -4,8 +4,7 @@ import type { NewSubmission } from '../api/routes/respondents';
 export type Bytes = Uint8Array<ArrayBuffer>;
 
 /** A submission with all that it needs to be sent. */
-export interface Parcel {
-  formId: string;
+export interface Parcel extends Pick<AnyEntry, 'formId' | 'title' | 'sender'> {
   submission: NewSubmission;
   fileIds: string[];
   /** The token of whoever signed in to the form, so that it goes out as theirs from any tab. */
@@ -15,6 +14,11 @@ export interface Parcel {
 interface AnyEntry {
   id: string;
   formId: string;
+  title?: string;
+  /** The address that was signed in to the form. */
+  sender?: string;
+  /** It could not be sent at once, so its sender may not have seen what became of it. */
+  wasDelayed?: boolean;
   /** Its turn among this device's entries. */
   sequence: number;
 }

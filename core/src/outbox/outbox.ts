@@ -9,9 +9,9 @@ import { send } from './send';
 
 /** How often a host calls `flush`, besides when the network returns. */
 export const RESEND_INTERVAL_MS = 15_000;
-
 /** Until then, a file may belong to a draft in another tab. */
 const STRAY_FILE_MINUTES = 12 * 60;
+const MOST_SENT_KEPT = 200;
 
 export interface Outbox {
   /** Stores a submission and tries to send it. Rejects only if it could be neither stored nor sent. */
@@ -26,47 +26,74 @@ export interface Outbox {
   files: Pick<OutboxStore['files'], 'read' | 'remove'>;
   /** Sends what is queued, until the server cannot be reached. */
   flush(): Promise<void>;
-  /** Removes the files that were left behind: those that no entry names, and no draft in `drafts`. */
-  sweep(drafts: TextStorage): Promise<void>;
+  /** Removes old references, and the files that no entry names, and no draft in `drafts`. */
+  sweep(...drafts: TextStorage[]): Promise<void>;
   entries(): Promise<OutboxEntry[]>;
+  /** Leaves its files, for the entry that takes its place. */
   remove(id: string): Promise<void>;
-  subscribe(listener: (entry: OutboxEntry) => void): () => void;
+  sendAgain(id: string, pass?: string): Promise<void>;
+  throwAway(id: string): Promise<void>;
+  /** Calls back with all entries, soon and then whenever they may have changed. */
+  watch(listener: (entries: OutboxEntry[]) => void): () => void;
 }
 
-export function createOutbox(store: OutboxStore, apiWith: (pass?: string) => Api): Outbox {
+/** Once `patience` has resolved, Submit no longer waits for the server. */
+export function createOutbox(
+  store: OutboxStore,
+  apiWith: (pass?: string) => Api,
+  patience?: () => Promise<void>,
+): Outbox {
   const { files } = store;
-  const listeners = new Set<(entry: OutboxEntry) => void>();
+  const listeners = new Set<(entries: OutboxEntry[]) => void>();
+  /** The entries whose sender is still waiting at the Submit button. */
+  const awaited = new Set<string>();
   let lastFlush = Promise.resolve();
+  let isFlushDue = false;
 
   async function entries(): Promise<OutboxEntry[]> {
     return (await store.all()).sort((one, other) => one.sequence - other.sequence);
   }
 
-  async function attempt(entry: Queued): Promise<OutboxEntry> {
-    const outcome = await send(apiWith(entry.pass), files, entry);
-    if (outcome.state !== 'queued' || outcome.serverFaults) await store.put(outcome);
-    if (outcome.state === 'sent') await Promise.all(entry.fileIds.map((id) => files.remove(id)));
-    return outcome;
+  async function announce(): Promise<void> {
+    const all = (await entries().catch(() => [])).filter(({ id }) => !awaited.has(id));
+    for (const listener of listeners) listener(all);
   }
 
   async function sendQueued(): Promise<void> {
+    isFlushDue = false;
     for (const entry of await entries()) {
-      const outcome = entry.state === 'queued' ? await attempt(entry) : entry;
-      if (outcome.state === 'queued') return;
-      // Settled entries are announced too, since another tab may have sent them.
-      for (const listener of listeners) listener(outcome);
+      if (entry.state !== 'queued') continue;
+      const outcome = await send(apiWith(entry.pass), files, entry);
+      if (outcome.state === 'queued') return outcome.serverFaults ? store.put(outcome) : undefined;
+      await store.put({ ...outcome, wasDelayed: !awaited.has(entry.id) });
+      if (outcome.state === 'sent') await Promise.all(entry.fileIds.map((id) => files.remove(id)));
     }
   }
 
   function flush(): Promise<void> {
     // If the store fails, what it holds stays queued for the next flush.
-    lastFlush = lastFlush.then(sendQueued).catch(() => undefined);
+    if (!isFlushDue) lastFlush = lastFlush.then(sendQueued).then(announce, announce);
+    isFlushDue = true;
     return lastFlush;
+  }
+
+  async function refusedEntry(
+    id: string,
+  ): Promise<Extract<OutboxEntry, { state: 'refused' }> | undefined> {
+    return (await entries())
+      .filter((entry) => entry.state === 'refused')
+      .find((entry) => entry.id === id);
   }
 
   return {
     async submit(parcel, onStored) {
-      const entry: Queued = { ...parcel, id: parcel.submission.id, sequence: 0, state: 'queued' };
+      const entry: Queued = {
+        ...parcel,
+        id: parcel.submission.id,
+        sequence: 0,
+        state: 'queued',
+        wasDelayed: true,
+      };
       try {
         entry.sequence = ((await entries()).pop()?.sequence ?? 0) + 1;
         await store.put(entry);
@@ -76,11 +103,14 @@ export function createOutbox(store: OutboxStore, apiWith: (pass?: string) => Api
         return outcome;
       }
       onStored?.();
-      const outcomes = await flush()
-        .then(entries)
-        .catch(() => []);
-      return outcomes.find(({ id }) => id === entry.id) ?? entry;
+      awaited.add(entry.id);
+      await Promise.race([flush(), patience?.() ?? lastFlush]);
+      awaited.delete(entry.id);
+      const outcome = (await entries().catch(() => [])).find(({ id }) => id === entry.id) ?? entry;
+      void announce();
+      return outcome;
     },
+
     async attach({ formId: id, pass }, fileId, body, onProgress) {
       const storing = files.write(fileId, body);
       const sending = apiWith(pass)('PUT /public/forms/{id}/files/{fileId}', {
@@ -91,20 +121,44 @@ export function createOutbox(store: OutboxStore, apiWith: (pass?: string) => Api
       const [stored, sent] = await Promise.allSettled([storing, sending]);
       if (stored.status === 'rejected' && sent.status === 'rejected') throw stored.reason;
     },
-    async sweep(drafts) {
+
+    async sweep(...drafts) {
+      const all = await entries();
       const named = JSON.stringify([
-        await entries(),
-        drafts.keys().map((key) => drafts.getItem(key)),
+        all,
+        drafts.map((storage) => storage.keys().map((key) => storage.getItem(key))),
       ]);
       for (const id of await files.olderThan(STRAY_FILE_MINUTES))
         if (!named.includes(id)) await files.remove(id);
+      for (const { id } of all.filter(({ state }) => state === 'sent').slice(0, -MOST_SENT_KEPT))
+        await store.remove(id);
     },
+
+    async sendAgain(id, pass) {
+      const entry = await refusedEntry(id);
+      if (entry)
+        await store.put({
+          ...entry,
+          state: 'queued',
+          serverFaults: 0,
+          wasDelayed: true,
+          pass: pass ?? entry.pass,
+        });
+      await announce().then(flush);
+    },
+
+    async throwAway(id) {
+      for (const fileId of (await refusedEntry(id))?.fileIds ?? []) await files.remove(fileId);
+      await store.remove(id).then(announce);
+    },
+
     files,
     flush,
     entries,
-    remove: (id) => store.remove(id),
-    subscribe(listener) {
+    remove: (id) => store.remove(id).then(announce),
+    watch(listener) {
       listeners.add(listener);
+      void announce();
       return () => listeners.delete(listener);
     },
   };

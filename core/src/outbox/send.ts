@@ -34,9 +34,18 @@ export async function send(
   files: OutboxStore['files'],
   entry: Queued,
 ): Promise<OutboxEntry> {
-  const { id, formId, sequence } = entry;
+  const { id, formId, title, sender, wasDelayed, sequence } = entry;
   try {
-    return { id, formId, sequence, state: 'sent', reference: await deliver(api, files, entry) };
+    return {
+      id,
+      formId,
+      title,
+      sender,
+      wasDelayed,
+      sequence,
+      state: 'sent',
+      reference: await deliver(api, files, entry),
+    };
   } catch (error) {
     if (!(error instanceof ApiError)) return entry;
     const serverFaults = (entry.serverFaults ?? 0) + Number(error.code === 'internal_error');

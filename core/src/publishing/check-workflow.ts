@@ -1,6 +1,6 @@
 import type { DesignChoices } from '../api/routes/forms';
 import { clausesOf } from '../conditions/clauses';
-import { isKnownInWord } from '../documents/word-template';
+import { unknownInWord } from '../documents/word-template';
 import type { Design } from '../forms/form-file';
 import { isWritten } from '../languages/text';
 import {
@@ -65,8 +65,8 @@ function checkAction(
   const faults = new Set(
     templatesOf(action).flatMap((template) => templateFaults(template, design, functions)),
   );
-  for (const name of integration?.placeholders ?? [])
-    if (!isKnownInWord(name, design)) faults.add(`{{ ${name} }}`);
+  const unknown = integration && unknownInWord(integration.placeholders, [design]);
+  if (unknown) faults.add(`${integration.name}: ${unknown}`);
   return [
     ...problemsAt('action', key, [
       type === 'setStatus' && checkState(design.workflow, params.state),

@@ -37,6 +37,11 @@ export const ar: RespondentTexts = {
   discarded: 'تم حذف إجاباتك',
   undo: 'تراجع',
 
+  outdated: 'تغيّر هذا النموذج منذ أن بدأت. يمكنك نقل إجاباتك ومراجعتها.',
+  carryOver: 'نقل إجاباتي',
+  keepHere: 'الاحتفاظ على هذا الجهاز',
+  onThisDevice: 'النماذج على هذا الجهاز',
+  sendAgain: 'إعادة الإرسال',
   sentTitle: 'شكرًا لك، لقد استلمنا نموذجك',
   reference: 'رقمك المرجعي',
   sentBody: 'يرجى ذكر هذا الرقم عند التواصل معنا.',

@@ -37,6 +37,12 @@ export const de: RespondentTexts = {
   discarded: 'Ihre Angaben wurden verworfen',
   undo: 'Rückgängig',
 
+  outdated:
+    'Dieses Formular hat sich geändert, seit Sie begonnen haben. Sie können Ihre Angaben übernehmen und prüfen.',
+  carryOver: 'Meine Angaben übernehmen',
+  keepHere: 'Auf diesem Gerät behalten',
+  onThisDevice: 'Formulare auf diesem Gerät',
+  sendAgain: 'Erneut senden',
   sentTitle: 'Vielen Dank, Ihre Angaben sind eingegangen',
   reference: 'Ihre Vorgangsnummer',
   sentBody: 'Bitte nennen Sie diese Nummer bei Rückfragen.',

@@ -35,6 +35,12 @@ export const en = {
   discarded: 'Your answers were discarded',
   undo: 'Undo',
 
+  outdated:
+    'This form has changed since you started. You can carry your answers over, and check them.',
+  carryOver: 'Carry my answers over',
+  keepHere: 'Keep on this device',
+  onThisDevice: 'Forms on this device',
+  sendAgain: 'Send again',
   sentTitle: 'Thank you, we have received it',
   reference: 'Your reference',
   sentBody: 'Quote this reference if you contact us.',

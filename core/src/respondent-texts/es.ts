@@ -37,6 +37,12 @@ export const es: RespondentTexts = {
   discarded: 'Sus respuestas se han descartado',
   undo: 'Deshacer',
 
+  outdated:
+    'Este formulario ha cambiado desde que lo empezó. Puede conservar sus respuestas y revisarlas.',
+  carryOver: 'Conservar mis respuestas',
+  keepHere: 'Guardar en este dispositivo',
+  onThisDevice: 'Formularios en este dispositivo',
+  sendAgain: 'Volver a enviar',
   sentTitle: 'Gracias, hemos recibido su formulario',
   reference: 'Su número de referencia',
   sentBody: 'Indique este número si se pone en contacto con nosotros.',

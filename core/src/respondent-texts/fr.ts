@@ -37,6 +37,12 @@ export const fr: RespondentTexts = {
   discarded: 'Vos réponses ont été effacées',
   undo: 'Annuler',
 
+  outdated:
+    'Ce formulaire a changé depuis que vous l’avez commencé. Vous pouvez reprendre vos réponses et les vérifier.',
+  carryOver: 'Reprendre mes réponses',
+  keepHere: 'Conserver sur cet appareil',
+  onThisDevice: 'Formulaires sur cet appareil',
+  sendAgain: 'Renvoyer',
   sentTitle: 'Merci, nous avons bien reçu votre formulaire',
   reference: 'Votre référence',
   sentBody: 'Indiquez cette référence si vous nous contactez.',

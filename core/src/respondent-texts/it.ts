@@ -37,6 +37,12 @@ export const it: RespondentTexts = {
   discarded: 'Le sue risposte sono state eliminate',
   undo: 'Annulla',
 
+  outdated:
+    'Questo modulo è cambiato da quando lo ha iniziato. Può riprendere le sue risposte e controllarle.',
+  carryOver: 'Riprendi le mie risposte',
+  keepHere: 'Conserva su questo dispositivo',
+  onThisDevice: 'Moduli su questo dispositivo',
+  sendAgain: 'Invia di nuovo',
   sentTitle: 'Grazie, abbiamo ricevuto il suo modulo',
   reference: 'Il suo numero di riferimento',
   sentBody: 'Indichi questo numero se ci contatta.',

@@ -37,6 +37,12 @@ export const pl: RespondentTexts = {
   discarded: 'Twoje odpowiedzi zostały usunięte',
   undo: 'Cofnij',
 
+  outdated:
+    'Ten formularz zmienił się od rozpoczęcia wypełniania. Możesz przenieść swoje odpowiedzi i je sprawdzić.',
+  carryOver: 'Przenieś moje odpowiedzi',
+  keepHere: 'Zachowaj na tym urządzeniu',
+  onThisDevice: 'Formularze na tym urządzeniu',
+  sendAgain: 'Wyślij ponownie',
   sentTitle: 'Dziękujemy, otrzymaliśmy Twój formularz',
   reference: 'Numer Twojego zgłoszenia',
   sentBody: 'Podaj ten numer, gdy będziesz się z nami kontaktować.',

@@ -37,6 +37,11 @@ export const tr: RespondentTexts = {
   discarded: 'Yanıtlarınız silindi',
   undo: 'Geri al',
 
+  outdated: 'Bu form, siz başladıktan sonra değişti. Yanıtlarınızı aktarıp kontrol edebilirsiniz.',
+  carryOver: 'Yanıtlarımı aktar',
+  keepHere: 'Bu cihazda sakla',
+  onThisDevice: 'Bu cihazdaki formlar',
+  sendAgain: 'Yeniden gönder',
   sentTitle: 'Teşekkür ederiz, formunuzu aldık',
   reference: 'Başvuru numaranız',
   sentBody: 'Bizimle iletişime geçerseniz bu numarayı belirtin.',

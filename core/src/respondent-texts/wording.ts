@@ -1,5 +1,6 @@
 /** Puts faults and refusals into a respondent's words. */
 import type { Fault } from '../answers/faults';
+import { hasCode } from '../api/problems';
 import type { PublicForm } from '../api/routes/respondents';
 import type { Voice } from '../filling/items';
 import type { Field } from '../forms/schema';
@@ -63,4 +64,10 @@ export function wordClosure(
   const style = { timeZone: organisation.timeZone, dateStyle: 'long', timeStyle: 'short' } as const;
   const when = new Intl.DateTimeFormat(localeOf(language), style).format(new Date(opensAt));
   return `${wordRefusal(closed, texts)} ${fillIn(texts.opensAt, { when })}`;
+}
+
+export function signInFault(error: unknown): keyof RespondentTexts {
+  if (hasCode(error, 'invalid_request')) return 'not_an_email';
+  if (hasCode(error, 'wrong_code')) return 'wrongCode';
+  return hasCode(error, 'forbidden') ? 'notAMember' : 'signInUnavailable';
 }

@@ -26,6 +26,7 @@ export function createDoor(
     ).json()) as PageData;
     if (data.form.signIn) return;
     tabStorage.setItem(tokenKey(id), token);
+    tabStorage.setItem(`${tokenKey(id)} form`, JSON.stringify(data));
     onEntered(data);
   }
 
@@ -38,12 +39,13 @@ export function createDoor(
       ),
     leave() {
       tabStorage.removeItem(tokenKey(id));
+      tabStorage.removeItem(`${tokenKey(id)} form`);
       location.reload();
     },
     tryEarlierToken() {
       const token = tabStorage.getItem(tokenKey(id));
-      // If it fails, the sign-in is still there.
-      if (token) open(token).catch(() => undefined);
+      const kept = tabStorage.getItem(`${tokenKey(id)} form`);
+      if (token) open(token).catch(() => kept && onEntered(JSON.parse(kept) as PageData));
     },
   };
 }

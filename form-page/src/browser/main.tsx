@@ -1,11 +1,13 @@
 /** The browser's half: brings the server's page to life. */
 import { createFillingSession } from '@intray/core/filling/session';
+import { keepForOffline } from '@intray/device/offline';
 import { hydrate, render } from 'preact';
 import { DATA_ID, ROOT_ID, type PageData } from '../page-data';
 import { Page } from '../page/page';
 import { followInDocument } from './document';
 import { createDoor } from './door';
 import { readEarlyInput } from './early-input';
+import { reportToHost } from './host';
 import { browserServices } from './services';
 
 const root = document.getElementById(ROOT_ID) as HTMLElement;
@@ -25,6 +27,9 @@ function start(data: PageData): void {
   enterEarlyInput?.();
   draw();
   followInDocument(session);
+  reportToHost(data.form.id, session);
 }
+
+keepForOffline(location.pathname);
 
 start(served);

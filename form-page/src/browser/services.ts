@@ -1,21 +1,27 @@
 import type { Circumstances } from '@intray/core/answers/check';
 import { localDay } from '@intray/core/calendar/days';
-import { draftIn } from '@intray/core/filling/draft';
 import type { FillingServices } from '@intray/core/filling/session';
 import { allQuestions } from '@intray/core/forms/fields';
 import type { Definition } from '@intray/core/forms/schema';
 import { createOutbox, RESEND_INTERVAL_MS } from '@intray/core/outbox/outbox';
 import { browserOutboxStore } from '@intray/device/browser-outbox';
-import { tabStorage } from '@intray/device/web-storage';
+import { patience } from '@intray/device/transport';
+import { lastingStorage, tabStorage } from '@intray/device/web-storage';
 import { v4 as uuid } from 'uuid';
 import { textsIn, type PageData } from '../page-data';
 import { apiWith, passTo } from './door';
+import { pageDraft } from './draft';
 
-const outbox = createOutbox(browserOutboxStore('intray form page'), apiWith);
+const outbox = createOutbox(browserOutboxStore('intray form page'), apiWith, patience);
 const flush = (): void => void outbox.flush();
 addEventListener('online', flush);
 setInterval(flush, RESEND_INTERVAL_MS);
-outbox.sweep(tabStorage).catch(() => undefined);
+outbox.sweep(tabStorage, lastingStorage).catch(() => undefined);
+outbox.watch((entries) => {
+  window.onbeforeunload = entries.some(({ state }) => state === 'queued')
+    ? (event) => event.preventDefault()
+    : null;
+});
 flush();
 
 /** If the engine cannot be fetched, patterns are left to the server, which checks them anyway. */
@@ -34,8 +40,8 @@ export function browserServices(data: PageData): FillingServices {
   return {
     outbox,
     pass: passTo(data.form.id),
-    // The computer may be shared, so a draft lasts as long as its tab.
-    draft: draftIn(tabStorage, `intray draft ${data.form.id} ${data.form.respondent?.email ?? ''}`),
+    prefill: Object.fromEntries(new URLSearchParams(location.search)),
+    draft: pageDraft(`intray draft ${data.form.id} ${data.form.respondent?.email ?? ''}`),
     textsIn: (language) => textsIn(data, language),
     patternEngine: () => patternEngine,
     today: () => localDay(new Date()),

@@ -3,7 +3,10 @@ import type { VNode } from 'preact';
 import { Icon } from './icon';
 import { useSurroundings } from './surroundings';
 
-export function DraftNotice({ draft }: Pick<FillingView, 'draft'>): VNode | null {
+export function DraftNotice({
+  draft,
+  isLasting,
+}: Pick<FillingView, 'draft' | 'isLasting'>): VNode | null {
   const { voice, session } = useSurroundings();
   const { texts } = voice;
   if (draft === 'none') return null;
@@ -15,6 +18,11 @@ export function DraftNotice({ draft }: Pick<FillingView, 'draft'>): VNode | null
       <button type="button" class="link" onClick={isKept ? session?.discard : session?.undoDiscard}>
         {isKept ? texts.discard : texts.undo}
       </button>
+      {isKept && !isLasting && (
+        <button type="button" class="link" onClick={session?.keepOnDevice}>
+          {texts.keepHere}
+        </button>
+      )}
     </p>
   );
 }

@@ -3,8 +3,10 @@ import { fillIn, wordClosure } from '@intray/core/respondent-texts/wording';
 import type { VNode } from 'preact';
 import { useMemo } from 'preact/hooks';
 import type { PageData } from '../page-data';
+import { CarryOver } from './carry-over';
 import { Confirmation } from './confirmation';
 import { LanguagePicker } from './language-picker';
+import { OnThisDevice } from './on-this-device';
 import { SignIn } from './sign-in';
 import { Step } from './step';
 import { SurroundingsContext, type Surroundings } from './surroundings';
@@ -32,6 +34,7 @@ function Content({ data: { form }, view }: Props): VNode {
       </>
     );
   }
+  if (view.draft === 'outdated') return <CarryOver title={title} />;
   return form.signIn ? <SignIn title={title} way={form.signIn} /> : <Step view={view} />;
 }
 
@@ -53,6 +56,7 @@ export function Page({ data, view, session, door }: Props): VNode {
       </header>
       <main>
         <Content data={data} view={view} />
+        <OnThisDevice earlier={view.earlier} />
         {respondent && (
           <p class="draft">
             {fillIn(voice.texts.signedInAs, { name: respondent.name ?? respondent.email })}

@@ -1,15 +1,9 @@
 import { isEmailAddress } from '@intray/core/answers/email-address';
-import { ApiError } from '@intray/core/api/problems';
 import type { RespondentTexts } from '@intray/core/respondent-texts/en';
-import { fillIn } from '@intray/core/respondent-texts/wording';
+import { fillIn, signInFault } from '@intray/core/respondent-texts/wording';
 import type { TargetedSubmitEvent, VNode } from 'preact';
 import { useState } from 'preact/hooks';
 import { useSurroundings } from './surroundings';
-
-const FAULTS: Record<string, keyof RespondentTexts> = {
-  wrong_code: 'wrongCode',
-  forbidden: 'notAMember',
-};
 
 export function SignIn({ title, way }: { title: string; way: 'email' | 'members' }): VNode {
   const { voice, door } = useSurroundings();
@@ -26,7 +20,7 @@ export function SignIn({ title, way }: { title: string; way: 'email' | 'members'
       setFault(undefined);
       form.reset();
     } catch (error) {
-      setFault((error instanceof ApiError && FAULTS[error.code]) || 'signInUnavailable');
+      setFault(signInFault(error));
     }
     form.querySelector('input')?.focus();
   }

@@ -35,7 +35,7 @@ export function Step({ view }: { view: FillingView }): VNode {
           {view.isSending ? texts.sending : forward}
         </button>
       </div>
-      <DraftNotice draft={view.draft} />
+      <DraftNotice draft={view.draft} isLasting={view.isLasting} />
       {!session && <noscript>{texts.needsScript}</noscript>}
     </form>
   );

@@ -43,6 +43,10 @@ export async function documentsFor(
   const found = (await documentsOf(context, context.item.id)).filter(
     ({ key }) => which === 'all' || key.startsWith(`${run}-`),
   );
-  if (found.length === 0) throw new CallFailure('no_document');
+  const { progress, design } = context.item;
+  const own = progress.runs.find(({ id }) => String(id) === run);
+  const actions = design.workflow.triggers.find(({ id }) => id === own?.triggerId)?.actions;
+  const isOneUnmade = own?.calls.some(({ action }) => actions?.[action]?.type === 'document');
+  if (found.length === 0 || isOneUnmade) throw new CallFailure('no_document');
   return found.map((stored) => ({ ...stored, key: 'documents' }));
 }

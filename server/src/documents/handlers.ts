@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@intray/core/api/problems';
 import type { documentRoutes } from '@intray/core/api/routes/documents';
+import { unknownInWord } from '@intray/core/documents/word-template';
 import { exportInbox } from '../exports/export';
+import { allDesignsOf } from '../forms/versions';
 import { refuseFile } from '../integrations/settings';
 import type { Handlers } from '../platform/http/context';
 import { readableItem } from '../submissions/files';
@@ -15,10 +17,19 @@ export const documentHandlers: Handlers<typeof documentRoutes> = {
     if (!stored) throw new ApiError('not_found');
     return { ...stored, content: await context.services.files.read(stored.path) };
   },
-  'GET /submissions/{id}/download': async ({ params: { id }, query }, context) =>
-    makeDocument({ ...context, item: await readableItem(context, id), callId: id }, query).catch(
-      refuseFile,
-    ),
+  async 'GET /submissions/{id}/download'({ params: { id }, query }, context) {
+    const item = await readableItem(context, id);
+    if (query.integrationId) {
+      const { placeholders } = await context.db
+        .selectFrom('integrations')
+        .select('placeholders')
+        .where('id', '=', query.integrationId)
+        .executeTakeFirstOrThrow();
+      const detail = unknownInWord(placeholders, await allDesignsOf(context, item.formId));
+      if (detail) throw new ApiError('template_misfits', { detail });
+    }
+    return makeDocument({ ...context, item, callId: id }, query).catch(refuseFile);
+  },
   'GET /forms/{id}/word-template': ({ params }, context) => starterTemplate(context, params.id),
   'POST /inboxes/{id}/export'({ params, body }, context, reply) {
     const leaving = new AbortController();

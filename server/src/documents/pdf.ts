@@ -31,7 +31,10 @@ const LAYOUT = String.raw`
 #show heading.where(level: 2): set text(12.5pt)
 #set table(inset: (x: 0pt, y: 6.5pt), stroke: (_, _) => (bottom: 0.5pt + rgb("#ccd2da")))
 // A word that is wider than its column may break anywhere.
-#let breakable(words, longest) = words.replace(regex("\\S{" + str(longest) + ",}"), word => word.text.clusters().join("\u{200b}"))
+#let breakable(words, longest) = {
+  show regex("\\S{" + str(longest) + ",}"): word => word.text.clusters().join(box())
+  words
+}
 #let cell(content, longest) = pad(x: 4pt, if "svg" in content {
   image(bytes(content.svg), format: "svg", alt: content.text, width: if longest < 30 { 100% } else { 54mm })
 } else { breakable(content.text, longest) })

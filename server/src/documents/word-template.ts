@@ -1,4 +1,4 @@
-import type { Filler, Fillers } from '@intray/core/documents/word-template';
+import { WITHIN, type Filler, type Fillers } from '@intray/core/documents/word-template';
 import { MEGABYTE } from '@intray/core/limits';
 import { PAD } from '@intray/core/questions/signature';
 import {
@@ -61,9 +61,15 @@ export async function placeholdersIn(template: Uint8Array): Promise<string[]> {
   if (size > LARGEST_UNPACKED) throw new Error('Unpacked, it has more than 50 MB.');
   await fillTemplate(template, new Map());
   const tags = await new TemplateHandler({ delimiters }).parseTags(Buffer.from(template));
-  return [
-    ...new Set(
-      tags.flatMap(({ name, disposition }) => (disposition === TagDisposition.Close ? [] : name)),
-    ),
-  ];
+  const open: string[] = [];
+  const names = tags.flatMap(({ name, disposition }) => {
+    if (disposition === TagDisposition.Close) {
+      open.pop();
+      return [];
+    }
+    const placed = name.startsWith('row.') ? [...open, name].join(WITHIN) : name;
+    if (disposition === TagDisposition.Open) open.push(name);
+    return placed;
+  });
+  return [...new Set(names)];
 }

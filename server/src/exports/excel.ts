@@ -8,15 +8,19 @@ const LONGEST_NAME = 31;
 
 function cellOf(cell: SheetCell): Cell {
   if (typeof cell === 'string') return cell || null;
+  // Spreadsheets have no dates before 1900, and disagree about its first two months.
+  if ('day' in cell && cell.day < '1900-03') return cell.day;
   if ('day' in cell)
     return {
       type: Date,
       value: new Date(`${cell.day}T${cell.time ?? '00:00'}Z`),
       format: cell.time ? 'yyyy-mm-dd hh:mm' : 'yyyy-mm-dd',
     };
-  return cell.decimals
-    ? { type: Number, value: cell.number, format: `#,##0.${'0'.repeat(cell.decimals)}` }
-    : cell.number;
+  const { number: value, decimals, unit } = cell;
+  const format =
+    (decimals ? `#,##0.${'0'.repeat(decimals)}` : 'General') +
+    (unit ? ` ${unit}`.replace(/./gu, '\\$&') : '');
+  return decimals || unit ? { type: Number, value, format } : value;
 }
 
 function widthsOf({ heads, rows }: ExportSheet): { width: number }[] {
@@ -34,13 +38,15 @@ export function excelOf(sheets: ExportSheet[]): Promise<Buffer> {
       .trim()
       .slice(0, LONGEST_NAME - 5)
       .replace(/\p{Surrogate}/u, '');
-    const free = !plain || taken.has(plain.toLowerCase()) ? `${plain} ${index + 1}`.trim() : plain;
+    let free = plain;
+    for (let count = index + 1; !free || taken.has(free.toLowerCase()); count++)
+      free = `${plain} ${count}`.trim();
     taken.add(free.toLowerCase());
     return free;
   }
 
   const corners = sheets.map(({ heads, rows }) => getCellAddress(rows.length, heads.length - 1));
-  const filters: Feature<FileContent> = {
+  const filters: Feature<string | FileContent> = {
     files: {
       transform: {
         'xl/worksheets/sheet{id}.xml': {
@@ -59,5 +65,9 @@ export function excelOf(sheets: ExportSheet[]): Promise<Buffer> {
     columns: widthsOf(sheet),
     stickyRowsCount: 1,
   }));
-  return writeExcelFile(content, { features: [filters] }).toBuffer();
+  return writeExcelFile(content, {
+    features: [filters],
+    fontFamily: 'Calibri',
+    fontSize: 11,
+  }).toBuffer();
 }

@@ -22,6 +22,8 @@ import { attachmentsOf, zipOf } from './zip';
 
 const CHUNK = 1_000;
 const CHUNKS_AT_ONCE = 3;
+/** Each holds its answers in memory, so further ones wait before they read any. */
+const fewAtOnce = pLimit(3);
 
 async function idsOf(
   context: MemberContext,
@@ -43,7 +45,7 @@ async function readChunk(
   ids: string[],
 ): Promise<{ json: string | null; versions: string[] }> {
   const { rows } = await sql<{ json: string | null; versions: string[] }>`
-    select case when sum(pg_column_size(answers)) < ${limits.exportedAnswersBytes} then json_agg(json_build_object(
+    select case when sum(octet_length(answers::text)) < ${limits.exportedAnswersBytes} then json_agg(json_build_object(
         'id', s.id, 'reference', reference, 'formId', form_id, 'version', version, 'workflowVersion', workflow_version,
         'language', language, 'status', status, 'values', answers,
         'submittedAt', to_char(submitted_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
@@ -99,9 +101,9 @@ async function reporting<Result>(
   id: string | undefined,
   work: (report: (share: number) => Promise<unknown>) => Promise<Result>,
 ): Promise<Result> {
-  if (!id) return work(() => Promise.resolve());
+  if (!id) return fewAtOnce(work, () => Promise.resolve());
   try {
-    return await work((share) =>
+    return await fewAtOnce(work, (share) =>
       db
         .insertInto('runningExports')
         .values({ orgId, id, share })
@@ -131,7 +133,9 @@ export function exportInbox(
         ? (await openIntegration(context, 'xsl', stylesheetId).catch(refuseFile)).file
         : undefined;
     const ids = await idsOf(context, inboxId, request);
-    const { chunks, versions } = await readItems(context, ids, (share) => report(share / 2));
+    const { chunks, versions } = await readItems(context, ids, (share) =>
+      signal.aborted ? Promise.reject(new ApiError('malformed_request')) : report(share / 2),
+    );
     const language = request.language ?? interfaceLanguageFor([defaultLanguage]);
     const plan: ExportPlan = {
       name: inbox.name,

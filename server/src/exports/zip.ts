@@ -60,6 +60,7 @@ export function zipOf(
         (stream) => {
           const release = (): unknown => stream.destroy();
           output.once('close', release);
+          stream.once('error', (error) => output.destroy(error));
           give(
             null,
             stream.once('close', () => output.off('close', release)),

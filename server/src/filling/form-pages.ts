@@ -12,6 +12,7 @@ import {
   type PageAssets,
 } from '@intray/form-page/render';
 import type { FastifyInstance } from 'fastify';
+import { allowFraming } from '../embedding/framing';
 import { bundleIn } from '../platform/http/built-site';
 import type { Services } from '../services';
 import { findLiveForm } from './live-form';
@@ -44,6 +45,7 @@ export async function formPages(
       'cache-control': authorization ? 'no-store' : 'no-cache',
       vary: 'accept-language, authorization',
     });
+    allowFraming(reply, live ? live.settings.embedOrigins : []);
     if (!live)
       return reply
         .code(404)

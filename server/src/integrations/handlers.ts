@@ -1,6 +1,7 @@
 import { ApiError } from '@intray/core/api/problems';
 import type { integrationRoutes } from '@intray/core/api/routes/integrations';
 import type { Handlers } from '../platform/http/context';
+import { fileName } from '../platform/http/downloads';
 import { resultOfError } from '../platform/outbound/failure';
 import { withDatabase } from './databases';
 import { openIntegration } from './open';
@@ -19,6 +20,19 @@ export const integrationHandlers: Handlers<typeof integrationRoutes> = {
     void (await saveIntegration(context, body, params.id)),
   'DELETE /integrations/{id}': ({ params }, context) => deleteIntegration(context, params.id),
   'POST /integrations/sample': ({ body }, context) => sampleDocument(context, body),
+  async 'GET /integrations/{id}/file'({ params }, { db }) {
+    const { name, kind, file } = await db
+      .selectFrom('integrations')
+      .select(['name', 'kind', 'file'])
+      .where('id', '=', params.id)
+      .executeTakeFirstOrThrow();
+    const extension = kind === 'plugin' ? 'js' : kind === 'wordTemplate' ? 'docx' : kind;
+    return {
+      name: `${fileName(name)}.${extension}`,
+      type: 'application/octet-stream',
+      content: Buffer.from(file ?? []),
+    };
+  },
   'POST /integrations/test': ({ body }, context) => testIntegration(context, body),
 
   'GET /integrations/{id}/tables': async ({ params }, context) => {

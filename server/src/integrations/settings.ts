@@ -7,11 +7,11 @@ import {
 } from '@intray/core/api/routes/integrations';
 import { localDay } from '@intray/core/calendar/days';
 import { sampleAnswers } from '@intray/core/documents/sample';
-import { isKnownInWord } from '@intray/core/documents/word-template';
+import { unknownInWord } from '@intray/core/documents/word-template';
 import type { CallResult } from '@intray/core/workflow/history';
 import { audit } from '../audit/log';
 import { makeDocument } from '../documents/make';
-import { listForms, readForm } from '../forms/read';
+import { readForm } from '../forms/read';
 import { formsReferringTo, refuseIfUsed } from '../organisations/in-use';
 import { BY_NAME } from '../platform/database/expressions';
 import type { MemberContext } from '../platform/http/context';
@@ -92,15 +92,11 @@ async function placeholdersOf(context: MemberContext, template: Buffer): Promise
   const names = await context.services.threads
     .run('readWordTemplate', template, context)
     .catch(refuseFile);
-  let unknown = names;
-  for (const { id } of await listForms(context)) {
-    const form = await readForm(context, id);
-    unknown = unknown.filter((name) => !isKnownInWord(name, form));
-  }
-  if (unknown.length > 0)
-    throw new ApiError('unknown_placeholders', {
-      detail: unknown.map((name) => `{{ ${name} }}`).join(', '),
-    });
+  const detail = unknownInWord(
+    names,
+    await context.db.selectFrom('forms').select(['definition', 'workflow']).execute(),
+  );
+  if (detail) throw new ApiError('unknown_placeholders', { detail });
   return names;
 }
 

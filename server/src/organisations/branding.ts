@@ -34,13 +34,27 @@ export function brandingOf({
 
 /** Each logo gets a new id, so that browsers can keep one for good. */
 export async function setLogo(
-  { db }: OrganisationContext,
+  { db, orgId, services }: OrganisationContext,
   content: Uint8Array | undefined,
 ): Promise<void> {
   const start = Buffer.from(content?.subarray(0, 8) ?? []).toString('hex');
   const logoType =
     Object.entries(SIGNATURES).find(([, signature]) => start.startsWith(signature))?.[0] ?? null;
-  if (content && !logoType) throw new ApiError('not_a_logo');
+  // A picture that is cut off would make every document fail, so one is made with it now.
+  const blank = {
+    organisation: 'x',
+    title: '',
+    reference: '',
+    date: '',
+    language: 'en',
+    blocks: [],
+  };
+  const isWhole =
+    logoType &&
+    (await services.threads
+      .run('makePdf', { ...blank, logo: content }, { orgId })
+      .catch(() => undefined));
+  if (content && !isWhole) throw new ApiError('not_a_logo');
   const logo = content ? Buffer.from(content) : null;
   await db
     .updateTable('organisations')

@@ -16,6 +16,7 @@ export async function describeOrganisation(context: OrganisationContext): Promis
       'timeZone',
       'colour',
       'logoId',
+      'designerOrigins',
       'trialEndsAt',
       'upgradeRequestedAt',
     ])

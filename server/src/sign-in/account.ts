@@ -6,7 +6,7 @@ import { mayFound } from '../organisations/editions';
 import { changeUser } from '../people/users';
 import type { AccountContext, MemberContext } from '../platform/http/context';
 
-async function describeMember(context: MemberContext): Promise<Member> {
+export async function describeMember(context: MemberContext): Promise<Member> {
   const { id, permissions } = context.member;
   const [{ name }, organisation] = await Promise.all([
     context.db.selectFrom('users').select('name').where('id', '=', id).executeTakeFirstOrThrow(),

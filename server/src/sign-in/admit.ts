@@ -1,6 +1,7 @@
 import { may } from '@intray/core/access/permissions';
 import { ApiError } from '@intray/core/api/problems';
 import type { Access } from '@intray/core/api/route';
+import { findDesignerCaller } from '../embedding/designer-token';
 import {
   within,
   type AccountContext,
@@ -14,7 +15,9 @@ import { readToken } from './tokens';
 export async function callerWith(context: Context, token: string): Promise<Caller | undefined> {
   if (isApiToken(token)) return findApiCaller(context, token);
   const claims = await readToken(context, token);
-  return claims && findCaller(context, claims.sid, claims.orgId);
+  return claims
+    ? findCaller(context, claims.sid, claims.orgId)
+    : findDesignerCaller(context, token);
 }
 
 function hasAccess({ session, member }: Caller, access: Exclude<Access, 'anyone'>): boolean {

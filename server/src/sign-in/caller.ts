@@ -70,3 +70,22 @@ export async function findApiCaller(
   ]);
   return caller;
 }
+
+const memberOfToken: Statement = {
+  name: 'member of token',
+  text: `select ${MEMBER} as member from users u where u.org_id = $1 and u.id = $2 and u.token_hash is not null`,
+};
+
+/** What an API token is right now, by its id. */
+export async function findTokenMember(
+  { services }: Context,
+  orgId: string,
+  id: string,
+): Promise<Member | undefined> {
+  return (
+    await prepared<{ member: Member }>(services.database.acrossOrganisations, memberOfToken, [
+      orgId,
+      id,
+    ])
+  )[0]?.member;
+}

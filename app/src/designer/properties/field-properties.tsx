@@ -1,6 +1,7 @@
 import { canStepField } from '@intray/core/designing/move';
 import { kindOf } from '@intray/core/designing/new-parts';
 import { relabelField } from '@intray/core/designing/rename';
+import { takesPrefill } from '@intray/core/filling/prefill';
 import { allFields, isQuestion, isRepeat, type Placed } from '@intray/core/forms/fields';
 import type { Field } from '@intray/core/forms/schema';
 import { isWritten, type Text } from '@intray/core/languages/text';
@@ -126,9 +127,17 @@ export function FieldProperties({ placed }: { placed: Placed }): ReactNode {
           </Disclosure>
         )}
         {Details && <Details placed={placed} />}
-        {takesDefault(field) && (
+        {(takesDefault(field) || takesPrefill(placed)) && (
           <Disclosure title={t('defaultValue')}>
-            <DefaultValue field={field} />
+            {takesDefault(field) && <DefaultValue field={field} />}
+            {takesPrefill(placed) && (
+              <Switch
+                label={t('prefill')}
+                hint={`?${field.key}=…`}
+                isOn={Boolean(field.prefill)}
+                onChange={(prefill) => set({ prefill })}
+              />
+            )}
           </Disclosure>
         )}
         {field.type !== 'section' && <LayoutPanel field={field} />}

@@ -123,6 +123,12 @@ export const integrationRoutes = {
     bodyLimit,
     reply: download,
   },
+  'GET /integrations/{id}/file': {
+    summary: 'Download a plug-in, stylesheet or Word template',
+    access,
+    params: byId,
+    reply: download,
+  },
   'GET /integrations/{id}/tables': {
     summary: "List a database's tables and columns",
     access: 'design',

@@ -32,6 +32,7 @@ export const organisation = particulars.extend({
   slug: z.string(),
   plan: z.enum(['trial', 'paid', 'expired']).nullable().describe('Null in the self-hosted edition'),
   trial: z.object({ endsAt: instant, daysLeft: z.int() }).nullable(),
+  designerOrigins: z.array(z.string()),
   upgradeRequestedAt: instant.nullable(),
 });
 

@@ -22,7 +22,7 @@ const member = z.object({
   organisation,
 });
 
-const me = z.object({
+export const me = z.object({
   email: z.string(),
   language: z.enum(interfaceLanguages).nullable().describe('Null follows the device'),
   organisations: z.array(named),

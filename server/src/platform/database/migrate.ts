@@ -10,6 +10,7 @@ import { submissions } from './migrations/005-submissions';
 import { workflow } from './migrations/006-workflow';
 import { desk } from './migrations/007-desk';
 import { documents } from './migrations/008-documents';
+import { embedding } from './migrations/009-embedding';
 import type { Tables } from './tables';
 
 function running(statements: string): Migration {
@@ -29,6 +30,7 @@ const migrations: Record<string, Migration> = {
   '006-workflow': running(workflow),
   '007-desk': running(desk),
   '008-documents': running(documents),
+  '009-embedding': running(embedding),
 };
 
 /** Both schemas are migrated under a lock, so instances may start together. */

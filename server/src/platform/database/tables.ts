@@ -57,10 +57,12 @@ export interface Tables {
     logo: Buffer | null;
     logoType: string | null;
     logoId: string | null;
+    designerOrigins: Generated<string[]>;
     trialEndsAt: Date | null;
     upgradeRequestedAt: Date | null;
     createdAt: Date;
   };
+  designerLinks: Owned & { ticketHash: Buffer; userId: string; origin: string; expiresAt: Date };
   mailCounts: Owned & { day: string; count: number };
   users: Named & {
     source: 'local' | 'directory' | 'token';

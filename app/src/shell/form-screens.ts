@@ -1,0 +1,3 @@
+export { DeviceScreen } from '../filling/device-screen';
+export { FillScreen } from '../filling/fill-screen';
+export { FormScreen } from '../forms/form-screen';
