@@ -1,5 +1,6 @@
 import type { Routes } from '@intray/core/api/routes';
 import { analysisHandlers } from './analysis/handlers';
+import { directoryHandlers } from './directory/handlers';
 import { documentHandlers } from './documents/handlers';
 import { embeddingHandlers } from './embedding/handlers';
 import { respondentHandlers } from './filling/handlers';
@@ -24,6 +25,7 @@ export const handlers: Handlers<Routes> = {
   ...respondentHandlers,
   ...inboxHandlers,
   ...analysisHandlers,
+  ...directoryHandlers,
   ...embeddingHandlers,
   ...documentHandlers,
   ...submissionHandlers,

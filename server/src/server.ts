@@ -1,6 +1,8 @@
 import compress from '@fastify/compress';
 import { API_ROOT } from '@intray/core/api/client';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { addWindowsSignIn } from './directory/ntlm';
+import { addOpenIdCallback } from './directory/openid';
 import { addEmbedding } from './embedding/framing';
 import { formPages } from './filling/form-pages';
 import { handlers } from './handlers';
@@ -12,8 +14,9 @@ import { admit } from './sign-in/admit';
 
 export async function createServer(services: Services): Promise<FastifyInstance> {
   const { settings } = services;
+  const logger: FastifyBaseLogger = services.log;
   const server = Fastify({
-    loggerInstance: services.log as FastifyBaseLogger,
+    loggerInstance: logger,
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: sendProblem,
   });
@@ -24,6 +27,8 @@ export async function createServer(services: Services): Promise<FastifyInstance>
 
   server.get('/healthz', () => ({ status: 'ok' }));
   await server.register(api, { prefix: API_ROOT, services, handlers, admit });
+  addWindowsSignIn(server, services);
+  addOpenIdCallback(server);
   await addEmbedding(server, services);
   await server.register(formPages, { prefix: '/f', services });
   await server.register(services.site);

@@ -1,5 +1,7 @@
 import { join } from 'node:path';
 import type { FastifyPluginAsync } from 'fastify';
+import type { WithDirectory } from './directory/directory';
+import { ldapDirectory } from './directory/ldap';
 import { systemClock, type Clock } from './platform/clock';
 import { openDatabase, type Database } from './platform/database/database';
 import { folderStorage, type FileStorage } from './platform/files/storage';
@@ -22,6 +24,7 @@ export interface Services {
   site: FastifyPluginAsync;
   files: FileStorage;
   guard: Guard;
+  withDirectory: WithDirectory;
   threads: Threads;
   /** Plug-ins have threads of their own, so that one that hangs holds up no document. */
   sandbox: Threads;
@@ -37,6 +40,7 @@ export async function realServices(
   settings: Settings,
   bundles = join(import.meta.dirname, '..'),
 ): Promise<Services> {
+  const guard = createGuard(settings.ALLOWED_HOSTS, systemResolver);
   return {
     settings,
     database: await openDatabase(settings.DATABASE_URL),
@@ -47,7 +51,8 @@ export async function realServices(
     files: folderStorage(settings.FILES_DIR),
     threads: workerThreads(join(bundles, 'server/thread.js')),
     sandbox: workerThreads(join(bundles, 'server/thread.js')),
-    guard: createGuard(settings.ALLOWED_HOSTS, systemResolver),
+    guard,
+    withDirectory: ldapDirectory(guard),
     bundles,
   };
 }

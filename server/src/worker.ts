@@ -1,3 +1,4 @@
+import { syncTask } from './directory/sync';
 import { sweepTask } from './filling/uploads';
 import { keepIndexing } from './indexing/backlog';
 import { invitationTask } from './people/invitations';
@@ -6,7 +7,7 @@ import type { Services } from './services';
 import { alertTask } from './workflow/alert';
 import { callTask, timerTask } from './workflow/tasks';
 
-const tasks = [invitationTask, sweepTask, timerTask, callTask, alertTask];
+const tasks = [invitationTask, sweepTask, timerTask, callTask, alertTask, syncTask];
 
 /** Runs jobs as they fall due, until it is stopped. */
 export async function startWorker(services: Services): Promise<Worker> {

@@ -13,6 +13,7 @@ import { startMailCatcher } from '../../dev/mail-catcher';
 import { movableClock, type MovableClock } from '../../dev/movable-clock';
 import { devRoutes } from '../../dev/routes';
 import { scratchFolder } from '../../dev/scratch';
+import { withStandInDirectory } from './directory';
 
 export interface TestServer extends Reachable {
   url: string;
@@ -34,6 +35,7 @@ export interface ServerOptions {
   hasDevRoutes?: boolean;
   /** Without a worker, jobs wait until the test drains them. */
   hasWorker?: boolean;
+  hasRealDirectory?: boolean;
 }
 
 /** What every server under test or measurement is given, besides its addresses. */
@@ -71,6 +73,7 @@ export async function startServer(
   const services = {
     ...real,
     clock,
+    ...(!options.hasRealDirectory && { withDirectory: withStandInDirectory }),
     ...options.services,
   };
   const server = await code.createServer(services);

@@ -63,7 +63,7 @@ interface Props {
   chart?: (width: number) => ReactNode;
 }
 
-/** A chart with its table. The table says all that the chart does, so the chart is hidden from screen readers. */
+/** A chart with its table. The table says all that the chart does. */
 export function ChartCard({
   title,
   hint,
@@ -93,7 +93,8 @@ export function ChartCard({
       </Stack>
       {chart && (
         <View
-          aria-hidden
+          role="figure"
+          aria-label={title}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           style={{ overflow: 'hidden' }}
         >

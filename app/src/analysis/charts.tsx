@@ -29,7 +29,8 @@ export function Bars({ figures, width }: { figures: Figure[]; width: number }): 
         height={150}
         barWidth={barWidth}
         spacing={slot - barWidth}
-        initialSpacing={0}
+        // The library applies this twice.
+        initialSpacing={(slot - barWidth) / 4}
         endSpacing={0}
         barBorderTopLeftRadius={3}
         barBorderTopRightRadius={3}

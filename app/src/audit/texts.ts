@@ -38,6 +38,8 @@ const en = {
     integrationSaved: 'Saved integration',
     integrationDeleted: 'Deleted integration',
     exported: 'Exported',
+    directorySaved: 'Saved the directory',
+    directoryRemoved: 'Disconnected the directory',
   },
 };
 
@@ -81,6 +83,8 @@ const de: typeof en = {
     integrationSaved: 'Anbindung gespeichert',
     integrationDeleted: 'Anbindung gelöscht',
     exported: 'Exportiert',
+    directorySaved: 'Verzeichnis gespeichert',
+    directoryRemoved: 'Verzeichnis getrennt',
   },
 };
 

@@ -157,6 +157,12 @@ const en = {
   },
   alreadyThere: 'Left out, since the field has them already: {{count}}',
   prefill: 'The link may fill this in',
+  fromRespondent: {
+    label: 'From whoever has signed in',
+    nothing: 'Nothing',
+    name: 'Their name',
+    email: 'Their e-mail address',
+  },
 };
 
 const de: typeof en = {
@@ -318,6 +324,12 @@ const de: typeof en = {
   },
   alreadyThere: 'Ausgelassen, weil schon vorhanden: {{count}}',
   prefill: 'Der Link darf dies vorbelegen',
+  fromRespondent: {
+    label: 'Von der angemeldeten Person',
+    nothing: 'Nichts',
+    name: 'Den Namen',
+    email: 'Die E-Mail-Adresse',
+  },
 };
 
 export const designerTexts = { en, de };

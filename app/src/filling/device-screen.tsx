@@ -1,4 +1,5 @@
 import { draftIn } from '@intray/core/filling/draft';
+import { formatDate } from '@intray/core/notation/dates';
 import type { OutboxEntry } from '@intray/core/outbox/entries';
 import { builtInTexts } from '@intray/core/respondent-texts/catalogue';
 import { wordRefusal } from '@intray/core/respondent-texts/wording';
@@ -77,19 +78,28 @@ function EntryCard({ entry, open }: { entry: OutboxEntry; open: Open }): ReactNo
         detail={entry.reference}
       />
     );
+  const first =
+    !entry.pass &&
+    Object.values(entry.submission.values).find((answer) => typeof answer === 'string');
+  const which = [
+    formatDate(entry.submission.filledOn ?? '', i18n.language),
+    first && first.slice(0, 60),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   if (entry.state === 'queued')
     return (
       <Kept
         title={title}
         badge={<Badge tone="amber" label={t('queued')} />}
-        detail={t('queuedHint')}
+        detail={`${which}\n${t('queuedHint')}`}
       />
     );
   return (
     <Kept
       title={title}
       badge={<Badge tone="red" label={t('refused')} />}
-      detail={wordRefusal(entry.refusal.code, builtInTexts([i18n.language]))}
+      detail={`${which}\n${wordRefusal(entry.refusal.code, builtInTexts([i18n.language]))}`}
       onDelete={() => void outbox.throwAway(id)}
     >
       <Button label={t('edit')} onPress={() => open({ formId, entryId: id })} />

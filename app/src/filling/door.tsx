@@ -9,6 +9,7 @@ import { Button } from '../ui/button';
 import { Scroll } from '../ui/layout';
 import { Text } from '../ui/text';
 import { TextField } from '../ui/text-field';
+import { DirectoryDoor } from './directory-door';
 
 interface Props {
   form: PublicForm;
@@ -35,6 +36,7 @@ export function Door({ form, language, onPass }: Props): ReactNode {
   return (
     <Scroll maxWidth={480} isCentred>
       <Text>{texts[`signIn_${form.signIn ?? 'email'}`]}</Text>
+      {form.directory && <DirectoryDoor {...{ form, texts, onPass }} />}
       {sending.isSuccess ? (
         <TextField
           key="code"
@@ -58,7 +60,7 @@ export function Door({ form, language, onPass }: Props): ReactNode {
         />
       )}
       <Button
-        variant="primary"
+        variant={form.directory ? 'secondary' : 'primary'}
         label={sending.isSuccess ? texts.continue : texts.sendCode}
         isBusy={step.isPending}
         onPress={() => step.mutate()}

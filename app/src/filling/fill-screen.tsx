@@ -47,7 +47,7 @@ function useFillingSession({ form, language, pass, params }: FillingProps): Fill
       entryId: params.entryId,
       draft: draftIn(
         services.lasting,
-        `${draftPrefix(owner)}${form.id} ${params.entryId ?? ''}`.trim(),
+        `${draftPrefix(owner)}${form.id} ${params.entryId ?? ''} ${pass ? form.respondent?.email : ''}`.trim(),
       ),
       textsIn: (tag) => respondentTexts(form.definition, tag),
       patternEngine: () => Promise.resolve(matchesPattern),
@@ -102,7 +102,11 @@ export function FillScreen({
   const [pass, setPass] = useState<string>();
   const query = useQuery({
     queryKey: ['public form', params.formId, pass],
-    queryFn: () => openForm(apiWith(pass), services, owner, params.formId),
+    // A form that was opened with someone's own pass is not kept for the next person.
+    queryFn: () =>
+      pass
+        ? apiWith(pass)('GET /public/forms/{id}', { params: { id: params.formId } })
+        : openForm(apiWith(), services, owner, params.formId),
     networkMode: 'always',
   });
   const onBack = (): void => navigation.goBack();

@@ -25,7 +25,7 @@ export function OutboxProvider({
   children,
 }: {
   owner: string;
-  children: ReactNode;
+  children?: ReactNode;
 }): ReactNode {
   const services = useServices();
   const api = useApi();

@@ -7,6 +7,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeviceLink } from '../filling/device-link';
+import { useIsOnline } from '../server/connection';
 import { Loaded } from '../server/loaded';
 import { useFormats } from '../shell/formats';
 import { useLink } from '../shell/links';
@@ -104,8 +105,10 @@ export function FormsScreen({
   const [isCreating, setIsCreating] = useState(false);
   const search = useSearch(t('search'), route.params?.q, (q) => navigation.setParams({ q }));
 
+  const isOnline = useIsOnline();
   const waysToStart = (isIconOnly: boolean): ReactNode =>
-    mayDesign && (
+    mayDesign &&
+    isOnline && (
       <>
         <ImportButton isIconOnly={isIconOnly} />
         <Button

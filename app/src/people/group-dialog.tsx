@@ -3,6 +3,7 @@ import type { Group, User } from '@intray/core/api/routes/people';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
+import { GroupMapping } from '../directory/group-mapping';
 import { usePages } from '../server/routes';
 import { EditDialog } from '../settings/edit-dialog';
 import { Hint } from '../ui/labelled';
@@ -65,12 +66,19 @@ export function GroupDialog({ group, onClose }: { group?: Group; onClose: () => 
   const { t } = useTranslation('people');
   const roles = useRoles();
   const [roleIds, setRoleIds] = useState(group?.roleIds ?? []);
+  const [directoryDn, setDirectoryDn] = useState<string>();
   const [choices, setChoices] = useState<Choices>({});
 
   function save(api: Api, name: string): Promise<unknown> {
     const idsWhere = (isMember: boolean): string[] =>
       Object.keys(choices).filter((id) => choices[id]?.isMember === isMember);
-    const body = { name, roleIds, addUserIds: idsWhere(true), removeUserIds: idsWhere(false) };
+    const body = {
+      name,
+      roleIds,
+      directoryDn,
+      addUserIds: idsWhere(true),
+      removeUserIds: idsWhere(false),
+    };
     return group
       ? api('PATCH /groups/{id}', { params: { id: group.id }, body })
       : api('POST /groups', { body });
@@ -93,6 +101,7 @@ export function GroupDialog({ group, onClose }: { group?: Group; onClose: () => 
         <Hint>{t('allStaffHint')}</Hint>
       ) : (
         <>
+          <GroupMapping value={directoryDn ?? group?.directoryDn ?? ''} onChange={setDirectoryDn} />
           <TickList
             label={t('roles')}
             hint={t('groupRolesHint')}

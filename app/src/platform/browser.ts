@@ -1,5 +1,6 @@
 import { browserOutboxStore } from '@intray/device/browser-outbox';
 import { keepForOffline } from '@intray/device/offline';
+import { providersAnswerIn } from '@intray/device/openid';
 import { lastingStorage, tabStorage } from '@intray/device/web-storage';
 import { clear, createStore, del, get, set } from 'idb-keyval';
 import { validate as isUuid, v4 as uuid } from 'uuid';
@@ -10,10 +11,12 @@ import type { Services } from './services';
 /** Reads the link's own parameters, and takes them out of the address bar. */
 function takeArrival(): Services['arrival'] {
   const url = new URL(location.href);
-  const { org = '', email, ticket } = Object.fromEntries(url.searchParams);
-  for (const name of ['org', 'email', 'ticket']) url.searchParams.delete(name);
+  const { org = '', email, ticket, organisation: slug } = Object.fromEntries(url.searchParams);
+  for (const name of ['org', 'email', 'ticket', 'organisation']) url.searchParams.delete(name);
+  const providersAnswer = providersAnswerIn(url.href);
+  url.hash = '';
   history.replaceState(history.state, '', url);
-  return { email, ticket, organisationId: isUuid(org) ? org : undefined };
+  return { email, ticket, slug, providersAnswer, organisationId: isUuid(org) ? org : undefined };
 }
 
 function watchKeys(listener: (key: string) => boolean): () => void {
@@ -49,6 +52,7 @@ export function browserServices(): Services {
       removeItem: (key) => del(key, copies),
       clear: () => clear(copies),
     },
+    visitProvider: (url) => Promise.resolve(void location.assign(url)),
     tellHost: (message, origin) => parent.postMessage(message, origin),
     ...servicesEverywhere(location.origin),
     storage: tabStorage,

@@ -1,7 +1,9 @@
+import { providersAnswerIn } from '@intray/device/openid';
 import { addEventListener } from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { openDatabaseSync } from 'expo-sqlite';
+import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { servicesEverywhere } from './everywhere';
 import { phoneFiles } from './phone-files';
@@ -28,6 +30,10 @@ export function phoneServices(): Services {
     },
     watchConnection: (listener) =>
       addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    async visitProvider(url) {
+      const result = await openAuthSessionAsync(url, 'intray://openid');
+      return result.type === 'success' ? providersAnswerIn(result.url) : undefined;
+    },
     ...phoneFiles,
     newId: randomUUID,
   };

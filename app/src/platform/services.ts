@@ -9,7 +9,15 @@ export interface Services extends FileServices {
   serverUrl: string;
   transport: Transport;
   /** What the link that opened the site said about whom and where it is for. */
-  arrival?: { organisationId?: string; email?: string; ticket?: string };
+  arrival?: {
+    organisationId?: string;
+    email?: string;
+    ticket?: string;
+    slug?: string;
+    providersAnswer?: string;
+  };
+  /** Opens an OpenID provider's page. A phone gives its answer; a browser leaves, and arrives again with it. */
+  visitProvider: (url: string) => Promise<string | undefined>;
   /** A browser has none: its refresh token is a cookie that scripts cannot read. */
   refreshToken?: { load(): Promise<string | null>; save(token: string | null): Promise<void> };
   /** In a browser, it lasts as long as the tab. */

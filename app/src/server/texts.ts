@@ -52,6 +52,13 @@ const en = {
       'This export is too large: it can hold 100 MB of answers, less in Excel, and 500 MB of files. Narrow the filter.',
     unknown_placeholders: 'No form has these placeholders (filters do not work in Word):',
     template_misfits: 'This template is for another form.',
+    wrong_password: 'The user name or password is wrong.',
+    no_directory: 'No organisation with this short name signs in through a directory.',
+    no_mapped_group: 'You are in no group that has access. Ask your Administrator.',
+    no_address: 'The directory has no e-mail address for you. Ask your Administrator.',
+    address_taken:
+      'Your address belongs to an Administrator, who signs in by e-mail code, or to another entry of the directory.',
+    too_many_tries: 'Too many wrong passwords. Wait 15 minutes.',
   } satisfies Record<ErrorCode, string>,
   uses: {
     user: 'People',
@@ -124,6 +131,13 @@ const de: typeof en = {
     unknown_placeholders:
       'Diese Platzhalter gibt es in keinem Formular (Filter wirken in Word nicht):',
     template_misfits: 'Diese Vorlage gehört zu einem anderen Formular.',
+    wrong_password: 'Benutzername oder Passwort ist falsch.',
+    no_directory: 'Keine Organisation mit diesem Kurznamen meldet sich über ein Verzeichnis an.',
+    no_mapped_group: 'Sie sind in keiner Gruppe mit Zugang. Wenden Sie sich an die Administration.',
+    no_address: 'Im Verzeichnis fehlt Ihre E-Mail-Adresse. Wenden Sie sich an die Administration.',
+    address_taken:
+      'Ihre Adresse gehört zur Administration, die sich per E-Mail-Code anmeldet, oder zu einem anderen Eintrag im Verzeichnis.',
+    too_many_tries: 'Zu viele falsche Passwörter. Warten Sie 15 Minuten.',
   },
   uses: {
     user: 'Personen',

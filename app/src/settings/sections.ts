@@ -2,6 +2,7 @@ import Braces from 'lucide-react-native/icons/braces';
 import Building from 'lucide-react-native/icons/building';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Inbox from 'lucide-react-native/icons/inbox';
+import Network from 'lucide-react-native/icons/network';
 import Plug from 'lucide-react-native/icons/plug';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Shield from 'lucide-react-native/icons/shield';
@@ -18,6 +19,7 @@ const ICONS = {
   groups: Users,
   roles: Shield,
   inboxes: Inbox,
+  directory: Network,
   integrations: Plug,
   api: Braces,
   audit: ScrollText,

@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AuditSection } from '../audit/audit-section';
+import { DirectorySection } from '../directory/directory-section';
 import { InboxesSection } from '../inboxes/settings/inboxes-section';
 import { IntegrationsSection } from '../integrations/integrations-section';
 import { GroupsSection } from '../people/groups-section';
@@ -27,6 +28,7 @@ const screens: Record<SectionName, ComponentType> = {
   roles: RolesSection,
   inboxes: InboxesSection,
   integrations: IntegrationsSection,
+  directory: DirectorySection,
   api: TokensSection,
   audit: AuditSection,
 };

@@ -73,6 +73,8 @@ export function Gate(): ReactNode {
       {status === 'unavailable' && <SignInUnavailable onRetry={() => void session.restore()} />}
       {status === 'signedOut' && <SignedOut />}
       {status === 'signedIn' && <SignedIn />}
+      {/* What was queued before signing in still goes out. */}
+      {status === 'signedIn' && Platform.OS !== 'web' && <OutboxProvider owner="guest" />}
     </OwnCache>
   );
 }

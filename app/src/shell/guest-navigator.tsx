@@ -1,7 +1,10 @@
 /** The screens of someone who is not signed in. Filling in a form needs no account. */
 
 import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useServices } from '../platform/services';
 import { SignInScreen } from '../sign-in/sign-in-screen';
@@ -21,7 +24,9 @@ export function GuestNavigator(): ReactNode {
     >
       <Guest.Navigator {...stack}>
         <Guest.Screen name="SignIn">
-          {({ navigation }) => <SignInScreen onFillIn={() => navigation.navigate('Device')} />}
+          {({ navigation }: Pick<NativeStackScreenProps<FormsRoutes>, 'navigation'>) => (
+            <SignInScreen onFillIn={() => navigation.navigate('Device')} />
+          )}
         </Guest.Screen>
         <Guest.Screen name="Device" component={DeviceScreen} />
         <Guest.Screen name="Fill" component={FillScreen} />

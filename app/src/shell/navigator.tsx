@@ -17,6 +17,7 @@ import {
   FormScreen,
   SettingsScreen,
   stack,
+  useFormScreensAhead,
 } from './lazy-screens';
 import {
   linking,
@@ -67,6 +68,7 @@ const stacks: Record<keyof TabRoutes, ComponentType> = {
 export function Navigator(): ReactNode {
   const { colours, isCompact } = useTheme();
   const sections = useSections();
+  useFormScreensAhead();
   const { serverUrl } = useServices();
   const { frame } = useSession().state();
   return (

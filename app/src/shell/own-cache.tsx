@@ -48,7 +48,6 @@ export function OwnCache({ children }: { children: ReactNode }): ReactNode {
   const [cache] = useState(createCache);
   const [isRestoring, setIsRestoring] = useState(session.state().beganOffline);
 
-  useEffect(() => () => cache.clear(), [cache]);
   useEffect(
     () => services.watchConnection((isOnline) => isOnline && void saveDrafts(cache)),
     [services, cache],
@@ -63,6 +62,8 @@ export function OwnCache({ children }: { children: ReactNode }): ReactNode {
       .then(() => setIsRestoring(false));
     return undefined;
   }, [cache, services, session, isRestoring]);
+  // After the effect above, so that the emptied cache is not what gets kept.
+  useEffect(() => () => cache.clear(), [cache]);
 
   return (
     <QueryClientProvider client={cache}>{isRestoring ? <Loading /> : children}</QueryClientProvider>

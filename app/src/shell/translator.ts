@@ -8,6 +8,7 @@ import { analysisTexts } from '../analysis/texts';
 import { auditTexts } from '../audit/texts';
 import { conditionTexts } from '../conditions/texts';
 import { designerTexts } from '../designer/texts';
+import { directoryTexts } from '../directory/texts';
 import { draftingTexts } from '../drafting/texts';
 import { exportingTexts } from '../exporting/texts';
 import { fillingTexts } from '../filling/texts';
@@ -48,6 +49,7 @@ export const texts = {
   analysis: analysisTexts,
   exporting: exportingTexts,
   filling: fillingTexts,
+  directory: directoryTexts,
   settings: settingsTexts,
 };
 

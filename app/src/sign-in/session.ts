@@ -2,7 +2,9 @@
 import { createApi, type Api } from '@intray/core/api/client';
 import { hasCode } from '@intray/core/api/problems';
 import type { Reply } from '@intray/core/api/routes';
+import type { Credentials } from '@intray/core/api/routes/directory';
 import type { Me } from '@intray/core/api/routes/sign-in';
+import type { TextStorage } from '@intray/core/filling/draft';
 import type { Services } from '../platform/services';
 import { noteReachable } from '../server/connection';
 import { requiredContext } from '../ui/required-context';
@@ -11,7 +13,11 @@ const ORGANISATION = 'intray organisation';
 
 const IDENTITY = 'intray identity';
 
+const FLOW = 'intray flow';
+
 interface SessionState {
+  /** Why the sign-in that the browser has just returned from did not work. */
+  refusal?: Error;
   /** The server could not be asked, so this is whoever was signed in last. */
   beganOffline?: boolean;
   /** Set inside another system's frame, where only forms can be designed. */
@@ -28,6 +34,8 @@ export interface Session {
   /** Takes up the session that this device has, if any. */
   restore: () => Promise<void>;
   signIn: (email: string, code: string) => Promise<void>;
+  signInByDirectory: (credentials: Credentials & { organisation: string }) => Promise<void>;
+  signInByOpenId: (organisation: string) => Promise<void>;
   enter: (organisationId: string) => Promise<void>;
   signOut: () => Promise<void>;
 }
@@ -38,6 +46,14 @@ export function useApi(): Api {
   return useSession().api;
 }
 
+function note(storage: TextStorage, key: string, value: string): void {
+  try {
+    storage.setItem(key, value);
+  } catch {
+    // A full disk must not keep anyone from signing in and sending what fills it.
+  }
+}
+
 export function createSession({
   transport,
   storage,
@@ -46,9 +62,11 @@ export function createSession({
   refreshToken: keeper,
   arrival,
   forgetAddress,
+  visitProvider,
 }: Services): Session {
   if (arrival?.organisationId) storage.setItem(ORGANISATION, arrival.organisationId);
   const signedOutApi = createApi(transport);
+  const refreshBy = keeper ? 'token' : 'cookie';
   const listeners = new Set<() => void>();
   let state: SessionState = { status: 'starting' };
   let token: string | undefined;
@@ -64,9 +82,9 @@ export function createSession({
   async function adopt(issued: Reply<'POST /auth/verify'>): Promise<void> {
     await keeper?.save(issued.refreshToken ?? null);
     token = issued.token;
-    if (issued.organisationId) storage.setItem(ORGANISATION, issued.organisationId);
+    if (issued.organisationId) note(storage, ORGANISATION, issued.organisationId);
     const identity = `${issued.accountId} ${issued.organisationId ?? ''}`;
-    lasting.setItem(IDENTITY, identity);
+    note(lasting, IDENTITY, identity);
     become({ status: 'signedIn', identity });
   }
 
@@ -84,9 +102,17 @@ export function createSession({
     const identity = lasting.getItem(IDENTITY);
     const organisationId = identity?.split(' ')[1];
     if (!identity || !organisationId) return become({ status: 'unavailable' });
-    storage.setItem(ORGANISATION, organisationId);
+    note(storage, ORGANISATION, organisationId);
     noteReachable(false);
     become({ status: 'signedIn', identity, beganOffline: true });
+  }
+
+  async function finishOpenId(query: string): Promise<void> {
+    await adopt(
+      await signedOutApi('POST /auth/openid/finish', {
+        body: { flow: storage.getItem(FLOW) ?? '', query, refreshBy },
+      }),
+    );
   }
 
   async function enterFrame(ticket: string): Promise<void> {
@@ -140,10 +166,13 @@ export function createSession({
       become({ status: 'starting' });
       if (arrival?.ticket)
         await enterFrame(arrival.ticket).catch(() => become({ status: 'unavailable' }));
+      else if (arrival?.providersAnswer)
+        await finishOpenId(arrival.providersAnswer).catch((refusal: Error) =>
+          become({ status: 'signedOut', refusal }),
+        );
       else await refresh().catch(goOnOffline);
     },
     async signIn(email, code) {
-      const refreshBy = keeper ? 'token' : 'cookie';
       await adopt(
         await signedOutApi('POST /auth/verify', {
           body: {
@@ -154,6 +183,16 @@ export function createSession({
           },
         }),
       );
+    },
+    signInByDirectory: async (credentials) =>
+      adopt(await signedOutApi('POST /auth/directory', { body: { ...credentials, refreshBy } })),
+    async signInByOpenId(organisation) {
+      const { url, flow } = await signedOutApi('POST /auth/openid/start', {
+        body: { organisation, client: keeper ? 'app' : 'site' },
+      });
+      storage.setItem(FLOW, flow);
+      const query = await visitProvider(url);
+      if (query) await finishOpenId(query);
     },
     enter: refresh,
     async signOut() {

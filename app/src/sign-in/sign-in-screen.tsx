@@ -1,17 +1,18 @@
 import { isEmailAddress } from '@intray/core/answers/email-address';
-import { hasCode, isRefusal } from '@intray/core/api/problems';
+import { hasCode } from '@intray/core/api/problems';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../platform/services';
 import { useErrorText } from '../server/errors';
-import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { Row } from '../ui/layout';
 import { TextField } from '../ui/text-field';
+import { DirectorySignIn } from './directory-sign-in';
 import { useApi, useSession } from './session';
+import { Trouble } from './trouble';
 import { Welcome } from './welcome';
 
 function useRequestCode(): UseMutationResult<unknown, Error, string> {
@@ -22,18 +23,12 @@ function useRequestCode(): UseMutationResult<unknown, Error, string> {
   });
 }
 
-function Trouble({ error }: { error: Error | null }): ReactNode {
-  const { t } = useTranslation('signIn');
-  const reason = useErrorText(isRefusal(error) && error);
-  return error && <Banner tone="red" message={reason ?? t('unavailable')} />;
-}
-
 function AddressStep({
   known,
   onSent,
-  onFillIn,
+  otherWays,
 }: {
-  onFillIn: (() => void) | undefined;
+  otherWays: ReactNode;
   known: string;
   onSent: (email: string) => void;
 }): ReactNode {
@@ -41,6 +36,7 @@ function AddressStep({
   const request = useRequestCode();
   const [typed, setTyped] = useState(known);
   const [wasTried, setWasTried] = useState(false);
+  const { refusal } = useSession().state();
   const email = typed.trim();
 
   function send(): void {
@@ -51,7 +47,7 @@ function AddressStep({
 
   return (
     <Welcome title={t('title')} lead={t('lead')}>
-      <Trouble error={request.error} />
+      <Trouble error={request.error ?? refusal} />
       <TextField
         label={t('email')}
         error={wasTried && !isEmailAddress(email) ? t('notAnEmail') : undefined}
@@ -64,7 +60,7 @@ function AddressStep({
         autoFocus
       />
       <Button variant="primary" label={t('sendCode')} isBusy={request.isPending} onPress={send} />
-      {onFillIn && <Button label={t('fillIn')} onPress={onFillIn} />}
+      {otherWays}
       {hasCode(request.error, 'too_many_codes') && (
         <Button label={t('haveCode')} onPress={() => onSent(email)} />
       )}
@@ -119,11 +115,21 @@ export function SignInScreen({ onFillIn }: { onFillIn?: () => void }): ReactNode
     email: useServices().arrival?.email ?? '',
     isSent: false,
   });
+  const { t } = useTranslation('signIn');
+  const slug = useServices().arrival?.slug;
+  const [usesDirectory, setUsesDirectory] = useState(Boolean(slug));
+  if (usesDirectory) return <DirectorySignIn known={slug} onBack={() => setUsesDirectory(false)} />;
+  const otherWays = (
+    <>
+      <Button label={t('withDirectory')} onPress={() => setUsesDirectory(true)} />
+      {onFillIn && <Button label={t('fillIn')} onPress={onFillIn} />}
+    </>
+  );
   return isSent ? (
     <CodeStep email={email} onBack={() => setProgress({ email, isSent: false })} />
   ) : (
     <AddressStep
-      onFillIn={onFillIn}
+      otherWays={otherWays}
       known={email}
       onSent={(sentTo) => setProgress({ email: sentTo, isSent: true })}
     />

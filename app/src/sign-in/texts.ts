@@ -24,6 +24,14 @@ const en = {
   deactivatedIn: 'Your access to {{names}} has been deactivated. Ask an Administrator there.',
   fillIn: 'Fill in a form',
   linkLapsed: 'This link has been used or has expired. Reload the page.',
+  withDirectory: 'Use your work account',
+  withCode: 'Use an e-mail code instead',
+  shortName: 'Your organisation’s short name',
+  shortNameHint: 'Your Administrator knows it.',
+  continue: 'Continue',
+  username: 'User name',
+  password: 'Password',
+  toProvider: 'Continue to sign in',
 };
 
 const de: typeof en = {
@@ -54,6 +62,14 @@ const de: typeof en = {
     'Ihr Zugang zu {{names}} wurde deaktiviert. Wenden Sie sich an die dortige Administration.',
   fillIn: 'Ein Formular ausfüllen',
   linkLapsed: 'Dieser Link wurde schon benutzt oder ist abgelaufen. Laden Sie die Seite neu.',
+  withDirectory: 'Dienstkonto verwenden',
+  withCode: 'Stattdessen einen E-Mail-Code verwenden',
+  shortName: 'Kurzname Ihrer Organisation',
+  shortNameHint: 'Die Administration kennt ihn.',
+  continue: 'Weiter',
+  username: 'Benutzername',
+  password: 'Passwort',
+  toProvider: 'Weiter zur Anmeldung',
 };
 
 export const signInTexts = { en, de };

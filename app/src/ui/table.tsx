@@ -84,7 +84,7 @@ export function Table<Item>({
   const { isCompact } = useTheme();
   const styles = useStyles();
   const length = useRowHeight();
-  const list = useRef<FlatList>(null);
+  const list = useRef<FlatList<Item>>(null);
   const frame = useRef({ top: 0, height: 0 });
 
   useEffect(() => {

@@ -19,6 +19,8 @@ export const auditActions = {
     'inboxDeleted',
     'integrationSaved',
     'integrationDeleted',
+    'directorySaved',
+    'directoryRemoved',
     'tokenCreated',
     'tokenRevoked',
   ],

@@ -14,5 +14,3 @@ export const staffRoles = {
   },
   analyst: { name: { en: 'Analyst', de: 'Auswertung' }, permissions: ['analyse'] },
 } as const satisfies Record<string, { name: Text; permissions: readonly Permission[] }>;
-
-export type StaffRole = keyof typeof staffRoles;

@@ -5,6 +5,15 @@ const catalogue = {
   malformed_request: { status: 400, title: 'The request cannot be read' },
   not_signed_in: { status: 401, title: 'Sign in first' },
   wrong_code: { status: 401, title: 'The code is wrong, used or expired' },
+  wrong_password: { status: 401, title: 'The user name or password is wrong' },
+  no_directory: { status: 401, title: 'No organisation of this name signs in through a directory' },
+  no_mapped_group: { status: 403, title: 'You are in no group that has access' },
+  no_address: { status: 403, title: 'The directory has no e-mail address for you' },
+  address_taken: {
+    status: 403,
+    title: 'Your address belongs to an Administrator or to another entry',
+  },
+  too_many_tries: { status: 429, title: 'Five wrong passwords. Wait 15 minutes' },
   trial_expired: {
     status: 402,
     title: 'The trial has ended. Upgrade to publish and to receive submissions',

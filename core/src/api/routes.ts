@@ -2,6 +2,7 @@
 import type { z } from 'zod';
 import { analysisRoutes } from './routes/analysis';
 import { deskRoutes } from './routes/desk';
+import { directoryRoutes } from './routes/directory';
 import { documentRoutes } from './routes/documents';
 import { embeddingRoutes } from './routes/embedding';
 import { formRoutes } from './routes/forms';
@@ -24,6 +25,7 @@ export const routes = {
   ...respondentRoutes,
   ...inboxRoutes,
   ...deskRoutes,
+  ...directoryRoutes,
   ...embeddingRoutes,
   ...documentRoutes,
   ...analysisRoutes,

@@ -32,8 +32,8 @@ const ENTITIES: Record<string, string> = {
 
 /** For content and attributes alike. What XML cannot hold at all is dropped. */
 export function escapeXml(text: string): string {
-  // eslint-disable-next-line no-control-regex -- these are the characters that XML forbids
   return text.replace(
+    // eslint-disable-next-line no-control-regex -- these are the characters that XML forbids
     /[&<>"'\u0000-\u001f\ufffe\uffff]/g,
     (character) => ENTITIES[character] ?? '',
   );
@@ -71,7 +71,7 @@ function contentOf({ field, value }: ShownQuestion, localise: Localise): string 
     default:
       return typeof value === 'number'
         ? typedNumber(value, { decimalMark: '.' })
-        : escapeXml(String(value as string | boolean));
+        : escapeXml(typeof value === 'string' ? value : JSON.stringify(value));
   }
 }
 

@@ -55,8 +55,7 @@ export function createAttaching(host: Host): Attachments {
     lastUpload = lastUpload
       .then(async () => outbox.attach(host, id, await file.bytes(), (share) => report(id, share)))
       // The server then misses this file on Submit, and the respondent is asked for it again.
-      .catch(() => undefined)
-      .then(() => report(id, undefined));
+      .catch(() => report(id, undefined));
   }
 
   return {

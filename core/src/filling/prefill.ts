@@ -1,4 +1,5 @@
 import { answerAt } from '../answers/answers';
+import type { Respondent } from '../api/routes/respondents';
 import { allQuestions, type Placed } from '../forms/fields';
 import type { Definition } from '../forms/schema';
 import type { Notation } from '../notation/notation';
@@ -30,4 +31,19 @@ export function withPrefill(
       const entry = spelt(notation)(field, typeOf(field).accept(sent, field).value);
       return entry === undefined ? filled : withEntry(definition, filled, field, entry);
     }, entries);
+}
+
+export function withRespondent(
+  definition: Definition,
+  entries: Entries,
+  respondent: Respondent | undefined,
+): Entries {
+  return allQuestions(definition).reduce((filled, { field, repeat }) => {
+    const known =
+      !repeat &&
+      (field.type === 'text' || field.type === 'email') &&
+      field.fromRespondent &&
+      respondent?.[field.fromRespondent];
+    return known ? withEntry(definition, filled, field, known) : filled;
+  }, entries);
 }

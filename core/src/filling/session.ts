@@ -22,7 +22,7 @@ import {
   withRow,
   type Entries,
 } from './entries';
-import { withPrefill } from './prefill';
+import { withPrefill, withRespondent } from './prefill';
 import { sharedWith } from './shared';
 import * as filling from './state';
 import { NOT_STARTED, viewOf, type Delivery, type FillingView } from './view';
@@ -107,6 +107,7 @@ export function createFillingSession(
 
   function fresh(inLanguage: string, turn: number): Progress {
     const state = filling.startFilling(definition, inLanguage, services.today());
+    state.entries = withRespondent(definition, state.entries, form.respondent);
     return { ...NOT_STARTED, state, turn, outboxId: undefined, discarded: undefined };
   }
 
@@ -167,7 +168,7 @@ export function createFillingSession(
     const faults = code === 'invalid_answers' ? (problems as AnswerProblem[]) : [];
     const state = filling.withProblems(definition, { ...now.state, entries }, faults);
     const refusal = state.problems.length > 0 ? undefined : code;
-    keep({ ...state, refusal }, { ...settled, confirmation: undefined });
+    keep({ ...state, refusal }, { ...settled, confirmation: undefined, isParked: true });
   }
 
   /** If this fails, the refused entry is offered again the next time the form is opened. */
@@ -237,7 +238,19 @@ export function createFillingSession(
         isAwaited ? id === now.outboxId && state !== 'queued' : isUntouched && id === wantedId,
       );
       wantedId = undefined;
-      if (entry) follow(entry);
+      // The refused entry that these answers came back from may have been sent again from elsewhere.
+      const resent =
+        now.draft !== 'none' &&
+        !now.isSending &&
+        own.find(({ id, state }) => id === now.outboxId && state !== 'refused');
+      if (resent) remember({ language: now.state.language, outboxId: resent.id });
+      const next = resent || entry;
+      const parked = own
+        .filter((one) => one.state === 'refused')
+        .find(({ id }) => id === now.outboxId);
+      if (next) follow(next);
+      else if (parked && !now.isParked)
+        show({ isParked: true, state: { ...now.state, refusal: parked.refusal.code } });
       else if (own.length + now.earlier.length > 0) show({});
     });
   }

@@ -10,6 +10,8 @@ export interface Delivery {
   /** An outdated one is from an earlier version, and waits to be carried over or discarded. */
   draft: 'none' | 'kept' | 'discarded' | 'outdated';
   isLasting: boolean;
+  /** These answers came back from an entry that was refused. */
+  isParked?: boolean;
   /** This form's other entries in the outbox, as far as they could not be sent at once. */
   earlier: OutboxEntry[];
   /** Set once submitted. Without a reference, the submission is still queued. */
@@ -37,13 +39,14 @@ export function viewOf(
   definition: Definition,
   voice: Voice,
   state: FillingState,
-  { isSending, draft, isLasting, earlier, confirmation, turn }: Delivery,
+  { isSending, draft, isLasting, isParked, earlier, confirmation, turn }: Delivery,
 ): FillingView {
   const title = voice.localise(definition.title);
   return {
     ...stepView(definition, state, voice),
     voice,
     title,
+    isParked,
     isLasting,
     earlier,
     isSending,

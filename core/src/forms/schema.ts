@@ -19,6 +19,7 @@ const anyField = z.strictObject({
   label: text.optional(),
   help: text.optional(),
   required: z.boolean().optional(),
+  fromRespondent: z.enum(['name', 'email']).optional(),
   prefill: z.boolean().optional(),
   visibleIf: condition.optional(),
   width: z.enum(['full', 'half', 'third']).optional(),

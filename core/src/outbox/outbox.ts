@@ -16,12 +16,12 @@ const MOST_SENT_KEPT = 200;
 export interface Outbox {
   /** Stores a submission and tries to send it. Rejects only if it could be neither stored nor sent. */
   submit(parcel: Parcel, onStored?: () => void): Promise<OutboxEntry>;
-  /** Stores a file and tries to send it ahead. Rejects only if it could be neither stored nor sent. */
+  /** Resolves once a file is safe: stored, or else sent. It goes up in the background; the last share is undefined. */
   attach(
     to: Pick<Parcel, 'formId' | 'pass'>,
     fileId: string,
     bytes: Bytes,
-    onProgress: (share: number) => void,
+    onProgress: (share?: number) => void,
   ): Promise<void>;
   files: Pick<OutboxStore['files'], 'read' | 'remove'>;
   /** Sends what is queued, until the server cannot be reached. */
@@ -48,6 +48,7 @@ export function createOutbox(
   /** The entries whose sender is still waiting at the Submit button. */
   const awaited = new Set<string>();
   let lastFlush = Promise.resolve();
+  let lastUpload: Promise<unknown> = Promise.resolve();
   let isFlushDue = false;
 
   async function entries(): Promise<OutboxEntry[]> {
@@ -104,7 +105,8 @@ export function createOutbox(
       }
       onStored?.();
       awaited.add(entry.id);
-      await Promise.race([flush(), patience?.() ?? lastFlush]);
+      const sending = lastUpload.then(flush);
+      await Promise.race([sending, patience?.() ?? sending]);
       awaited.delete(entry.id);
       const outcome = (await entries().catch(() => [])).find(({ id }) => id === entry.id) ?? entry;
       void announce();
@@ -112,14 +114,15 @@ export function createOutbox(
     },
 
     async attach({ formId: id, pass }, fileId, body, onProgress) {
-      const storing = files.write(fileId, body);
-      const sending = apiWith(pass)('PUT /public/forms/{id}/files/{fileId}', {
-        params: { id, fileId },
-        body,
-        onProgress,
-      });
-      const [stored, sent] = await Promise.allSettled([storing, sending]);
-      if (stored.status === 'rejected' && sent.status === 'rejected') throw stored.reason;
+      const sending = lastUpload.then(() =>
+        apiWith(pass)('PUT /public/forms/{id}/files/{fileId}', {
+          params: { id, fileId },
+          body,
+          onProgress,
+        }),
+      );
+      lastUpload = sending.catch(() => undefined).then(() => onProgress());
+      await files.write(fileId, body).catch(() => sending);
     },
 
     async sweep(...drafts) {
@@ -155,7 +158,9 @@ export function createOutbox(
     files,
     flush,
     entries,
-    remove: (id) => store.remove(id).then(announce),
+    async remove(id) {
+      if (await refusedEntry(id)) await store.remove(id).then(announce);
+    },
     watch(listener) {
       listeners.add(listener);
       void announce();

@@ -63,6 +63,11 @@ export const ar: RespondentTexts = {
   wrongCode: 'هذا الرمز غير صحيح أو انتهت صلاحيته',
   notAMember: 'هذا العنوان لا يخص أحد الأعضاء',
   signInUnavailable: 'تسجيل الدخول غير متاح، حاول مرة أخرى',
+  username: 'اسم المستخدم',
+  password: 'كلمة المرور',
+  workAccount: 'تسجيل الدخول بحساب العمل',
+  wrongPassword: 'اسم المستخدم أو كلمة المرور غير صحيحة',
+  tooManyTries: 'محاولات كثيرة جدًا. انتظر 15 دقيقة.',
   signedInAs: 'تم تسجيل الدخول باسم {{name}}',
   signOut: 'تسجيل الخروج',
 

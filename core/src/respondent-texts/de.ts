@@ -65,6 +65,11 @@ export const de: RespondentTexts = {
   wrongCode: 'Dieser Code ist falsch oder abgelaufen',
   notAMember: 'Diese Adresse gehört zu keinem Mitglied',
   signInUnavailable: 'Die Anmeldung ist nicht verfügbar, versuchen Sie es erneut',
+  username: 'Benutzername',
+  password: 'Passwort',
+  workAccount: 'Mit dem Dienstkonto anmelden',
+  wrongPassword: 'Benutzername oder Passwort ist falsch',
+  tooManyTries: 'Zu viele Versuche. Warten Sie 15 Minuten.',
   signedInAs: 'Angemeldet als {{name}}',
   signOut: 'Abmelden',
 

@@ -62,6 +62,11 @@ export const en = {
   wrongCode: 'This code is wrong or has expired',
   notAMember: 'This address does not belong to a member',
   signInUnavailable: 'Sign-in unavailable, try again',
+  username: 'User name',
+  password: 'Password',
+  workAccount: 'Sign in with your work account',
+  wrongPassword: 'The user name or password is wrong',
+  tooManyTries: 'Too many tries. Wait 15 minutes.',
   signedInAs: 'Signed in as {{name}}',
   signOut: 'Sign out',
 

@@ -65,6 +65,11 @@ export const es: RespondentTexts = {
   wrongCode: 'Este código es incorrecto o ha caducado',
   notAMember: 'Esta dirección no pertenece a ningún miembro',
   signInUnavailable: 'El inicio de sesión no está disponible, inténtelo de nuevo',
+  username: 'Nombre de usuario',
+  password: 'Contraseña',
+  workAccount: 'Entrar con la cuenta del trabajo',
+  wrongPassword: 'El usuario o la contraseña no son correctos',
+  tooManyTries: 'Demasiados intentos. Espere 15 minutos.',
   signedInAs: 'Sesión iniciada como {{name}}',
   signOut: 'Cerrar sesión',
 

@@ -65,6 +65,11 @@ export const fr: RespondentTexts = {
   wrongCode: 'Ce code est incorrect ou a expiré',
   notAMember: 'Cette adresse n’est pas celle d’un membre',
   signInUnavailable: 'Connexion indisponible, réessayez',
+  username: 'Nom d’utilisateur',
+  password: 'Mot de passe',
+  workAccount: 'Se connecter avec le compte professionnel',
+  wrongPassword: 'Le nom d’utilisateur ou le mot de passe est incorrect',
+  tooManyTries: 'Trop de tentatives. Attendez 15 minutes.',
   signedInAs: 'Session ouverte au nom de {{name}}',
   signOut: 'Se déconnecter',
 

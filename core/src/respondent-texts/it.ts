@@ -64,6 +64,11 @@ export const it: RespondentTexts = {
   wrongCode: 'Questo codice è errato o è scaduto',
   notAMember: 'Questo indirizzo non appartiene a un membro',
   signInUnavailable: 'Accesso non disponibile, riprovi',
+  username: 'Nome utente',
+  password: 'Password',
+  workAccount: 'Accedi con l’account di lavoro',
+  wrongPassword: 'Il nome utente o la password non sono corretti',
+  tooManyTries: 'Troppi tentativi. Attenda 15 minuti.',
   signedInAs: 'Accesso effettuato come {{name}}',
   signOut: 'Esci',
 

@@ -64,6 +64,11 @@ export const pl: RespondentTexts = {
   wrongCode: 'Ten kod jest nieprawidłowy lub wygasł',
   notAMember: 'Ten adres nie należy do członka organizacji',
   signInUnavailable: 'Logowanie jest niedostępne, spróbuj ponownie',
+  username: 'Nazwa użytkownika',
+  password: 'Hasło',
+  workAccount: 'Zaloguj się kontem służbowym',
+  wrongPassword: 'Nieprawidłowa nazwa użytkownika lub hasło',
+  tooManyTries: 'Zbyt wiele prób. Odczekaj 15 minut.',
   signedInAs: 'Zalogowano jako {{name}}',
   signOut: 'Wyloguj się',
 

@@ -63,6 +63,11 @@ export const tr: RespondentTexts = {
   wrongCode: 'Bu kod yanlış veya süresi dolmuş',
   notAMember: 'Bu adres bir üyeye ait değil',
   signInUnavailable: 'Oturum açılamıyor, tekrar deneyin',
+  username: 'Kullanıcı adı',
+  password: 'Parola',
+  workAccount: 'İş hesabınızla giriş yapın',
+  wrongPassword: 'Kullanıcı adı veya parola yanlış',
+  tooManyTries: 'Çok fazla deneme. 15 dakika bekleyin.',
   signedInAs: '{{name}} olarak oturum açıldı',
   signOut: 'Oturumu kapat',
 

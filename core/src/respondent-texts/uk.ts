@@ -64,6 +64,11 @@ export const uk: RespondentTexts = {
   wrongCode: 'Цей код неправильний або вже не діє',
   notAMember: 'Ця адреса не належить члену організації',
   signInUnavailable: 'Вхід недоступний, спробуйте ще раз',
+  username: 'Ім’я користувача',
+  password: 'Пароль',
+  workAccount: 'Увійти з робочим обліковим записом',
+  wrongPassword: 'Неправильне ім’я користувача або пароль',
+  tooManyTries: 'Забагато спроб. Зачекайте 15 хвилин.',
   signedInAs: 'Ви ввійшли як {{name}}',
   signOut: 'Вийти',
 

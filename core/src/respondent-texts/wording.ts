@@ -68,6 +68,8 @@ export function wordClosure(
 
 export function signInFault(error: unknown): keyof RespondentTexts {
   if (hasCode(error, 'invalid_request')) return 'not_an_email';
+  if (hasCode(error, 'wrong_password')) return 'wrongPassword';
+  if (hasCode(error, 'too_many_tries')) return 'tooManyTries';
   if (hasCode(error, 'wrong_code')) return 'wrongCode';
   return hasCode(error, 'forbidden') ? 'notAMember' : 'signInUnavailable';
 }

@@ -5,9 +5,15 @@ import { lastingStorage, tabStorage } from '@intray/device/web-storage';
 export function pageDraft(key: string): DraftStore {
   const [inTab, onDevice] = [draftIn(tabStorage, key), draftIn(lastingStorage, key)];
   return {
-    load: () => inTab.load() ?? onDevice.load(),
+    load() {
+      const draft = inTab.load() ?? onDevice.load();
+      inTab.save(draft);
+      return draft;
+    },
     save(draft) {
-      onDevice.save(draft?.isLasting || !navigator.onLine ? draft : undefined);
+      const isThisTabs = lastingStorage.getItem(key) === tabStorage.getItem(key);
+      if (draft?.isLasting || (draft && !navigator.onLine)) onDevice.save(draft);
+      else if (isThisTabs) onDevice.save(undefined);
       return inTab.save(draft);
     },
   };

@@ -22,7 +22,8 @@ function start(data: PageData): void {
 
   if (data === served) draw(hydrate);
   session.subscribe(() => draw());
-  if (data.form.signIn) door.tryEarlierToken();
+  // If this fails, the ways to sign in by hand are still there.
+  if (data.form.signIn) door.tryWithoutAsking(data.form.hasWindowsSignIn).catch(() => undefined);
   else session.resume();
   enterEarlyInput?.();
   draw();

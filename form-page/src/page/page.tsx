@@ -5,6 +5,7 @@ import { useMemo } from 'preact/hooks';
 import type { PageData } from '../page-data';
 import { CarryOver } from './carry-over';
 import { Confirmation } from './confirmation';
+import { DirectorySignIn } from './directory-sign-in';
 import { LanguagePicker } from './language-picker';
 import { OnThisDevice } from './on-this-device';
 import { SignIn } from './sign-in';
@@ -26,7 +27,7 @@ function Content({ data: { form }, view }: Props): VNode {
         {...confirmation}
       />
     );
-  if (form.closed) {
+  if (form.closed && !view.isParked) {
     return (
       <>
         <h1>{title}</h1>
@@ -35,7 +36,15 @@ function Content({ data: { form }, view }: Props): VNode {
     );
   }
   if (view.draft === 'outdated') return <CarryOver title={title} />;
-  return form.signIn ? <SignIn title={title} way={form.signIn} /> : <Step view={view} />;
+  if (!form.signIn) return <Step view={view} />;
+  return (
+    <div class="prose">
+      <h1 tabindex={-1}>{title}</h1>
+      <p>{voice.texts[`signIn_${form.signIn}`]}</p>
+      {form.directory && <DirectorySignIn type={form.directory} />}
+      <SignIn isMainWay={!form.directory} />
+    </div>
+  );
 }
 
 export function Page({ data, view, session, door }: Props): VNode {

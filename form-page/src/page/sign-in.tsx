@@ -5,7 +5,7 @@ import type { TargetedSubmitEvent, VNode } from 'preact';
 import { useState } from 'preact/hooks';
 import { useSurroundings } from './surroundings';
 
-export function SignIn({ title, way }: { title: string; way: 'email' | 'members' }): VNode {
+export function SignIn({ isMainWay }: { isMainWay: boolean }): VNode {
   const { voice, door } = useSurroundings();
   const { texts } = voice;
   const [email, setEmail] = useState<string>();
@@ -35,8 +35,7 @@ export function SignIn({ title, way }: { title: string; way: 'email' | 'members'
     : ({ name: 'email', inputmode: 'email', autocomplete: 'email' } as const);
   return (
     <form method="dialog" novalidate class="prose" onSubmit={submit}>
-      <h1 tabindex={-1}>{title}</h1>
-      <p role="status">{email ? fillIn(texts.codeSent, { email }) : texts[`signIn_${way}`]}</p>
+      <p role="status">{email && fillIn(texts.codeSent, { email })}</p>
       <div>
         <label for="sign-in">{email ? texts.code : texts.emailAddress}</label>
         <p id="sign-in-fault" class="message" role="alert">
@@ -57,7 +56,7 @@ export function SignIn({ title, way }: { title: string; way: 'email' | 'members'
             {texts.back}
           </button>
         )}
-        <button type="submit" class="primary">
+        <button type="submit" class={isMainWay ? 'primary' : undefined}>
           {email ? texts.continue : texts.sendCode}
         </button>
       </div>

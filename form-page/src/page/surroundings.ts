@@ -1,3 +1,4 @@
+import type { Credentials } from '@intray/core/api/routes/directory';
 import type { Voice } from '@intray/core/filling/items';
 import type { FillingSession } from '@intray/core/filling/session';
 import type { MarkdownNode } from '@intray/core/markdown/markdown';
@@ -7,6 +8,8 @@ import { useContext } from 'preact/hooks';
 export interface Door {
   sendCode(email: string, language: string): Promise<unknown>;
   enter(email: string, code: string): Promise<void>;
+  enterByPassword(credentials: Credentials): Promise<void>;
+  visitProvider(): Promise<void>;
   leave: () => void;
 }
 

@@ -27,5 +27,5 @@ export async function findDesignerCaller(
   const permissions = member.permissions.filter(
     (one) => one === 'design_forms' || one === 'publish',
   );
-  return { orgId: claims.orgId, member: { ...member, permissions, inboxIds: [] } };
+  return { orgId: claims.orgId, member: { ...member, permissions, inboxIds: [], isFramed: true } };
 }

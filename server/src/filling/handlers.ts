@@ -1,17 +1,11 @@
 import { ApiError } from '@intray/core/api/problems';
 import type { respondentRoutes } from '@intray/core/api/routes/respondents';
-import { within, type Context, type Handlers } from '../platform/http/context';
-import { findLiveForm, type LiveForm } from './live-form';
+import { within, type Handlers } from '../platform/http/context';
+import { liveForm } from './live-form';
 import { publicFormOf } from './public-form';
 import { receive } from './receive';
 import { admitRespondent, signInByCode } from './respondents';
 import { storeUpload } from './uploads';
-
-async function liveForm(context: Context, id: string): Promise<LiveForm> {
-  const form = await findLiveForm(context, id);
-  if (!form) throw new ApiError('not_found');
-  return form;
-}
 
 export const respondentHandlers: Handlers<typeof respondentRoutes> = {
   'GET /public/forms/{id}': async ({ params }, context, { request }) =>

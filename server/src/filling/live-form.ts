@@ -1,4 +1,5 @@
 import { QUEUE_DAYS } from '@intray/core/answers/today';
+import { ApiError } from '@intray/core/api/problems';
 import type { PublicForm } from '@intray/core/api/routes/respondents';
 import type { FormSettings } from '@intray/core/forms/form-file';
 import { planOf } from '../organisations/editions';
@@ -21,7 +22,9 @@ export interface LiveForm {
   version: number;
   /** The oldest version that still takes submissions. */
   oldestVersion: number;
+  directory: 'ldap' | 'oidc' | null;
   organisation: {
+    slug: string;
     name: string;
     defaultLanguage: string;
     timeZone: string;
@@ -36,7 +39,7 @@ export interface LiveForm {
   receipts: Receipt[];
 }
 
-const liveForm: Statement = {
+const selectLiveForm: Statement = {
   name: 'live form',
   text: /* sql */ `
     select f.id, f.org_id as "orgId", f.prefix, f.inbox_id as "inboxId", f.version,
@@ -45,9 +48,10 @@ const liveForm: Statement = {
       (select coalesce(max(version), 1) from form_versions
        where org_id = f.org_id and form_id = f.id and published_at <= $2) as "oldestVersion",
       json_build_object(
-        'name', o.name, 'defaultLanguage', o.default_language, 'timeZone', o.time_zone,
+        'slug', o.slug, 'name', o.name, 'defaultLanguage', o.default_language, 'timeZone', o.time_zone,
         'colour', o.colour, 'logoId', o.logo_id
       ) as organisation,
+      (select type from directories where org_id = o.id and enabled_for <> 'admin' and f.settings ->> 'access' = 'members') as directory,
       o.trial_ends_at as "trialEndsAt",
       array(
         select json_build_object('id', id, 'requestHash', encode(request_hash, 'hex'), 'reference', reference)
@@ -72,6 +76,16 @@ export async function findLiveForm(
   submissionIds: string[] = [],
 ): Promise<LiveForm | undefined> {
   const values = [formId, daysAfter(now, -QUEUE_DAYS), submissionIds];
-  const [form] = await prepared<LiveForm>(services.database.acrossOrganisations, liveForm, values);
+  const [form] = await prepared<LiveForm>(
+    services.database.acrossOrganisations,
+    selectLiveForm,
+    values,
+  );
+  return form;
+}
+
+export async function liveForm(context: Context, id: string): Promise<LiveForm> {
+  const form = await findLiveForm(context, id);
+  if (!form) throw new ApiError('not_found');
   return form;
 }

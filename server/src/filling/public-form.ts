@@ -3,7 +3,7 @@ import { designOf } from '../forms/versions';
 import { brandingOf } from '../organisations/branding';
 import { within, type Context } from '../platform/http/context';
 import { whyClosed, type LiveForm } from './live-form';
-import { identify, needsSignIn } from './respondents';
+import { identify, needsSignIn, windowsDomainOf } from './respondents';
 
 export async function publicFormOf(
   context: Context,
@@ -24,6 +24,8 @@ export async function publicFormOf(
     closed: whyClosed(context, form),
     opensAt: settings.opensAt,
     signIn,
+    directory: form.directory,
+    hasWindowsSignIn: Boolean(windowsDomainOf(context, form)),
     respondent,
     organisation: { name, defaultLanguage, timeZone, ...brandingOf(form.organisation) },
   };

@@ -1,7 +1,10 @@
 /** Who is filling in, for forms that ask. */
 import { ApiError } from '@intray/core/api/problems';
 import type { Respondent } from '@intray/core/api/routes/respondents';
-import type { Context } from '../platform/http/context';
+import type { DirectoryPerson } from '../directory/directory';
+import { respondentFrom } from '../directory/provision';
+import { isStillThere } from '../directory/still-there';
+import { within, type Context } from '../platform/http/context';
 import { readSigned, sign } from '../platform/secret';
 import { callerWith } from '../sign-in/admit';
 import { redeemCode } from '../sign-in/codes';
@@ -9,6 +12,8 @@ import { whyClosed, type LiveForm } from './live-form';
 
 /** A token from the form page opens that form and nothing else, since the computer may be shared. */
 interface Pass {
+  directoryId?: string;
+  name?: string;
   formId: string;
   email: string;
 }
@@ -29,7 +34,11 @@ async function findMember(
     .selectFrom('users')
     .leftJoin('accounts', 'accounts.id', 'accountId')
     .select(['name', 'email'])
-    .where((eb) => ('id' in by ? eb('users.id', '=', by.id) : eb('email', '=', by.email)))
+    .where((eb) =>
+      'id' in by
+        ? eb('users.id', '=', by.id)
+        : eb('email', '=', by.email).and('source', '=', 'local'),
+    )
     .where('active', '=', true)
     .executeTakeFirst();
   return member && { name: member.name, email: member.email ?? '' };
@@ -52,7 +61,12 @@ export async function identify(
   const token = authorization.replace(/^Bearer /i, '');
   if (!needsSignIn(form) || !token) return undefined;
   const pass = await readSigned<Pass>(context.services.settings.SECRET, PURPOSE, token);
-  if (pass) return pass.formId === form.id ? admitted(context, form, pass.email) : undefined;
+  if (pass && pass.formId !== form.id) return undefined;
+  if (pass?.directoryId)
+    return (await isStillThere(within(context, form.orgId), pass.directoryId))
+      ? { email: pass.email, name: pass.name }
+      : undefined;
+  if (pass) return admitted(context, form, pass.email);
   const caller = await callerWith(context, token);
   return caller?.member && caller.orgId === form.orgId
     ? findMember(context, form.orgId, caller.member)
@@ -89,4 +103,21 @@ export async function admitRespondent(
   if (closed) return new ApiError(closed);
   const respondent = await identify(context, form, authorization);
   return needsSignIn(form) && !respondent ? new ApiError('not_signed_in') : respondent;
+}
+
+export async function directoryPass(
+  { services }: Context,
+  form: LiveForm,
+  person: DirectoryPerson,
+): Promise<{ token: string }> {
+  const pass: Pass = { formId: form.id, directoryId: person.id, ...respondentFrom(person) };
+  return { token: await sign(services.settings.SECRET, PURPOSE, pass, '12h') };
+}
+
+/** The Windows domain that the operator has tied to the form's organisation, if it can be used. */
+export function windowsDomainOf(
+  { services }: Context,
+  { directory, organisation }: LiveForm,
+): string | undefined {
+  return directory === 'ldap' ? services.settings.NTLM_DOMAINS.get(organisation.slug) : undefined;
 }

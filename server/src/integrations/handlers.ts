@@ -36,6 +36,7 @@ export const integrationHandlers: Handlers<typeof integrationRoutes> = {
   'POST /integrations/test': ({ body }, context) => testIntegration(context, body),
 
   'GET /integrations/{id}/tables': async ({ params }, context) => {
+    if (context.member.isFramed) throw new ApiError('forbidden');
     try {
       const target = await openIntegration(context, 'database', params.id);
       return {

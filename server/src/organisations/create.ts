@@ -83,6 +83,8 @@ export function createOrganisation(
       .select('email')
       .where('id', '=', founder.session.accountId)
       .executeTakeFirstOrThrow();
+    if (founder.session.directoryOrgId)
+      throw new ApiError('forbidden', { detail: 'Sign in by e-mail code first.' });
     if (!mayFound(context, email)) {
       throw new ApiError('forbidden', {
         detail: 'On this server, only the operator creates organisations.',

@@ -65,7 +65,7 @@ export function createApiToken(
 }
 
 /** The row stays, since history names it. */
-async function revoke(context: MemberContext, id: string): Promise<void> {
+async function revoke(context: OrganisationContext, id: string): Promise<void> {
   const { name } = await context.db
     .updateTable('users')
     .set({ active: false, tokenHash: null })
@@ -82,7 +82,7 @@ export function revokeApiToken(outer: MemberContext, id: string): Promise<void> 
 
 /** With one of these, someone who was deactivated could let themselves back in. */
 export async function revokeAdministratorTokensOf(
-  context: MemberContext,
+  context: OrganisationContext,
   userId: string,
 ): Promise<void> {
   const tokens = await context.db

@@ -3,6 +3,7 @@ import type { Parsed } from '@intray/core/api/routes';
 import type { Group } from '@intray/core/api/routes/people';
 import { sql } from 'kysely';
 import { audit } from '../audit/log';
+import { canonicalName } from '../directory/stored';
 import { formsReferringTo, refuseIfUsed, usersAmong } from '../organisations/in-use';
 import { BY_NAME } from '../platform/database/expressions';
 import { addLinks, linkedIds, replaceLinks } from '../platform/database/links';
@@ -14,7 +15,13 @@ type Change = Parsed<'PATCH /groups/{id}'>['body'];
 export async function listGroups({ db }: OrganisationContext): Promise<Group[]> {
   const groups = await db
     .selectFrom('groups')
-    .select(['id', 'name', 'isAllStaff', linkedIds('rolesOfGroup', 'groups').as('roleIds')])
+    .select([
+      'id',
+      'name',
+      'isAllStaff',
+      'directoryDn',
+      linkedIds('rolesOfGroup', 'groups').as('roleIds'),
+    ])
     .orderBy('isAllStaff', 'desc')
     .orderBy(BY_NAME)
     .execute();
@@ -45,10 +52,14 @@ async function apply(context: MemberContext, id: string, change: Change): Promis
   const { db } = context;
   const before = await findGroup(context, id);
   const { name = before.name, roleIds, addUserIds = [], removeUserIds = [] } = change;
-  if (before.isAllStaff && (roleIds?.length || addUserIds.length))
+  if (before.isAllStaff && (roleIds?.length || addUserIds.length || change.directoryDn))
     throw new ApiError('all_staff_is_fixed');
 
-  await db.updateTable('groups').set({ name }).where('id', '=', id).execute();
+  const directoryDn =
+    change.directoryDn === ''
+      ? null
+      : change.directoryDn && (await canonicalName(context, change.directoryDn));
+  await db.updateTable('groups').set({ name, directoryDn }).where('id', '=', id).execute();
   await replaceLinks(context, 'rolesOfGroup', id, roleIds);
   await addLinks(context, 'membersOfGroup', [id], addUserIds);
   await db
@@ -58,6 +69,7 @@ async function apply(context: MemberContext, id: string, change: Change): Promis
     .execute();
 
   await audit(context, 'groupSaved', name, [
+    ...(directoryDn ? [directoryDn] : []),
     ...(await namesOf(context, { roles: roleIds })),
     ...(await namesOf(context, { users: addUserIds })).map((user) => `+ ${user}`),
     ...(await namesOf(context, { users: removeUserIds })).map((user) => `− ${user}`),

@@ -80,7 +80,7 @@ export function changeUser(
     const sortName = sortNameOf(name, before.email);
     await context.db
       .updateTable('users')
-      .set({ name, sortName, active })
+      .set({ name, sortName, active, ...(change.active !== undefined && { isSuspended: false }) })
       .where('id', '=', id)
       .execute();
     await replaceLinks(context, 'rolesOfUser', id, roleIds);

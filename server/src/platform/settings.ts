@@ -1,3 +1,4 @@
+import { hostname } from 'node:os';
 import { isEmailAddress } from '@intray/core/answers/email-address';
 import { z } from 'zod';
 import { StartupError } from './startup-error';
@@ -30,6 +31,20 @@ const settings = z.object({
     .default('')
     .transform((list) => list.toLowerCase().match(/[^\s,]+/g) ?? []),
   CALL_TIMEOUT_SECONDS: z.coerce.number('a number above 0').positive().default(15),
+  NTLM_DOMAINS: z
+    .string()
+    .default('')
+    .transform(
+      (list) =>
+        new Map(
+          [...list.matchAll(/([\w-]+)=([\w-]+)/g)].map(([, slug = '', domain = '']) => [
+            slug,
+            domain.toUpperCase(),
+          ]),
+        ),
+    ),
+  NTLM_MACHINE: z.string().default(hostname().replace(/\..*/, '').toUpperCase()),
+  NTLM_AUTH: z.string().default('ntlm_auth'),
   FILES_DIR: z.string().default('.data/files'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('a port number').int().min(0).max(65_535).default(3000),

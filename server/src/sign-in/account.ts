@@ -5,6 +5,7 @@ import { describeOrganisation } from '../organisations/describe';
 import { mayFound } from '../organisations/editions';
 import { changeUser } from '../people/users';
 import type { AccountContext, MemberContext } from '../platform/http/context';
+import { isReachedBy } from './sessions';
 
 export async function describeMember(context: MemberContext): Promise<Member> {
   const { id, permissions } = context.member;
@@ -27,9 +28,10 @@ export async function describeAccount(
       .where('id', '=', accountId)
       .executeTakeFirstOrThrow(),
     db
-      .selectFrom('users')
-      .innerJoin('organisations', 'organisations.id', 'users.orgId')
-      .select(['organisations.id', 'organisations.name', 'active'])
+      .selectFrom('users as u')
+      .innerJoin('organisations', 'organisations.id', 'u.orgId')
+      .select(['organisations.id', 'organisations.name', 'active', 'ownLanguage'])
+      .where(isReachedBy(context.session.id))
       .where('accountId', '=', accountId)
       .orderBy('organisations.name')
       .execute(),
@@ -41,6 +43,10 @@ export async function describeAccount(
     deactivatedIn: organisations.flatMap(({ active, name }) => (active ? [] : name)),
     member,
     mayFound: mayFound(context, account.email),
+    ...(context.session.directoryOrgId && {
+      mayFound: false,
+      language: organisations[0]?.ownLanguage ?? null,
+    }),
   };
 }
 
@@ -51,6 +57,15 @@ export async function changeAccount(
   const { services, session } = context;
   if (name && 'member' in context) await changeUser(context, context.member.id, { name });
   if (language === undefined) return;
+  if (session.directoryOrgId) {
+    await services.database
+      .within(session.directoryOrgId)
+      .updateTable('users')
+      .set({ ownLanguage: language })
+      .where('accountId', '=', session.accountId)
+      .execute();
+    return;
+  }
   await services.database.acrossOrganisations
     .updateTable('accounts')
     .set({ language })

@@ -3,7 +3,7 @@ import { daysAfter } from '../platform/clock';
 import { prepared, type Statement } from '../platform/database/database';
 import type { Context, Member } from '../platform/http/context';
 import { hashOfApiToken } from './api-token';
-import { SESSION_DAYS } from './sessions';
+import { SESSION_DAYS, SESSION_FITS_USER } from './sessions';
 
 export interface Caller {
   /** Absent for an API token. */
@@ -30,8 +30,8 @@ const MEMBER = /* sql */ `(
 export const callerOfSession: Statement = {
   name: 'caller of session',
   text: /* sql */ `
-    select json_build_object('id', s.id, 'accountId', s.account_id) as session, $2::uuid as "orgId",
-      (select ${MEMBER} from users u where u.account_id = s.account_id and u.org_id = $2 and u.active) as member
+    select json_build_object('id', s.id, 'accountId', s.account_id, 'directoryOrgId', s.directory_org_id) as session, $2::uuid as "orgId",
+      (select ${MEMBER} from users u where u.account_id = s.account_id and u.org_id = $2 and u.active and ${SESSION_FITS_USER}) as member
     from sessions s
     where s.id = $1 and s.refreshed_at > $3`,
 };

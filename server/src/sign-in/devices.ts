@@ -16,6 +16,7 @@ export async function listDevices({ services, session, now }: AccountContext): P
     .selectFrom('sessions')
     .select(['id', 'device', 'refreshedAt'])
     .where('accountId', '=', session.accountId)
+    .where('directoryOrgId', 'is not distinct from', session.directoryOrgId ?? null)
     .where('refreshedAt', '>', daysAfter(now, -SESSION_DAYS))
     .orderBy('refreshedAt', 'desc')
     .execute();
@@ -34,6 +35,7 @@ export async function signOutDevice(
   await services.database.acrossOrganisations
     .deleteFrom('sessions')
     .where((eb) => eb.and({ id, accountId: session.accountId }))
+    .where('directoryOrgId', 'is not distinct from', session.directoryOrgId ?? null)
     .returning('id')
     .executeTakeFirstOrThrow();
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { audit } from '../audit/log';
 import { within, type AccountContext, type Context } from '../platform/http/context';
+import { isReachedBy } from './sessions';
 
 /** Enters the organisation wished for if the account belongs to it, else the one it used last. */
 export async function enterOrganisation(
@@ -9,7 +10,8 @@ export async function enterOrganisation(
   wish: string | undefined,
 ): Promise<string | null> {
   const memberships = await outer.services.database.acrossOrganisations
-    .selectFrom('users')
+    .selectFrom('users as u')
+    .where(isReachedBy(session.id))
     .select(['orgId', 'id'])
     .where((eb) => eb.and({ accountId: session.accountId, active: true }))
     .orderBy('lastSeenAt', (order) => order.desc().nullsLast())

@@ -13,7 +13,7 @@ const COOKIE = 'intray_refresh';
 const COOKIE_SCOPE = { path: `${API_ROOT}/auth`, httpOnly: true, sameSite: 'strict' } as const;
 
 /** A browser gets the refresh token as a cookie, out of reach of scripts. */
-async function handOver(
+export async function handOver(
   context: Context,
   session: Session,
   { organisationId, cookieOn }: { organisationId?: string; cookieOn: FastifyReply | false },

@@ -1,5 +1,6 @@
 /** A session is one signed-in device. Its refresh token is signed, and rotates by generation. */
 import { ApiError } from '@intray/core/api/problems';
+import { sql, type RawBuilder } from 'kysely';
 import { daysAfter, minutesAfter } from '../platform/clock';
 import type { Context } from '../platform/http/context';
 import { isSameSecret, keyedHash } from '../platform/secret';
@@ -24,6 +25,7 @@ export async function startSession(
   context: Context,
   email: string,
   device: string,
+  directoryOrgId?: string,
 ): Promise<Session> {
   const db = context.services.database.acrossOrganisations;
   const { id: accountId } = await db
@@ -39,7 +41,7 @@ export async function startSession(
     .execute();
   const { id, generation } = await db
     .insertInto('sessions')
-    .values({ accountId, device, refreshedAt: context.now })
+    .values({ accountId, device, directoryOrgId, startedAt: context.now, refreshedAt: context.now })
     .returning(['id', 'generation'])
     .executeTakeFirstOrThrow();
   return { id, accountId, refreshToken: refreshTokenOf(context, id, generation) };
@@ -83,4 +85,11 @@ export async function refreshSession(context: Context, token = ''): Promise<Sess
   }
   const refreshToken = refreshTokenOf(context, id, session.generation);
   return { id, accountId: session.accountId, refreshToken };
+}
+
+/** The condition that session `s` may act as user `u`: a directory's users only through it, and through it nobody else. */
+export const SESSION_FITS_USER = /* sql */ `s.directory_org_id is not distinct from case when u.source = 'directory' then u.org_id end`;
+
+export function isReachedBy(sessionId: string): RawBuilder<boolean> {
+  return sql`exists (select from sessions s where s.id = ${sessionId} and ${sql.raw(SESSION_FITS_USER)})`;
 }

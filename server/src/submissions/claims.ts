@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
 import { userCanRead } from '../inboxes/access';
-import type { MemberContext } from '../platform/http/context';
+import type { MemberContext, OrganisationContext } from '../platform/http/context';
 import { apply, lockItem } from '../workflow/apply';
 
 /** Releases the open items whose assignee can no longer read them. */
-export async function releaseLostClaims(context: MemberContext): Promise<void> {
+export async function releaseLostClaims(
+  context: OrganisationContext & Partial<MemberContext>,
+): Promise<void> {
   const { db, orgId, member } = context;
   const claims = db
     .selectFrom('submissions')
@@ -23,7 +25,7 @@ export async function releaseLostClaims(context: MemberContext): Promise<void> {
     await apply(context, await lockItem(context, id), {
       kind: 'assign',
       assigneeId: null,
-      actorId: member.id,
+      actorId: member?.id ?? null,
     });
   }
 }

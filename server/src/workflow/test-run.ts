@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { decide } from '@intray/core/answers/decide';
+import { ApiError } from '@intray/core/api/problems';
 import type { Parsed, Reply } from '@intray/core/api/routes';
 import { formLanguage } from '@intray/core/forms/form-language';
 import { isCall } from '@intray/core/workflow/action-types';
@@ -40,6 +41,7 @@ export async function testRun(
   formId: string,
   sample: Sample,
 ): Promise<Reply<'POST /forms/{id}/test-run'>> {
+  if (outer.member.isFramed) throw new ApiError('forbidden');
   const context = await sampleCall(outer, formId, sample);
   const { action, send } = sample;
   if (!isCall(action)) return {};

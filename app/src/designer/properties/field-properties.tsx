@@ -13,6 +13,7 @@ import { useDefinition, useEditor } from '../../drafting/editor-context';
 import { IconButton } from '../../ui/button';
 import { Disclosure } from '../../ui/disclosure';
 import { Divider, Stack } from '../../ui/layout';
+import { Select } from '../../ui/select';
 import { Switch } from '../../ui/switch';
 import { useCommands } from '../commands';
 import { fieldIcons } from '../field-icons';
@@ -130,6 +131,17 @@ export function FieldProperties({ placed }: { placed: Placed }): ReactNode {
         {(takesDefault(field) || takesPrefill(placed)) && (
           <Disclosure title={t('defaultValue')}>
             {takesDefault(field) && <DefaultValue field={field} />}
+            {!placed.repeat && (field.type === 'text' || field.type === 'email') && (
+              <Select
+                label={t('fromRespondent.label')}
+                options={([undefined, 'name', 'email'] as const).map((value) => ({
+                  value,
+                  label: t(`fromRespondent.${value ?? 'nothing'}`),
+                }))}
+                value={field.fromRespondent}
+                onChange={(fromRespondent) => set({ fromRespondent })}
+              />
+            )}
             {takesPrefill(placed) && (
               <Switch
                 label={t('prefill')}

@@ -41,7 +41,7 @@ export function useBulkRun(
   const { mutate, isPending, error } = useMutation({
     async mutationFn(deed: Deed) {
       const [all = [], done] = [naming.data, [...results]];
-      isStopped.current = false as boolean;
+      isStopped.current = false;
       while (done.length < all.length && !isStopped.current) {
         const some = all.slice(done.length, done.length + AT_ONCE);
         const reply = await api('POST /submissions/bulk', {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { permissions } from '../../access/permissions';
+import { storableString } from '../../languages/schema';
 import { limits } from '../../limits';
 import type { RouteGroup } from '../route';
 import {
@@ -32,11 +33,17 @@ const group = z.object({
   isAllStaff: z.boolean().describe('Everyone who has a role is in this group'),
   roleIds: ids,
   members: z.int(),
+  directoryDn: z.string().nullable(),
 });
 
 const groupInput = z.object({
   name,
   roleIds: ids.optional(),
+  directoryDn: storableString
+    .trim()
+    .max(2_000)
+    .nullish()
+    .describe('Its group in the directory, or its value in an OpenID claim'),
   addUserIds: ids.optional(),
   removeUserIds: ids.optional(),
 });

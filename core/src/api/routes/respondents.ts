@@ -19,6 +19,8 @@ const publicForm = z.object({
     .describe('Why it takes no submissions now'),
   opensAt: z.string().optional(),
   signIn: z.enum(['email', 'members']).optional().describe('How the caller must sign in first'),
+  directory: z.enum(['ldap', 'oidc']).nullish().describe('A further way for members'),
+  hasWindowsSignIn: z.boolean().optional(),
   respondent: respondent.optional(),
   organisation: branding.extend({
     name: z.string(),

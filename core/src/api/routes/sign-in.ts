@@ -6,7 +6,12 @@ import type { RouteGroup } from '../route';
 import { byId, emailAddress, id, instant, listOf, name, named } from '../shapes';
 import { organisation } from './organisations';
 
-const tokens = z.object({
+export const refreshBy = z
+  .enum(['cookie', 'token'])
+  .default('cookie')
+  .describe('Browsers get an HttpOnly cookie; other clients ask for the refresh token');
+
+export const tokens = z.object({
   token: z.string(),
   accountId: id,
   organisationId: id.nullable(),
@@ -50,10 +55,7 @@ export const signInRoutes = {
       email: emailAddress,
       code: z.string().max(32),
       organisationId,
-      refreshBy: z
-        .enum(['cookie', 'token'])
-        .default('cookie')
-        .describe('Browsers get an HttpOnly cookie; other clients ask for the refresh token'),
+      refreshBy,
     }),
     reply: tokens,
   },

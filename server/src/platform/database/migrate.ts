@@ -11,6 +11,7 @@ import { workflow } from './migrations/006-workflow';
 import { desk } from './migrations/007-desk';
 import { documents } from './migrations/008-documents';
 import { embedding } from './migrations/009-embedding';
+import { directory } from './migrations/010-directory';
 import type { Tables } from './tables';
 
 function running(statements: string): Migration {
@@ -31,6 +32,7 @@ const migrations: Record<string, Migration> = {
   '007-desk': running(desk),
   '008-documents': running(documents),
   '009-embedding': running(embedding),
+  '010-directory': running(directory),
 };
 
 /** Both schemas are migrated under a lock, so instances may start together. */

@@ -4,6 +4,7 @@ import type { Permission } from '@intray/core/access/permissions';
 import type { Total } from '@intray/core/analysis/summarise';
 import type { Answers } from '@intray/core/answers/answers';
 import type { InboxFilter } from '@intray/core/api/routes/desk';
+import type { DirectorySettings } from '@intray/core/api/routes/directory';
 import type { PublishedKey } from '@intray/core/api/routes/forms';
 import type { InboxColumn } from '@intray/core/api/routes/inboxes';
 import type { IntegrationKind, PluginManifest } from '@intray/core/api/routes/integrations';
@@ -42,6 +43,8 @@ export interface Tables {
     accountId: string;
     generation: Generated<number>;
     device: string;
+    directoryOrgId: string | null;
+    startedAt: Date;
     enteredOrgIds: Generated<string[]>;
     refreshedAt: Date;
   };
@@ -67,6 +70,10 @@ export interface Tables {
   users: Named & {
     source: 'local' | 'directory' | 'token';
     accountId: string | null;
+    directoryId: string | null;
+    isSuspended: Generated<boolean>;
+    sealedRefreshToken: Buffer | null;
+    ownLanguage: InterfaceLanguage | null;
     tokenHash: Buffer | null;
     createdBy: string | null;
     sortName: string;
@@ -74,7 +81,10 @@ export interface Tables {
     lastSeenAt: Date | null;
   };
   roles: Named & { permissions: Permission[] };
-  groups: Named & { isAllStaff: Generated<boolean> };
+  directories: Owned & Pick<DirectorySettings, 'type' | 'enabledFor'> & { sealedSettings: Buffer };
+  passwordTries: Owned & { who: string; at: Date };
+  ntlmChallenges: Owned & { id: string; challenge: Buffer; expiresAt: Date };
+  groups: Named & { directoryDn: string | null; isAllStaff: Generated<boolean> };
   groupRoles: Owned & { groupId: string; roleId: string };
   userRoles: Owned & { userId: string; roleId: string };
   groupMembers: Owned & { userId: string; groupId: string };

@@ -13,13 +13,15 @@ export interface Context {
 }
 
 export interface AccountContext extends Context {
-  session: { id: string; accountId: string };
+  session: { id: string; accountId: string; directoryOrgId?: string | null };
 }
 
 export interface Member {
   id: string;
   permissions: Permission[];
   roleIds: string[];
+  /** It is a designer inside another system's frame. */
+  isFramed?: boolean;
   /** The inboxes that one of the member's groups owns. */
   inboxIds: string[];
 }
