@@ -185,10 +185,12 @@ export function ldapDirectory(guard: Guard): WithDirectory {
   return async (settings, work, onPassed) => {
     const client = await connect(settings, guard);
     try {
-      onPassed?.('connect');
       await client.bind(settings.bindDn, settings.bindPassword).catch((error: unknown) => {
-        throw error instanceof InvalidCredentialsError ? new CallFailure('credentials') : error;
+        if (!(error instanceof InvalidCredentialsError)) throw error;
+        onPassed?.('connect');
+        throw new CallFailure('credentials');
       });
+      onPassed?.('connect');
       onPassed?.('account');
       return await work(directoryOn(client, settings, guard));
     } finally {
