@@ -1,7 +1,6 @@
 import { createApi } from '@intray/core/api/client';
 import { configure, render, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { expect, test } from 'vitest';
 import { App } from '../src/app';
 import { codeSentTo, newPhone } from './phone';
 

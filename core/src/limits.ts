@@ -10,6 +10,8 @@ export const limits = {
   decimals: 10,
   answersBytes: 2 * MEGABYTE,
   fileBytes: 10 * MEGABYTE,
+  /** What encryption adds to a file. */
+  sealBytes: 4_096,
   filesPerField: 5,
   filesBytes: 100 * MEGABYTE,
   /** A form's uploads that no submission has claimed yet. */

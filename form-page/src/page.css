@@ -559,3 +559,7 @@ dl > div {
 .earlier {
   margin-top: 32px;
 }
+
+form + form {
+  border-top: 1px solid var(--line);
+}

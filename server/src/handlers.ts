@@ -3,6 +3,7 @@ import { analysisHandlers } from './analysis/handlers';
 import { directoryHandlers } from './directory/handlers';
 import { documentHandlers } from './documents/handlers';
 import { embeddingHandlers } from './embedding/handlers';
+import { encryptionHandlers } from './encryption/handlers';
 import { respondentHandlers } from './filling/handlers';
 import { formHandlers } from './forms/handlers';
 import { inboxHandlers } from './inboxes/handlers';
@@ -25,6 +26,7 @@ export const handlers: Handlers<Routes> = {
   ...respondentHandlers,
   ...inboxHandlers,
   ...analysisHandlers,
+  ...encryptionHandlers,
   ...directoryHandlers,
   ...embeddingHandlers,
   ...documentHandlers,

@@ -35,6 +35,9 @@ async function requestsInto(office: Office): Promise<{ [Name in RouteName]?: Inp
   const database = databaseIntegration(office.databaseUrl);
   const integration = await api('POST /integrations', { body: database });
   await office.drainJobs();
+  const holder = await api('POST /encryption/holders', {
+    body: { recipient: `age1${'q'.repeat(58)}` },
+  });
   const [device] = (await api('GET /me/devices')).items;
   return {
     'PATCH /users/{id}': { params: user, body: spare },
@@ -89,6 +92,8 @@ async function requestsInto(office: Office): Promise<{ [Name in RouteName]?: Inp
     'GET /submissions/{id}/files/{fileId}': { params: { id: item.id, fileId: photo.id } },
     'DELETE /forms/{id}': { params: form },
     'POST /forms/{id}/restore': { params: form },
+    'PUT /encryption/holders/{id}': { params: holder, body: { wrapped: '', proof: 'a guess' } },
+    'DELETE /encryption/holders/{id}': { params: holder },
     'DELETE /me/devices/{id}': { params: device },
   };
 }
@@ -155,6 +160,7 @@ test("no route finds another organisation's ids, though each finds its own", asy
   expect(await exceptions(stranger.api, names, requests, 'not_found')).toEqual([]);
   expect(await exceptions(office.admin.api, names, requests, 'ok')).toEqual([
     'POST /submissions/{id}/retry: nothing_failed',
+    'PUT /encryption/holders/{id}: wrong_key',
   ]);
 });
 

@@ -1,9 +1,9 @@
 import { createApi } from '@intray/core/api/client';
 import { expect } from 'vitest';
+import { signIn } from '../../dev/errands';
 import { LDAP_SETTINGS, standInDirectory } from '../../test/support/directory';
 import { openOffice, type Office } from '../../test/support/office';
 import type { TestServer } from '../../test/support/server';
-import { signIn } from '../src/platform/database/migrations/001-sign-in';
 import { outcomeOf, test, times } from './support';
 
 async function connect(server: TestServer, office: Office) {

@@ -129,7 +129,7 @@ test('OpenID Connect signs in to the site and to a form, and a user whom the pro
     ],
     claims: { email: ['email'], profile: ['name', 'groups'] },
     features: { devInteractions: { enabled: false } },
-    issueRefreshToken: () => true,
+
     findAccount: (_, sub) =>
       isEmployed && {
         accountId: sub,
@@ -139,7 +139,7 @@ test('OpenID Connect signs in to the site and to a form, and a user whom the pro
   const http = createServer(async (request, response) => {
     if (!request.url?.startsWith('/interaction')) return provider.callback()(request, response);
     const grant = new provider.Grant({ accountId: 'ada', clientId: client.clientId });
-    grant.addOIDCScope('openid email profile');
+    grant.addOIDCScope('openid email profile offline_access');
     await provider.interactionFinished(request, response, {
       login: { accountId: 'ada' },
       consent: { grantId: await grant.save() },

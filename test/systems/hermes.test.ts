@@ -33,3 +33,7 @@ test("answers and conditions are decided alike on the phones' JavaScript engine"
     cases.map(({ name, expected }) => [name, expected]),
   );
 });
+
+test('encryption runs there too', async () => {
+  expect(await runOnHermes('test/systems/hermes-age.ts')).toBe('Grüße 李');
+});

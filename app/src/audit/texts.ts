@@ -40,6 +40,9 @@ const en = {
     exported: 'Exported',
     directorySaved: 'Saved the directory',
     directoryRemoved: 'Disconnected the directory',
+    keyMade: 'Made a new key',
+    keyGranted: 'Granted the key',
+    keyWithdrawn: 'Removed a device',
   },
 };
 
@@ -85,6 +88,9 @@ const de: typeof en = {
     exported: 'Exportiert',
     directorySaved: 'Verzeichnis gespeichert',
     directoryRemoved: 'Verzeichnis getrennt',
+    keyMade: 'Neuen Schlüssel erstellt',
+    keyGranted: 'Schlüssel erteilt',
+    keyWithdrawn: 'Gerät entfernt',
   },
 };
 

@@ -163,6 +163,8 @@ const en = {
     name: 'Their name',
     email: 'Their e-mail address',
   },
+  readable: 'Readable for routing',
+  readableHint: 'It is not encrypted, so rules can use it. Respondents are told.',
 };
 
 const de: typeof en = {
@@ -330,6 +332,9 @@ const de: typeof en = {
     name: 'Den Namen',
     email: 'Die E-Mail-Adresse',
   },
+  readable: 'Lesbar für die Weiterleitung',
+  readableHint:
+    'Es wird nicht verschlüsselt, damit Regeln es nutzen können. Ausfüllende erfahren das.',
 };
 
 export const designerTexts = { en, de };

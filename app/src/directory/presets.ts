@@ -15,7 +15,7 @@ const LDAP: Box[] = [
 ];
 const COMMON = {
   type: 'ldap',
-  url: 'ldaps://',
+
   emailAttribute: 'mail',
   groupAttribute: 'memberOf',
 };
@@ -25,7 +25,7 @@ export const PRESETS = {
   openLdap: { boxes: LDAP, values: { ...COMMON, userAttribute: 'uid' } },
   openId: {
     boxes: ['url', 'clientId', 'clientSecret', 'scope', 'groupsClaim'],
-    values: { type: 'oidc', url: 'https://', scope: 'openid email profile', groupsClaim: 'groups' },
+    values: { type: 'oidc', scope: 'openid email profile offline_access', groupsClaim: 'groups' },
   },
 } satisfies Record<string, { boxes: Box[]; values: object }>;
 

@@ -51,7 +51,7 @@ const en = {
   failed: {
     connect: 'No connection was made.',
     account: 'The service account could not sign in.',
-    user: 'No one active has this user name under the base DN.',
+    user: 'No one active with an e-mail address has this user name under the base DN.',
     groups:
       'They are in none of the mapped groups, and so would have no access to the management site.',
   },
@@ -112,7 +112,7 @@ const de: typeof en = {
   failed: {
     connect: 'Es kam keine Verbindung zustande.',
     account: 'Das Dienstkonto konnte sich nicht anmelden.',
-    user: 'Unter dem Basis-DN hat keine aktive Person diesen Benutzernamen.',
+    user: 'Unter dem Basis-DN hat keine aktive Person mit E-Mail-Adresse diesen Benutzernamen.',
     groups: 'Die Person ist in keiner zugeordneten Gruppe und hätte keinen Zugang zur Verwaltung.',
   },
 };

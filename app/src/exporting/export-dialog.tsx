@@ -1,8 +1,10 @@
+import { ApiError } from '@intray/core/api/problems';
 import type { ExportRequest } from '@intray/core/api/routes/documents';
 import { interfaceLanguageFor } from '@intray/core/languages/interface-languages';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyring } from '../encryption/queries';
 import { useDesk, useInboxChoices } from '../inboxes/desk';
 import { useServices } from '../platform/services';
 import { useErrorText } from '../server/errors';
@@ -50,7 +52,9 @@ export function ExportDialog({ ids, onClose }: Props): ReactNode {
   const { t, i18n } = useTranslation('exporting');
   const api = useApi();
   const services = useServices();
-  const { inboxId, filter } = useDesk();
+  const { inboxId, inbox, filter } = useDesk();
+  const isOnDevice = Boolean(inbox?.hasSealed);
+  const keyring = useKeyring(isOnDevice).data;
   const stylesheets = useInboxChoices(inboxId).layouts.filter(({ kind }) => kind === 'xsl');
   const language = interfaceLanguageFor([i18n.language]);
   const [request, setRequest] = useState<ExportRequest>({
@@ -58,7 +62,7 @@ export function ExportDialog({ ids, onClose }: Props): ReactNode {
     columns: 'inbox',
     separator: language === 'de' ? ';' : ',',
     language,
-    filter,
+    filter: ids.length > 0 ? {} : filter,
     ids: ids.length > 0 ? ids : undefined,
   });
   const [received, setReceived] = useState(0);
@@ -68,14 +72,21 @@ export function ExportDialog({ ids, onClose }: Props): ReactNode {
   const run = useMutation({
     async mutationFn(progressId: string) {
       setReceived(0);
+      if (isOnDevice && !keyring?.isHolder) throw new ApiError('sealed');
       const file = await api('POST /inboxes/{id}/export', {
         params: { id: inboxId },
-        body: { ...request, progressId },
+        body: { ...request, progressId, format: isOnDevice ? 'json' : request.format },
         isSlow: true,
         onReceived: setReceived,
         onStart: (abort) => (cancel.current = abort),
       });
-      await services.saveFile(file);
+      await services.saveFile(
+        isOnDevice && keyring
+          ? await (
+              await import('../encryption/tools')
+            ).exportOnDevice(file, request, keyring, setReceived)
+          : file,
+      );
     },
     onSuccess: onClose,
   });
@@ -92,7 +103,7 @@ export function ExportDialog({ ids, onClose }: Props): ReactNode {
         onPress: () => run.mutate(services.newId()),
       }}
     >
-      <Select
+      <Select<ExportRequest['format']>
         label={t('format')}
         options={(['xlsx', 'csv', 'xml'] as const).map((value) => ({
           value,
@@ -120,7 +131,7 @@ export function ExportDialog({ ids, onClose }: Props): ReactNode {
           onChange={(separator) => set({ separator })}
         />
       )}
-      {request.format === 'xml' && stylesheets.length > 0 && (
+      {request.format === 'xml' && !isOnDevice && stylesheets.length > 0 && (
         <Select<string | undefined>
           label={t('stylesheet')}
           hint={t('stylesheetHint')}
@@ -130,6 +141,7 @@ export function ExportDialog({ ids, onClose }: Props): ReactNode {
         />
       )}
       <Switch
+        disabled={isOnDevice}
         label={t('attachments')}
         isOn={Boolean(request.attachments)}
         onChange={(attachments) => set({ attachments })}

@@ -146,7 +146,7 @@ export function DeviceScreen({ navigation }: Props): ReactNode {
   const keys = useIsFocused() ? lasting.keys().filter((key) => key.startsWith(prefix)) : [];
   const drafts = keys
     .map((key) => ({ key, ...draftIn(lasting, key).load() }))
-    .filter((draft) => draft.entries && !draft.outboxId);
+    .filter((draft) => (draft.entries ?? draft.sealed) && !draft.outboxId);
 
   function deleteDraft(key: string): void {
     lasting.removeItem(key);

@@ -2,7 +2,8 @@ import { matchesPattern } from '@intray/core/answers/patterns';
 import type { PublicForm } from '@intray/core/api/routes/respondents';
 import type { Me } from '@intray/core/api/routes/sign-in';
 import { localDay } from '@intray/core/calendar/days';
-import { draftIn } from '@intray/core/filling/draft';
+import { needsCipher, sealedDraft } from '@intray/core/encryption/sealed-draft';
+import { draftIn, type DraftStore } from '@intray/core/filling/draft';
 import { createFillingSession, type FillingSession } from '@intray/core/filling/session';
 import { formLanguage } from '@intray/core/forms/form-language';
 import { respondentTexts } from '@intray/core/respondent-texts/catalogue';
@@ -10,7 +11,7 @@ import { wordClosure } from '@intray/core/respondent-texts/wording';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
-import { useLayoutEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useId, useLayoutEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../platform/services';
 import { Loaded } from '../server/loaded';
@@ -36,19 +37,19 @@ interface FillingProps {
   onBack: () => void;
 }
 
-function useFillingSession({ form, language, pass, params }: FillingProps): FillingSession {
+function useFillingSession(
+  { form, language, pass, params }: FillingProps,
+  draft: DraftStore,
+): FillingSession {
   const services = useServices();
-  const { owner, outbox } = useSender();
+  const { outbox } = useSender();
   const [session] = useState(() =>
     createFillingSession(form, language, {
       outbox,
       pass,
       prefill: params,
       entryId: params.entryId,
-      draft: draftIn(
-        services.lasting,
-        `${draftPrefix(owner)}${form.id} ${params.entryId ?? ''} ${pass ? form.respondent?.email : ''}`.trim(),
-      ),
+      draft,
       textsIn: (tag) => respondentTexts(form.definition, tag),
       patternEngine: () => Promise.resolve(matchesPattern),
       today: () => localDay(new Date()),
@@ -60,8 +61,30 @@ function useFillingSession({ form, language, pass, params }: FillingProps): Fill
 }
 
 function Filling(props: FillingProps): ReactNode {
+  const { form, params, pass } = props;
+  const { owner, cipher } = useSender();
+  const key =
+    `${draftPrefix(owner)}${form.id} ${params.entryId ?? ''} ${pass ? form.respondent?.email : ''}`.trim();
+  const plain = draftIn(useServices().lasting, key);
+  const [enabled] = useState(() => needsCipher(form, plain));
+  const sealed = useQuery({
+    queryKey: ['sealed draft', useId()],
+    queryFn: async () => sealedDraft(plain, await cipher()),
+    enabled,
+    staleTime: 'static',
+    gcTime: 0,
+    networkMode: 'always',
+  });
+  return enabled ? (
+    <Loaded query={sealed}>{(draft) => <OpenDraft {...props} draft={draft} />}</Loaded>
+  ) : (
+    <OpenDraft {...props} draft={plain} />
+  );
+}
+
+function OpenDraft({ draft, ...props }: FillingProps & { draft: DraftStore }): ReactNode {
   const { form, onBack } = props;
-  const session = useFillingSession(props);
+  const session = useFillingSession(props, draft);
   const voice = useSyncExternalStore(session.subscribe, () => session.view().voice);
   const step = useSyncExternalStore(session.subscribe, () => session.view().step);
   const isBlank = useSyncExternalStore(

@@ -1,6 +1,8 @@
 import { createApi, type Api } from '@intray/core/api/client';
+import type { Cipher } from '@intray/core/encryption/cipher';
 import type { OutboxEntry } from '@intray/core/outbox/entries';
 import { createOutbox, RESEND_INTERVAL_MS, type Outbox } from '@intray/core/outbox/outbox';
+import type { LoadCipher } from '@intray/core/outbox/sealing';
 import { patience } from '@intray/device/transport';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useServices } from '../platform/services';
@@ -11,6 +13,7 @@ interface Sender {
   /** Whose drafts and entries these are: a member's id, or "guest". */
   owner: string;
   outbox: Outbox;
+  cipher: LoadCipher;
   apiWith: (pass?: string) => Api;
 }
 
@@ -31,7 +34,17 @@ export function OutboxProvider({
   const api = useApi();
   const [sender] = useState(() => {
     const apiWith = (pass?: string): Api => (pass ? createApi(services.transport, pass) : api);
-    return { owner, apiWith, outbox: createOutbox(services.outboxOf(owner), apiWith, patience) };
+    let loading: Promise<Cipher> | undefined;
+    const cipher: LoadCipher = async () => {
+      const { deviceCipher } = await import('../encryption/tools');
+      return (loading ??= services.deviceKeyOf(owner).then(deviceCipher));
+    };
+    return {
+      owner,
+      apiWith,
+      cipher,
+      outbox: createOutbox(services.outboxOf(owner), apiWith, { patience, cipher }),
+    };
   });
 
   useEffect(() => {

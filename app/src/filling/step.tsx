@@ -41,6 +41,7 @@ export function Step({ view }: { view: FillingView }): ReactNode {
           <Text variant="display" level={2}>
             {view.heading}
           </Text>
+          <Hint>{view.privacy}</Hint>
         </Stack>
       </Spotlight>
       {view.review ? <Review pages={view.review} /> : <Items key={view.step} items={view.items} />}

@@ -9,6 +9,7 @@ import { useMay } from '../sign-in/queries';
 import { Hint } from '../ui/labelled';
 import { ParsedField } from '../ui/parsed-field';
 import { asOptions, Select } from '../ui/select';
+import { Switch } from '../ui/switch';
 import { useChoices } from '../workflow/choices';
 import { FormActions } from './form-actions';
 import { MomentField } from './moment-field';
@@ -93,11 +94,28 @@ function ConfirmationText(): ReactNode {
   );
 }
 
+function Encrypting(): ReactNode {
+  const { t } = useTranslation(['encryption', 'settings']);
+  const editor = useEditor();
+  const definition = useDefinition();
+  return (
+    <Panel title={t('settings:sections.encryption')}>
+      <Switch
+        label={t('encrypt')}
+        hint={t('encryptHint')}
+        isOn={Boolean(definition.encrypted)}
+        onChange={(encrypted) => editor.change({ definition: { ...definition, encrypted } })}
+      />
+    </Panel>
+  );
+}
+
 export function SettingsTab(): ReactNode {
   return (
     <Panels>
       {useMay('publish') && <Receiving />}
       {useMay('design') && <ConfirmationText />}
+      {useMay('design') && <Encrypting />}
       <FormActions />
     </Panels>
   );

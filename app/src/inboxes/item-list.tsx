@@ -61,6 +61,8 @@ export function ItemList({ onBack }: { onBack: () => void }): ReactNode {
   );
   const selection = useItemSelection(rows, filter);
   const search = useSearch(t('search'), filter.q, (q) => narrow({ q }));
+  // The server cannot repeat a search of encrypted items, so only the rows found here can be acted on.
+  const isOwnSearch = Boolean(filter.q && inbox?.hasSealed);
   const closeDialog = (): void => setDialog(undefined);
 
   // On a phone the boxes are asked for. Elsewhere they are always there, and the first tick starts it.
@@ -128,6 +130,9 @@ export function ItemList({ onBack }: { onBack: () => void }): ReactNode {
     >
       {search.underHeader}
       <ViewBar />
+      {isOwnSearch && query.isPlaceholderData && (
+        <Banner isFlush tone="blue" message={t('searchingHere')} />
+      )}
       {query.data?.isPartial && <Banner isFlush tone="amber" message={t('partial')} />}
       <Pane>
         <Loaded query={query}>
@@ -156,13 +161,18 @@ export function ItemList({ onBack }: { onBack: () => void }): ReactNode {
       {isSelecting && (
         <BulkBar
           selection={selection}
-          hasMore={query.hasNextPage || selection.items.length < rows.length}
+          hasMore={!isOwnSearch && (query.hasNextPage || selection.items.length < rows.length)}
           onEnd={endSelecting}
         />
       )}
       {dialog === 'export' && (
         <ExportDialog
-          ids={selection.isEverything ? [] : selection.items.map(({ id }) => id)}
+          ids={(selection.isEverything
+            ? []
+            : selection.items.length === 0 && isOwnSearch
+              ? rows
+              : selection.items
+          ).map(({ id }) => id)}
           onClose={closeDialog}
         />
       )}

@@ -4,6 +4,7 @@ import { headlineFields } from '@intray/core/inboxes/headline';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useUnsealed } from '../encryption/unsealed';
 import { useFormats } from '../shell/formats';
 import { useLink } from '../shell/links';
 import { AttentionBadge } from '../submissions/attention-badge';
@@ -31,10 +32,11 @@ interface Props {
 }
 
 export function ItemRow({ listed, columns, shown, isSelected, opening, lead }: Props): ReactNode {
-  const { t } = useTranslation('inboxes');
+  const { t } = useTranslation(['inboxes', 'encryption']);
   const styles = useStyles();
   const opened = useOpenedItem(listed.id);
   const item = opened && opened.revision > listed.revision ? opened : listed;
+  const { values, seal } = useUnsealed(listed);
   const link = useLink(...opening(item.id));
   const age = useFormats().age(item.submittedAt);
   const readerOf = useReader();
@@ -44,8 +46,10 @@ export function ItemRow({ listed, columns, shown, isSelected, opening, lead }: P
   const reader = readerOf(design.definition);
   const title = reader.localise(design.definition.title);
   const answers = (shown.length > 0 ? shown : headlineFields(design.definition)).map(({ key }) =>
-    displayByKey(design.definition, item.values, key, reader),
+    displayByKey(design.definition, values, key, reader),
   );
+  if (seal && seal !== 'open')
+    answers[0] = [t(`encryption:rows.${seal}`), answers[0]].filter(Boolean).join(' · ');
   const headline = answers.filter(Boolean).join(' · ');
   const isUnread = item.unread && !listed.isGone;
 

@@ -4,6 +4,7 @@ import type { InboxFilter } from '@intray/core/api/routes/desk';
 import type { Inbox } from '@intray/core/api/routes/inboxes';
 import type { Deed, Submission, SubmissionSummary } from '@intray/core/api/routes/submissions';
 import type { Design } from '@intray/core/forms/form-file';
+import type { Definition } from '@intray/core/forms/schema';
 import { newestOfEach } from '@intray/core/newest-of-each';
 import { useIsFocused } from '@react-navigation/native';
 import {
@@ -11,12 +12,15 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type FetchQueryOptions,
   type QueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useKeyringQuery } from '../encryption/queries';
+import { searchSealed } from '../encryption/search';
 import { useVersion, versionQuery } from '../forms/queries';
 import { useApi } from '../sign-in/session';
 
@@ -48,11 +52,13 @@ export function useDesign({
   return definition && workflow && { definition, workflow };
 }
 
+function inboxesQuery(api: Api): FetchQueryOptions<Inbox[]> {
+  return { queryKey: INBOXES, queryFn: async () => (await api('GET /inboxes')).items };
+}
+
 export function useInboxes(): UseQueryResult<Inbox[]> {
-  const api = useApi();
   return useQuery({
-    queryKey: INBOXES,
-    queryFn: async () => (await api('GET /inboxes')).items,
+    ...inboxesQuery(useApi()),
     refetchInterval: POLL_MS,
   });
 }
@@ -61,9 +67,33 @@ export type ItemsQuery = UseInfiniteQueryResult<{ items: SubmissionSummary[]; is
 
 export function useItems(id: string, filter: InboxFilter): ItemsQuery {
   const api = useApi();
+  const keyringQuery = useKeyringQuery();
   return useInfiniteQuery({
+    meta: { isSearch: Boolean(filter.q) },
     queryKey: [...INBOXES, id, filter],
-    async queryFn({ pageParam: cursor, client }) {
+    async queryFn({ pageParam: cursor, client, signal }) {
+      const { q, ...rest } = filter;
+      if (
+        q &&
+        (await client.ensureQueryData(inboxesQuery(api))).some(
+          (inbox) => inbox.id === id && inbox.hasSealed,
+        )
+      ) {
+        const keyring = await client.ensureQueryData(keyringQuery);
+        const definitionOf = async (item: SubmissionSummary): Promise<Definition> =>
+          (await client.fetchQuery(versionQuery(api, item.formId, item.version))).definition;
+        const found = { items: [] as SubmissionSummary[], next: cursor ?? null, isPartial: false };
+        do {
+          const all = await api('GET /inboxes/{id}/submissions', {
+            params: { id },
+            query: { ...rest, answers: 'all', limit: 200, cursor: found.next ?? undefined },
+          });
+          found.items.push(...(await searchSealed(all, q, keyring, definitionOf)).items);
+          found.next = all.next;
+        } while (found.next && found.items.length < 50 && !signal.aborted);
+        await fetchDesigns(client, api, found.items);
+        return found;
+      }
       const page = await api('GET /inboxes/{id}/submissions', {
         params: { id },
         query: { ...filter, cursor },
@@ -141,14 +171,23 @@ export type OwnDeed = Exclude<Deed, { kind: 'assign' | 'move' | 'unread' }>;
 
 export function useDeed({
   id,
+  ciphertext,
   revision,
 }: Submission): UseMutationResult<Submission, Error, OwnDeed> {
   const api = useApi();
   const cache = useQueryClient();
   const queryKey = submissionKey(id);
+  const keyringQuery = useKeyringQuery();
+  const sealed = async (text: string): Promise<object> => ({
+    text: '',
+    ciphertext: await (await cache.fetchQuery(keyringQuery)).sealNote(text),
+  });
   return useMutation({
-    mutationFn: ({ kind, ...deed }) =>
-      api(`POST /submissions/{id}/${kind}`, { params: { id }, body: { ...deed, revision } }),
+    mutationFn: async ({ kind, ...deed }) =>
+      api(`POST /submissions/{id}/${kind}`, {
+        params: { id },
+        body: { ...deed, revision, ...(ciphertext && 'text' in deed && (await sealed(deed.text))) },
+      }),
     async onSuccess(submission) {
       // A poll that is still under way would put the old state back.
       await cache.cancelQueries({ queryKey });

@@ -100,6 +100,7 @@ const en = {
     use: 'Use these shortcuts',
   },
   backwards: 'The first day must not come after the last.',
+  searchingHere: 'Decrypting and searching on this device…',
 };
 
 const de: typeof en = {
@@ -206,6 +207,7 @@ const de: typeof en = {
     use: 'Tastenkürzel verwenden',
   },
   backwards: 'Der erste Tag darf nicht nach dem letzten liegen.',
+  searchingHere: 'Wird auf diesem Gerät entschlüsselt und durchsucht …',
 };
 
 export const inboxTexts = { en, de };

@@ -71,6 +71,8 @@ const en = {
   throughGroups: 'Through groups: {{roles}}',
   granted: '“{{name}}” now has the permission “{{permission}}”',
   withdrawn: '“{{name}}” no longer has the permission “{{permission}}”',
+  fromDirectory:
+    'This person comes from the directory, which sets their name and their mapped groups.',
 };
 
 const de: typeof en = {
@@ -148,6 +150,8 @@ const de: typeof en = {
   throughGroups: 'Über Gruppen: {{roles}}',
   granted: '„{{name}}“ hat jetzt die Berechtigung „{{permission}}“',
   withdrawn: '„{{name}}“ hat die Berechtigung „{{permission}}“ nicht mehr',
+  fromDirectory:
+    'Diese Person kommt aus dem Verzeichnis, das ihren Namen und die zugeordneten Gruppen bestimmt.',
 };
 
 export const peopleTexts = { en, de };

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorToast } from '../server/errors';
 import { useChange } from '../server/routes';
 import { EditDialog } from '../settings/edit-dialog';
+import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { AccessFields, type Access } from './access-fields';
 
@@ -28,6 +29,7 @@ export function UserDialog({ user, onClose }: { user: User; onClose: () => void 
       }}
       onClose={onClose}
     >
+      {user.source === 'directory' && <Banner tone="blue" message={t('fromDirectory')} />}
       <AccessFields access={access ?? { roleIds, groupIds }} onChange={setAccess} />
       {active && !user.lastSeenAt && (
         <Button

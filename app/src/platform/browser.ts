@@ -1,3 +1,4 @@
+import { browserIdentity } from '@intray/device/browser-identity';
 import { browserOutboxStore } from '@intray/device/browser-outbox';
 import { keepForOffline } from '@intray/device/offline';
 import { providersAnswerIn } from '@intray/device/openid';
@@ -53,6 +54,15 @@ export function browserServices(): Services {
       clear: () => clear(copies),
     },
     visitProvider: (url) => Promise.resolve(void location.assign(url)),
+    deviceKeyOf: browserIdentity,
+    print(srcdoc) {
+      const frame = Object.assign(document.createElement('iframe'), { srcdoc, hidden: true });
+      frame.onload = () => {
+        frame.contentWindow?.addEventListener('afterprint', () => frame.remove());
+        frame.contentWindow?.print();
+      };
+      document.body.append(frame);
+    },
     tellHost: (message, origin) => parent.postMessage(message, origin),
     ...servicesEverywhere(location.origin),
     storage: tabStorage,

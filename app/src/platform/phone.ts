@@ -7,6 +7,7 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { servicesEverywhere } from './everywhere';
 import { phoneFiles } from './phone-files';
+import { lendRandomness, phoneKeyOf } from './phone-key';
 import { pinned } from './pinning';
 import type { Services } from './services';
 import { sqliteStorage } from './sqlite-storage';
@@ -16,6 +17,7 @@ const REFRESH_TOKEN = 'refresh-token';
 export function phoneServices(): Services {
   const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
   if (!serverUrl) throw new Error('Build the app with EXPO_PUBLIC_SERVER_URL set');
+  lendRandomness();
   const common = servicesEverywhere(new URL(serverUrl).origin, {
     'user-agent': `Intray (${Platform.OS === 'ios' ? 'iOS' : 'Android'})`,
   });
@@ -34,6 +36,7 @@ export function phoneServices(): Services {
       const result = await openAuthSessionAsync(url, 'intray://openid');
       return result.type === 'success' ? providersAnswerIn(result.url) : undefined;
     },
+    deviceKeyOf: phoneKeyOf,
     ...phoneFiles,
     newId: randomUUID,
   };

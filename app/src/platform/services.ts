@@ -1,6 +1,7 @@
 import type { Transport } from '@intray/core/api/client';
 import type { TextStorage } from '@intray/core/filling/draft';
 import type { OutboxStore } from '@intray/core/outbox/entries';
+import type { Identity } from '@intray/device/age';
 import { requiredContext } from '../ui/required-context';
 import type { FileServices } from './files';
 
@@ -32,6 +33,9 @@ export interface Services extends FileServices {
   };
   /** Speaks to the page that frames the designer. */
   tellHost?(message: object, origin: string): void;
+  /** This device's private key for someone. Nothing, where none can be kept. */
+  deviceKeyOf(owner: string): Promise<Identity | undefined>;
+  print?: (html: string) => void;
   outboxOf(userId: string): OutboxStore;
   /** Calls back with each change, until the function that it returns is called. */
   watchConnection(listener: (isOnline: boolean) => void): () => void;

@@ -54,6 +54,8 @@ const en = {
     bad_headers: 'Write each header on its own line, as Name: value.',
     bad_json: 'Its template does not give JSON. Put no quotation marks around a placeholder.',
     table_misplaced: 'The table of all answers can only stand in a message or a letter.',
+    needs_encrypted:
+      'It needs an answer that is encrypted. Change it, or mark that field as readable for routing.',
   } satisfies Record<PublishCode, string>,
   confirmTitle: 'Publish version {{version}}',
   confirm: 'Publish now',
@@ -75,6 +77,7 @@ const en = {
     help: '{{subject}} has another help text.',
     confirmation: '{{subject}} has another confirmation text.',
     actions: '{{subject}} has other actions.',
+    encryption: '{{subject}} changes whether it is encrypted.',
   },
   subjects: {
     form: 'The form “{{name}}”',
@@ -156,6 +159,8 @@ const de: typeof en = {
     bad_json: 'Die Vorlage ergibt kein JSON. Setzen Sie Platzhalter nicht in Anführungszeichen.',
     table_misplaced:
       'Die Tabelle aller Angaben kann nur in einer Nachricht oder einem Schreiben stehen.',
+    needs_encrypted:
+      'Dafür wird eine verschlüsselte Angabe gebraucht. Ändern Sie das, oder markieren Sie das Feld als lesbar für die Weiterleitung.',
   },
   confirmTitle: 'Version {{version}} veröffentlichen',
   confirm: 'Jetzt veröffentlichen',
@@ -177,6 +182,7 @@ const de: typeof en = {
     help: '{{subject}} hat einen anderen Hilfetext.',
     confirmation: '{{subject}} hat einen anderen Bestätigungstext.',
     actions: '{{subject}} hat andere Aktionen.',
+    encryption: '{{subject}} ändert die Verschlüsselung.',
   },
   subjects: {
     form: 'Das Formular „{{name}}“',

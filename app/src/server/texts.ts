@@ -59,6 +59,14 @@ const en = {
     address_taken:
       'Your address belongs to an Administrator, who signs in by e-mail code, or to another entry of the directory.',
     too_many_tries: 'Too many wrong passwords. Wait 15 minutes.',
+    encryption_required: 'This item is encrypted, and takes no comment. Add a note instead.',
+    no_encryption_key: 'An Administrator must first make a key in Settings › Encryption.',
+    no_device_key: 'This browser cannot keep a key. It needs HTTPS, storage and a recent version.',
+    sealed: 'This needs the key, which you can ask for in Settings › Encryption.',
+    wrong_key: 'This is not the newest recovery sheet, or it was mistyped.',
+    needs_https:
+      'Passwords must not travel unencrypted. The operator must serve Intray over HTTPS first.',
+    not_a_directory_group: 'Pick the directory’s group from the list, or enter its full DN.',
   } satisfies Record<ErrorCode, string>,
   uses: {
     user: 'People',
@@ -138,6 +146,19 @@ const de: typeof en = {
     address_taken:
       'Ihre Adresse gehört zur Administration, die sich per E-Mail-Code anmeldet, oder zu einem anderen Eintrag im Verzeichnis.',
     too_many_tries: 'Zu viele falsche Passwörter. Warten Sie 15 Minuten.',
+    encryption_required:
+      'Dieser Vorgang ist verschlüsselt und nimmt keinen Kommentar an. Schreiben Sie stattdessen eine Notiz.',
+    no_encryption_key:
+      'Die Administration muss zuerst unter Einstellungen › Verschlüsselung einen Schlüssel erstellen.',
+    no_device_key:
+      'Dieser Browser kann keinen Schlüssel speichern. Er braucht HTTPS, Speicher und eine aktuelle Version.',
+    sealed:
+      'Dafür braucht es den Schlüssel, den Sie unter Einstellungen › Verschlüsselung anfordern.',
+    wrong_key: 'Das ist nicht das neueste Wiederherstellungsblatt, oder es wurde falsch abgetippt.',
+    needs_https:
+      'Passwörter dürfen nicht unverschlüsselt übertragen werden. Der Betreiber muss Intray erst über HTTPS anbieten.',
+    not_a_directory_group:
+      'Wählen Sie die Gruppe des Verzeichnisses aus der Liste, oder geben Sie ihren vollständigen DN ein.',
   },
   uses: {
     user: 'Personen',

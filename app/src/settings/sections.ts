@@ -2,6 +2,7 @@ import Braces from 'lucide-react-native/icons/braces';
 import Building from 'lucide-react-native/icons/building';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Inbox from 'lucide-react-native/icons/inbox';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Network from 'lucide-react-native/icons/network';
 import Plug from 'lucide-react-native/icons/plug';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -20,6 +21,7 @@ const ICONS = {
   roles: Shield,
   inboxes: Inbox,
   directory: Network,
+  encryption: KeyRound,
   integrations: Plug,
   api: Braces,
   audit: ScrollText,
@@ -29,8 +31,7 @@ export type SectionName = keyof typeof ICONS;
 
 export function useSettingsSections(): { name: SectionName; label: string; icon: Glyph }[] {
   const { t } = useTranslation('settings');
-  const names: SectionName[] = useMay('administer')
-    ? (Object.keys(ICONS) as SectionName[])
-    : ['account'];
+  const own: SectionName[] = useMay('processItems') ? ['account', 'encryption'] : ['account'];
+  const names: SectionName[] = useMay('administer') ? (Object.keys(ICONS) as SectionName[]) : own;
   return names.map((name) => ({ name, label: t(`sections.${name}`), icon: ICONS[name] }));
 }

@@ -3,6 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AuditSection } from '../audit/audit-section';
 import { DirectorySection } from '../directory/directory-section';
+import { EncryptionSection } from '../encryption/encryption-section';
 import { InboxesSection } from '../inboxes/settings/inboxes-section';
 import { IntegrationsSection } from '../integrations/integrations-section';
 import { GroupsSection } from '../people/groups-section';
@@ -29,6 +30,7 @@ const screens: Record<SectionName, ComponentType> = {
   inboxes: InboxesSection,
   integrations: IntegrationsSection,
   directory: DirectorySection,
+  encryption: EncryptionSection,
   api: TokensSection,
   audit: AuditSection,
 };

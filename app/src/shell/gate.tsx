@@ -7,8 +7,9 @@ import { keepPublishedForms } from '../filling/kept-forms';
 import { OutboxProvider } from '../filling/outbox';
 import { useForms } from '../forms/queries';
 import { useServices } from '../platform/services';
+import { DirectorySignIn } from '../sign-in/directory-sign-in';
 import { FirstOrganisation } from '../sign-in/new-organisation';
-import { MeProvider, useMeQuery } from '../sign-in/queries';
+import { MeProvider, useMeQuery, useSignOut } from '../sign-in/queries';
 import { useApi, useSession } from '../sign-in/session';
 import { SignInScreen, SignInUnavailable } from '../sign-in/sign-in-screen';
 import { Loading } from '../ui/empty-state';
@@ -41,6 +42,7 @@ function SignedOut(): ReactNode {
 function SignedIn(): ReactNode {
   const { i18n } = useTranslation();
   const { languages } = useServices();
+  const signOut = useSignOut();
   const { data: me, isFetching, refetch } = useMeQuery();
 
   const language =
@@ -51,6 +53,8 @@ function SignedIn(): ReactNode {
   }, [i18n, language]);
 
   if (!me) return isFetching ? <Loading /> : <SignInUnavailable onRetry={() => void refetch()} />;
+  if (!me.member && me.byDirectoryIn?.[0])
+    return <DirectorySignIn known={me.byDirectoryIn[0]} onBack={() => signOut.mutate()} />;
   if (!me.member) return <FirstOrganisation {...me} />;
   return (
     <MeProvider value={me}>

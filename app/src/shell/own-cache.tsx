@@ -33,7 +33,8 @@ function keeping(
     }),
     maxAge: KEPT_DAYS * DAY_MS,
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ queryKey, state }) =>
+      shouldDehydrateQuery: ({ queryKey, state, meta }) =>
+        !meta?.isSearch &&
         state.data !== undefined &&
         !isRefusal(state.error) &&
         KEPT_OFFLINE.includes(queryKey[0] as string),

@@ -10,6 +10,7 @@ import { conditionTexts } from '../conditions/texts';
 import { designerTexts } from '../designer/texts';
 import { directoryTexts } from '../directory/texts';
 import { draftingTexts } from '../drafting/texts';
+import { encryptionTexts } from '../encryption/texts';
 import { exportingTexts } from '../exporting/texts';
 import { fillingTexts } from '../filling/texts';
 import { formTexts } from '../forms/texts';
@@ -50,6 +51,7 @@ export const texts = {
   exporting: exportingTexts,
   filling: fillingTexts,
   directory: directoryTexts,
+  encryption: encryptionTexts,
   settings: settingsTexts,
 };
 

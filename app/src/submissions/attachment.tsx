@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, useWindowDimensions } from 'react-native';
+import { useKeyring } from '../encryption/queries';
 import { FileCard, usePicture } from '../filling/file-card';
 import { useServices } from '../platform/services';
 import { useErrorToast } from '../server/errors';
@@ -13,14 +14,29 @@ import { radius } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
 
 /** A picture opens to be looked at; any other file is saved. */
-export function AttachedFile({ itemId, file }: { itemId: string; file: Attachment }): ReactNode {
+export function AttachedFile({
+  itemId,
+  isSealed,
+  file,
+}: {
+  itemId: string;
+  isSealed: boolean;
+  file: Attachment;
+}): ReactNode {
   const { t } = useTranslation('submissions');
   const { height } = useWindowDimensions();
   const services = useServices();
   const api = useApi();
   const [isOpen, setIsOpen] = useState(false);
-  const download = (): Promise<DownloadedFile> =>
-    api('GET /submissions/{id}/files/{fileId}', { params: { id: itemId, fileId: file.id } });
+  const keyring = useKeyring(isSealed).data;
+  async function download(): Promise<DownloadedFile> {
+    const stored = await api('GET /submissions/{id}/files/{fileId}', {
+      params: { id: itemId, fileId: file.id },
+    });
+    return isSealed && keyring
+      ? { ...stored, name: file.name, bytes: await keyring.open(stored.bytes) }
+      : stored;
+  }
   const picture = usePicture(file, async () => (await download()).bytes);
   const saving = useMutation({
     mutationFn: async () => services.saveFile(await download()),

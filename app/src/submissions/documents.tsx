@@ -4,6 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PrintButton } from '../encryption/seal-notice';
 import { useInboxChoices } from '../inboxes/desk';
 import { useIsOnline } from '../server/connection';
 import { useDownload } from '../server/download';
@@ -11,12 +12,9 @@ import { Button } from '../ui/button';
 import { Row } from '../ui/layout';
 import { MenuButton, type MenuItem } from '../ui/menu';
 
-export function Documents({
-  submission: { id, inboxId, documents },
-}: {
-  submission: Submission;
-}): ReactNode {
+export function Documents({ submission }: { submission: Submission }): ReactNode {
   const { t } = useTranslation('exporting');
+  const { id, inboxId, documents, ciphertext } = submission;
   const { layouts } = useInboxChoices(inboxId);
   const { mutate, isPending } = useDownload();
   const making = (
@@ -41,22 +39,27 @@ export function Documents({
           }
         />
       ))}
+      {ciphertext ? <PrintButton submission={submission} /> : null}
       <MenuButton
         label={t('downloadAs')}
         icon={Download}
         isBusy={isPending}
         disabled={!useIsOnline()}
-        items={[
-          ...(['pdf', 'docx', 'xml'] as const).map((format) =>
-            making(t(`formats.${format}`), { format }),
-          ),
-          ...layouts.map((layout) =>
-            making(`${layout.kind === 'xsl' ? 'XSL' : 'Word'}: ${layout.name}`, {
-              format: layout.kind === 'xsl' ? 'xslOutput' : 'docx',
-              integrationId: layout.id,
-            }),
-          ),
-        ]}
+        items={
+          ciphertext
+            ? []
+            : [
+                ...(['pdf', 'docx', 'xml'] as const).map((format) =>
+                  making(t(`formats.${format}`), { format }),
+                ),
+                ...layouts.map((layout) =>
+                  making(`${layout.kind === 'xsl' ? 'XSL' : 'Word'}: ${layout.name}`, {
+                    format: layout.kind === 'xsl' ? 'xslOutput' : 'docx',
+                    integrationId: layout.id,
+                  }),
+                ),
+              ]
+        }
       />
     </Row>
   );

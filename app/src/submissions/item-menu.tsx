@@ -44,11 +44,12 @@ export function ItemMenu({ submission, mayChange, onComment, onLeave }: Props): 
         disabled={!useIsOnline()}
         style={{ marginStart: 'auto' }}
         items={[
-          buttons.length > 0 && {
-            label: t('submissions:addComment'),
-            icon: MessageSquare,
-            onPress: onComment,
-          },
+          buttons.length > 0 &&
+            !submission.ciphertext && {
+              label: t('submissions:addComment'),
+              icon: MessageSquare,
+              onPress: onComment,
+            },
           mayChange && {
             label: t('deeds.assign'),
             icon: UserCheck,

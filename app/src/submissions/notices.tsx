@@ -7,6 +7,8 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SealNotice } from '../encryption/seal-notice';
+import { useUnsealed } from '../encryption/unsealed';
 import type { OwnDeed } from '../inboxes/queries';
 import { useErrorText } from '../server/errors';
 import { useMember } from '../sign-in/queries';
@@ -38,13 +40,10 @@ interface Props {
 }
 
 /** What a clerk must know before deciding an item. */
-export function Notices({
-  submission: { assignee, actionFailed, isPending, isRetrying, overdue, history },
-  design,
-  error,
-  onDeed,
-}: Props): ReactNode {
+export function Notices({ submission, design, error, onDeed }: Props): ReactNode {
   const { t } = useTranslation('submissions');
+  const { assignee, actionFailed, isPending, isRetrying, overdue, history, seal } =
+    useUnsealed(submission);
   const member = useMember();
   const { isSplit } = useTheme();
   const note = history.filter((entry) => entry.event === 'noted').at(-1);
@@ -68,6 +67,7 @@ export function Notices({
           )}
         </Banner>
       )}
+      {seal && <SealNotice seal={seal} />}
       {note && (
         <Banner
           isFlush

@@ -1,8 +1,10 @@
 import { decide } from '@intray/core/answers/decide';
 import { describePages, type Line } from '@intray/core/answers/describe';
 import type { Submission } from '@intray/core/api/routes/submissions';
+import { readablePart } from '@intray/core/encryption/readable';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUnsealed } from '../encryption/unsealed';
 import { AnswerLines } from '../filling/answer-lines';
 import { useDesign, useMarkRead } from '../inboxes/queries';
 import { Scroll, Stack } from '../ui/layout';
@@ -29,7 +31,9 @@ interface Props {
   after?: ReactNode;
 }
 
-export function SubmissionBody({ submission, before, after }: Props): ReactNode {
+export function SubmissionBody({ submission: stored, before, after }: Props): ReactNode {
+  const submission = useUnsealed(stored);
+  const isWhole = !stored.ciphertext || submission.seal === 'open' || submission.seal === 'invalid';
   const { t } = useTranslation('submissions');
   const readerOf = useReader();
   const design = useDesign(submission);
@@ -46,7 +50,7 @@ export function SubmissionBody({ submission, before, after }: Props): ReactNode 
   }));
 
   const pages = describePages(
-    decide(design.definition, submission.values).pages,
+    decide(isWhole ? design.definition : readablePart(design.definition), submission.values).pages,
     readerOf(design.definition),
   );
   return (
@@ -71,7 +75,14 @@ export function SubmissionBody({ submission, before, after }: Props): ReactNode 
           <AnswerLines
             lines={lines}
             notAnswered="–"
-            drawFile={(file) => <AttachedFile key={file.id} itemId={id} file={file} />}
+            drawFile={(file) => (
+              <AttachedFile
+                key={file.id}
+                itemId={id}
+                isSealed={Boolean(stored.ciphertext)}
+                file={file}
+              />
+            )}
           />
         </Part>
       ))}

@@ -176,6 +176,7 @@ const en = {
     bad_address: 'This is not an e-mail address:',
     bad_layout: 'The document could not be made.',
     no_document: 'The document to send has not been made.',
+    no_base_dn: 'The base DN was not found.',
   },
   test: {
     title: 'Test with a sample',
@@ -400,6 +401,7 @@ const de: typeof en = {
     bad_address: 'Das ist keine E-Mail-Adresse:',
     bad_layout: 'Das Dokument ließ sich nicht erstellen.',
     no_document: 'Das zu sendende Dokument wurde nicht erstellt.',
+    no_base_dn: 'Der Basis-DN wurde nicht gefunden.',
   },
   test: {
     title: 'Mit einem Beispiel testen',

@@ -32,9 +32,11 @@ export function summarise(
     designs.flatMap(({ workflow }) => workflow.states),
     ({ key }) => key,
   );
-  const everyVersion = designs.flatMap(({ definition }) =>
-    allQuestions(definition).map(({ field }) => ({ label: {}, ...field })),
-  );
+  const everyVersion = designs
+    .filter(({ definition }) => !definition.encrypted)
+    .flatMap(({ definition }) =>
+      allQuestions(definition).map(({ field }) => ({ label: {}, ...field })),
+    );
   const fields = newestOfEach(everyVersion, ({ key }) => key);
   const optionsOf = (key: string): Option[] =>
     newestOfEach(

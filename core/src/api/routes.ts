@@ -5,6 +5,7 @@ import { deskRoutes } from './routes/desk';
 import { directoryRoutes } from './routes/directory';
 import { documentRoutes } from './routes/documents';
 import { embeddingRoutes } from './routes/embedding';
+import { encryptionRoutes } from './routes/encryption';
 import { formRoutes } from './routes/forms';
 import { inboxRoutes } from './routes/inboxes';
 import { integrationRoutes } from './routes/integrations';
@@ -25,6 +26,7 @@ export const routes = {
   ...respondentRoutes,
   ...inboxRoutes,
   ...deskRoutes,
+  ...encryptionRoutes,
   ...directoryRoutes,
   ...embeddingRoutes,
   ...documentRoutes,

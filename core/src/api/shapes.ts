@@ -66,3 +66,6 @@ export function listOf<Item extends z.ZodType>(
 export const day = z.iso.date().regex(/^2/);
 
 export const origin = z.string().max(300).regex(ORIGIN);
+
+/** The start is "age-encryption.org/v1". */
+export const sealedText = z.base64().startsWith('YWdlLWVuY3J5cHRpb24ub3JnL3Yx');

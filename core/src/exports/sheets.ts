@@ -16,7 +16,7 @@ import { typedNumber, type NumberStyle } from '../notation/numbers';
 import type { Reader } from '../questions/question-type';
 import { remembered } from '../remembered';
 import { findState } from '../workflow/states';
-import type { ExportedItem } from './xml';
+import { submissionXml, XML_DECLARATION, type ExportedItem } from './xml';
 
 export type SheetCell =
   string | { number: number; decimals?: number; unit?: string } | { day: string; time?: string };
@@ -202,4 +202,11 @@ export function sheetsOf(
       repeatSheet,
     ),
   ];
+}
+
+export function* xmlPartsOf(plan: ExportPlan, items: ExportRow[]): Generator<string> {
+  yield `${XML_DECLARATION}<submissions>\n`;
+  for (const item of items)
+    yield submissionXml(versionIn(plan, item.formId, item.version).definition, item);
+  yield '</submissions>\n';
 }

@@ -25,7 +25,7 @@ interface Attachments extends Attaching {
   keepOnly: (ids: string[]) => void;
 }
 
-interface Host extends Pick<Parcel, 'formId' | 'pass'> {
+interface Host extends Pick<Parcel, 'formId' | 'pass' | 'recipient'> {
   outbox: Pick<Outbox, 'attach' | 'files'>;
   newId(): string;
   filesAt(slot: Slot): Attachment[];

@@ -5,6 +5,8 @@ export interface Draft {
   language: string;
   /** Absent once the answers have moved to the outbox. */
   entries?: Entries;
+  /** On an encrypted form, the entries under the device's key. */
+  sealed?: string;
   step?: string;
   title?: string;
   /** The form's version when this was last changed. */

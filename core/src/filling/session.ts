@@ -4,6 +4,7 @@ import { attachmentsIn } from '../answers/attachments';
 import type { Circumstances } from '../answers/check';
 import type { AnswerProblem } from '../answers/faults';
 import type { PublicForm } from '../api/routes/respondents';
+import { readableAnswers } from '../encryption/readable';
 import { formLanguage } from '../forms/form-language';
 import { notationOf } from '../notation/notation';
 import type { OutboxEntry, Parcel } from '../outbox/entries';
@@ -74,7 +75,7 @@ interface Progress extends Delivery {
 }
 
 export function createFillingSession(
-  form: Pick<PublicForm, 'id' | 'version' | 'definition' | 'respondent'>,
+  form: Pick<PublicForm, 'id' | 'version' | 'definition' | 'respondent' | 'recipient'>,
   language: string,
   services: FillingServices,
 ): FillingSession {
@@ -88,6 +89,7 @@ export function createFillingSession(
   let view = viewOf(definition, voice, now.state, now);
 
   const { untilUploaded, keepOnly, ...attaching } = createAttaching({
+    recipient: form.recipient,
     pass: services.pass,
     formId: form.id,
     outbox,
@@ -155,7 +157,7 @@ export function createFillingSession(
     if (!now.isSending) keep({ ...now.state, entries, problems });
   }
 
-  function follow(entry: OutboxEntry): void {
+  function follow(entry: OutboxEntry, decrypted?: Answers): void {
     const settled = { outboxId: entry.id, isSending: false, turn: now.turn + 1 };
     if (entry.state !== 'refused') {
       const reference = entry.state === 'sent' ? entry.reference : undefined;
@@ -163,7 +165,12 @@ export function createFillingSession(
       return;
     }
     const { code, problems = [] } = entry.refusal;
-    const values = entry.submission.values as Answers;
+    const values = decrypted ?? (entry.submission.values as Answers);
+    if (entry.submission.ciphertext && !decrypted)
+      return void outbox
+        .answersIn(entry)
+        .catch(() => values)
+        .then((all) => follow(entry, all));
     const entries = entriesFrom(definition, values, spelt(notationOf(now.state.language)));
     const faults = code === 'invalid_answers' ? (problems as AnswerProblem[]) : [];
     const state = filling.withProblems(definition, { ...now.state, entries }, faults);
@@ -190,12 +197,21 @@ export function createFillingSession(
       await untilUploaded();
       const fileIds = attachmentsIn(definition, values).map((file) => file.id);
       const entry = await outbox.submit(
-        { formId: form.id, title: view.title, sender, submission, fileIds, pass: services.pass },
+        {
+          formId: form.id,
+          title: view.title,
+          sender,
+          recipient: form.recipient,
+          readable: readableAnswers(definition, values),
+          submission,
+          fileIds,
+          pass: services.pass,
+        },
         onStored,
       );
       keepOnly(fileIds);
       onStored();
-      follow(entry);
+      follow(entry, values);
     } catch {
       show({ isSending: false });
       move({ ...now.state, refusal: 'not_stored' });

@@ -1,5 +1,6 @@
 /** One step of a form, worded: a page, or "Check your answers". */
 import { describePages, type DescribedPage } from '../answers/describe';
+import { readableFields } from '../encryption/readable';
 import { findField } from '../forms/fields';
 import type { Definition } from '../forms/schema';
 import { fillIn, wordFault, wordRefusal } from '../respondent-texts/wording';
@@ -18,6 +19,8 @@ export interface StepView {
   /** Above the heading: the form's title and the progress. */
   caption: string;
   heading: string;
+  /** On an encrypted form: that it is, and which answers are not. */
+  privacy: string;
   /** From 0 to 1, in a form of several pages. */
   progress: number | undefined;
   summary: Summary | undefined;
@@ -56,6 +59,15 @@ function summaryOf(messages: Message[], items: Item[], { texts }: Voice): Summar
   return count > 0 ? { title, links } : undefined;
 }
 
+function privacyOf(definition: Definition, { texts, localise }: Voice): string {
+  const fields = readableFields(definition)
+    .map(({ label }) => localise(label))
+    .join(', ');
+  return definition.encrypted
+    ? `${texts.encrypted} ${fields && fillIn(texts.notEncrypted, { fields })}`
+    : '';
+}
+
 export function stepView(definition: Definition, state: FillingState, voice: Voice): StepView {
   const { texts, localise } = voice;
   const { pages } = decideEntries(definition, state);
@@ -77,6 +89,7 @@ export function stepView(definition: Definition, state: FillingState, voice: Voi
     step: current?.page.key ?? REVIEW,
     caption: [ownHeading && title, count].filter(Boolean).join(' · '),
     heading: ownHeading || title,
+    privacy: privacyOf(definition, voice),
     progress: hasSteps ? (index + 1) / (pages.length + 1) : undefined,
     summary: state.refusal
       ? { title: texts.notSent, explanation: wordRefusal(state.refusal, texts), links: [] }

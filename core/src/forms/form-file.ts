@@ -11,7 +11,7 @@ const moment = z.iso.datetime({ offset: true });
 export const formSettings = z
   .strictObject({
     access: z.enum(['public', 'email', 'members']),
-    encrypted: z.literal(false),
+
     embedOrigins: z.array(origin).max(50),
     opensAt: moment,
     closesAt: moment,
@@ -27,7 +27,7 @@ export const formFile = z
     name,
     prefix: prefix.optional(),
     inboxId: id.optional(),
-    settings: formSettings.optional(),
+    settings: formSettings.extend({ encrypted: z.boolean().optional() }).optional(),
     definition,
     workflow: workflow.optional(),
     names: z

@@ -20,6 +20,7 @@ const anyField = z.strictObject({
   help: text.optional(),
   required: z.boolean().optional(),
   fromRespondent: z.enum(['name', 'email']).optional(),
+  readable: z.boolean().optional(),
   prefill: z.boolean().optional(),
   visibleIf: condition.optional(),
   width: z.enum(['full', 'half', 'third']).optional(),
@@ -140,6 +141,7 @@ export const definition = z
     languages: z.array(languageTag).min(1).max(limits.languages),
     title: text,
     confirmation: text.optional(),
+    encrypted: z.boolean().optional(),
     texts: z
       .record(key, text)
       .optional()

@@ -74,6 +74,7 @@ function piecesOf(word: string): string[] {
 }
 
 function answerTallies(scope: Scope): Tally[] {
+  if (scope.definition.encrypted) return [];
   return allQuestions(scope.definition).flatMap(({ field: { key, type } }): Tally[] => {
     if (type !== 'choice' && type !== 'number' && type !== 'calculated') return [];
     const answers = answersTo(key, scope).filter((answer) => answer !== undefined);

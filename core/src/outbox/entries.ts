@@ -1,3 +1,4 @@
+import type { Answers } from '../answers/answers';
 import type { ErrorCode, Problem } from '../api/problems';
 import type { NewSubmission } from '../api/routes/respondents';
 
@@ -7,6 +8,9 @@ export type Bytes = Uint8Array<ArrayBuffer>;
 export interface Parcel extends Pick<AnyEntry, 'formId' | 'title' | 'sender'> {
   submission: NewSubmission;
   fileIds: string[];
+  /** For an encrypted form: the organisation's public key, and the answers that stay outside. */
+  recipient?: string;
+  readable?: Answers;
   /** The token of whoever signed in to the form, so that it goes out as theirs from any tab. */
   pass?: string;
 }

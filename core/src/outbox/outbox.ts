@@ -2,9 +2,11 @@
  * Every submission leaves a device through here: stored first, then sent, oldest first. Its id makes
  * sending again harmless, so after any doubt it is simply sent again.
  */
+import type { Answers } from '../answers/answers';
 import type { Api } from '../api/client';
 import type { TextStorage } from '../filling/draft';
 import type { Bytes, OutboxEntry, OutboxStore, Parcel, Queued } from './entries';
+import { answersIn, openFile, sealEntry, sealFile, type LoadCipher } from './sealing';
 import { send } from './send';
 
 /** How often a host calls `flush`, besides when the network returns. */
@@ -18,7 +20,7 @@ export interface Outbox {
   submit(parcel: Parcel, onStored?: () => void): Promise<OutboxEntry>;
   /** Resolves once a file is safe: stored, or else sent. It goes up in the background; the last share is undefined. */
   attach(
-    to: Pick<Parcel, 'formId' | 'pass'>,
+    to: Pick<Parcel, 'formId' | 'pass' | 'recipient'>,
     fileId: string,
     bytes: Bytes,
     onProgress: (share?: number) => void,
@@ -29,6 +31,7 @@ export interface Outbox {
   /** Removes old references, and the files that no entry names, and no draft in `drafts`. */
   sweep(...drafts: TextStorage[]): Promise<void>;
   entries(): Promise<OutboxEntry[]>;
+  answersIn(parcel: Parcel): Promise<Answers>;
   /** Leaves its files, for the entry that takes its place. */
   remove(id: string): Promise<void>;
   sendAgain(id: string, pass?: string): Promise<void>;
@@ -37,11 +40,18 @@ export interface Outbox {
   watch(listener: (entries: OutboxEntry[]) => void): () => void;
 }
 
-/** Once `patience` has resolved, Submit no longer waits for the server. */
+interface Means {
+  /** Once this has resolved, Submit no longer waits for the server. */
+  patience?: () => Promise<void>;
+  cipher?: LoadCipher;
+}
+
+const NO_CIPHER: LoadCipher = () => Promise.reject(new Error('This outbox cannot encrypt'));
+
 export function createOutbox(
   store: OutboxStore,
   apiWith: (pass?: string) => Api,
-  patience?: () => Promise<void>,
+  { patience, cipher = NO_CIPHER }: Means = {},
 ): Outbox {
   const { files } = store;
   const listeners = new Set<(entries: OutboxEntry[]) => void>();
@@ -60,11 +70,38 @@ export function createOutbox(
     for (const listener of listeners) listener(all);
   }
 
+  function attempt(entry: Queued): Promise<OutboxEntry> {
+    async function fileToSend(id: string): Promise<Bytes | undefined> {
+      const content = await openFile(await files.read(id), cipher);
+      return content && sealFile(content, entry.recipient, cipher);
+    }
+    return send(apiWith(entry.pass), fileToSend, entry);
+  }
+
+  /** The form may have become encrypted since the entry was queued. */
+  async function attemptSealingIfNeeded(entry: Queued): Promise<OutboxEntry> {
+    const api = apiWith(entry.pass);
+    const sealIfNeeded = async (): Promise<Queued> => {
+      const form = await api('GET /public/forms/{id}/key', { params: { id: entry.formId } }).catch(
+        () => undefined,
+      );
+      const sealed = await sealEntry({ ...entry, recipient: form?.recipient }, cipher);
+      if (form?.recipient) await store.put(sealed);
+      return sealed;
+    };
+    const outcome = await attempt(
+      entry.recipient || awaited.has(entry.id) ? entry : await sealIfNeeded(),
+    );
+    return outcome.state === 'refused' && outcome.refusal.code === 'encryption_required'
+      ? attempt(await sealIfNeeded())
+      : outcome;
+  }
+
   async function sendQueued(): Promise<void> {
     isFlushDue = false;
     for (const entry of await entries()) {
       if (entry.state !== 'queued') continue;
-      const outcome = await send(apiWith(entry.pass), files, entry);
+      const outcome = await (cipher === NO_CIPHER ? attempt : attemptSealingIfNeeded)(entry);
       if (outcome.state === 'queued') return outcome.serverFaults ? store.put(outcome) : undefined;
       await store.put({ ...outcome, wasDelayed: !awaited.has(entry.id) });
       if (outcome.state === 'sent') await Promise.all(entry.fileIds.map((id) => files.remove(id)));
@@ -88,18 +125,15 @@ export function createOutbox(
 
   return {
     async submit(parcel, onStored) {
-      const entry: Queued = {
-        ...parcel,
-        id: parcel.submission.id,
-        sequence: 0,
-        state: 'queued',
-        wasDelayed: true,
-      };
+      const entry = await sealEntry(
+        { ...parcel, id: parcel.submission.id, sequence: 0, state: 'queued', wasDelayed: true },
+        cipher,
+      );
       try {
         entry.sequence = ((await entries()).pop()?.sequence ?? 0) + 1;
         await store.put(entry);
       } catch (storageError) {
-        const outcome = await send(apiWith(entry.pass), files, entry);
+        const outcome = await attempt(entry);
         if (outcome.state === 'queued') throw storageError;
         return outcome;
       }
@@ -113,7 +147,8 @@ export function createOutbox(
       return outcome;
     },
 
-    async attach({ formId: id, pass }, fileId, body, onProgress) {
+    async attach({ formId: id, pass, recipient }, fileId, content, onProgress) {
+      const body = await sealFile(content, recipient, cipher);
       const sending = lastUpload.then(() =>
         apiWith(pass)('PUT /public/forms/{id}/files/{fileId}', {
           params: { id, fileId },
@@ -155,7 +190,8 @@ export function createOutbox(
       await store.remove(id).then(announce);
     },
 
-    files,
+    files: { ...files, read: async (id) => openFile(await files.read(id), cipher) },
+    answersIn: (parcel) => answersIn(parcel, cipher),
     flush,
     entries,
     async remove(id) {

@@ -8,7 +8,7 @@ const MOST_SERVER_FAULTS = 20;
 /** The server names the files that it lacks, whether they never went up or were swept since. */
 async function deliver(
   api: Api,
-  files: OutboxStore['files'],
+  fileToSend: OutboxStore['files']['read'],
   { formId: id, submission }: Parcel,
 ): Promise<string> {
   const post = async (): Promise<string> =>
@@ -19,7 +19,7 @@ async function deliver(
   } catch (error) {
     if (!hasCode(error, 'missing_files')) throw error;
     for (const { key: fileId } of (error as ApiError).document.problems ?? []) {
-      const body = await files.read(fileId);
+      const body = await fileToSend(fileId);
       // Another tab may have sent it all meanwhile, and cleared the files. Posting again tells.
       if (body)
         await api('PUT /public/forms/{id}/files/{fileId}', { params: { id, fileId }, body });
@@ -31,7 +31,7 @@ async function deliver(
 /** The entry as it stands after one attempt. */
 export async function send(
   api: Api,
-  files: OutboxStore['files'],
+  fileToSend: OutboxStore['files']['read'],
   entry: Queued,
 ): Promise<OutboxEntry> {
   const { id, formId, title, sender, wasDelayed, sequence } = entry;
@@ -44,7 +44,7 @@ export async function send(
       wasDelayed,
       sequence,
       state: 'sent',
-      reference: await deliver(api, files, entry),
+      reference: await deliver(api, fileToSend, entry),
     };
   } catch (error) {
     if (!(error instanceof ApiError)) return entry;

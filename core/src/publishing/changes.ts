@@ -14,6 +14,7 @@ export type ChangeKind =
   | 'nowRequired'
   | 'nowOptional'
   | 'condition'
+  | 'encryption'
   | 'formula'
   | 'limits'
   | 'help'
@@ -37,6 +38,8 @@ export interface Change {
 const KINDS: Record<string, ChangeKind> = {
   visibleIf: 'condition',
   condition: 'condition',
+  encrypted: 'encryption',
+  readable: 'encryption',
   formula: 'formula',
   min: 'limits',
   max: 'limits',

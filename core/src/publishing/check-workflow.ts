@@ -14,6 +14,7 @@ import { templateFaults } from '../workflow/placeholders';
 import type { Action, Trigger, Workflow } from '../workflow/schema';
 import { findState } from '../workflow/states';
 import { checkCondition } from './check-condition';
+import { checkEncryption } from './check-encryption';
 import { actionKey, duplicatesIn, problemsAt, type Finding, type PublishProblem } from './problems';
 
 function checkState(workflow: Workflow, key: string | undefined): Finding {
@@ -102,6 +103,7 @@ export function checkWorkflow(design: Design, choices: DesignChoices): PublishPr
   const looping = loopingTriggers(workflow);
 
   return [
+    ...checkEncryption(design),
     ...problemsAt('workflow', '', [
       states.filter(({ isInitial }) => isInitial).length !== 1 && 'initial_state',
     ]),

@@ -14,6 +14,7 @@ export type PublishCode =
   | FormulaFault
   | ActionFault
   | 'table_misplaced'
+  | 'needs_encrypted'
   | ConditionFault
   | LimitFault
   | 'missing_title'

@@ -42,6 +42,8 @@ export const ar: RespondentTexts = {
   keepHere: 'الاحتفاظ على هذا الجهاز',
   onThisDevice: 'النماذج على هذا الجهاز',
   sendAgain: 'إعادة الإرسال',
+  encrypted: 'تُشفَّر إجاباتك على هذا الجهاز ولا يمكن فتحها إلا من قِبل المؤسسة.',
+  notEncrypted: 'غير مشفّر لتوجيه نموذجك: {{fields}}.',
   sentTitle: 'شكرًا لك، لقد استلمنا نموذجك',
   reference: 'رقمك المرجعي',
   sentBody: 'يرجى ذكر هذا الرقم عند التواصل معنا.',

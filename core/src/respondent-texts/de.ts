@@ -43,6 +43,9 @@ export const de: RespondentTexts = {
   keepHere: 'Auf diesem Gerät behalten',
   onThisDevice: 'Formulare auf diesem Gerät',
   sendAgain: 'Erneut senden',
+  encrypted:
+    'Ihre Angaben werden auf diesem Gerät verschlüsselt. Nur die Organisation kann sie öffnen.',
+  notEncrypted: 'Nicht verschlüsselt, damit Ihr Formular weitergeleitet werden kann: {{fields}}.',
   sentTitle: 'Vielen Dank, Ihre Angaben sind eingegangen',
   reference: 'Ihre Vorgangsnummer',
   sentBody: 'Bitte nennen Sie diese Nummer bei Rückfragen.',

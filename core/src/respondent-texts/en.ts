@@ -41,6 +41,8 @@ export const en = {
   keepHere: 'Keep on this device',
   onThisDevice: 'Forms on this device',
   sendAgain: 'Send again',
+  encrypted: 'Your answers are encrypted on this device, and only the organisation can open them.',
+  notEncrypted: 'Not encrypted, so that your form can be routed: {{fields}}.',
   sentTitle: 'Thank you, we have received it',
   reference: 'Your reference',
   sentBody: 'Quote this reference if you contact us.',

@@ -43,6 +43,8 @@ export const es: RespondentTexts = {
   keepHere: 'Guardar en este dispositivo',
   onThisDevice: 'Formularios en este dispositivo',
   sendAgain: 'Volver a enviar',
+  encrypted: 'Sus respuestas se cifran en este dispositivo y solo la organización puede abrirlas.',
+  notEncrypted: 'Sin cifrar, para poder dirigir su formulario: {{fields}}.',
   sentTitle: 'Gracias, hemos recibido su formulario',
   reference: 'Su número de referencia',
   sentBody: 'Indique este número si se pone en contacto con nosotros.',

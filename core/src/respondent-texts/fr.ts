@@ -43,6 +43,9 @@ export const fr: RespondentTexts = {
   keepHere: 'Conserver sur cet appareil',
   onThisDevice: 'Formulaires sur cet appareil',
   sendAgain: 'Renvoyer',
+  encrypted:
+    'Vos réponses sont chiffrées sur cet appareil et seule l’organisation peut les ouvrir.',
+  notEncrypted: 'Non chiffré, afin d’acheminer votre formulaire : {{fields}}.',
   sentTitle: 'Merci, nous avons bien reçu votre formulaire',
   reference: 'Votre référence',
   sentBody: 'Indiquez cette référence si vous nous contactez.',

@@ -43,6 +43,9 @@ export const it: RespondentTexts = {
   keepHere: 'Conserva su questo dispositivo',
   onThisDevice: 'Moduli su questo dispositivo',
   sendAgain: 'Invia di nuovo',
+  encrypted:
+    'Le sue risposte sono cifrate su questo dispositivo e solo l’organizzazione può aprirle.',
+  notEncrypted: 'Non cifrato, per poter inoltrare il modulo: {{fields}}.',
   sentTitle: 'Grazie, abbiamo ricevuto il suo modulo',
   reference: 'Il suo numero di riferimento',
   sentBody: 'Indichi questo numero se ci contatta.',

@@ -43,6 +43,9 @@ export const pl: RespondentTexts = {
   keepHere: 'Zachowaj na tym urządzeniu',
   onThisDevice: 'Formularze na tym urządzeniu',
   sendAgain: 'Wyślij ponownie',
+  encrypted:
+    'Twoje odpowiedzi są szyfrowane na tym urządzeniu i tylko organizacja może je otworzyć.',
+  notEncrypted: 'Bez szyfrowania, aby można było skierować formularz: {{fields}}.',
   sentTitle: 'Dziękujemy, otrzymaliśmy Twój formularz',
   reference: 'Numer Twojego zgłoszenia',
   sentBody: 'Podaj ten numer, gdy będziesz się z nami kontaktować.',

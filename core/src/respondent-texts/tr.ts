@@ -42,6 +42,8 @@ export const tr: RespondentTexts = {
   keepHere: 'Bu cihazda sakla',
   onThisDevice: 'Bu cihazdaki formlar',
   sendAgain: 'Yeniden gönder',
+  encrypted: 'Yanıtlarınız bu cihazda şifrelenir ve yalnızca kuruluş açabilir.',
+  notEncrypted: 'Formunuzun yönlendirilebilmesi için şifrelenmeyenler: {{fields}}.',
   sentTitle: 'Teşekkür ederiz, formunuzu aldık',
   reference: 'Başvuru numaranız',
   sentBody: 'Bizimle iletişime geçerseniz bu numarayı belirtin.',

@@ -88,7 +88,10 @@ function take(turn: Turn, design: Design, event: WorkflowEvent): void {
     case 'assign':
       return turn.assign(event.assigneeId, event.actorId);
     case 'note':
-      return turn.record({ event: 'noted', text: event.text }, event.actorId);
+      return turn.record(
+        { event: 'noted', text: event.text, ciphertext: event.ciphertext },
+        event.actorId,
+      );
     case 'move':
       return turn.move(event.inboxId, event.actorId);
     case 'retry':

@@ -62,7 +62,7 @@ export type WorkflowEvent =
   | ({ kind: 'outcome'; result: CallResult } & Attempt)
   | { kind: 'press'; actorId: string; triggerId: string; comment?: string }
   | { kind: 'assign'; actorId: string | null; assigneeId: string | null }
-  | { kind: 'note'; actorId: string; text: string }
+  | { kind: 'note'; actorId: string; text: string; ciphertext?: string }
   | { kind: 'move'; actorId: string; inboxId: string }
   | { kind: 'retry' | 'dismiss' | 'cancel'; actorId: string };
 

@@ -1,4 +1,5 @@
 /** The browser's half: brings the server's page to life. */
+import { needsCipher, sealedDraft } from '@intray/core/encryption/sealed-draft';
 import { createFillingSession } from '@intray/core/filling/session';
 import { keepForOffline } from '@intray/device/offline';
 import { hydrate, render } from 'preact';
@@ -8,14 +9,17 @@ import { followInDocument } from './document';
 import { createDoor } from './door';
 import { readEarlyInput } from './early-input';
 import { reportToHost } from './host';
-import { browserServices } from './services';
+import { browserServices, cipher } from './services';
 
 const root = document.getElementById(ROOT_ID) as HTMLElement;
 const served = JSON.parse(document.getElementById(DATA_ID)?.textContent ?? '') as PageData;
-const door = createDoor(served.form.id, start);
+const door = createDoor(served.form.id, (data) => void start(data));
 
-function start(data: PageData): void {
-  const session = createFillingSession(data.form, data.language, browserServices(data));
+async function start(data: PageData): Promise<void> {
+  const services = browserServices(data);
+  if (needsCipher(data.form, services.draft))
+    services.draft = await sealedDraft(services.draft, await cipher());
+  const session = createFillingSession(data.form, data.language, services);
   const draw = (how = render): void =>
     how(<Page {...{ data, session, door }} view={session.view()} />, root);
   const enterEarlyInput = data === served ? readEarlyInput(root) : undefined;
@@ -33,4 +37,4 @@ function start(data: PageData): void {
 
 keepForOffline(location.pathname);
 
-start(served);
+void start(served);

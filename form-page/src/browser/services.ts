@@ -4,6 +4,7 @@ import type { FillingServices } from '@intray/core/filling/session';
 import { allQuestions } from '@intray/core/forms/fields';
 import type { Definition } from '@intray/core/forms/schema';
 import { createOutbox, RESEND_INTERVAL_MS } from '@intray/core/outbox/outbox';
+import type { LoadCipher } from '@intray/core/outbox/sealing';
 import { browserOutboxStore } from '@intray/device/browser-outbox';
 import { patience } from '@intray/device/transport';
 import { lastingStorage, tabStorage } from '@intray/device/web-storage';
@@ -12,7 +13,8 @@ import { textsIn, type PageData } from '../page-data';
 import { apiWith, passTo } from './door';
 import { pageDraft } from './draft';
 
-const outbox = createOutbox(browserOutboxStore('intray form page'), apiWith, patience);
+export const cipher: LoadCipher = async () => (await import('./cipher')).cipher;
+const outbox = createOutbox(browserOutboxStore('intray form page'), apiWith, { patience, cipher });
 const flush = (): void => void outbox.flush();
 addEventListener('online', flush);
 setInterval(flush, RESEND_INTERVAL_MS);

@@ -6,6 +6,7 @@ export interface DirectoryPerson {
   id: string;
   name: string;
   email: string | undefined;
+  isAddressUnproved?: boolean;
   /** Nested ones included. */
   groups: string[];
 }

@@ -113,6 +113,8 @@ function directoryOn(client: Client, settings: LdapSettings, guard: Guard): Dire
 
   return {
     async find(by) {
+      // The client would connect again by itself, without TLS and as nobody, and so find no one.
+      if (!client.isConnected) throw new Error('The connection was lost');
       const attributes = [
         'entryUUID',
         'objectGUID',
@@ -193,6 +195,8 @@ export function ldapDirectory(guard: Guard): WithDirectory {
       onPassed?.('connect');
       onPassed?.('account');
       return await work(directoryOn(client, settings, guard));
+    } catch (error) {
+      throw error instanceof NoSuchObjectError ? new CallFailure('no_base_dn') : error;
     } finally {
       hangUp(client);
     }

@@ -17,6 +17,7 @@ import type { Settings } from '../platform/settings';
 import type { Services } from '../services';
 import type { DirectoryPerson } from './directory';
 import { challengeMessage, ntlmTypeOf, readAnswer, type NtlmAnswer } from './ntlm-messages';
+import { throttled } from './password';
 import { asOutage, directoryOf } from './stored';
 
 interface Step {
@@ -77,9 +78,11 @@ async function personAnswering(
     /[@\\]/.test(answer.user)
   )
     return undefined;
-  if (!(await isVerified(services.settings, asked.challenge, answer))) return undefined;
+
   return services.withDirectory({ ...settings, userAttribute: 'sAMAccountName' }, (directory) =>
-    directory.find({ username: answer.user }),
+    throttled(context, directory, answer.user, () =>
+      isVerified(services.settings, asked.challenge, answer),
+    ),
   );
 }
 

@@ -71,6 +71,9 @@ export async function startOpenId(
     {
       redirect_uri: callbackOf(context),
       scope: settings.scope,
+      // The specification grants offline access only with this.
+      ...(purpose === 'admin' &&
+        settings.scope.includes('offline_access') && { prompt: 'consent' }),
       state: flow.state,
       nonce: flow.nonce,
       code_challenge: await openid.calculatePKCECodeChallenge(flow.verifier),
@@ -90,9 +93,10 @@ function personFrom(
   const text = (name: string): string | undefined =>
     typeof claims[name] === 'string' ? claims[name] : undefined;
   return {
-    id: `${url} ${text('sub')}`,
+    id: `${url.replace(/\/$/, '')} ${text('sub')}`,
+    isAddressUnproved: String(claims.email_verified) !== 'true',
     name: text('name') ?? '',
-    email: claims.email_verified === false ? undefined : text('email'),
+    email: String(claims.email_verified) === 'false' ? undefined : text('email'),
     groups: [claims[groupsClaim]].flat().filter((group) => typeof group === 'string'),
   };
 }
@@ -152,13 +156,12 @@ export async function askAgain(
   provider: openid.Configuration,
   settings: OpenIdSettings,
   refreshToken: string,
-): Promise<Vouched | undefined> {
+  keepNext: (token: string) => Promise<void>,
+): Promise<DirectoryPerson | undefined> {
   try {
-    return await vouchedBy(
-      provider,
-      settings,
-      await openid.refreshTokenGrant(provider, refreshToken),
-    );
+    const granted = await openid.refreshTokenGrant(provider, refreshToken);
+    await keepNext(granted.refresh_token ?? refreshToken);
+    return (await vouchedBy(provider, settings, granted)).person;
   } catch (error) {
     if (error instanceof openid.ResponseBodyError && error.error === 'invalid_grant')
       return undefined;

@@ -1,11 +1,12 @@
 import { ApiError } from '@intray/core/api/problems';
 import type { Credentials } from '@intray/core/api/routes/directory';
 import { fold } from '@intray/core/languages/fold';
+import { audit } from '../audit/log';
 import { minutesAfter } from '../platform/clock';
 import { takeTurns } from '../platform/database/expressions';
 import { inTransaction, type OrganisationContext } from '../platform/http/context';
 import { keyedHash } from '../platform/secret';
-import type { DirectoryPerson } from './directory';
+import type { Directory, DirectoryPerson } from './directory';
 import { asOutage, directoryOf, type Purpose } from './stored';
 
 const TRIES = 5;
@@ -26,29 +27,41 @@ function countTry(outer: OrganisationContext, who: string): Promise<void> {
   });
 }
 
+/** The person of this name, if they pass `check` within their tries. */
+export async function throttled(
+  context: OrganisationContext,
+  directory: Directory,
+  username: string,
+  check: (person: DirectoryPerson) => Promise<boolean>,
+): Promise<DirectoryPerson | undefined> {
+  const person = await directory.find({ username });
+  // By person, since a directory takes many spellings of one name; hashed, since people type passwords here.
+  const who = keyedHash(
+    context.services.settings.SECRET,
+    'password tries',
+    person?.id ?? fold(username),
+  ).toString('hex');
+  await countTry(context, who);
+  if (!person) return undefined;
+  if (!(await check(person))) return void (await audit(context, 'signInRefused', person.name));
+  await context.db.deleteFrom('passwordTries').where('who', '=', who).execute();
+  return person;
+}
+
 export async function personWithPassword(
   context: OrganisationContext,
   purpose: Purpose,
   { username, password }: Credentials,
 ): Promise<DirectoryPerson> {
-  const { db, services } = context;
   const settings = await directoryOf(context, purpose);
   if (settings?.type !== 'ldap' || !username || !password) throw new ApiError('wrong_password');
-
-  return services
-    .withDirectory(settings, async (directory) => {
-      const person = await directory.find({ username: username.replace(/^[\w-]+\\/, '') });
-      // By person, since a directory takes many spellings of one name; hashed, since people type passwords here.
-      const who = keyedHash(
-        services.settings.SECRET,
-        'password tries',
-        person?.id ?? fold(username),
-      ).toString('hex');
-      await countTry(context, who);
-      if (!person || !(await directory.isPasswordOf(person, password)))
-        throw new ApiError('wrong_password');
-      await db.deleteFrom('passwordTries').where('who', '=', who).execute();
-      return person;
-    })
+  const person = await context.services
+    .withDirectory(settings, (directory) =>
+      throttled(context, directory, username.replace(/^[\w-]+\\/, ''), (found) =>
+        directory.isPasswordOf(found, password),
+      ),
+    )
     .catch(asOutage(context));
+  if (!person) throw new ApiError('wrong_password');
+  return person;
 }

@@ -83,11 +83,12 @@ export function followDirectory(
 /** An invited user becomes the directory's at their first sign-in there. An Administrator never does, and so keeps a way in. */
 async function adopt(
   context: OrganisationContext,
-  directoryId: string,
+  { id: directoryId, isAddressUnproved }: DirectoryPerson,
   respondent: Required<Respondent>,
 ): Promise<{ id: string }> {
   const { db } = context;
-  await addPeople(context, { people: [respondent], roleIds: [], groupIds: [] });
+  const [added] = await addPeople(context, { people: [respondent], roleIds: [], groupIds: [] });
+  if (!added && isAddressUnproved) throw new ApiError('address_taken');
   const administrators = db
     .selectFrom('heldRoles')
     .innerJoin('roles', 'roles.id', 'roleId')
@@ -102,7 +103,7 @@ async function adopt(
       db.selectFrom('accounts').select('id').where('email', '=', respondent.email),
     )
     .where('directoryId', 'is', null)
-    .where('id', 'not in', administrators)
+    .where((eb) => eb('id', 'not in', administrators).or('isSuspended', '=', true))
     .returning('id')
     .executeTakeFirstOrThrow(() => new ApiError('address_taken'));
 }
@@ -120,7 +121,7 @@ export async function provision(
     .select('id')
     .where('directoryId', '=', person.id)
     .executeTakeFirst();
-  const user = known ?? (isMapped ? await adopt(context, person.id, respondent) : undefined);
+  const user = known ?? (isMapped ? await adopt(context, person, respondent) : undefined);
   if (user) await followDirectory(context, user.id, person);
   if (!user || !isMapped) throw new ApiError('no_mapped_group');
 

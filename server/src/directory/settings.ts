@@ -24,6 +24,8 @@ async function withSecret(
   context: MemberContext,
   given: DirectorySettings,
 ): Promise<DirectorySettings> {
+  if (!/^https:|^http:\/\/(127\.0\.0\.1|localhost)(:|$)/.test(context.services.settings.PUBLIC_URL))
+    throw new ApiError('needs_https');
   const stored = await directoryOf(context);
   const settings = { ...(stored?.url === given.url && stored), caCertificate: undefined, ...given };
   const key = given.type === 'ldap' ? 'bindPassword' : 'clientSecret';
@@ -89,7 +91,7 @@ export async function testDirectory(
 
   async function lookUp(directory: Directory): Promise<void> {
     const person = await directory.find({ username: username || '-' });
-    if (!person) return;
+    if (!person?.email) return;
     report.person = [person.name, person.email].filter(Boolean).join(' · ');
     report.groups = (await mappedGroups(context, person)).map(({ name }) => name);
     pass('user');

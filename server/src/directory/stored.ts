@@ -18,6 +18,7 @@ export async function directoryOf(
 /** Servers spell names differently. If this one cannot be asked now, the name stays as it was typed. */
 export async function canonicalName(context: OrganisationContext, dn: string): Promise<string> {
   const settings = await directoryOf(context);
+  if (settings?.type === 'ldap' && !dn.includes('=')) throw new ApiError('not_a_directory_group');
   return settings?.type === 'ldap'
     ? context.services
         .withDirectory(settings, (directory) => directory.canonical(dn))

@@ -19,6 +19,7 @@ export const documentHandlers: Handlers<typeof documentRoutes> = {
   },
   async 'GET /submissions/{id}/download'({ params: { id }, query }, context) {
     const item = await readableItem(context, id);
+    if (item.isSealed) throw new ApiError('sealed');
     if (query.integrationId) {
       const { placeholders } = await context.db
         .selectFrom('integrations')

@@ -45,9 +45,9 @@ async function readChunk(
   ids: string[],
 ): Promise<{ json: string | null; versions: string[] }> {
   const { rows } = await sql<{ json: string | null; versions: string[] }>`
-    select case when sum(octet_length(answers::text)) < ${limits.exportedAnswersBytes} then json_agg(json_build_object(
+    select case when sum(octet_length(coalesce(ciphertext, answers::text))) < ${limits.exportedAnswersBytes} then json_agg(json_build_object(
         'id', s.id, 'reference', reference, 'formId', form_id, 'version', version, 'workflowVersion', workflow_version,
-        'language', language, 'status', status, 'values', answers,
+        'language', language, 'status', status, 'values', answers, 'ciphertext', ciphertext,
         'submittedAt', to_char(submitted_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
         'assignee', (select name from users where org_id = s.org_id and id = assignee_id)
       ) order by place)::text end as json,
@@ -133,6 +133,14 @@ export function exportInbox(
         ? (await openIntegration(context, 'xsl', stylesheetId).catch(refuseFile)).file
         : undefined;
     const ids = await idsOf(context, inboxId, request);
+    const sealed = context.db
+      .selectFrom('submissions')
+      .select('id')
+      .where('inboxId', '=', inboxId)
+      .where('ciphertext', 'is not', null)
+      .where(isAmong('id', ids))
+      .limit(1);
+    if (format !== 'json' && (await sealed.executeTakeFirst())) throw new ApiError('sealed');
     const { chunks, versions } = await readItems(context, ids, (share) =>
       signal.aborted ? Promise.reject(new ApiError('malformed_request')) : report(share / 2),
     );

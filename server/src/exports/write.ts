@@ -1,8 +1,9 @@
 /** The thread's half of an export. */
 import type { ExportRequest } from '@intray/core/api/routes/documents';
 import { csvOf } from '@intray/core/exports/csv';
-import { sheetsOf, versionIn, type ExportPlan, type ExportRow } from '@intray/core/exports/sheets';
-import { submissionXml, XML_DECLARATION } from '@intray/core/exports/xml';
+import { workbookOf } from '@intray/core/exports/excel';
+import { sheetsOf, xmlPartsOf, type ExportPlan, type ExportRow } from '@intray/core/exports/sheets';
+import type { FileContent } from 'write-excel-file/node';
 import type { Output } from '../documents/xslt';
 
 export interface ExportJob extends Pick<ExportRequest, 'format' | 'separator'> {
@@ -20,6 +21,12 @@ export async function writeExport({
   stylesheet,
 }: ExportJob): Promise<Output> {
   const items = chunks.flatMap((chunk) => JSON.parse(chunk) as ExportRow[]);
+  if (format === 'json')
+    return {
+      extension: 'json',
+      type: 'application/octet-stream',
+      content: Buffer.from(JSON.stringify({ plan, items })),
+    };
   if (format === 'csv')
     return {
       extension: 'csv',
@@ -27,21 +34,14 @@ export async function writeExport({
       content: Buffer.from(csvOf(plan, items, separator)),
     };
   if (format === 'xlsx') {
-    const { excelOf } = await import('./excel');
+    const { default: writeExcelFile } = await import('write-excel-file/node');
     return {
       extension: 'xlsx',
       type: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-      content: await excelOf(sheetsOf(plan, items)),
+      content: await writeExcelFile(...workbookOf<FileContent>(sheetsOf(plan, items))).toBuffer(),
     };
   }
-  const parts = items.map((item) =>
-    Buffer.from(submissionXml(versionIn(plan, item.formId, item.version).definition, item)),
-  );
-  const content = Buffer.concat([
-    Buffer.from(`${XML_DECLARATION}<submissions>\n`),
-    ...parts,
-    Buffer.from('</submissions>\n'),
-  ]);
+  const content = Buffer.concat(Array.from(xmlPartsOf(plan, items), (part) => Buffer.from(part)));
   return stylesheet
     ? (await import('../documents/xslt')).transform(stylesheet, content.toString())
     : { extension: 'xml', type: 'application/xml', content };

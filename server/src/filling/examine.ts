@@ -5,16 +5,17 @@ import { respondentsToday } from '@intray/core/answers/today';
 import { ApiError } from '@intray/core/api/problems';
 import type { NewSubmission } from '@intray/core/api/routes/respondents';
 import { dayIn } from '@intray/core/calendar/time-zones';
+import { readablePart } from '@intray/core/encryption/readable';
 import { formLanguage } from '@intray/core/forms/form-language';
 import { searchWords } from '@intray/core/inboxes/search-words';
 import { limits } from '@intray/core/limits';
 import { advance } from '@intray/core/workflow/advance';
 import { newItem } from '@intray/core/workflow/item';
-import { designOf } from '../forms/versions';
+import { allDesignsOf, designOf } from '../forms/versions';
 import type { OrganisationContext } from '../platform/http/context';
 import { withReadingAssignee } from '../workflow/apply';
 import { consequencesOf } from '../workflow/effects';
-import { type LiveForm } from './live-form';
+import { recipientOf, type LiveForm } from './live-form';
 import { admitRespondent } from './respondents';
 import type { Examined } from './store';
 import { missingUploads } from './uploads';
@@ -27,7 +28,16 @@ export interface Received extends NewSubmission {
 export async function examine(
   context: OrganisationContext,
   form: LiveForm,
-  { id, version, language, values: given, filledOn, authorization }: Received,
+  {
+    id,
+    version,
+    language,
+    values: given,
+    filledOn,
+    authorization,
+    ciphertext,
+    fileIds = [],
+  }: Received,
 ): Promise<Examined | ApiError> {
   if (version < 1 || version > form.version) {
     return new ApiError('not_found', { detail: `The form has no version ${version}.` });
@@ -38,19 +48,40 @@ export async function examine(
 
   const design = await designOf(context, form.id, version);
   const { definition } = design;
+  if (!ciphertext && (definition.encrypted || (await recipientOf(context, form))))
+    return new ApiError('encryption_required');
+  // Else anyone could get past a plain form's checks by calling their answers encrypted.
+  if (
+    ciphertext &&
+    !definition.encrypted &&
+    !(await allDesignsOf(context, form.id))
+      .slice(0, -version)
+      .some((later) => later.definition.encrypted)
+  ) {
+    return new ApiError('invalid_request', {
+      problems: [{ code: 'not_encrypted', key: 'ciphertext' }],
+    });
+  }
   const today = respondentsToday(filledOn, dayIn(form.organisation.timeZone, context.now));
   let room: number = limits.patternedText;
-  const { values, problems } = checkAnswers(definition, given, {
-    today,
-    matchesPattern: (pattern, text) => (room -= text.length) >= 0 && matchesPattern(pattern, text),
-  });
+  const { values, problems } = checkAnswers(
+    ciphertext ? readablePart(definition) : definition,
+    given,
+    {
+      today,
+      matchesPattern: (pattern, text) =>
+        (room -= text.length) >= 0 && matchesPattern(pattern, text),
+    },
+  );
   if (room < 0) {
     return new ApiError('too_large', {
       detail: `Answers with a pattern may have ${limits.patternedText} characters in all.`,
     });
   }
   if (problems.length > 0) return new ApiError('invalid_answers', { problems });
-  const files = attachmentsIn(definition, values);
+  const files = ciphertext
+    ? fileIds.map((fileId) => ({ id: fileId }))
+    : attachmentsIn(definition, values);
   const missing = await missingUploads(context, form.id, files);
   if (missing) return missing;
 
@@ -64,6 +95,7 @@ export async function examine(
     version,
     language: formLanguage(definition, [language]),
     answers: values,
+    ciphertext,
     respondent,
     fileIds: [...new Set(files.map((file) => file.id))],
     searchText: searchWords({ definition, values }).join(' '),

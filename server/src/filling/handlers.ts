@@ -1,7 +1,7 @@
 import { ApiError } from '@intray/core/api/problems';
 import type { respondentRoutes } from '@intray/core/api/routes/respondents';
 import { within, type Handlers } from '../platform/http/context';
-import { liveForm } from './live-form';
+import { liveForm, recipientOf } from './live-form';
 import { publicFormOf } from './public-form';
 import { receive } from './receive';
 import { admitRespondent, signInByCode } from './respondents';
@@ -11,6 +11,9 @@ export const respondentHandlers: Handlers<typeof respondentRoutes> = {
   'GET /public/forms/{id}': async ({ params }, context, { request }) =>
     publicFormOf(context, await liveForm(context, params.id), request.headers.authorization),
 
+  'GET /public/forms/{id}/key': async ({ params }, context) => ({
+    recipient: await recipientOf(context, await liveForm(context, params.id)),
+  }),
   'POST /public/forms/{id}/sign-in': async ({ params, body }, context) => ({
     token: await signInByCode(context, await liveForm(context, params.id), body.email, body.code),
   }),

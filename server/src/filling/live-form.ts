@@ -2,10 +2,11 @@ import { QUEUE_DAYS } from '@intray/core/answers/today';
 import { ApiError } from '@intray/core/api/problems';
 import type { PublicForm } from '@intray/core/api/routes/respondents';
 import type { FormSettings } from '@intray/core/forms/form-file';
+import { designOf } from '../forms/versions';
 import { planOf } from '../organisations/editions';
 import { daysAfter } from '../platform/clock';
 import { prepared, type Statement } from '../platform/database/database';
-import type { Context } from '../platform/http/context';
+import { within, type Context } from '../platform/http/context';
 
 export interface Receipt {
   id: string;
@@ -22,6 +23,8 @@ export interface LiveForm {
   version: number;
   /** The oldest version that still takes submissions. */
   oldestVersion: number;
+  /** The organisation's, whether or not this form is encrypted. */
+  recipient: string | null;
   directory: 'ldap' | 'oidc' | null;
   organisation: {
     slug: string;
@@ -52,6 +55,7 @@ const selectLiveForm: Statement = {
         'colour', o.colour, 'logoId', o.logo_id
       ) as organisation,
       (select type from directories where org_id = o.id and enabled_for <> 'admin' and f.settings ->> 'access' = 'members') as directory,
+      (select recipient from encryption_keys where org_id = o.id order by serial desc limit 1) as recipient,
       o.trial_ends_at as "trialEndsAt",
       array(
         select json_build_object('id', id, 'requestHash', encode(request_hash, 'hex'), 'reference', reference)
@@ -82,6 +86,14 @@ export async function findLiveForm(
     values,
   );
   return form;
+}
+
+/** The key to encrypt to, if the current version is encrypted. */
+export async function recipientOf(context: Context, form: LiveForm): Promise<string | undefined> {
+  return form.recipient &&
+    (await designOf(within(context, form.orgId), form.id, form.version)).definition.encrypted
+    ? form.recipient
+    : undefined;
 }
 
 export async function liveForm(context: Context, id: string): Promise<LiveForm> {

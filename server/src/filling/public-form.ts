@@ -2,7 +2,7 @@ import type { PublicForm } from '@intray/core/api/routes/respondents';
 import { designOf } from '../forms/versions';
 import { brandingOf } from '../organisations/branding';
 import { within, type Context } from '../platform/http/context';
-import { whyClosed, type LiveForm } from './live-form';
+import { recipientOf, whyClosed, type LiveForm } from './live-form';
 import { identify, needsSignIn, windowsDomainOf } from './respondents';
 
 export async function publicFormOf(
@@ -22,6 +22,7 @@ export async function publicFormOf(
       ? { ...definition, confirmation: undefined, pages: [{ key: 'page', fields: [] }] }
       : definition,
     closed: whyClosed(context, form),
+    recipient: await recipientOf(context, form),
     opensAt: settings.opensAt,
     signIn,
     directory: form.directory,

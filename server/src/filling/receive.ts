@@ -19,10 +19,18 @@ const LARGEST_BATCH = 50;
 type Result = string | ApiError;
 
 /** Keyed, so that the receipt of an erased item cannot confirm a guess at its answers. */
-function hashOf({ settings }: Services, formId: string, { version, values }: Received): string {
-  return keyedHash(settings.SECRET, 'submission', formId, version, stringify(values)).toString(
-    'hex',
-  );
+function hashOf(
+  { settings }: Services,
+  formId: string,
+  { version, values, ciphertext = '' }: Received,
+): string {
+  return keyedHash(
+    settings.SECRET,
+    'submission',
+    formId,
+    version,
+    stringify(values) + ciphertext,
+  ).toString('hex');
 }
 
 async function receiveBatch(

@@ -10,6 +10,7 @@ export interface Examined extends Consequences {
   version: number;
   language: string;
   answers: Answers;
+  ciphertext: string | undefined;
   respondent: Respondent | undefined;
   fileIds: string[];
   searchText: string;
@@ -34,16 +35,15 @@ const insertArrivals: Statement = {
     ), arrivals as (
       select given.*, $4 || '-' || to_char(before + ordinality, 'FM9999000000') as reference
       from counter, rows from (jsonb_to_recordset($7) as (
-        id uuid, "requestHash" text, version integer, language text, answers jsonb, respondent jsonb,
+        id uuid, "requestHash" text, version integer, language text, answers jsonb, ciphertext text, respondent jsonb,
         "fileIds" uuid[], "searchText" text, status text, "inboxId" uuid, "assigneeId" uuid,
         progress jsonb, "actionFailed" boolean, "isClosed" boolean, "dueAt" timestamptz, entries jsonb
       )) with ordinality given
     ), items as (
       insert into submissions (org_id, form_id, submitted_at, closed_at, id, reference, version,
-        workflow_version, language, answers, respondent, status, inbox_id, assignee_id, progress,
+        workflow_version, language, answers, ciphertext, respondent, status, inbox_id, assignee_id, progress,
         action_failed, due_at, search_text)
-      select $1, $2, $5::timestamptz, case when "isClosed" then $5::timestamptz end, id, reference, version,
-        version, language, answers, respondent, status, "inboxId", "assigneeId", progress,
+      select $1, $2, $5::timestamptz, case when "isClosed" then $5::timestamptz end, id, reference, version, version, language, answers, ciphertext, respondent, status, "inboxId", "assigneeId", progress,
         "actionFailed", "dueAt", lower(reference) || ' ' || "searchText"
       from arrivals
     ), stale as (

@@ -1,13 +1,13 @@
 /** Files arrive ahead of their submission. One that no submission claims within a day is swept. */
-import type { Attachment } from '@intray/core/answers/answers';
 import { fileKeysOf } from '@intray/core/answers/attachments';
 import { ApiError } from '@intray/core/api/problems';
+import { isSealed } from '@intray/core/encryption/cipher';
 import { limits, MEGABYTE } from '@intray/core/limits';
 import { designOf } from '../forms/versions';
 import { daysAfter } from '../platform/clock';
 import { inTransaction, type OrganisationContext } from '../platform/http/context';
 import { enqueue, type Task } from '../platform/jobs/tasks';
-import type { LiveForm } from './live-form';
+import { recipientOf, type LiveForm } from './live-form';
 
 export function uploadPath(orgId: string, id: string): string {
   return `orgs/${orgId}/files/${id}`;
@@ -46,20 +46,30 @@ async function requireRoom(context: OrganisationContext, form: LiveForm): Promis
   }
 }
 
-/** An id that exists keeps its first content, so nobody can swap a file that was submitted. */
+/** An id that exists keeps its first content, unless it is still waiting and now comes sealed, or unsealed. */
 export async function storeUpload(
   outer: OrganisationContext,
   form: LiveForm,
   id: string,
   content: Uint8Array,
 ): Promise<void> {
+  const file = { size: content.length, isSealed: isSealed(content) };
+  if (!file.isSealed && file.size > limits.fileBytes)
+    throw new ApiError('too_large', { detail: `The limit is ${limits.fileBytes / MEGABYTE} MB.` });
+  if (!file.isSealed && (await recipientOf(outer, form))) throw new ApiError('encryption_required');
   await requireRoom(outer, form);
   return inTransaction(outer, async (context) => {
     const { db, orgId, now, services } = context;
     const isNew = await db
       .insertInto('uploads')
-      .values({ orgId, id, formId: form.id, size: content.length })
-      .onConflict((conflict) => conflict.doNothing())
+      .values({ orgId, id, formId: form.id, ...file })
+      .onConflict((conflict) =>
+        conflict
+          .columns(['orgId', 'id'])
+          .doUpdateSet(file)
+          .where('uploads.submissionId', 'is', null)
+          .where('uploads.isSealed', '<>', file.isSealed),
+      )
       .returning('id')
       .executeTakeFirst();
     if (!isNew) return;
@@ -68,16 +78,16 @@ export async function storeUpload(
   });
 }
 
-/** Refuses files that are not waiting here for this form, at the size that the answers give. */
+/** Refuses files that are not waiting here for this form, at the size that the answers give, or without one, sealed. */
 export async function missingUploads(
   { db }: OrganisationContext,
   formId: string,
-  files: Pick<Attachment, 'id' | 'size'>[],
+  files: { id: string; size?: number }[],
 ): Promise<ApiError | undefined> {
   if (files.length === 0) return undefined;
   const waiting = await db
     .selectFrom('uploads')
-    .select(['id', 'size'])
+    .select(['id', 'size', 'isSealed'])
     .where(
       'id',
       'in',
@@ -86,9 +96,13 @@ export async function missingUploads(
     .where('formId', '=', formId)
     .where('submissionId', 'is', null)
     .execute();
-  const sizes = new Map(waiting.map(({ id, size }) => [id, size]));
+  if (waiting.reduce((total, { size }) => total + size - limits.sealBytes, 0) > limits.filesBytes)
+    return new ApiError('too_large');
+  const byId = new Map(waiting.map((file) => [file.id, file]));
   const problems = files
-    .filter(({ id, size }) => sizes.get(id) !== size)
+    .filter(({ id, size }) =>
+      size === undefined ? !byId.get(id)?.isSealed : byId.get(id)?.size !== size,
+    )
     .map(({ id }) => ({ code: 'missing_file', key: id }));
   return problems.length > 0 ? new ApiError('missing_files', { problems }) : undefined;
 }

@@ -41,12 +41,15 @@ export function createForm(
     name,
     prefix = prefixFor(name),
     inboxId: chosen,
-    settings = {},
+    settings: { encrypted, ...settings } = {},
     definition,
     workflow,
   }: FormFile,
 ): Promise<Reply<'POST /forms'>> {
-  const design = { definition, workflow: workflow ?? defaultWorkflow(definition.defaultLanguage) };
+  const design = {
+    definition: { ...definition, encrypted: encrypted || definition.encrypted },
+    workflow: workflow ?? defaultWorkflow(definition.defaultLanguage),
+  };
   const inboxId = chosen ?? db.selectFrom('inboxes').select('id').orderBy('createdAt').limit(1);
   return db
     .insertInto('forms')

@@ -21,6 +21,11 @@ export function publish(
     const problems = checkDesign(form, { publishedKeys: form.publishedKeys, choices });
     if (problems.length > 0) throw new ApiError('not_publishable', { problems });
 
+    if (form.definition.encrypted)
+      await db
+        .selectFrom('encryptionKeys')
+        .select('serial')
+        .executeTakeFirstOrThrow(() => new ApiError('no_encryption_key'));
     const version = form.version + 1;
     const publishedKeys = JSON.stringify(withKeysOf(form.definition, form.publishedKeys));
     await db

@@ -36,6 +36,9 @@ export function listInboxes(context: MemberContext): Promise<Inbox[]> {
       linkedIds('ownersOfInbox', 'inboxes').as('groupIds'),
       countOf(context, 'unread'),
       countOf(context, 'overdue'),
+      sql<boolean>`exists (select from submissions where org_id = inboxes.org_id and inbox_id = inboxes.id and ciphertext is not null)`.as(
+        'hasSealed',
+      ),
     ])
     .where(readableBy(context.member, 'id'))
     .orderBy(BY_NAME)

@@ -31,7 +31,9 @@ export async function listItems(
   for (const row of inOrderOf(ids, rows)) {
     const { definition } = await designOf(context, row.formId, row.version);
     const shown = [...inbox.columns, ...headlineFields(definition)].map(({ key }) => key);
-    const values = Object.entries(row.values).filter(([key]) => shown.includes(key));
+    const values = Object.entries(row.values).filter(
+      ([key]) => query.answers ?? shown.includes(key),
+    );
     items.push({
       ...row,
       submittedAt: row.submittedAt.toISOString(),

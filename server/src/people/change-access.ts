@@ -8,7 +8,7 @@ import {
 } from '../platform/http/context';
 import { releaseLostClaims } from '../submissions/claims';
 
-/** Someone who was only invited does not count: the address may be mistyped. */
+/** Someone who was only invited does not count: the address may be mistyped. Nor does a directory's user: it may fail. */
 async function requireAdministrator({ db }: OrganisationContext): Promise<void> {
   await db
     .selectFrom('roles')
@@ -17,7 +17,7 @@ async function requireAdministrator({ db }: OrganisationContext): Promise<void> 
     .select('users.id')
     .where(sql<boolean>`'manage_users' = any(permissions)`)
     .where('active', '=', true)
-    .where('source', '!=', 'token')
+    .where('source', '=', 'local')
     .where('lastSeenAt', 'is not', null)
     .limit(1)
     .executeTakeFirstOrThrow(() => new ApiError('last_administrator'));

@@ -21,7 +21,7 @@ export async function describeAccount(
 ): Promise<Me> {
   const db = context.services.database.acrossOrganisations;
   const { accountId } = context.session;
-  const [account, organisations, member] = await Promise.all([
+  const [account, memberships, member] = await Promise.all([
     db
       .selectFrom('accounts')
       .select(['email', 'language'])
@@ -30,21 +30,32 @@ export async function describeAccount(
     db
       .selectFrom('users as u')
       .innerJoin('organisations', 'organisations.id', 'u.orgId')
-      .select(['organisations.id', 'organisations.name', 'active', 'ownLanguage'])
-      .where(isReachedBy(context.session.id))
+      .select([
+        'organisations.id',
+        'organisations.name',
+        'slug',
+        'active',
+        'ownLanguage',
+        isReachedBy(context.session.id).as('isReached'),
+      ])
       .where('accountId', '=', accountId)
       .orderBy('organisations.name')
       .execute(),
     'member' in context ? describeMember(context) : null,
   ]);
+  const organisations = memberships.filter(({ isReached }) => isReached);
   return {
     ...account,
+    byDirectoryIn: memberships.flatMap(({ isReached, active, slug }) =>
+      active && !isReached ? slug : [],
+    ),
     organisations: organisations.filter(({ active }) => active),
     deactivatedIn: organisations.flatMap(({ active, name }) => (active ? [] : name)),
     member,
     mayFound: mayFound(context, account.email),
     ...(context.session.directoryOrgId && {
       mayFound: false,
+      byDirectoryIn: [],
       language: organisations[0]?.ownLanguage ?? null,
     }),
   };

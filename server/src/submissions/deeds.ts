@@ -30,6 +30,10 @@ export async function eventFor(
   const actorId = member.id;
   if (deed.kind !== 'note' && !mayChangeItem(member, item.assigneeId))
     throw new ApiError('claimed');
+  const words = deed.kind === 'note' ? deed.text : deed.kind === 'press' && deed.comment;
+  if (item.isSealed && words) throw new ApiError('encryption_required');
+  if (deed.kind === 'note' && !(item.isSealed ? deed.ciphertext : words))
+    throw new ApiError('invalid_request', { problems: [{ code: 'required', key: 'text' }] });
   switch (deed.kind) {
     case 'claim':
       // Even an Administrator releases first, so that a claim never takes an item away unseen.

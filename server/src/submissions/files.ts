@@ -19,8 +19,14 @@ export async function downloadAttachment(
   id: string,
   fileId: string,
 ): Promise<Download> {
-  const { design, values } = await readableItem(context, id);
-  const file = attachmentsIn(design.definition, values).find((one) => one.id === fileId);
+  const { design, values, isSealed } = await readableItem(context, id);
+  const file = isSealed
+    ? await context.db
+        .selectFrom('uploads')
+        .select('id as name')
+        .where((eb) => eb.and({ id: fileId, submissionId: id }))
+        .executeTakeFirst()
+    : attachmentsIn(design.definition, values).find((one) => one.id === fileId);
   if (!file) throw new ApiError('not_found');
   return {
     name: file.name,

@@ -23,6 +23,7 @@ export const SUMMARY = [
   'revision',
   'submittedAt',
   'answers as values',
+  'ciphertext',
 ] as const;
 
 export const ASSIGNEE = sql<Named | null>`(

@@ -14,6 +14,7 @@ import { consequencesOf } from './effects';
 export interface StoredItem extends Item, ExportedItem {
   workflowVersion: number;
   revision: number;
+  isSealed?: boolean;
   /** Counts every write, where `revision` counts those that a clerk must have seen. */
   writes: number;
   respondent: Respondent | null;
@@ -23,7 +24,7 @@ export interface StoredItem extends Item, ExportedItem {
 
 const SELECT_ITEM = /* sql */ `
   select s.id, reference, form_id, version, workflow_version, language, status, inbox_id, assignee_id,
-    answers as values, progress, revision, writes, respondent, submitted_at,
+    answers as values, ciphertext is not null as is_sealed, progress, revision, writes, respondent, submitted_at,
     (select json_build_object('name', name, 'timeZone', time_zone) from organisations where id = $1) as organisation
   from submissions s where org_id = $1 and s.id = $2`;
 

@@ -1,6 +1,7 @@
 import { canStepField } from '@intray/core/designing/move';
 import { kindOf } from '@intray/core/designing/new-parts';
 import { relabelField } from '@intray/core/designing/rename';
+import { canBeReadable } from '@intray/core/encryption/readable';
 import { takesPrefill } from '@intray/core/filling/prefill';
 import { allFields, isQuestion, isRepeat, type Placed } from '@intray/core/forms/fields';
 import type { Field } from '@intray/core/forms/schema';
@@ -105,6 +106,14 @@ export function FieldProperties({ placed }: { placed: Placed }): ReactNode {
           label={t('required')}
           isOn={Boolean(field.required)}
           onChange={(required) => set({ required })}
+        />
+      )}
+      {definition.encrypted && canBeReadable(placed) && (
+        <Switch
+          label={t('readable')}
+          hint={t('readableHint')}
+          isOn={Boolean(field.readable)}
+          onChange={(readable) => set({ readable })}
         />
       )}
       <Divider />

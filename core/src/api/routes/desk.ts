@@ -54,7 +54,7 @@ export const deskRoutes = {
   'GET /inboxes/{id}/submissions': {
     ...ofInbox,
     summary: "List an inbox's items, newest first, with only the answers that the list shows",
-    query: inboxFilter.extend(paging.shape),
+    query: inboxFilter.extend({ ...paging.shape, answers: z.literal('all').optional() }),
     reply: pageOf(submissionSummary).extend({
       isPartial: z
         .boolean()

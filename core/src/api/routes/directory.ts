@@ -18,7 +18,10 @@ const KEPT = 'If left out, the stored one stays, as long as the address does';
 const ldap = z.object({
   type: z.literal('ldap'),
   url: z.url({ protocol: /^ldaps?$/ }).describe('With ldap://, StartTLS is required'),
-  caCertificate: storableString.max(50_000).nullish(),
+  caCertificate: storableString
+    .max(50_000)
+    .regex(/^$|-----BEGIN CERTIFICATE-----/)
+    .nullish(),
   bindDn: string.min(1),
   bindPassword: z.string().min(1).max(2_000).optional().describe(KEPT),
   baseDn: string.min(1),
@@ -36,7 +39,7 @@ const openId = z.object({
     .describe('The issuer'),
   clientId: string.min(1),
   clientSecret: z.string().min(1).max(2_000).optional().describe(KEPT),
-  scope: string.default('openid email profile'),
+  scope: string.default('openid email profile offline_access'),
   groupsClaim: string.default('groups'),
   enabledFor,
 });

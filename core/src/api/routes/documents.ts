@@ -7,7 +7,9 @@ import { byId, download, id } from '../shapes';
 import { inboxFilter } from './desk';
 
 const exportRequest = z.object({
-  format: z.enum(['xlsx', 'csv', 'xml']),
+  format: z
+    .enum(['xlsx', 'csv', 'xml', 'json'])
+    .describe('JSON is for a device that exports encrypted items itself'),
   columns: z.enum(['inbox', 'all']).default('inbox').describe('XML always has all fields'),
   filter: inboxFilter.default({}),
   ids: z.array(id).max(limits.counted).optional().describe('These items, in place of a filter'),

@@ -17,6 +17,7 @@ const inbox = z.object({
   columns: z.array(column).describe("Without any, the list shows each item's headline"),
   unread: z.int().describe('Counted up to 10,001'),
   overdue: z.int(),
+  hasSealed: z.boolean().describe('It holds encrypted items'),
 });
 
 const inboxInput = z.object({

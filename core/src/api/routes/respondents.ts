@@ -3,7 +3,7 @@ import { definition } from '../../forms/schema';
 import { languageTag } from '../../languages/schema';
 import { limits } from '../../limits';
 import type { RouteGroup } from '../route';
-import { byId, bytes, emailAddress, id, serial } from '../shapes';
+import { byId, bytes, emailAddress, id, sealedText, serial } from '../shapes';
 import { branding } from './organisations';
 
 export const respondent = z.object({ email: z.string(), name: z.string().optional() });
@@ -17,6 +17,7 @@ const publicForm = z.object({
     .enum(['trial_expired', 'not_open_yet', 'form_closed', 'form_full'])
     .optional()
     .describe('Why it takes no submissions now'),
+  recipient: z.string().optional().describe('The age public key, if the form is encrypted'),
   opensAt: z.string().optional(),
   signIn: z.enum(['email', 'members']).optional().describe('How the caller must sign in first'),
   directory: z.enum(['ldap', 'oidc']).nullish().describe('A further way for members'),
@@ -33,7 +34,13 @@ const newSubmission = z.object({
   id: id.describe('A UUID that the client picks, so that sending twice stores once'),
   version: serial,
   language: languageTag,
-  values: z.record(z.string(), z.unknown()),
+  values: z.record(z.string(), z.unknown()).default({}),
+  ciphertext: sealedText
+    .optional()
+    .describe(
+      'This same object, encrypted. `values` then holds only what is readable for routing.',
+    ),
+  fileIds: z.array(id).max(1_000).optional().describe('With a ciphertext, the files that it names'),
   filledOn: z.iso.date().optional().describe("The respondent's date, for limits set to today"),
 });
 
@@ -48,6 +55,12 @@ export const respondentRoutes = {
     params: byId,
     reply: publicForm,
   },
+  'GET /public/forms/{id}/key': {
+    summary: 'Say whether a form is encrypted now, and to which key',
+    access: 'anyone',
+    params: byId,
+    reply: publicForm.pick({ recipient: true }),
+  },
   'POST /public/forms/{id}/sign-in': {
     summary: 'Trade a code from /auth/code for a token that is good for this form only',
     access: 'anyone',
@@ -60,7 +73,7 @@ export const respondentRoutes = {
     access: 'anyone',
     params: z.object({ id, fileId: id }),
     body: bytes,
-    bodyLimit: limits.fileBytes,
+    bodyLimit: limits.fileBytes + limits.sealBytes,
   },
   'POST /public/forms/{id}/submissions': {
     summary: 'Submit answers',

@@ -32,6 +32,10 @@ export const me = z.object({
   language: z.enum(interfaceLanguages).nullable().describe('Null follows the device'),
   organisations: z.array(named),
   deactivatedIn: z.array(z.string()).describe('Organisations, by name'),
+  byDirectoryIn: z
+    .array(z.string())
+    .optional()
+    .describe('Short names of organisations that this address enters only through their directory'),
   mayFound: z.boolean().describe('Whether this address may create organisations'),
   member: member.nullable().describe("The membership in the token's organisation"),
 });

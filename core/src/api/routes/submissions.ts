@@ -12,6 +12,7 @@ import {
   listOf,
   named,
   paging,
+  sealedText,
   serial,
   storedAnswers,
 } from '../shapes';
@@ -31,6 +32,10 @@ export const submissionSummary = z.object({
   assignee: named.nullable(),
   submittedAt: instant,
   values: storedAnswers,
+  ciphertext: z
+    .string()
+    .nullable()
+    .describe('With one, `values` holds only what is readable for routing'),
 });
 
 const historyEntry = z.intersection(
@@ -61,7 +66,13 @@ const submission = submissionSummary.extend({
 
 const remark = z.string().max(limits.textLength).overwrite(cleanText);
 const press = { triggerId, comment: remark.optional() };
-const note = { text: remark.min(1) };
+const note = {
+  text: remark,
+  ciphertext: sealedText
+    .max(40_000)
+    .optional()
+    .describe('In place of the text, on an encrypted item'),
+};
 
 const anyDeed = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('claim') }),
@@ -137,7 +148,9 @@ export const submissionRoutes = {
     access: 'processItems',
     query: paging,
     reply: listOf(
-      submissionSummary.extend({ inboxId: id }).omit({ values: true, unread: true }),
+      submissionSummary
+        .extend({ inboxId: id })
+        .omit({ values: true, ciphertext: true, unread: true }),
     ).extend({
       next: z.string(),
     }),

@@ -12,6 +12,7 @@ import { desk } from './migrations/007-desk';
 import { documents } from './migrations/008-documents';
 import { embedding } from './migrations/009-embedding';
 import { directory } from './migrations/010-directory';
+import { encryption } from './migrations/011-encryption';
 import type { Tables } from './tables';
 
 function running(statements: string): Migration {
@@ -33,6 +34,7 @@ const migrations: Record<string, Migration> = {
   '008-documents': running(documents),
   '009-embedding': running(embedding),
   '010-directory': running(directory),
+  '011-encryption': running(encryption),
 };
 
 /** Both schemas are migrated under a lock, so instances may start together. */

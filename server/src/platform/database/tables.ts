@@ -129,7 +129,27 @@ export interface Tables {
   };
 
   formCounts: Owned & { formId: string; received: number };
-  uploads: Owned & { id: string; formId: string; size: number; submissionId: string | null };
+  encryptionKeys: Owned & {
+    serial: GeneratedAlways<string>;
+    recipient: string;
+    challenge: string;
+    earlier: string | null;
+    isExposed: Generated<boolean>;
+  };
+  keyHolders: Owned & {
+    id: Generated<string>;
+    userId: string;
+    recipient: string;
+    device: string;
+    wrapped: string | null;
+  };
+  uploads: Owned & {
+    isSealed: boolean;
+    id: string;
+    formId: string;
+    size: number;
+    submissionId: string | null;
+  };
   referenceCounters: Owned & { series: string; lastNumber: number };
   submissions: Owned & {
     id: string;
@@ -142,6 +162,7 @@ export interface Tables {
     language: string;
     answers: Json<Answers>;
     respondent: Json<Respondent | null>;
+    ciphertext: string | null;
     searchText: string;
     status: string;
     assigneeId: string | null;

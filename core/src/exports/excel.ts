@@ -1,6 +1,6 @@
-import { cellText, type ExportSheet, type SheetCell } from '@intray/core/exports/sheets';
-import writeExcelFile, { type Cell, type Feature, type FileContent } from 'write-excel-file/node';
+import type { Cell, Feature, Options, Sheet } from 'write-excel-file/universal';
 import { getCellAddress } from 'write-excel-file/utility';
+import { cellText, type ExportSheet, type SheetCell } from './sheets';
 
 const ROWS_MEASURED = 200;
 /** Excel's own limit. */
@@ -30,7 +30,8 @@ function widthsOf({ heads, rows }: ExportSheet): { width: number }[] {
   });
 }
 
-export function excelOf(sheets: ExportSheet[]): Promise<Buffer> {
+/** What write-excel-file takes, in Node and in a browser alike. */
+export function workbookOf<Content>(sheets: ExportSheet[]): [Sheet<Content>[], Options<Content>] {
   const taken = new Set(['history']);
   function nameOf({ name }: ExportSheet, index: number): string {
     const plain = name
@@ -46,7 +47,7 @@ export function excelOf(sheets: ExportSheet[]): Promise<Buffer> {
   }
 
   const corners = sheets.map(({ heads, rows }) => getCellAddress(rows.length, heads.length - 1));
-  const filters: Feature<string | FileContent> = {
+  const filters: Feature<string | Content> = {
     files: {
       transform: {
         'xl/worksheets/sheet{id}.xml': {
@@ -65,9 +66,5 @@ export function excelOf(sheets: ExportSheet[]): Promise<Buffer> {
     columns: widthsOf(sheet),
     stickyRowsCount: 1,
   }));
-  return writeExcelFile(content, {
-    features: [filters],
-    fontFamily: 'Calibri',
-    fontSize: 11,
-  }).toBuffer();
+  return [content, { features: [filters], fontFamily: 'Calibri', fontSize: 11 }];
 }

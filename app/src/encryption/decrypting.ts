@@ -1,0 +1,42 @@
+import { matchesPattern } from '@intray/core/answers/patterns';
+import type { SubmissionSummary } from '@intray/core/api/routes/submissions';
+import type { Cipher } from '@intray/core/encryption/cipher';
+import { checkDecrypted, type Unsealed } from '@intray/core/encryption/unseal';
+import type { Definition } from '@intray/core/forms/schema';
+import { openerWith } from '@intray/device/age';
+
+type SealedItem = Pick<SubmissionSummary, 'id' | 'values' | 'submittedAt' | 'ciphertext'>;
+
+export interface Decrypting extends Pick<Cipher, 'open' | 'openText'> {
+  /** Never rejects. */
+  unseal: (item: SealedItem, definition: Definition) => Promise<Unsealed>;
+}
+
+export function decrypting(identities: string[]): Decrypting {
+  const opener = openerWith(identities);
+  const known = new Map<string, Promise<Unsealed>>();
+
+  async function unseal(item: SealedItem, definition: Definition): Promise<Unsealed> {
+    if (!item.ciphertext) return { values: item.values, seal: 'open' };
+    if (identities.length === 0) return { values: item.values, seal: 'locked' };
+    try {
+      return checkDecrypted(
+        definition,
+        await opener.openText(item.ciphertext),
+        item,
+        matchesPattern,
+      );
+    } catch {
+      return { values: item.values, seal: 'broken' };
+    }
+  }
+
+  return {
+    ...opener,
+    unseal(item, definition) {
+      const result = known.get(item.id) ?? unseal(item, definition);
+      known.set(item.id, result);
+      return result;
+    },
+  };
+}

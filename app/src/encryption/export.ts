@@ -1,0 +1,49 @@
+import type { DownloadedFile } from '@intray/core/api/client';
+import type { ExportRequest } from '@intray/core/api/routes/documents';
+import { csvOf } from '@intray/core/exports/csv';
+import { workbookOf } from '@intray/core/exports/excel';
+import {
+  sheetsOf,
+  versionIn,
+  xmlPartsOf,
+  type ExportPlan,
+  type ExportRow,
+} from '@intray/core/exports/sheets';
+import writeExcelFile, { type FileContent } from 'write-excel-file/universal';
+import { textFile } from '../platform/files';
+import type { Keyring } from './keyring';
+
+const AT_ONCE = 100;
+
+/** Builds an export on the device, from the server's JSON. Between batches the page gets its turn. */
+export async function exportOnDevice(
+  source: DownloadedFile,
+  { format, separator }: ExportRequest,
+  keyring: Keyring,
+  onProgress: (share: number) => void,
+): Promise<DownloadedFile> {
+  const { plan, items } = JSON.parse(new TextDecoder().decode(source.bytes)) as {
+    plan: ExportPlan;
+    items: (ExportRow & { ciphertext: string | null })[];
+  };
+  for (let start = 0; start < items.length; start += AT_ONCE) {
+    const opening = items.slice(start, start + AT_ONCE).map(async (item) => {
+      const { values, seal } = await keyring.unseal(
+        item,
+        versionIn(plan, item.formId, item.version).definition,
+      );
+      Object.assign(item, {
+        values,
+        reference: seal === 'open' ? item.reference : `${item.reference} (!)`,
+      });
+    });
+    await Promise.all([...opening, new Promise((resolve) => setTimeout(resolve))]);
+    onProgress(start / items.length);
+  }
+  const name = source.name.replace(/json$/, format);
+  if (format === 'csv') return textFile(name, 'text/csv', csvOf(plan, items, separator));
+  if (format === 'xml')
+    return textFile(name, 'application/xml', [...xmlPartsOf(plan, items)].join(''));
+  const file = await writeExcelFile(...workbookOf<FileContent>(sheetsOf(plan, items))).toBlob();
+  return { name, type: file.type, bytes: new Uint8Array(await file.arrayBuffer()) };
+}

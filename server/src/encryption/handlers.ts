@@ -1,0 +1,151 @@
+import { ApiError } from '@intray/core/api/problems';
+import type { Encryption, encryptionRoutes } from '@intray/core/api/routes/encryption';
+import { audit } from '../audit/log';
+import { namesOf } from '../people/change-access';
+import { takeTurns } from '../platform/database/expressions';
+import {
+  inTransaction,
+  type Handlers,
+  type MemberContext,
+  type OrganisationContext,
+} from '../platform/http/context';
+import { isSameSecret, keyedHash } from '../platform/secret';
+import { deviceName } from '../sign-in/devices';
+
+function presentKey({
+  db,
+}: OrganisationContext): Promise<NonNullable<Encryption['key']> | undefined> {
+  return db
+    .selectFrom('encryptionKeys')
+    .select(['recipient', 'challenge', 'isExposed'])
+    .orderBy('serial', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+/** Only someone who can decrypt this may name holders, since holders are handed each next key. */
+function proofFor({ services, orgId }: OrganisationContext, recipient: string): string {
+  return keyedHash(services.settings.SECRET, 'key proof', orgId, recipient).toString('hex');
+}
+
+async function challengeFor(context: OrganisationContext, recipient: string): Promise<string> {
+  const encrypter = new (await import('age-encryption')).Encrypter();
+  try {
+    encrypter.addRecipient(recipient);
+    return Buffer.from(await encrypter.encrypt(proofFor(context, recipient))).toString('base64');
+  } catch {
+    throw new ApiError('invalid_request', {
+      problems: [{ code: 'invalid_format', key: 'recipient' }],
+    });
+  }
+}
+
+function changeKeys(
+  outer: MemberContext,
+  change: (context: MemberContext) => Promise<void>,
+): Promise<void> {
+  return inTransaction(outer, (context) =>
+    takeTurns(`keys ${context.orgId}`)
+      .execute(context.db)
+      .then(() => change(context)),
+  );
+}
+
+export const encryptionHandlers: Handlers<typeof encryptionRoutes> = {
+  async 'GET /encryption'({ query }, context) {
+    const { db, member } = context;
+    const [key, keys, holders] = await Promise.all([
+      presentKey(context),
+      db.selectFrom('encryptionKeys').select('earlier').orderBy('serial', 'desc').execute(),
+      db
+        .selectFrom('keyHolders')
+        .innerJoin('users', 'users.id', 'userId')
+        .select([
+          'keyHolders.id',
+          'userId',
+          'recipient',
+          'device',
+          'wrapped',
+          'name as user',
+          'active',
+        ])
+        .orderBy('sortName')
+        .execute(),
+    ]);
+    return {
+      key: key
+        ? {
+            ...key,
+            isExposed: key.isExposed || holders.some(({ active, wrapped }) => !active && wrapped),
+          }
+        : null,
+      earlier: keys.flatMap(({ earlier }) => earlier ?? []),
+      holders: holders
+        .filter(({ active }) => active)
+        .map((holder) => ({ ...holder, isGranted: holder.wrapped !== null })),
+      wrapped:
+        holders.find(({ userId, recipient }) => userId === member.id && recipient === query.device)
+          ?.wrapped ?? null,
+    };
+  },
+
+  'POST /encryption/keys': ({ body: { recipient, replaces, earlier, grants } }, outer) =>
+    changeKeys(outer, async (context) => {
+      const { db, orgId } = context;
+      if (replaces !== undefined && replaces !== ((await presentKey(context))?.recipient ?? null))
+        throw new ApiError('stale_revision');
+      await db
+        .insertInto('encryptionKeys')
+        .values({ orgId, recipient, earlier, challenge: await challengeFor(context, recipient) })
+        .execute();
+      await db.updateTable('keyHolders').set({ wrapped: null }).execute();
+      for (const { id, wrapped } of grants)
+        await db.updateTable('keyHolders').set({ wrapped }).where('id', '=', id).execute();
+      await audit(context, 'keyMade', recipient);
+    }),
+
+  'POST /encryption/holders': ({ body: { recipient } }, { db, orgId, member }, { request }) =>
+    db
+      .insertInto('keyHolders')
+      .values({
+        orgId,
+        userId: member.id,
+        recipient,
+        device: deviceName(request.headers['user-agent']),
+      })
+      .onConflict((conflict) =>
+        conflict.columns(['orgId', 'userId', 'recipient']).doUpdateSet({ recipient }),
+      )
+      .returning('id')
+      .executeTakeFirstOrThrow(),
+
+  'PUT /encryption/holders/{id}': ({ params, body: { wrapped, proof } }, outer) =>
+    changeKeys(outer, async (context) => {
+      const { userId, device } = await context.db
+        .updateTable('keyHolders')
+        .set({ wrapped })
+        .where('id', '=', params.id)
+        .returning(['userId', 'device'])
+        .executeTakeFirstOrThrow();
+      if (
+        !isSameSecret(
+          Buffer.from(proof),
+          Buffer.from(proofFor(context, (await presentKey(context))?.recipient ?? '')),
+        )
+      )
+        throw new ApiError('wrong_key');
+      await audit(context, 'keyGranted', device, await namesOf(context, { users: [userId] }));
+    }),
+
+  'DELETE /encryption/holders/{id}': ({ params }, outer) =>
+    changeKeys(outer, async (context) => {
+      const { userId, device, wrapped } = await context.db
+        .deleteFrom('keyHolders')
+        .where('id', '=', params.id)
+        .returning(['userId', 'device', 'wrapped'])
+        .executeTakeFirstOrThrow();
+      if (wrapped)
+        await context.db.updateTable('encryptionKeys').set({ isExposed: true }).execute();
+      await audit(context, 'keyWithdrawn', device, await namesOf(context, { users: [userId] }));
+    }),
+};
