@@ -5,6 +5,7 @@ import { bundleFormPage } from '../form-page/bundle';
 import { compressFolder } from './compress';
 import { expo } from './expo';
 import { DIST } from './folders';
+import { writeManifest } from './release';
 import { bundleServer } from './server';
 
 const site = join(DIST, 'site');
@@ -16,4 +17,5 @@ await Promise.all([
   bundleFormPage(formPage).then(() => compressFolder(formPage)),
   expo(['export', '--platform', 'web', '--output-dir', site]).then(() => compressFolder(site)),
 ]);
+await writeManifest(DIST);
 console.log('Built the server, the management site and the form page into dist/.');

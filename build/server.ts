@@ -1,8 +1,9 @@
 import { build } from 'esbuild';
 import { ROOT } from './folders';
 
-/** These libraries read files of their own, share one that does, or are loaded only by threads. */
-const UNBUNDLED = [
+/** These libraries read files of their own, share one that does, or are loaded only when needed. */
+export const UNBUNDLED = [
+  '@aws-sdk/client-s3',
   '@fastify/swagger-ui',
   'graphile-worker',
   'pg',

@@ -48,7 +48,9 @@ export async function realServices(
     clock: systemClock,
     log: createLog(settings.LOG_LEVEL),
     site: builtSite(join(bundles, 'site')),
-    files: folderStorage(settings.FILES_DIR),
+    files: settings.S3_BUCKET
+      ? (await import('./platform/files/s3')).s3Storage(settings.S3_BUCKET, settings.S3_ENDPOINT)
+      : folderStorage(settings.FILES_DIR),
     threads: workerThreads(join(bundles, 'server/thread.js')),
     sandbox: workerThreads(join(bundles, 'server/thread.js')),
     guard,

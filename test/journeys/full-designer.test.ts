@@ -111,9 +111,10 @@ test('2,000 pasted options can be searched when filling in', async ({ page, offi
   });
   await visit(`/forms/${id}?part=field.town`);
   await button(page, 'Paste a list').click();
-  await textbox(page, 'Options').fill(
-    Array.from({ length: 2000 }, (_, index) => `Städtchen ${index}\t0${index}`).join('\n'),
-  );
+  const list = Array.from({ length: 2000 }, (_, index) => `Städtchen ${index}\t0${index}`);
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.evaluate((text) => navigator.clipboard.writeText(text), list.join('\n'));
+  await textbox(page, 'Options').press('ControlOrMeta+V');
   await select(page, 'Column 2.*', 'Code for exports');
   await button(page, 'Add 2,000 options').click();
   await publish(page);

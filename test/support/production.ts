@@ -27,7 +27,42 @@ export function untilPrinted(output: Readable, words: string): Promise<string> {
   });
 }
 
-export async function startProduction(settings: Record<string, string> = {}): Promise<Production> {
+interface Instance {
+  pid: number | undefined;
+  end(signal: 'SIGTERM' | 'SIGKILL'): Promise<void>;
+  restart(signal: 'SIGTERM' | 'SIGKILL'): Promise<void>;
+}
+
+export async function startInstance(
+  settings: Record<string, string>,
+  release = DIST,
+): Promise<Instance> {
+  const launch = () =>
+    execaNode(join(release, 'server/main.js'), {
+      env: { ...COMMON_SETTINGS, LOG_LEVEL: 'info', ...settings },
+      nodeOptions: [],
+      ipc: false,
+      stderr: 'inherit',
+    });
+  let child = launch();
+  await untilPrinted(child.stdout, 'Server listening');
+
+  const end: Instance['end'] = async (signal) => {
+    child.kill(signal);
+    await (signal === 'SIGKILL' ? child.catch(() => undefined) : child);
+  };
+  const restart: Instance['restart'] = async (signal) => {
+    await end(signal);
+    child = launch();
+    await untilPrinted(child.stdout, 'Server listening');
+  };
+  return { pid: child.pid, end, restart };
+}
+
+export async function startProduction(
+  settings: Record<string, string> = {},
+  release = DIST,
+): Promise<Production> {
   const [database, mail] = await Promise.all([createScratchDatabase(), startMailCatcher()]);
   const port = await getPort({ host: '127.0.0.1' });
   const url = `http://127.0.0.1:${port}`;
@@ -39,27 +74,10 @@ export async function startProduction(settings: Record<string, string> = {}): Pr
     FILES_DIR: await scratchFolder(),
   };
 
-  const launch = () =>
-    execaNode(join(DIST, 'server/main.js'), {
-      env: { ...COMMON_SETTINGS, ...addresses, LOG_LEVEL: 'info', ...settings },
-      nodeOptions: [],
-      ipc: false,
-      stderr: 'inherit',
-    });
-  let child = launch();
-  await untilPrinted(child.stdout, 'Server listening');
-
-  async function crashAndRestart(): Promise<void> {
-    child.kill('SIGKILL');
-    await child.catch(() => undefined);
-    child = launch();
-    await untilPrinted(child.stdout, 'Server listening');
-  }
-
+  const instance = await startInstance({ ...addresses, ...settings }, release);
   const transport: Production['transport'] = (path, request) => fetch(url + path, request);
   async function stop(): Promise<void> {
-    child.kill();
-    await child;
+    await instance.end('SIGTERM');
     await Promise.all([
       mail.close(),
       database.drop(),
@@ -72,8 +90,8 @@ export async function startProduction(settings: Record<string, string> = {}): Pr
     mail,
     api: createApi(transport),
     databaseUrl: database.url,
-    pid: child.pid,
-    crashAndRestart,
+    pid: instance.pid,
+    crashAndRestart: () => instance.restart('SIGKILL'),
     stop,
   };
 }

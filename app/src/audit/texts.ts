@@ -14,6 +14,7 @@ const en = {
   },
   actions: {
     signedIn: 'Signed in',
+    signInRefused: 'Directory sign-in refused',
     itemOpened: 'Opened item',
     formPublished: 'Published',
     formSettingsChanged: 'Changed form settings',
@@ -62,6 +63,7 @@ const de: typeof en = {
   },
   actions: {
     signedIn: 'Angemeldet',
+    signInRefused: 'Verzeichnis-Anmeldung abgelehnt',
     itemOpened: 'Vorgang geöffnet',
     formPublished: 'Veröffentlicht',
     formSettingsChanged: 'Formulareinstellungen geändert',

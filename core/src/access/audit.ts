@@ -1,6 +1,6 @@
 /** What the audit log records, by the kind that it can be filtered by. */
 export const auditActions = {
-  signIns: ['signedIn'],
+  signIns: ['signedIn', 'signInRefused'],
   items: ['itemOpened', 'exported'],
   forms: ['formPublished', 'formSettingsChanged', 'formDeleted', 'formArchived', 'formRestored'],
   settings: [

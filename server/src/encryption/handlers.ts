@@ -9,7 +9,7 @@ import {
   type MemberContext,
   type OrganisationContext,
 } from '../platform/http/context';
-import { isSameSecret, keyedHash } from '../platform/secret';
+import { firstSecret, isSameSecret, keyedHash } from '../platform/secret';
 import { deviceName } from '../sign-in/devices';
 
 function presentKey({
@@ -25,7 +25,7 @@ function presentKey({
 
 /** Only someone who can decrypt this may name holders, since holders are handed each next key. */
 function proofFor({ services, orgId }: OrganisationContext, recipient: string): string {
-  return keyedHash(services.settings.SECRET, 'key proof', orgId, recipient).toString('hex');
+  return keyedHash(firstSecret(services.settings), 'key proof', orgId, recipient).toString('hex');
 }
 
 async function challengeFor(context: OrganisationContext, recipient: string): Promise<string> {

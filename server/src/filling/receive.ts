@@ -8,7 +8,7 @@ import { stringify } from 'safe-stable-stringify';
 import { inBatches } from '../platform/batches';
 import { isConstraintViolation } from '../platform/database/database';
 import { within } from '../platform/http/context';
-import { keyedHash } from '../platform/secret';
+import { firstSecret, keyedHash } from '../platform/secret';
 import type { Services } from '../services';
 import { examine, type Received } from './examine';
 import { findLiveForm, type Receipt } from './live-form';
@@ -25,7 +25,7 @@ function hashOf(
   { version, values, ciphertext = '' }: Received,
 ): string {
   return keyedHash(
-    settings.SECRET,
+    firstSecret(settings),
     'submission',
     formId,
     version,

@@ -6,6 +6,9 @@ import {
   timingSafeEqual,
 } from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
+import type { Settings } from './settings';
+
+type Secrets = Pick<Settings, 'SECRET' | 'FORMER_SECRETS'>;
 
 /** A keyed hash under the operator's secret. `purpose` keeps one use from standing in for another. */
 export function keyedHash(secret: string, purpose: string, ...parts: (string | number)[]): Buffer {
@@ -47,7 +50,7 @@ export async function readSigned<Claims>(
 }
 
 /** Encrypts what an organisation entrusts to us, so that a copy of the database does not give it away. */
-export function seal({ SECRET }: { SECRET: string }, orgId: string, content: object): Buffer {
+export function seal({ SECRET }: Secrets, orgId: string, content: object): Buffer {
   const nonce = randomBytes(12);
   const cipher = createCipheriv('aes-256-gcm', keyedHash(SECRET, 'sealing', orgId), nonce);
   const sealed = Buffer.concat([cipher.update(JSON.stringify(content)), cipher.final()]);
@@ -55,17 +58,28 @@ export function seal({ SECRET }: { SECRET: string }, orgId: string, content: obj
 }
 
 export function unseal<Content>(
-  { SECRET }: { SECRET: string },
+  { SECRET, FORMER_SECRETS }: Secrets,
   orgId: string,
   sealed: Buffer,
 ): Content {
-  const decipher = createDecipheriv(
-    'aes-256-gcm',
-    keyedHash(SECRET, 'sealing', orgId),
-    sealed.subarray(0, 12),
-  );
-  decipher.setAuthTag(sealed.subarray(12, 28));
-  return JSON.parse(
-    Buffer.concat([decipher.update(sealed.subarray(28)), decipher.final()]).toString(),
-  ) as Content;
+  for (const secret of [SECRET, ...FORMER_SECRETS]) {
+    const decipher = createDecipheriv(
+      'aes-256-gcm',
+      keyedHash(secret, 'sealing', orgId),
+      sealed.subarray(0, 12),
+    );
+    const content = decipher.setAuthTag(sealed.subarray(12, 28)).update(sealed.subarray(28));
+    try {
+      decipher.final();
+    } catch {
+      continue;
+    }
+    return JSON.parse(content.toString()) as Content;
+  }
+  throw new Error('This was sealed under another secret. Add that one to FORMER_SECRETS.');
+}
+
+/** For hashes that are stored for good, and so must not change with the secret. */
+export function firstSecret({ SECRET, FORMER_SECRETS }: Secrets): string {
+  return FORMER_SECRETS[0] ?? SECRET;
 }

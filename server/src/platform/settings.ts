@@ -6,6 +6,10 @@ import { StartupError } from './startup-error';
 const settings = z.object({
   DATABASE_URL: z.string('the address of PostgreSQL, as postgres://user:password@host/database'),
   SECRET: z.string('32 or more random characters, the same on every instance').min(32),
+  FORMER_SECRETS: z
+    .string()
+    .transform((list) => list.split(','))
+    .default([]),
   PUBLIC_URL: z
     .url({
       protocol: /^https?$/,
@@ -46,6 +50,13 @@ const settings = z.object({
   NTLM_MACHINE: z.string().default(hostname().replace(/\..*/, '').toUpperCase()),
   NTLM_AUTH: z.string().default('ntlm_auth'),
   FILES_DIR: z.string().default('.data/files'),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: z.url('the address of the S3 server, as https://s3.example.org').optional(),
+  ROLE: z
+    .enum(['all', 'forms', 'management', 'worker'], 'all, forms, management or worker')
+    .default('all'),
+  TRUSTED_PROXIES: z.string().default('loopback'),
+  METRICS_PORT: z.coerce.number('a port number').int().min(1).max(65_535).optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('a port number').int().min(0).max(65_535).default(3000),
   SUBMITS_PER_MINUTE: z.coerce.number('a number above 0').int().positive().default(600),

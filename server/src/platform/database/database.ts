@@ -67,6 +67,16 @@ export function isForeignKeyViolation(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === '23503';
 }
 
+/** Whether the database is away or restarting. The driver gives a lost connection no code. */
+export function isOutage({ code = '', message }: NodeJS.ErrnoException): boolean {
+  return (
+    /^(08|57P|ECONNRE|EPIPE)/.test(code) ||
+    /^(Connection terminated|timeout exceeded when|Client has encountered a connection error)/.test(
+      message,
+    )
+  );
+}
+
 /** Why a connection failed, without the address's password. */
 export function connectionFault(error: unknown): string {
   const { message, code } = error as NodeJS.ErrnoException;

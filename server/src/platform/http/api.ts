@@ -19,6 +19,7 @@ const SIGN_IN_STEPS_PER_MINUTE = 600;
 interface Options {
   services: Services;
   handlers: Handlers<Routes>;
+  serves: (route: string) => boolean;
   /** Refuses a caller who lacks the access, else gives the context that goes with it. */
   admit: (context: Context, access: Access, authorization?: string) => Promise<Context>;
 }
@@ -81,7 +82,8 @@ export async function api(server: FastifyInstance, options: Options): Promise<vo
   });
   await describeApi(server);
 
-  for (const name of Object.keys(routes)) addRoute(server, name as RouteName, options);
+  for (const name of Object.keys(routes).filter(options.serves))
+    addRoute(server, name as RouteName, options);
   server.all('/*', { schema: { hide: true } }, () => {
     throw new ApiError('not_found', { detail: 'There is no such route.' });
   });

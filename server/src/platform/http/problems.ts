@@ -3,7 +3,7 @@ import { ApiError } from '@intray/core/api/problems';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { NoResultError } from 'kysely';
-import { isForeignKeyViolation, isUniqueViolation } from '../database/database';
+import { isForeignKeyViolation, isOutage, isUniqueViolation } from '../database/database';
 
 function asApiError(error: FastifyError, request: FastifyRequest): ApiError {
   const { statusCode = 500, message } = error;
@@ -28,7 +28,7 @@ function asApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (statusCode < 500) return new ApiError('malformed_request', { detail: message });
 
   request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-  return new ApiError('internal_error');
+  return new ApiError(isOutage(error) ? 'unavailable' : 'internal_error');
 }
 
 export function sendProblem(

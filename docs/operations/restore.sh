@@ -1,0 +1,6 @@
+#!/bin/sh
+# restore.sh FOLDER, with DATABASE_URL set to an empty database, and FILES as for backup.sh.
+set -eu
+
+rclone copy "$1/files" "$FILES"
+pg_restore --no-owner --single-transaction --dbname="$DATABASE_URL" "$1/database.dump"

@@ -1,0 +1,64 @@
+import getPort from 'get-port';
+import { expect } from 'vitest';
+import { seal, unseal } from '../src/platform/secret';
+import { createServer } from '../src/server';
+import { test } from './support';
+
+test.for([
+  ['all', [200, 200, 200, 401]],
+  ['forms', [200, 200, 200, 404]],
+  ['management', [200, 404, 200, 401]],
+  ['worker', [200, 404, 404, 404]],
+])(
+  'an instance for %s answers only its own addresses',
+  async ([ROLE, expected], { server: { services }, office }) => {
+    const { id } = await office.publish();
+    await using instance = await createServer({
+      ...services,
+      settings: { ...services.settings, ROLE },
+      site: async () => {},
+    });
+    const paths = ['/readyz', `/f/${id}`, `/api/v1/public/forms/${id}`, '/api/v1/inboxes'];
+    expect(
+      await Promise.all(paths.map(async (path) => (await instance.inject(path)).statusCode)),
+    ).toEqual(expected);
+  },
+);
+
+test('metrics count requests by route, on their own port', async ({ serverWith }) => {
+  const port = await getPort();
+  const server = await serverWith({ settings: { METRICS_PORT: String(port) } });
+  await server.transport('/readyz');
+  const metrics = await (await fetch(`http://127.0.0.1:${port}/metrics`)).text();
+  expect(metrics).toContain(
+    'intray_request_seconds_count{method="GET",route="/readyz",status="200"} 1',
+  );
+  expect(metrics).toContain('intray_job_delay_seconds 0');
+});
+
+test.for([
+  ['127.0.0.1', false],
+  ['10.0.0.1', true],
+])(
+  'a forwarded address counts only from a trusted proxy (%s)',
+  async ([TRUSTED_PROXIES, isLimited], { serverWith }) => {
+    const server = await serverWith({ settings: { TRUSTED_PROXIES, SUBMITS_PER_MINUTE: '1' } });
+    const sendFrom = (address: string) =>
+      server.transport('/api/v1/public/forms/none/submissions', {
+        method: 'POST',
+        headers: { 'x-forwarded-for': address },
+      });
+    await sendFrom('192.0.2.1');
+    expect((await sendFrom('192.0.2.2')).status === 429).toBe(isLimited);
+  },
+);
+
+test('what was sealed under a former secret still opens', () => {
+  const sealed = seal({ SECRET: 'first', FORMER_SECRETS: [] }, 'org', { password: 'kept' });
+  expect(unseal({ SECRET: 'third', FORMER_SECRETS: ['first', 'second'] }, 'org', sealed)).toEqual({
+    password: 'kept',
+  });
+  expect(() => unseal({ SECRET: 'third', FORMER_SECRETS: [] }, 'org', sealed)).toThrow(
+    'FORMER_SECRETS',
+  );
+});
