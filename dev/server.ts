@@ -34,7 +34,7 @@ await server.register(devRoutes, { mail, clock });
 mail.onMail(({ to, subject }) => console.log(`Mail to ${to.join(', ')}: ${subject}`));
 await server.listen({ host: settings.HOST, port: settings.PORT });
 await seedDemoOnce(services);
-await startWorker(services);
+startWorker(services);
 
 console.log(`
 Intray is running at ${settings.PUBLIC_URL}

@@ -3,8 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { EncryptionTools } from './encryption/tools-context';
 import { ServicesProvider, type Services } from './platform/services';
 import { Gate } from './shell/gate';
+import { withForms } from './shell/lazy-screens';
 import { createTranslator } from './shell/translator';
 import { createSession, SessionProvider } from './sign-in/session';
 import { DeviceTheme } from './ui/theme';
@@ -24,7 +26,9 @@ export function App({ services }: { services: Services }): ReactNode {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <DeviceTheme>
               <StatusBar />
-              <Gate />
+              <EncryptionTools value={withForms}>
+                <Gate />
+              </EncryptionTools>
             </DeviceTheme>
           </SafeAreaProvider>
         </I18nextProvider>

@@ -138,6 +138,11 @@ progress {
   font-size: 0.875rem;
 }
 
+.privacy {
+  margin-block: 0.5rem 1.5rem;
+  white-space: pre-line;
+}
+
 .icon {
   flex: none;
   width: 1.25em;

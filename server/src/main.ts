@@ -11,9 +11,7 @@ try {
   const settings = readSettings(process.env);
   const services = await realServices(settings);
   const server = await createServer(services);
-  const worker = ['all', 'worker'].includes(settings.ROLE)
-    ? await startWorker(services)
-    : undefined;
+  const worker = ['all', 'worker'].includes(settings.ROLE) ? startWorker(services) : undefined;
   const stop = (): void =>
     void Promise.all([server.close(), worker?.stop()]).then(() => closeServices(services));
   await server.listen({ host: settings.HOST, port: settings.PORT });

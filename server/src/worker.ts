@@ -10,8 +10,8 @@ import { callTask, timerTask } from './workflow/tasks';
 const tasks = [invitationTask, sweepTask, timerTask, callTask, alertTask, syncTask];
 
 /** Runs jobs as they fall due, until it is stopped. */
-export async function startWorker(services: Services): Promise<Worker> {
-  const parts = [await runTasks(services, tasks), keepIndexing(services)];
+export function startWorker(services: Services): Worker {
+  const parts = [runTasks(services, tasks), keepIndexing(services)];
   return { stop: async () => void (await Promise.all(parts.map((part) => part.stop()))) };
 }
 

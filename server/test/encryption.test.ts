@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { matchesPattern } from '@intray/core/answers/patterns';
+import { sealedDraft } from '@intray/core/encryption/sealed-draft';
 import { checkDecrypted } from '@intray/core/encryption/unseal';
 import { memoryStore } from '@intray/core/outbox/memory-store';
 import { createOutbox } from '@intray/core/outbox/outbox';
+import { resealFile } from '@intray/core/outbox/sealing';
 import { cipherOf, openerWith } from '@intray/device/age';
 import { generateX25519Identity } from 'age-encryption';
 import { expect } from 'vitest';
@@ -51,6 +53,38 @@ test('publishing needs a key, and names each rule that needs an encrypted answer
     }),
   );
   expect(problems?.map(({ key }) => key)).toEqual(['largeClaim', 'mails:1']);
+});
+
+test("a sealed draft's files are not swept, and still reach the holder if the device loses its key", async ({
+  server,
+  office,
+}) => {
+  const { recipient, open } = await withKey(office);
+  const device = await cipherOf(undefined);
+  const file = { id: randomUUID(), name: 'secret.txt', size: 6, type: 'text/plain' };
+  const store = memoryStore();
+  await store.files.write(
+    file.id,
+    await device.seal(new TextEncoder().encode('secret'), recipient),
+  );
+  let stored = '';
+  const draft = await sealedDraft(
+    { load: () => undefined, save: (saved) => Boolean((stored = JSON.stringify(saved))) },
+    device,
+  );
+  draft.save({ version: 1, entries: { photos: [file] } });
+
+  const allOld = { ...store, files: { ...store.files, olderThan: async () => [file.id] } };
+  await createOutbox(allOld, () => server.api).sweep({
+    keys: () => ['draft'],
+    getItem: () => stored,
+  });
+  expect(stored).not.toContain('secret');
+
+  const sent = await resealFile(await store.files.read(file.id), recipient, () =>
+    cipherOf(undefined),
+  );
+  expect(Buffer.from(await open(sent)).toString()).toBe('secret');
 });
 
 test('plain answers are refused, an outbox seals its older ones, and sealed ones outlast both encryption and their key', async ({

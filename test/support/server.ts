@@ -81,7 +81,7 @@ export async function startServer(
   await server.listen({ host: '127.0.0.1', port });
 
   const transport: Reachable['transport'] = (path, request) => fetch(url + path, request);
-  const worker = options.hasWorker ? await code.startWorker(services) : undefined;
+  const worker = options.hasWorker ? code.startWorker(services) : undefined;
   const drainJobs = () => code.drainJobs(services);
   async function stop(): Promise<void> {
     await Promise.all([server.close(), worker?.stop()]);

@@ -1,20 +1,9 @@
-/** Runs on Hermes, with the streams and the decoder that Expo adds there, and prints a round trip. */
-
-import 'web-streams-polyfill/polyfill/es5';
-import '@bacons/text-decoder/install';
+/** Runs on Hermes, and prints a round trip. */
+import './hermes-globals';
 import { cipherOf } from '@intray/device/age';
 import { generateX25519Identity } from 'age-encryption';
 
 declare function print(line: string): void;
-
-const getRandomValues = (bytes: Uint8Array) =>
-  Object.assign(
-    bytes,
-    bytes.map(() => Math.random() * 256),
-  );
-Object.assign(globalThis, {
-  crypto: { getRandomValues, subtle: { importKey: () => Promise.reject(new ReferenceError()) } },
-});
 
 generateX25519Identity()
   .then(cipherOf)

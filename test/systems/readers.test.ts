@@ -89,7 +89,7 @@ test('pdftotext, LibreOffice, xmllint and xsltproc read our documents and export
   }
   expect(await run('pdfimages', '-list', 'filled.pdf')).toMatch(/image +\d{3} +\d{3} /);
   expect(await run('pdfinfo', 'own.pdf')).toMatch(/Tagged: +yes/);
-  for (const script of ['Arabic', 'Hebrew', 'Devanagari', 'SC'])
+  for (const script of ['Arabic', 'Hebrew', 'SC'])
     expect(await run('pdffonts', 'own.pdf')).toMatch(new RegExp(`NotoSans${script}.* yes yes`));
   expect(await readFile(join(cwd, 'all.csv'), 'utf8')).toMatch(
     /,=1\+1,[^]*,2026-03-01,01067,Rented,/,

@@ -84,14 +84,10 @@ function ThisDevice({ keyring }: { keyring: Keyring }): ReactNode {
           {keyring.fingerprintOf(keyring.device)}
         </Text>
       )}
-      {!keyring.isHolder && (
-        <Row wrap>
-          {!hasAsked && (
-            <Button variant="primary" label={t('ask')} onPress={() => asking.mutate()} />
-          )}
-          <Button label={t('recover')} onPress={() => setIsRecovering(true)} />
-        </Row>
-      )}
+      <Row wrap>
+        {!hasAsked && <Button variant="primary" label={t('ask')} onPress={() => asking.mutate()} />}
+        <Button label={t('recover')} onPress={() => setIsRecovering(true)} />
+      </Row>
       {isRecovering && <RecoverDialog keyring={keyring} onClose={() => setIsRecovering(false)} />}
     </Panel>
   );
@@ -101,15 +97,17 @@ function OrganisationKey({ keyring }: { keyring: Keyring }): ReactNode {
   const { t } = useTranslation('encryption');
   const making = useMutation({ mutationFn: keyring.newKey });
   const { key, isHolder } = keyring;
+  const mayAdminister = useMay('administer');
   return (
     <Panel title={t('key')}>
       <Text>{key ? t('keyHint') : t('noKey')}</Text>
       {key?.isExposed && <Banner tone="amber" message={t('exposed')} />}
-      {useMay('administer') && (!key || isHolder) && (
+      {mayAdminister && key && !isHolder && <Hint>{t('lostKey')}</Hint>}
+      {mayAdminister && (
         <Row>
           <Button
-            variant={!key || key.isExposed ? 'primary' : 'secondary'}
-            label={t('newKey')}
+            variant={!key || (key.isExposed && isHolder) ? 'primary' : 'secondary'}
+            label={key && !isHolder ? t('replaceLostKey') : t('newKey')}
             onPress={() => making.mutate()}
           />
         </Row>

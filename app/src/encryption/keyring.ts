@@ -74,7 +74,9 @@ export async function openKeyring(api: Api, own: Identity | undefined): Promise<
     ask,
     grant: (holder) => grant(held, holder),
     async recover(sheet) {
-      const identities = keysOnSheet(sheet);
+      if (keysOnSheet(sheet).length === 0) throw new ApiError('wrong_key');
+      // A holder may add a sheet that was once thought lost.
+      const identities = [...held, ...keysOnSheet(sheet)];
       await proofBy(identities);
       for (const earlier of state.earlier)
         identities.push(

@@ -1,16 +1,19 @@
 import { useQuery, type FetchQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { use } from 'react';
 import { useServices } from '../platform/services';
 import { useMember } from '../sign-in/queries';
 import { useApi } from '../sign-in/session';
 import type { Keyring } from './keyring';
+import { EncryptionTools } from './tools-context';
 
 export function useKeyringQuery(): FetchQueryOptions<Keyring> {
   const api = useApi();
   const services = useServices();
   const { id } = useMember();
+  const loadTools = use(EncryptionTools);
   return {
     queryKey: ['keyring'],
-    queryFn: async () => (await import('./tools')).openKeyring(api, await services.deviceKeyOf(id)),
+    queryFn: async () => (await loadTools()).openKeyring(api, await services.deviceKeyOf(id)),
     structuralSharing: false,
   };
 }
@@ -20,6 +23,6 @@ export function useKeyring(enabled = true): UseQueryResult<Keyring> {
     ...useKeyringQuery(),
     enabled,
     refetchOnMount: false,
-    refetchInterval: ({ state }) => (state.data?.isHolder ? false : 15_000),
+    refetchInterval: ({ state }) => (state.data?.isHolder ? 300_000 : 15_000),
   });
 }

@@ -1,3 +1,4 @@
+import type { InboxFilter } from '@intray/core/api/routes/desk';
 import type { Submission } from '@intray/core/api/routes/submissions';
 import { printableHtml } from '@intray/core/documents/html';
 import { answerBlocks } from '@intray/core/documents/paper';
@@ -13,6 +14,7 @@ import { to } from '../shell/routes';
 import { useReader } from '../submissions/reader';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
+import { useKeyring } from './queries';
 
 export function SealNotice({ seal }: { seal: Seal }): ReactNode {
   const { t } = useTranslation('encryption');
@@ -29,12 +31,33 @@ export function SealNotice({ seal }: { seal: Seal }): ReactNode {
   );
 }
 
-export function PrintButton({ submission }: { submission: Submission }): ReactNode {
+/** Says where a list's search or order leaves encrypted answers out. */
+export function SealedListNotice({ filter }: { filter: InboxFilter }): ReactNode {
+  const { t } = useTranslation('encryption');
+  const link = useLink(to.settingsSection('encryption'));
+  const { data: keyring } = useKeyring();
+  if (filter.q && keyring?.isHolder === false)
+    return (
+      <Banner isFlush tone="amber" icon={Lock} message={t('notSearched')}>
+        <Button label={t('getAccess')} {...link} />
+      </Banner>
+    );
+  return filter.sort?.includes('values.') ? (
+    <Banner isFlush tone="blue" icon={Lock} message={t('notSorted')} />
+  ) : null;
+}
+
+export function PrintButton({
+  submission,
+}: {
+  submission: Submission & { seal?: Seal };
+}): ReactNode {
   const { t } = useTranslation('encryption');
   const { print } = useServices();
   const definition = useDesign(submission)?.definition;
   const readerOf = useReader();
-  if (!print || !definition) return null;
+  const isReadable = submission.seal === 'open' || submission.seal === 'invalid';
+  if (!print || !definition || !isReadable) return null;
   const reader = readerOf(definition);
   const html = (): string =>
     printableHtml(

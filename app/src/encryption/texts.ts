@@ -53,6 +53,13 @@ const en = {
     broken: 'Cannot be decrypted',
     invalid: 'To check',
   },
+  lostKey:
+    'Replace the key only if the sheet and all devices are lost. Every device loses the old key, and the items so far open only with the old sheet.',
+  replaceLostKey: 'Replace a lost key',
+  searchNotSaved: 'The search words are not saved, since this inbox has encrypted items.',
+  notSearched: 'Encrypted answers were not searched, since this device has no key.',
+  notSorted: 'Encrypted answers are sorted as if they were empty.',
+  lockedNote: '(Encrypted note)',
 };
 
 const de: typeof en = {
@@ -113,6 +120,15 @@ const de: typeof en = {
     broken: 'Nicht entschlüsselbar',
     invalid: 'Zu prüfen',
   },
+  lostKey:
+    'Ersetzen Sie den Schlüssel nur, wenn das Blatt und alle Geräte verloren sind. Jedes Gerät verliert den alten Schlüssel, und die bisherigen Vorgänge öffnet nur noch das alte Blatt.',
+  replaceLostKey: 'Verlorenen Schlüssel ersetzen',
+  searchNotSaved:
+    'Die Suchwörter werden nicht gespeichert, da es hier verschlüsselte Vorgänge gibt.',
+  notSearched:
+    'Verschlüsselte Angaben wurden nicht durchsucht, da dieses Gerät keinen Schlüssel hat.',
+  notSorted: 'Verschlüsselte Angaben werden wie leere sortiert.',
+  lockedNote: '(Verschlüsselte Notiz)',
 };
 
 export const encryptionTexts = { en, de };

@@ -1,13 +1,18 @@
 import type { HistoryEntry, SubmissionSummary } from '@intray/core/api/routes/submissions';
 import type { Seal } from '@intray/core/encryption/unseal';
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { useDesign } from '../inboxes/queries';
 import type { Keyring } from './keyring';
 import { useKeyring } from './queries';
 
-async function openNote(keyring: Keyring, entry: HistoryEntry): Promise<HistoryEntry> {
+async function openNote(
+  keyring: Keyring,
+  entry: HistoryEntry,
+  ifLocked: string,
+): Promise<HistoryEntry> {
   return entry.event === 'noted' && entry.ciphertext
-    ? { ...entry, text: await keyring.openText(entry.ciphertext).catch(() => '•••') }
+    ? { ...entry, text: await keyring.openText(entry.ciphertext).catch(() => ifLocked) }
     : entry;
 }
 
@@ -15,6 +20,7 @@ async function openNote(keyring: Keyring, entry: HistoryEntry): Promise<HistoryE
 export function useUnsealed<Item extends SubmissionSummary & { history?: HistoryEntry[] }>(
   item: Item,
 ): Item & { seal?: Seal } {
+  const { t } = useTranslation('encryption');
   const { data: keyring } = useKeyring(Boolean(item.ciphertext));
   const definition = useDesign(item)?.definition;
   const isReady = keyring && definition && item.ciphertext;
@@ -23,7 +29,9 @@ export function useUnsealed<Item extends SubmissionSummary & { history?: History
     queryFn: isReady
       ? async () => ({
           ...(await keyring.unseal(item, definition)),
-          history: await Promise.all((item.history ?? []).map((entry) => openNote(keyring, entry))),
+          history: await Promise.all(
+            (item.history ?? []).map((entry) => openNote(keyring, entry, t('lockedNote'))),
+          ),
         })
       : skipToken,
     placeholderData: (previous, query) => (query?.queryKey[1] === item.id ? previous : undefined),

@@ -2,9 +2,10 @@ import { ApiError } from '@intray/core/api/problems';
 import type { ExportRequest } from '@intray/core/api/routes/documents';
 import { interfaceLanguageFor } from '@intray/core/languages/interface-languages';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyring } from '../encryption/queries';
+import { EncryptionTools } from '../encryption/tools-context';
 import { useDesk, useInboxChoices } from '../inboxes/desk';
 import { useServices } from '../platform/services';
 import { useErrorText } from '../server/errors';
@@ -53,6 +54,7 @@ export function ExportDialog({ ids, onClose }: Props): ReactNode {
   const api = useApi();
   const services = useServices();
   const { inboxId, inbox, filter } = useDesk();
+  const loadTools = use(EncryptionTools);
   const isOnDevice = Boolean(inbox?.hasSealed);
   const keyring = useKeyring(isOnDevice).data;
   const stylesheets = useInboxChoices(inboxId).layouts.filter(({ kind }) => kind === 'xsl');
@@ -82,9 +84,7 @@ export function ExportDialog({ ids, onClose }: Props): ReactNode {
       });
       await services.saveFile(
         isOnDevice && keyring
-          ? await (
-              await import('../encryption/tools')
-            ).exportOnDevice(file, request, keyring, setReceived)
+          ? await (await loadTools()).exportOnDevice(file, request, keyring, setReceived)
           : file,
       );
     },

@@ -4,7 +4,8 @@ import type { OutboxEntry } from '@intray/core/outbox/entries';
 import { createOutbox, RESEND_INTERVAL_MS, type Outbox } from '@intray/core/outbox/outbox';
 import type { LoadCipher } from '@intray/core/outbox/sealing';
 import { patience } from '@intray/device/transport';
-import { useEffect, useState, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
+import { EncryptionTools } from '../encryption/tools-context';
 import { useServices } from '../platform/services';
 import { useApi } from '../sign-in/session';
 import { requiredContext } from '../ui/required-context';
@@ -32,11 +33,12 @@ export function OutboxProvider({
 }): ReactNode {
   const services = useServices();
   const api = useApi();
+  const loadTools = use(EncryptionTools);
   const [sender] = useState(() => {
     const apiWith = (pass?: string): Api => (pass ? createApi(services.transport, pass) : api);
     let loading: Promise<Cipher> | undefined;
     const cipher: LoadCipher = async () => {
-      const { deviceCipher } = await import('../encryption/tools');
+      const { deviceCipher } = await loadTools();
       return (loading ??= services.deviceKeyOf(owner).then(deviceCipher));
     };
     return {

@@ -8,6 +8,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SealedListNotice } from '../encryption/seal-notice';
 import { ExportDialog } from '../exporting/export-dialog';
 import { useIsOnline } from '../server/connection';
 import { Loaded } from '../server/loaded';
@@ -133,6 +134,7 @@ export function ItemList({ onBack }: { onBack: () => void }): ReactNode {
       {isOwnSearch && query.isPlaceholderData && (
         <Banner isFlush tone="blue" message={t('searchingHere')} />
       )}
+      {inbox?.hasSealed && <SealedListNotice filter={filter} />}
       {query.data?.isPartial && <Banner isFlush tone="amber" message={t('partial')} />}
       <Pane>
         <Loaded query={query}>

@@ -57,10 +57,11 @@ function FilterChips(): ReactNode {
 }
 
 export function ViewBar(): ReactNode {
-  const { t } = useTranslation('inboxes');
+  const { t } = useTranslation(['inboxes', 'encryption']);
   const formats = useFormats();
-  const { inboxId, filter, narrow, replaceFilter } = useDesk();
+  const { inboxId, inbox, filter, narrow, replaceFilter } = useDesk();
   const params = { id: inboxId };
+  const isSearchSecret = Boolean(filter.q && inbox?.hasSealed);
   const counts = useCounts(inboxId).data ?? {};
   const saved = useRead('GET /inboxes/{id}/views', { params }).data?.items ?? [];
   const current = saved.find((view) => dequal(view.filter, filter));
@@ -107,10 +108,16 @@ export function ViewBar(): ReactNode {
         <EditDialog
           title={t('saveView')}
           name={undefined}
-          save={(api, name) => api('POST /inboxes/{id}/views', { params, body: { name, filter } })}
+          save={(api, name) =>
+            api('POST /inboxes/{id}/views', {
+              params,
+              body: { name, filter: isSearchSecret ? { ...filter, q: undefined } : filter },
+            })
+          }
           onClose={() => setIsSaving(false)}
         >
           <Hint>{t('saveViewHint')}</Hint>
+          {isSearchSecret && <Hint>{t('encryption:searchNotSaved')}</Hint>}
         </EditDialog>
       )}
     </>

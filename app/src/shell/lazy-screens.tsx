@@ -4,7 +4,7 @@ import { lazy, useEffect, type ReactElement, type ReactNode } from 'react';
 import type * as FormScreens from './form-screens';
 import { ScreenBoundary } from './screen-boundary';
 
-const withForms = (): Promise<typeof FormScreens> => import('./form-screens');
+export const withForms = (): Promise<typeof FormScreens> => import('./form-screens');
 
 export const FormScreen = lazy(async () => ({ default: (await withForms()).FormScreen }));
 export const FillScreen = lazy(async () => ({ default: (await withForms()).FillScreen }));

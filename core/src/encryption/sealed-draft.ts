@@ -3,10 +3,17 @@ import type { Draft, DraftStore } from '../filling/draft';
 import type { Entries } from '../filling/entries';
 import type { Cipher } from './cipher';
 
+/** The ids of its files stay readable, or the outbox would sweep them as strays. */
+function withoutAnswers({ entries, ...draft }: Draft, sealed: string | undefined): Draft {
+  const ids = JSON.stringify(entries).matchAll(/"id":"([\da-f-]{36})"/g);
+  return { ...draft, sealed, fileIds: Array.from(ids, ([, id = '']) => id) };
+}
+
 /** A draft whose answers are stored under the device's key. Saving trails the typing by one encryption. */
 export async function sealedDraft(store: DraftStore, cipher: Cipher): Promise<DraftStore> {
   let latest = store.load();
   let isSealing = false;
+  let hasFailed = false;
   if (latest?.sealed)
     latest = {
       ...latest,
@@ -21,9 +28,9 @@ export async function sealedDraft(store: DraftStore, cipher: Cipher): Promise<Dr
       done = latest;
       const sealed = await cipher.sealText(JSON.stringify(done.entries));
       // It may have been sent or discarded meanwhile.
-      if (isUnsent()) store.save({ ...done, entries: undefined, sealed });
+      if (isUnsent()) store.save(withoutAnswers(done, sealed));
     }
-    isSealing = false;
+    isSealing = hasFailed = false;
   }
   const isUnsent = (): boolean => Boolean(latest?.entries);
 
@@ -32,8 +39,12 @@ export async function sealedDraft(store: DraftStore, cipher: Cipher): Promise<Dr
     save(draft) {
       latest = draft;
       if (!draft?.entries) return store.save(draft);
-      if (!isSealing) void sealLatest();
-      return store.save({ ...draft, entries: undefined, sealed: store.load()?.sealed });
+      if (!isSealing)
+        sealLatest().catch(() => {
+          isSealing = false;
+          hasFailed = true;
+        });
+      return store.save(withoutAnswers(draft, store.load()?.sealed)) && !hasFailed;
     },
   };
 }

@@ -7,6 +7,7 @@ export interface Draft {
   entries?: Entries;
   /** On an encrypted form, the entries under the device's key. */
   sealed?: string;
+  fileIds?: string[];
   step?: string;
   title?: string;
   /** The form's version when this was last changed. */

@@ -64,7 +64,7 @@ function privacyOf(definition: Definition, { texts, localise }: Voice): string {
     .map(({ label }) => localise(label))
     .join(', ');
   return definition.encrypted
-    ? `${texts.encrypted} ${fields && fillIn(texts.notEncrypted, { fields })}`
+    ? `${texts.encrypted}\n${fields && fillIn(texts.notEncrypted, { fields })}`
     : '';
 }
 

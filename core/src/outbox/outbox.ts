@@ -4,9 +4,10 @@
  */
 import type { Answers } from '../answers/answers';
 import type { Api } from '../api/client';
+import { isRefusal } from '../api/problems';
 import type { TextStorage } from '../filling/draft';
 import type { Bytes, OutboxEntry, OutboxStore, Parcel, Queued } from './entries';
-import { answersIn, openFile, sealEntry, sealFile, type LoadCipher } from './sealing';
+import { answersIn, openFile, resealFile, sealEntry, sealFile, type LoadCipher } from './sealing';
 import { send } from './send';
 
 /** How often a host calls `flush`, besides when the network returns. */
@@ -72,8 +73,8 @@ export function createOutbox(
 
   function attempt(entry: Queued): Promise<OutboxEntry> {
     async function fileToSend(id: string): Promise<Bytes | undefined> {
-      const content = await openFile(await files.read(id), cipher);
-      return content && sealFile(content, entry.recipient, cipher);
+      const stored = await files.read(id);
+      return stored && resealFile(stored, entry.recipient, cipher);
     }
     return send(apiWith(entry.pass), fileToSend, entry);
   }
@@ -83,7 +84,10 @@ export function createOutbox(
     const api = apiWith(entry.pass);
     const sealIfNeeded = async (): Promise<Queued> => {
       const form = await api('GET /public/forms/{id}/key', { params: { id: entry.formId } }).catch(
-        () => undefined,
+        (error: unknown) => {
+          // While there is no telling, the entry stays queued. Sending it finds out why a form is gone.
+          if (!isRefusal(error)) throw error;
+        },
       );
       const sealed = await sealEntry({ ...entry, recipient: form?.recipient }, cipher);
       if (form?.recipient) await store.put(sealed);

@@ -40,6 +40,16 @@ export async function openFile(
     : stored;
 }
 
+/** Seals a stored file to the present key. If the device has lost its own, the file goes as it was sealed. */
+export async function resealFile(
+  stored: Bytes,
+  recipient: string | undefined,
+  cipher: LoadCipher,
+): Promise<Bytes> {
+  const content = (await openFile(stored, cipher)) ?? stored;
+  return content === stored && isSealed(stored) ? stored : sealFile(content, recipient, cipher);
+}
+
 export async function sealFile(
   content: Bytes,
   recipient: string | undefined,

@@ -18,7 +18,11 @@ const door = createDoor(served.form.id, (data) => void start(data));
 async function start(data: PageData): Promise<void> {
   const services = browserServices(data);
   if (needsCipher(data.form, services.draft))
-    services.draft = await sealedDraft(services.draft, await cipher());
+    services.draft = await cipher().then(
+      (own) => sealedDraft(services.draft, own),
+      // A browser that cannot encrypt keeps no draft, and Submit says that nothing was sent.
+      () => ({ load: () => undefined, save: () => false }),
+    );
   const session = createFillingSession(data.form, data.language, services);
   const draw = (how = render): void =>
     how(<Page {...{ data, session, door }} view={session.view()} />, root);

@@ -24,7 +24,7 @@ export function Step({ view }: { view: FillingView }): VNode {
       {view.progress !== undefined && <progress value={view.progress} aria-hidden="true" />}
       {view.caption && <p class="caption">{view.caption}</p>}
       <h1 tabindex={-1}>{view.heading}</h1>
-      {view.privacy && <p class="caption">{view.privacy}</p>}
+      {view.privacy && <p class="privacy">{view.privacy}</p>}
       {view.review ? <Review pages={view.review} /> : <Items key={view.step} items={view.items} />}
       <div class="buttons">
         {view.canGoBack && (

@@ -1,4 +1,5 @@
-import { EventEmitter } from 'node:events';
+import { EventEmitter, once } from 'node:events';
+import { setTimeout as pause } from 'node:timers/promises';
 import {
   Logger,
   run,
@@ -56,14 +57,23 @@ function optionsFor(services: Services, tasks: Task<never>[]): RunnerOptions {
   };
 }
 
-export async function runTasks(services: Services, tasks: Task<never>[]): Promise<Worker> {
+/**
+ * Runs one pool of workers until it is stopped or loses the database. A pool that lost it may hold
+ * jobs it never heard of, and only the end of its heartbeat frees those.
+ */
+async function runPool(
+  services: Services,
+  tasks: Task<never>[],
+  stopped: Promise<unknown>,
+): Promise<void> {
   const events: WorkerEvents = new EventEmitter();
   let stopHeartbeat: (() => void) | undefined;
   events.once(
     'pool:create',
     ({ workerPool }) => (stopHeartbeat = startHeartbeat(services, workerPool.id)),
   );
-  const preset = { worker: { completeJobBatchDelay: 20 } };
+  // Unless it batches them, the library leaves a failure to record a job's outcome unhandled.
+  const preset = { worker: { completeJobBatchDelay: 20, failJobBatchDelay: 20 } };
   const runner = await run({
     ...optionsFor(services, tasks),
     events,
@@ -71,7 +81,32 @@ export async function runTasks(services: Services, tasks: Task<never>[]): Promis
     concurrency: CONCURRENCY,
     pollInterval: 1_000,
   });
-  return { stop: () => runner.stop().finally(stopHeartbeat) };
+  try {
+    await Promise.race([stopped, runner.promise, once(events, 'worker:getJob:error')]);
+    await runner.stop();
+  } finally {
+    stopHeartbeat?.();
+  }
+}
+
+export function runTasks(services: Services, tasks: Task<never>[]): Worker {
+  const stopping = new AbortController();
+  const stopped = once(stopping.signal, 'abort');
+
+  async function work(): Promise<void> {
+    while (!stopping.signal.aborted)
+      await runPool(services, tasks, stopped).catch((err: unknown) => {
+        services.log.warn({ err }, 'The worker failed, and starts again');
+        return pause(1_000);
+      });
+  }
+  const working = work();
+  return {
+    stop() {
+      stopping.abort();
+      return working;
+    },
+  };
 }
 
 export function runDueTasks(services: Services, tasks: Task<never>[]): Promise<void> {
