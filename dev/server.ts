@@ -15,6 +15,7 @@ const settings = readSettings({
   SECRET: 'only for development, so not a secret',
   PUBLIC_URL: `http://${HOST}:${PORT}`,
   EDITION: 'hosted',
+  FILES_DIR: '.data/files',
   // So that integrations can be tried against servers on this computer.
   ALLOWED_HOSTS: '127.0.0.1, ::1',
   OPERATOR_EMAIL: 'operator@example.org',

@@ -4,9 +4,9 @@ import { createStore, get, update } from 'idb-keyval';
 export async function browserIdentity(owner: string): Promise<CryptoKey | undefined> {
   try {
     const keys = createStore('intray keys', 'keys');
-    const { privateKey } = (await crypto.subtle.generateKey({ name: 'X25519' }, false, [
+    const { privateKey } = await crypto.subtle.generateKey({ name: 'X25519' }, false, [
       'deriveBits',
-    ])) as CryptoKeyPair;
+    ]);
     await update<CryptoKey>(owner, (known) => known ?? privateKey, keys);
     return await get(owner, keys);
   } catch {

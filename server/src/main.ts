@@ -6,6 +6,7 @@ import {
   StartupError,
   startWorker,
 } from './index';
+import { blame } from './platform/startup-error';
 
 try {
   const settings = readSettings(process.env);
@@ -14,10 +15,10 @@ try {
   const worker = ['all', 'worker'].includes(settings.ROLE) ? startWorker(services) : undefined;
   const stop = (): void =>
     void Promise.all([server.close(), worker?.stop()]).then(() => closeServices(services));
-  await server.listen({ host: settings.HOST, port: settings.PORT });
+  await server.listen({ host: settings.HOST, port: settings.PORT }).catch(blame('HOST and PORT'));
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
 } catch (error) {
   if (!(error instanceof StartupError)) throw error;
   console.error(error.message);
-  process.exitCode = 1;
+  process.exit(1);
 }

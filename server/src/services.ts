@@ -50,7 +50,7 @@ export async function realServices(
     site: builtSite(join(bundles, 'site')),
     files: settings.S3_BUCKET
       ? (await import('./platform/files/s3')).s3Storage(settings.S3_BUCKET, settings.S3_ENDPOINT)
-      : folderStorage(settings.FILES_DIR),
+      : await folderStorage(settings.FILES_DIR),
     threads: workerThreads(join(bundles, 'server/thread.js')),
     sandbox: workerThreads(join(bundles, 'server/thread.js')),
     guard,

@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { expect } from 'vitest';
 import { formWith } from '../../test/support/forms';
 import { DAY_MINUTES, outcomeOf, refusalOf, test, times } from './support';
@@ -17,6 +18,18 @@ test('files of one name are both kept, and download under their names', async ({
       params: { id, fileId: file.id },
     });
     expect([name, Buffer.from(bytes).toString()]).toEqual([names[index], `content ${index}`]);
+  }
+});
+
+test('a file that begins like compressed data downloads unchanged', async ({ office }) => {
+  const form = await office.publish(withFiles);
+  for (const content of [Buffer.from('80331 München'), gzipSync('packed')]) {
+    const file = await office.upload(form, 'list.txt', content, 'text/plain');
+    const { id } = await office.submit(form, { files: [file] });
+    const { bytes } = await office.admin.api('GET /submissions/{id}/files/{fileId}', {
+      params: { id, fileId: file.id },
+    });
+    expect(Buffer.from(bytes)).toEqual(content);
   }
 });
 

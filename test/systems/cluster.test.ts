@@ -133,10 +133,18 @@ test('three instances behind nginx lose and repeat nothing through crashes, and 
   ]);
 
   // These try only once, during a rolling restart.
+  let isRestarting = true;
   const restartInTurn = async () => {
     for (const instance of instances) await instance.restart('SIGTERM');
+    isRestarting = false;
   };
-  await Promise.all([eachOf(entries.slice(15_000), send), restartInTurn()]);
+  // Unlike a submission, nginx does not send an export's request again.
+  const keepExporting = async () => {
+    const body = { format: 'csv', ids: [entries[0].id] };
+    while (isRestarting)
+      await admin.api('POST /inboxes/{id}/export', { params: { id: form.inboxId }, body });
+  };
+  await Promise.all([eachOf(entries.slice(15_000), send), keepExporting(), restartInTurn()]);
 
   const sql = new pg.Client(DATABASE_URL);
   await sql.connect();

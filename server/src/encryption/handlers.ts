@@ -1,3 +1,4 @@
+import { hash, randomBytes } from 'node:crypto';
 import { ApiError } from '@intray/core/api/problems';
 import type { Encryption, encryptionRoutes } from '@intray/core/api/routes/encryption';
 import { audit } from '../audit/log';
@@ -9,30 +10,31 @@ import {
   type MemberContext,
   type OrganisationContext,
 } from '../platform/http/context';
-import { firstSecret, isSameSecret, keyedHash } from '../platform/secret';
 import { deviceName } from '../sign-in/devices';
 
 function presentKey({
   db,
-}: OrganisationContext): Promise<NonNullable<Encryption['key']> | undefined> {
+}: OrganisationContext): Promise<
+  (NonNullable<Encryption['key']> & { proofHash: string }) | undefined
+> {
   return db
     .selectFrom('encryptionKeys')
-    .select(['recipient', 'challenge', 'isExposed'])
+    .select(['recipient', 'challenge', 'proofHash', 'isExposed'])
     .orderBy('serial', 'desc')
     .limit(1)
     .executeTakeFirst();
 }
 
 /** Only someone who can decrypt this may name holders, since holders are handed each next key. */
-function proofFor({ services, orgId }: OrganisationContext, recipient: string): string {
-  return keyedHash(firstSecret(services.settings), 'key proof', orgId, recipient).toString('hex');
-}
-
-async function challengeFor(context: OrganisationContext, recipient: string): Promise<string> {
+async function challengeFor(recipient: string): Promise<{ challenge: string; proofHash: string }> {
+  const proof = randomBytes(32).toString('hex');
   const encrypter = new (await import('age-encryption')).Encrypter();
   try {
     encrypter.addRecipient(recipient);
-    return Buffer.from(await encrypter.encrypt(proofFor(context, recipient))).toString('base64');
+    return {
+      challenge: Buffer.from(await encrypter.encrypt(proof)).toString('base64'),
+      proofHash: hash('sha256', proof),
+    };
   } catch {
     throw new ApiError('invalid_request', {
       problems: [{ code: 'invalid_format', key: 'recipient' }],
@@ -96,7 +98,7 @@ export const encryptionHandlers: Handlers<typeof encryptionRoutes> = {
         throw new ApiError('stale_revision');
       await db
         .insertInto('encryptionKeys')
-        .values({ orgId, recipient, earlier, challenge: await challengeFor(context, recipient) })
+        .values({ orgId, recipient, earlier, ...(await challengeFor(recipient)) })
         .execute();
       await db.updateTable('keyHolders').set({ wrapped: null }).execute();
       for (const { id, wrapped } of grants)
@@ -127,12 +129,7 @@ export const encryptionHandlers: Handlers<typeof encryptionRoutes> = {
         .where('id', '=', params.id)
         .returning(['userId', 'device'])
         .executeTakeFirstOrThrow();
-      if (
-        !isSameSecret(
-          Buffer.from(proof),
-          Buffer.from(proofFor(context, (await presentKey(context))?.recipient ?? '')),
-        )
-      )
+      if (hash('sha256', proof) !== (await presentKey(context))?.proofHash)
         throw new ApiError('wrong_key');
       await audit(context, 'keyGranted', device, await namesOf(context, { users: [userId] }));
     }),

@@ -3,6 +3,7 @@ import { fileKeysOf } from '@intray/core/answers/attachments';
 import { ApiError } from '@intray/core/api/problems';
 import { isSealed } from '@intray/core/encryption/cipher';
 import { limits, MEGABYTE } from '@intray/core/limits';
+import pLimit from 'p-limit';
 import { designOf } from '../forms/versions';
 import { daysAfter } from '../platform/clock';
 import { inTransaction, type OrganisationContext } from '../platform/http/context';
@@ -46,6 +47,9 @@ async function requireRoom(context: OrganisationContext, form: LiveForm): Promis
   }
 }
 
+/** Each holds a database connection while it writes, so a stalled store must not get them all. */
+const fewAtOnce = pLimit(6);
+
 /** An id that exists keeps its first content, unless it is still waiting and now comes sealed, or unsealed. */
 export async function storeUpload(
   outer: OrganisationContext,
@@ -58,7 +62,7 @@ export async function storeUpload(
     throw new ApiError('too_large', { detail: `The limit is ${limits.fileBytes / MEGABYTE} MB.` });
   if (!file.isSealed && (await recipientOf(outer, form))) throw new ApiError('encryption_required');
   await requireRoom(outer, form);
-  return inTransaction(outer, async (context) => {
+  async function store(context: OrganisationContext): Promise<void> {
     const { db, orgId, now, services } = context;
     const isNew = await db
       .insertInto('uploads')
@@ -75,7 +79,8 @@ export async function storeUpload(
     if (!isNew) return;
     await services.files.write(uploadPath(orgId, id), content);
     await enqueue(context, sweepTask, [{ payload: { id }, dueAt: daysAfter(now, 1) }]);
-  });
+  }
+  return fewAtOnce(() => inTransaction(outer, store));
 }
 
 /** Refuses files that are not waiting here for this form, at the size that the answers give, or without one, sealed. */

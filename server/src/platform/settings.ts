@@ -1,5 +1,7 @@
-import { hostname } from 'node:os';
+import { homedir, hostname } from 'node:os';
+import { join } from 'node:path';
 import { isEmailAddress } from '@intray/core/answers/email-address';
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { StartupError } from './startup-error';
 
@@ -49,13 +51,20 @@ const settings = z.object({
     ),
   NTLM_MACHINE: z.string().default(hostname().replace(/\..*/, '').toUpperCase()),
   NTLM_AUTH: z.string().default('ntlm_auth'),
-  FILES_DIR: z.string().default('.data/files'),
+  FILES_DIR: z.string().default(join(homedir(), '.intray/files')),
   S3_BUCKET: z.string().optional(),
   S3_ENDPOINT: z.url('the address of the S3 server, as https://s3.example.org').optional(),
   ROLE: z
     .enum(['all', 'forms', 'management', 'worker'], 'all, forms, management or worker')
     .default('all'),
-  TRUSTED_PROXIES: z.string().default('loopback'),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .refine(
+      (list) => list.every((entry) => ipaddr.isValid(entry) || ipaddr.isValidCIDR(entry)),
+      'IP addresses or ranges, with commas between them',
+    )
+    .default(['127.0.0.1', '::1']),
   METRICS_PORT: z.coerce.number('a port number').int().min(1).max(65_535).optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('a port number').int().min(0).max(65_535).default(3000),

@@ -133,6 +133,7 @@ export interface Tables {
     serial: GeneratedAlways<string>;
     recipient: string;
     challenge: string;
+    proofHash: string;
     earlier: string | null;
     isExposed: Generated<boolean>;
   };

@@ -10,7 +10,11 @@ export function s3Storage(Bucket: string, endpoint?: string): FileStorage {
     requestHandler: { connectionTimeout: 5_000, socketTimeout: 60_000 },
   });
   return {
-    write: async (Key, Body) => void (await s3.putObject({ Bucket, Key, Body })),
+    write: async (Key, Body) =>
+      void (await s3.putObject(
+        { Bucket, Key, Body },
+        { abortSignal: AbortSignal.timeout(30_000) },
+      )),
     read: async (Key) => (await s3.getObject({ Bucket, Key })).Body as Readable,
     remove: async (Key) => void (await s3.deleteObject({ Bucket, Key })),
   };

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createReadStream } from 'node:fs';
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { access, constants, mkdir, open, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
+import { blame } from '../startup-error';
 
 /** Paths are made of ids only, as in `orgs/{orgId}/files/{id}`. */
 export interface FileStorage {
@@ -13,7 +14,10 @@ export interface FileStorage {
   remove(path: string): Promise<void>;
 }
 
-export function folderStorage(root: string): FileStorage {
+export async function folderStorage(root: string): Promise<FileStorage> {
+  await mkdir(root, { recursive: true })
+    .then(() => access(root, constants.W_OK))
+    .catch(blame('FILES_DIR'));
   return {
     async write(path, content) {
       const target = join(root, path);
@@ -25,6 +29,10 @@ export function folderStorage(root: string): FileStorage {
         .then(() => handle.sync())
         .finally(() => handle.close());
       await rename(partial, target);
+      // The new name is safe once its folder is. Windows cannot flush a folder.
+      if (process.platform === 'win32') return;
+      const folder = await open(dirname(target));
+      await folder.sync().finally(() => folder.close());
     },
     async read(path) {
       const stream = createReadStream(join(root, path));

@@ -46,6 +46,8 @@ function addRoute(server: FastifyInstance, name: RouteName, options: Options): v
     url: path.replace(/\{(\w+)\}/g, ':$1'),
     schema: schemaOf(path, route),
     bodyLimit: route.bodyLimit ?? USUAL_BODY_LIMIT,
+    // The plug-in guesses from the first bytes whether a reply is compressed already, which garbles some files.
+    ...(route.reply === download && { compress: false }),
     config: { rateLimit: max !== undefined && { max, timeWindow: '1 minute' } },
     // This comes before the body is read, so a stranger's upload costs nothing.
     async onRequest(request: FastifyRequest, reply: FastifyReply) {

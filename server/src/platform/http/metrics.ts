@@ -2,6 +2,7 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { Services } from '../../services';
+import { blame } from '../startup-error';
 
 const OLDEST_DUE_JOB = /* sql */ `
   select coalesce(extract(epoch from now() - min(run_at)), 0)::float as seconds
@@ -50,5 +51,7 @@ export async function serveMetrics(
     reply.type(register.contentType).send(await register.metrics()),
   );
   server.addHook('onClose', () => metrics.close());
-  await metrics.listen({ host: settings.HOST, port: settings.METRICS_PORT });
+  await metrics
+    .listen({ host: settings.HOST, port: settings.METRICS_PORT })
+    .catch(blame('METRICS_PORT'));
 }

@@ -50,6 +50,8 @@ function optionsFor(services: Services, tasks: Task<never>[]): RunnerOptions {
     taskList,
     forbiddenFlags: () => [...running].flatMap(([orgId, total]) => (total >= SHARE ? orgId : [])),
     logger: new Logger(() => (level, message) => {
+      // Jobs mostly wait for other servers, so there are more of them than connections on purpose.
+      if (message.includes('maxPoolSize')) return;
       if (['error', 'warning'].includes(level)) services.log.warn(message);
     }),
     noHandleSignals: true,
@@ -85,6 +87,8 @@ async function runPool(
     await Promise.race([stopped, runner.promise, once(events, 'worker:getJob:error')]);
     await runner.stop();
   } finally {
+    // If the pool was ending already, `stop` has not waited for its jobs.
+    await runner.promise;
     stopHeartbeat?.();
   }
 }

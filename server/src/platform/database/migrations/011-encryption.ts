@@ -9,6 +9,7 @@ create table encryption_keys (
   serial bigint generated always as identity,
   recipient text not null,
   challenge text not null,
+  proof_hash text not null,
   -- The private keys before it, encrypted to it.
   earlier text,
   is_exposed boolean not null default false,
