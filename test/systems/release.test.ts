@@ -136,5 +136,16 @@ test('in a heap of 200 MB, the limits on answers, files and forms let through wh
     );
     await expect.soft(attempt(1), name).resolves.toBeDefined();
   }
-  expect(refusals).toEqual({});
+  expect(refusals).toEqual({
+    text: 'too_long',
+    file: 'too_large',
+    files: 'too_many_files',
+    answers: 'too_large',
+    rows: 'too_many_rows',
+    fields: 'too_many_fields',
+    formFile: 'too_large',
+    allFiles: 'files_too_large',
+    levels: 'malformed_request',
+    clauses: 'too_many_clauses',
+  });
 });

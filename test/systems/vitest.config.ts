@@ -4,7 +4,7 @@ export default defineConfig({
   test: {
     include: ['test/systems/*.test.ts'],
     globalSetup: ['test/systems/build.ts'],
-    fileParallelism: false,
+    maxWorkers: 2,
     testTimeout: 600_000,
     hookTimeout: 120_000,
   },

@@ -1,0 +1,23 @@
+import type { Socket } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+
+/**
+ * Node drops only the connections that are idle when closing begins. One that falls idle later, or
+ * that a browser opened in advance, would hold the shutdown up for a minute.
+ */
+export function dropUnusedConnectionsOnClose(server: FastifyInstance): void {
+  const http = server.server;
+  const sockets = new Set<Socket>();
+  http.on('connection', (socket: Socket) =>
+    sockets.add(socket.once('close', () => sockets.delete(socket))),
+  );
+
+  server.addHook('preClose', (done) => {
+    const timer = setInterval(() => {
+      http.closeIdleConnections();
+      for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+      if (sockets.size === 0) clearInterval(timer);
+    }, 500).unref();
+    done();
+  });
+}
