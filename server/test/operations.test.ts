@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import getPort from 'get-port';
 import { expect } from 'vitest';
 import { seal, unseal } from '../src/platform/secret';
@@ -24,6 +26,17 @@ test.for([
     ).toEqual(expected);
   },
 );
+
+test('a connection that was never used does not hold up the shutdown', async ({
+  server: { services },
+}) => {
+  const instance = await createServer(services);
+  const { port } = new URL(await instance.listen({ host: '127.0.0.1' }));
+  const socket = connect(Number(port), '127.0.0.1').resume();
+  await once(instance.server, 'connection');
+  await Promise.all([instance.close(), once(socket, 'close')]);
+  expect(socket.closed).toBe(true);
+});
 
 test('metrics count requests by route, on their own port', async ({ serverWith }) => {
   const port = await getPort();

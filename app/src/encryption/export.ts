@@ -1,3 +1,4 @@
+import { TextDecoder } from '@bacons/text-decoder';
 import type { DownloadedFile } from '@intray/core/api/client';
 import type { ExportRequest } from '@intray/core/api/routes/documents';
 import { csvOf } from '@intray/core/exports/csv';
@@ -9,7 +10,7 @@ import {
   type ExportPlan,
   type ExportRow,
 } from '@intray/core/exports/sheets';
-import writeExcelFile, { type FileContent } from 'write-excel-file/universal';
+import writeExcelFile, { type FileContent } from 'write-excel-file/universal-single-thread';
 import { textFile } from '../platform/files';
 import type { Keyring } from './keyring';
 

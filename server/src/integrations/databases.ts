@@ -35,7 +35,14 @@ const ENGINES: Record<
       connectionTimeoutMillis: timeout,
       query_timeout: timeout,
     });
-    await client.on('error', () => undefined).connect();
+    await client
+      .on('error', () => undefined)
+      .connect()
+      .catch(async (error: unknown) => {
+        // The driver leaves the connection open if it gives up on signing in.
+        await client.end();
+        throw error;
+      });
     return {
       query: async (text, values) =>
         (await client.query<Record<string, string>>(text, values)).rows,
