@@ -31,7 +31,7 @@ test('a connection that was never used does not hold up the shutdown', async ({
   server: { services },
 }) => {
   const instance = await createServer(services);
-  const { port } = new URL(await instance.listen({ host: '127.0.0.1' }));
+  const { port } = new URL(await instance.listen({ host: '127.0.0.1', port: 0 }));
   const socket = connect(Number(port), '127.0.0.1').resume();
   await once(instance.server, 'connection');
   await Promise.all([instance.close(), once(socket, 'close')]);

@@ -1,8 +1,8 @@
 import type { Input, RouteName } from '@intray/core/api/routes';
+import { invite } from '../../dev/errands';
 import { claimAnswers, claimForm } from '../../test/support/forms';
 import { newAddress, type Office } from '../../test/support/office';
 import { claimWith, databaseIntegration, mail, onSubmit } from '../../test/support/workflows';
-import { invite } from '../../dev/errands';
 
 /** A valid request for each route that names something of an organisation's. */
 export async function requestsInto(office: Office): Promise<{ [Name in RouteName]?: Input<Name> }> {
