@@ -23,7 +23,7 @@ export async function exportOnDevice(
   keyring: Keyring,
   onProgress: (share: number) => void,
 ): Promise<DownloadedFile> {
-  const { plan, items } = JSON.parse(new TextDecoder().decode(source.bytes)) as {
+  const { plan, items } = JSON.parse(new TextDecoder().decode(source.bytes.buffer)) as {
     plan: ExportPlan;
     items: (ExportRow & { ciphertext: string | null })[];
   };
