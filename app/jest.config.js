@@ -7,6 +7,11 @@ const transformed = [
   'standard-navigation',
   'lucide-react-native',
   'marked',
+  'age-encryption',
+  '@noble',
+  '@scure',
+  'write-excel-file',
+  'fflate',
 ];
 
 function project(platform) {
