@@ -1,4 +1,3 @@
-import { TextDecoder } from '@bacons/text-decoder';
 import type { DownloadedFile } from '@intray/core/api/client';
 import type { ExportRequest } from '@intray/core/api/routes/documents';
 import { csvOf } from '@intray/core/exports/csv';
@@ -23,7 +22,7 @@ export async function exportOnDevice(
   keyring: Keyring,
   onProgress: (share: number) => void,
 ): Promise<DownloadedFile> {
-  const { plan, items } = JSON.parse(new TextDecoder().decode(source.bytes.buffer)) as {
+  const { plan, items } = JSON.parse(new TextDecoder().decode(source.bytes)) as {
     plan: ExportPlan;
     items: (ExportRow & { ciphertext: string | null })[];
   };
