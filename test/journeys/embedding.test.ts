@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { hostSite } from '../../dev/host-site';
 import { addField, publish } from './steps';
 import { button, expect, link, test, textbox } from './support';
@@ -33,11 +32,11 @@ test('on another site, without third-party cookies, a form is created, placed an
   await expect(link(frame, 'Settings')).toHaveCount(0);
   await textbox(frame, 'Name').fill('Pothole');
   await button(frame, 'Create form').click();
-  await addField(frame as unknown as Page, 'Text', 'Street');
+  await addField(frame, 'Text', 'Street');
   await frame.getByRole('switch', { name: 'Required' }).click();
   await button(frame, 'Default value').click();
   await frame.getByRole('switch', { name: /^The link may fill/ }).click();
-  await publish(frame as unknown as Page);
+  await publish(frame);
   await button(frame, 'Use this form').click();
 
   await page.waitForURL(/page/);

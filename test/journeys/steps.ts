@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { latestCode } from '../../dev/errands';
 import { claimAnswers } from '../support/forms';
 import type { TestServer } from '../support/server';
-import { button, expect, pickFromMenu, region, textbox } from './support';
+import { button, expect, pickFromMenu, region, textbox, type Scope } from './support';
 
 export async function signInByScreens(page: Page, server: TestServer, email: string) {
   await textbox(page, 'E-mail address').fill(email);
@@ -13,7 +13,7 @@ export async function signInByScreens(page: Page, server: TestServer, email: str
   await button(page, 'Sign in').click();
 }
 
-export async function addField(page: Page, kind: string, label: string) {
+export async function addField(page: Scope, kind: string, label: string) {
   await pickFromMenu(page, 'Add field', kind);
   const box = textbox(region(page, 'Properties'), /^Label( · English)?$/);
   await expect(box).toBeFocused();
@@ -30,7 +30,7 @@ export async function fillClaim(page: Page, changes: Record<string, string> = {}
     await page.locator(`[name=${name}]`).fill(String(value));
 }
 
-export async function publish(page: Page) {
+export async function publish(page: Scope) {
   await button(page, 'Publish').click();
   await button(page, 'Publish now').click();
 }

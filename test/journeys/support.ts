@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { test as base, expect, type Locator, type Page } from '@playwright/test';
+import { test as base, expect, type FrameLocator, type Locator, type Page } from '@playwright/test';
 import { latestCode } from '../../dev/errands';
 import { openOffice, type Office } from '../support/office';
 import { builtServerCode, startServer, type TestServer } from '../support/server';
@@ -48,7 +48,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
     }),
 });
 
-type Scope = Page | Locator;
+export type Scope = Page | Locator | FrameLocator;
 
 export const button = (scope: Scope, name: string | RegExp) =>
   scope.getByRole('button', { name, exact: true });
@@ -63,7 +63,7 @@ export const region = (page: Page, name: string) => page.getByRole('region', { n
 export const answer = (scope: Scope, label: string) =>
   scope.getByRole('group', { name: label, exact: true });
 
-export async function pickFromMenu(page: Page, opener: string | RegExp, item: string) {
+export async function pickFromMenu(page: Scope, opener: string | RegExp, item: string) {
   await button(page, opener).click();
   await page.getByRole('menuitem', { name: item, exact: true }).click();
 }
