@@ -1,10 +1,11 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import getPort from 'get-port';
 import { expect } from 'vitest';
 import { seal, unseal } from '../src/platform/secret';
 import { createServer } from '../src/server';
-import { test } from './support';
+import { test, times } from './support';
 
 test.for([
   ['all', [200, 200, 200, 401]],
@@ -36,6 +37,21 @@ test('a connection that was never used does not hold up the shutdown', async ({
   await once(instance.server, 'connection');
   await Promise.all([instance.close(), once(socket, 'close')]);
   expect(socket.closed).toBe(true);
+});
+
+test('requests that still wait to be accepted when the shutdown begins are answered', async ({
+  server: { services },
+}) => {
+  const instance = await createServer(services);
+  const { port } = new URL(await instance.listen({ host: '127.0.0.1', port: 0 }));
+  const replies = times(20, () => {
+    const socket = connect(Number(port), '127.0.0.1');
+    socket.write('GET /readyz HTTP/1.0\r\n\r\n');
+    return text(socket);
+  });
+  await once(instance.server, 'connection');
+  const [answers] = await Promise.all([replies, instance.close()]);
+  expect(answers).toEqual(Array(20).fill(expect.stringContaining('200 OK')));
 });
 
 test('metrics count requests by route, on their own port', async ({ serverWith }) => {

@@ -138,7 +138,7 @@ test('three instances behind nginx lose and repeat nothing through crashes, and 
     for (const instance of instances) await instance.restart('SIGTERM');
     isRestarting = false;
   };
-  // Unlike a submission, nginx does not send an export's request again.
+
   const keepExporting = async () => {
     const body = { format: 'csv', ids: [entries[0].id] };
     while (isRestarting)

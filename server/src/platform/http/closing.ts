@@ -1,4 +1,5 @@
 import type { Socket } from 'node:net';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 
 /**
@@ -19,5 +20,24 @@ export function dropUnusedConnectionsOnClose(server: FastifyInstance): void {
       if (sockets.size === 0) clearInterval(timer);
     }, 500).unref();
     done();
+  });
+}
+
+const MOST_TURNS = 1_000;
+
+/**
+ * When a port closes, the system resets the connections that still wait to be accepted. Node accepts
+ * one per turn of its event loop, so closing waits for a turn that brings none.
+ */
+export function acceptWaitingConnectionsOnClose(server: FastifyInstance): void {
+  let accepted = 0;
+  server.server.on('connection', () => accepted++);
+
+  server.addHook('preClose', async () => {
+    await nextTurn();
+    for (let turns = 0, before = -1; accepted > before && turns < MOST_TURNS; turns++) {
+      before = accepted;
+      await nextTurn();
+    }
   });
 }
