@@ -35,6 +35,11 @@ export const limits = {
   /** Status changes that one event may set off. */
   automaticChanges: 20,
   delayMinutes: 10 * 366 * 24 * 60,
+  workingDays: 366,
+  closedDates: 500,
+  /** How long a case's private link works once the case is closed. */
+  caseLinkDays: 90,
+  retentionDays: 36_600,
   /** The characters of one submission that patterns are matched against. */
   patternedText: 50_000,
   /** Matching takes time in proportion to this times the text's length. */

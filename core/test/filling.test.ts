@@ -1,4 +1,5 @@
 import { expect, test, vi } from 'vitest';
+import { problemsOf } from '../src/answers/check';
 import { matchesPattern } from '../src/answers/patterns';
 import { ApiError } from '../src/api/problems';
 import type { Draft } from '../src/filling/draft';
@@ -34,7 +35,7 @@ function respondent(language = 'en') {
       outbox,
       draft: { load: () => kept, save: (draft) => ((kept = structuredClone(draft)), true) },
       textsIn: (wish) => builtInTexts([wish]),
-      patternEngine: async () => matchesPattern,
+      checker: async () => ({ matchesPattern, problemsOf }),
       today: () => TODAY,
       newId: () => crypto.randomUUID(),
     });

@@ -132,10 +132,23 @@ function registration(index: number): Answers {
   };
 }
 
-async function decide(api: Api, id: string, index: number): Promise<void> {
-  const { buttons, revision } = await api('GET /submissions/{id}', { params: { id } });
-  const triggerId = turn(buttons, index % 7 === 0 ? 1 : 0);
-  await api('POST /submissions/{id}/press', { params: { id }, body: { triggerId, revision } });
+/** The clerks take turns, as a second approval needs. */
+async function decide(clerks: Api[], id: string, index: number, steps: number): Promise<void> {
+  for (let step = 0; step < steps; step++) {
+    const api = turn(clerks, index + step);
+    const {
+      buttons,
+      closedAt,
+      values: { amount },
+    } = await api('GET /submissions/{id}', { params: { id } });
+    if (closedAt) return;
+    const triggerId = buttons.at(index % 7 === 0 ? -1 : 0) ?? '';
+    const values =
+      triggerId === 'propose'
+        ? { approvedAmount: Number(amount) - 150, reason: 'Your policy has an excess of €150.' }
+        : undefined;
+    await api('POST /submissions/{id}/press', { params: { id }, body: { triggerId, values } });
+  }
 }
 
 /** Moves the clock forward by a month, in steps that shrink towards the present. */
@@ -159,7 +172,8 @@ export async function liveThroughMonth(
       body: { id, version: 1, language: 'en', values },
     });
     await clock.advance(minutesAgo(index) - minutesAgo(index + 1));
-    if (index < SUBMISSIONS - LEFT_OPEN) await decide(clerk, id, index);
+    if (index < SUBMISSIONS - LEFT_OPEN)
+      await decide(clerks, id, index, index < SUBMISSIONS - LEFT_OPEN - 3 ? 2 : 1);
     else if (index < SUBMISSIONS - LEFT_UNREAD)
       await clerk('POST /submissions/{id}/claim', { params: { id }, body: {} });
   }

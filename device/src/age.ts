@@ -26,7 +26,10 @@ async function contentOf(stream: ReadableStream<Uint8Array>): Promise<Bytes> {
   return content;
 }
 
-async function encrypt(content: Uint8Array, recipients: (string | undefined)[]): Promise<Bytes> {
+export async function encrypt(
+  content: Uint8Array,
+  recipients: (string | undefined)[],
+): Promise<Bytes> {
   const encrypter = new Encrypter();
   for (const recipient of recipients) if (recipient) encrypter.addRecipient(recipient);
   return contentOf(await encrypter.encrypt(streamOf(content)));

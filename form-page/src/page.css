@@ -529,6 +529,57 @@ dl > div {
   user-select: all;
 }
 
+/* The case */
+
+.follow {
+  display: grid;
+  justify-items: center;
+  margin-top: 12px;
+}
+
+.follow a {
+  padding: 10px;
+  font-weight: 600;
+}
+
+.part {
+  margin-top: 28px;
+}
+
+.part :is(h2, h3) {
+  margin-block: 12px 8px;
+}
+
+h3 {
+  font-size: 1rem;
+  font-weight: 600;
+}
+
+button.file {
+  width: 100%;
+  color: var(--accent);
+  text-align: start;
+}
+
+.request {
+  padding: 16px;
+  border: 2px solid var(--accent);
+  border-radius: 12px;
+}
+
+.request > .prose {
+  margin-block: 4px 20px;
+}
+
+.thanks {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  padding: 12px 16px;
+  border-radius: 12px;
+  background: var(--selection);
+}
+
 @media (min-width: 44rem) {
   body {
     background: var(--canvas);

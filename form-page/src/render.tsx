@@ -1,4 +1,6 @@
 /** The server's half: a whole page that can be read and typed into before any script arrives. */
+import type { PublicCase } from '@intray/core/api/routes/cases';
+import type { Branding } from '@intray/core/api/routes/organisations';
 import type { PublicForm } from '@intray/core/api/routes/respondents';
 import { firstView } from '@intray/core/filling/view';
 import { voiceOf } from '@intray/core/filling/voice';
@@ -12,15 +14,18 @@ import {
   builtInTexts,
   respondentTexts,
 } from '@intray/core/respondent-texts/catalogue';
-import type { ComponentChildren } from 'preact';
+import type { ComponentChildren, VNode } from 'preact';
 import { renderToString } from 'preact-render-to-string';
+import { CasePage } from './case/case-page';
 import { DATA_ID, ROOT_ID, textsIn, type PageData } from './page-data';
+import { Masthead } from './page/masthead';
 import { Page } from './page/page';
 
 export interface PageAssets {
   /** Inlined, so that the first paint waits for nothing but the page. */
   styles: string;
   scripts: string[];
+  caseScripts: string[];
 }
 
 const markdownOf = remembered((definition: Definition): PageData['markdown'] => {
@@ -76,7 +81,19 @@ function renderDocument(
   return `<!doctype html>${renderToString(document)}`;
 }
 
-function withAccent(assets: PageAssets, { accent }: PublicForm['organisation']): PageAssets {
+/** A page with the data that the browser draws it from again. */
+function Hydratable({ data, children }: { data: PageData; children: ComponentChildren }): VNode {
+  // With no "<" in it, no text of the form can end the script element.
+  const json = JSON.stringify(data).replaceAll('<', '\\u003c');
+  return (
+    <>
+      <div id={ROOT_ID}>{children}</div>
+      <script id={DATA_ID} type="application/json" dangerouslySetInnerHTML={{ __html: json }} />
+    </>
+  );
+}
+
+function withAccent(assets: PageAssets, { accent }: Branding = {}): PageAssets {
   if (!accent) return assets;
   const styles = `:root{--accent:${accent.light}}@media(prefers-color-scheme:dark){:root{--accent:${accent.dark}}}`;
   return { ...assets, styles: assets.styles + styles };
@@ -88,17 +105,64 @@ export function renderFormPage(data: PageData, assets: PageAssets): string {
     form.definition,
     voiceOf(form.definition, language, textsIn(data, language)),
   );
-  // With no "<" in it, no text of the form can end the script element.
-  const json = JSON.stringify(data).replaceAll('<', '\\u003c');
   return renderDocument(
     view.title,
     language,
     withAccent(assets, form.organisation),
+    <Hydratable data={data}>
+      <Page data={data} view={view} />
+    </Hydratable>,
+  );
+}
+
+/** Inline, so that the case shows one round trip after the frame. Where it cannot be fetched, the frame says so. */
+export const CASE_LOADER = `var caseLoaded = fetch(location.pathname, { headers: { authorization: 'Bearer ' + location.hash.slice(1) } })
+  .then((reply) => (reply.status < 500 ? reply.text() : Promise.reject()))
+  .then((html) => (document.body.innerHTML = html), () => (document.querySelector('h1').hidden = false))`;
+
+type Owner = PublicForm['organisation'] | undefined;
+
+export function renderCaseFrame(organisation: Owner, wishes: string[], assets: PageAssets): string {
+  const texts = builtInTexts(wishes);
+  return renderDocument(
+    texts.followCase,
+    builtInLanguage(wishes),
+    withAccent({ ...assets, scripts: assets.caseScripts }, organisation),
     <>
-      <div id={ROOT_ID}>
-        <Page data={data} view={view} />
-      </div>
-      <script id={DATA_ID} type="application/json" dangerouslySetInnerHTML={{ __html: json }} />
+      <Masthead organisation={organisation} />
+      <main>
+        <h1 hidden>{texts.tryAgain}</h1>
+        <noscript>{texts.needsScript}</noscript>
+      </main>
+      <script dangerouslySetInnerHTML={{ __html: CASE_LOADER }} />
+    </>,
+  );
+}
+
+/** What takes the place of the frame's body. */
+export function renderCase(form: PublicForm, publicCase: PublicCase): string {
+  const page = pageDataFor(form, publicCase.language);
+  const data = {
+    ...page,
+    publicCase,
+    languages: page.languages.filter(({ tag }) => tag === page.language),
+  };
+  return renderToString(
+    <Hydratable data={data}>
+      <CasePage data={data} />
+    </Hydratable>,
+  );
+}
+
+export function renderMissingCase(organisation: Owner, wishes: string[]): string {
+  const texts = builtInTexts(wishes);
+  return renderToString(
+    <>
+      <Masthead organisation={organisation} />
+      <main>
+        <h1>{texts.caseGone}</h1>
+        <p>{texts.notFoundBody}</p>
+      </main>
     </>,
   );
 }

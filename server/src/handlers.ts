@@ -1,5 +1,7 @@
 import type { Routes } from '@intray/core/api/routes';
 import { analysisHandlers } from './analysis/handlers';
+import { caseHandlers } from './cases/handlers';
+import { caseworkHandlers } from './casework/handlers';
 import { directoryHandlers } from './directory/handlers';
 import { documentHandlers } from './documents/handlers';
 import { embeddingHandlers } from './embedding/handlers';
@@ -11,6 +13,7 @@ import { integrationHandlers } from './integrations/handlers';
 import { organisationHandlers } from './organisations/handlers';
 import { peopleHandlers } from './people/handlers';
 import type { Handlers } from './platform/http/context';
+import { privacyHandlers } from './privacy/handlers';
 import { signInHandlers } from './sign-in/handlers';
 import { submissionHandlers } from './submissions/handlers';
 import { workflowHandlers } from './workflow/handlers';
@@ -31,4 +34,7 @@ export const handlers: Handlers<Routes> = {
   ...embeddingHandlers,
   ...documentHandlers,
   ...submissionHandlers,
+  ...caseworkHandlers,
+  ...caseHandlers,
+  ...privacyHandlers,
 };

@@ -1,6 +1,7 @@
 import type { Api } from '@intray/core/api/client';
+import type { Deed } from '@intray/core/api/deeds';
 import type { InboxFilter } from '@intray/core/api/routes/desk';
-import type { Deed, Submission, SubmissionSummary } from '@intray/core/api/routes/submissions';
+import type { Submission, SubmissionSummary } from '@intray/core/api/routes/submissions';
 import { dayAfter } from '@intray/core/calendar/days';
 import { dayIn } from '@intray/core/calendar/time-zones';
 import { findField } from '@intray/core/forms/fields';
@@ -130,6 +131,7 @@ test('counts, filters and charts equal a plain recount after random events', asy
   const isLate = ({ status, submittedAt }: Submission) =>
     status === 'review' && Date.parse(submittedAt) + 600 * 60_000 <= server.clock.now().getTime();
   expect(await api('GET /inboxes/{id}/counts', { params: inbox })).toEqual({
+    recheck: 0,
     open: open.length,
     mine: open.filter(({ assignee }) => assignee).length,
     unread: here.filter(({ unread }) => unread).length,

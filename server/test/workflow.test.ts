@@ -227,7 +227,7 @@ test('replay counts what the draft would change, changes nothing, and names item
   expect(await office.admin.api('POST /forms/{id}/replay', { params })).toMatchObject({
     total: 3,
     differences: [
-      { key: 'review', direction: 'more', count: 1, examples: [item] },
+      { key: 'review', direction: 'more', count: 1, examples: [{ id: item.id }] },
       { key: 'received', direction: 'fewer' },
     ],
   });

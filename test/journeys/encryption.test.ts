@@ -1,13 +1,24 @@
-import { readdir, readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { parseTable } from '@intray/core/designing/table';
 import type { FormFile } from '@intray/core/forms/form-file';
-import { defaultWorkflow } from '@intray/core/workflow/default-workflow';
+import { defaultWorkflow, statusButton } from '@intray/core/workflow/default-workflow';
 import type { Locator, Page } from '@playwright/test';
 import { latestCode } from '../../dev/errands';
 import { formWith } from '../support/forms';
+import { everythingStored } from '../support/stored';
 import { onSubmit, setStatus } from '../support/workflows';
-import { answer, button, expect, heading, link, region, select, test, textbox } from './support';
+import {
+  answer,
+  button,
+  downloaded,
+  expect,
+  heading,
+  link,
+  pickFromMenu,
+  region,
+  select,
+  test,
+  textbox,
+} from './support';
 
 const MARKER = 'Zebrafisch';
 const report: FormFile = {
@@ -28,15 +39,11 @@ const report: FormFile = {
   },
 };
 
-async function downloaded(page: Page, opener: Locator) {
-  const saved = page.waitForEvent('download');
-  await opener.click();
-  return readFile(await (await saved).path(), 'utf8');
-}
+const textOf = async (page: Page, opener: Locator) => String(await downloaded(page, opener));
 
 async function makeKey(page: Page) {
   await button(page, 'Make a new key').click();
-  const sheet = await downloaded(page, button(page, 'Save the recovery sheet'));
+  const sheet = await textOf(page, button(page, 'Save the recovery sheet'));
   await expect(button(page, 'Use this key')).toBeDisabled();
   await textbox(page, 'Recovery sheet').fill(sheet);
   await button(page, 'Use this key').click();
@@ -86,21 +93,14 @@ test('an encrypted item is read by holders only, through granting, removing and 
   await textbox(page, 'Add a note for colleagues').fill(`${MARKER} note`);
   await page.keyboard.press('Enter');
   await expect(region(page, 'Item').getByRole('listitem').last()).toContainText(`${MARKER} note`);
-  expect(await downloaded(page, button(page, `${MARKER}.txt`))).toBe(`${MARKER} file`);
+  expect(await textOf(page, button(page, `${MARKER}.txt`))).toBe(`${MARKER} file`);
   await button(page, 'Export').click();
   await select(page, 'Format', 'CSV');
   expect(
-    parseTable(await downloaded(page, button(page.getByRole('dialog'), 'Export')), ',').slice(1),
+    parseTable(await textOf(page, button(page.getByRole('dialog'), 'Export')), ',').slice(1),
   ).toEqual([expect.arrayContaining([`${MARKER} story`])]);
 
-  const { database, settings } = server.services;
-  const dump = await database.pool.query(
-    `select schema_to_xml('public', true, false, '')::text || schema_to_xml('graphile_worker', true, false, '')::text`,
-  );
-  const files = (await readdir(settings.FILES_DIR, { recursive: true, withFileTypes: true }))
-    .filter((entry) => entry.isFile())
-    .map((entry) => readFile(join(entry.parentPath, entry.name), 'latin1'));
-  for (const place of [sent, dump.rows, await Promise.all(files), withDraft, await onDevice(page)])
+  for (const place of [sent, await everythingStored(server), withDraft, await onDevice(page)])
     expect(JSON.stringify(place).match(/.{0,80}ebrafi/)).toBeNull();
 
   const itemUrl = page.url().split('?')[0];
@@ -134,4 +134,54 @@ test('an encrypted item is read by holders only, through granting, removing and 
   await second.goto(itemUrl);
   await expect(answer(second, 'Story')).toContainText(`${MARKER} story`);
   await second.close();
+});
+
+test('office fields and corrections are encrypted too, and the case page shows only the status', async ({
+  page,
+  visit,
+  server,
+  office,
+}) => {
+  await visit('/settings/encryption');
+  await makeKey(page);
+  const officeFields = [
+    { key: 'finding', type: 'text', label: { en: 'Finding' }, required: true },
+    { key: 'grade', type: 'number', label: { en: 'Grade' }, readable: true },
+  ];
+  const triggers = [
+    { ...statusButton('finish', { en: 'Finish' }, 'done'), asks: ['finding', 'grade'] },
+  ];
+  const form = await office.publish({
+    ...report,
+    definition: { ...report.definition, officeFields },
+    workflow: { ...report.workflow, triggers },
+  });
+  await page.goto(`/f/${form.id}`);
+  await textbox(page, /^Story/).fill(`${MARKER} story`);
+  await button(page, 'Submit').click();
+  const caseLink = await link(page, 'Follow your case').getAttribute('href');
+
+  await page.goto(`/inboxes/${form.inboxId}`);
+  await link(page, /-REQ-/).click();
+  await button(page, 'Finish').click();
+  await textbox(page, 'Finding').fill(`${MARKER} finding`);
+  await textbox(page, /^Grade/).fill('3');
+  await button(page.getByRole('dialog'), 'Finish').click();
+  await expect(answer(page, 'Finding')).toContainText(`${MARKER} finding`);
+  await pickFromMenu(page, 'More', 'Correct answers');
+  await textbox(page, /^Story/).fill(`${MARKER} retold`);
+  await page.getByRole('checkbox', { name: /^Urgent/ }).click();
+  await button(page, 'Save').click();
+  await expect(answer(page, 'Change to Story')).toHaveText(/story.*retold/);
+  await expect(link(page, /-REQ-/)).toHaveText(/^\S+Zebrafisch retold/);
+  await expect(answer(page, 'Finding')).toContainText(`${MARKER} finding`);
+  const { items } = await office.admin.api('GET /inboxes/{id}/submissions', {
+    params: { id: form.inboxId },
+    query: {},
+  });
+  expect(items[0].values).toEqual({ urgent: true, grade: 3 });
+  expect(/.{80}ebrafi/.exec(await everythingStored(server))?.[0]).toBeUndefined();
+
+  await page.goto(caseLink);
+  await expect(page.getByRole('main')).toHaveText(/-REQ-000001Status Closed$/);
 });

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type FrameLocator, type Locator, type Page } from '@playwright/test';
 import { latestCode } from '../../dev/errands';
@@ -83,6 +84,12 @@ export async function chooseFile(
   const chooser = page.waitForEvent('filechooser');
   await opener.click();
   await (await chooser).setFiles(file);
+}
+
+export async function downloaded(page: Page, opener: Locator) {
+  const saved = page.waitForEvent('download');
+  await opener.click();
+  return readFile(await (await saved).path());
 }
 
 export async function expectAccessible(page: Page) {

@@ -40,7 +40,7 @@ export interface Office {
     form: { id: string },
     values?: Given,
     more?: Partial<NewSubmission>,
-  ): Promise<{ id: string; reference: string }>;
+  ): Promise<{ id: string; reference: string; caseLink: string }>;
 }
 
 export function newAddress(name = 'someone'): string {
@@ -89,11 +89,11 @@ export async function openOffice(server: TestServer, name = 'Example Insurance')
     },
     async submit(params, values = claimAnswers, more = {}) {
       const body = { id: randomUUID(), version: 1, language: 'en', values, ...more };
-      const { reference } = await server.api('POST /public/forms/{id}/submissions', {
+      const receipt = await server.api('POST /public/forms/{id}/submissions', {
         params,
         body,
       });
-      return { id: body.id, reference };
+      return { id: body.id, ...receipt };
     },
   };
 }

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useColumnLabel } from '../inboxes/column-label';
 import { toneOf } from '../ui/palette';
 import { useTheme } from '../ui/theme';
-import { MINUTES_IN, timeUnits, type TimeUnit } from '../workflow/trigger-words';
+import { CLOCK_UNITS, MINUTES_IN } from '../workflow/trigger-words';
 import { ChartCard, type Figure } from './chart-card';
 import { Bars, Ring } from './charts';
 import type { Drill } from './drill';
@@ -90,9 +90,9 @@ export function StaysCard({ analysis: { stays }, drill }: Props): ReactNode {
   const { tones } = useTheme().colours;
   const labelOf = useColumnLabel();
   if (stays.length === 0) return null;
-  const unitFor = (seconds: number): TimeUnit =>
-    timeUnits.find((one) => seconds >= 120 * MINUTES_IN[one]) ?? 'minutes';
-  const inUnit = (seconds: number, unit: TimeUnit): number =>
+  const unitFor = (seconds: number): (typeof CLOCK_UNITS)[number] =>
+    CLOCK_UNITS.find((one) => seconds >= 120 * MINUTES_IN[one]) ?? 'minutes';
+  const inUnit = (seconds: number, unit: (typeof CLOCK_UNITS)[number]): number =>
     Math.round(seconds / 6 / MINUTES_IN[unit]) / 10;
   const spell = (seconds: number): string =>
     `${formatNumber(inUnit(seconds, unitFor(seconds)), i18n.language)} ${t(`units.${unitFor(seconds)}`)}`;

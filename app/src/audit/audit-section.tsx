@@ -37,7 +37,7 @@ function Entries({
   }
 
   function row({ at, actor, action, subject, details }: AuditEntry): ReactElement {
-    const who = actor ?? t('operator');
+    const who = actor ?? t(action === 'itemExpired' ? 'automatic' : 'operator');
     const when = formats.dateAndTime(at);
     const deed = [t(`actions.${action}`), subject].filter(Boolean).join(': ');
     const text = details.length > 0 ? `${deed} (${details.map(wordDetail).join(', ')})` : deed;

@@ -44,7 +44,13 @@ const en = {
     keyMade: 'Made a new key',
     keyGranted: 'Granted the key',
     keyWithdrawn: 'Removed a device',
+    itemErased: 'Erased an item',
+    itemExpired: 'Erased an item after its retention period',
+    retentionSet: 'Set the days of retention',
+    retentionRemoved: 'Switched retention off',
+    calendarChanged: 'Changed the working days',
   },
+  automatic: 'Automatic',
 };
 
 const de: typeof en = {
@@ -93,7 +99,13 @@ const de: typeof en = {
     keyMade: 'Neuen Schlüssel erstellt',
     keyGranted: 'Schlüssel erteilt',
     keyWithdrawn: 'Gerät entfernt',
+    itemErased: 'Vorgang gelöscht',
+    itemExpired: 'Vorgang nach Aufbewahrungsfrist gelöscht',
+    retentionSet: 'Aufbewahrung in Tagen festgelegt',
+    retentionRemoved: 'Aufbewahrungsfrist aufgehoben',
+    calendarChanged: 'Arbeitstage geändert',
   },
+  automatic: 'Automatisch',
 };
 
 export const auditTexts = { en, de };

@@ -47,6 +47,7 @@ function Stacked(): ReactNode {
   // The preview stays until something else is selected.
   const [previewed, setPreviewed] = useState<number>();
   const isPreview = previewed === serial || !mayDesign;
+  const isPage = useEditorState(({ selection }) => selection?.at === 'page');
   const isOutline = !isPreview && serial === 0;
 
   function showOutline(): void {
@@ -70,6 +71,7 @@ function Stacked(): ReactNode {
               />
             )}
           </Stack>
+          {isPage && !isPreview && <AddMenu isIconOnly />}
           <Button
             label={t('preview')}
             icon={Eye}

@@ -165,6 +165,10 @@ const en = {
   },
   readable: 'Readable for routing',
   readableHint: 'It is not encrypted, so rules can use it. Respondents are told.',
+  officeFields: 'Office fields',
+  staffOnly: 'Only staff see these',
+  officeFieldsHint:
+    'For what clerks decide or look up, such as an approved amount. Add fields here as on any page. Buttons can ask for them, and rules, letters, columns and exports can use them.',
 };
 
 const de: typeof en = {
@@ -335,6 +339,10 @@ const de: typeof en = {
   readable: 'Lesbar für die Weiterleitung',
   readableHint:
     'Es wird nicht verschlüsselt, damit Regeln es nutzen können. Ausfüllende erfahren das.',
+  officeFields: 'Interne Felder',
+  staffOnly: 'Nur für Mitarbeitende sichtbar',
+  officeFieldsHint:
+    'Für das, was die Sachbearbeitung entscheidet oder ermittelt, etwa einen anerkannten Betrag. Fügen Sie Felder hinzu wie auf jeder Seite. Schaltflächen können sie abfragen; Regeln, Schreiben, Spalten und Exporte können sie verwenden.',
 };
 
 export const designerTexts = { en, de };

@@ -5,7 +5,10 @@ import { checkDecrypted, type Unsealed } from '@intray/core/encryption/unseal';
 import type { Definition } from '@intray/core/forms/schema';
 import { openerWith } from '@intray/device/age';
 
-type SealedItem = Pick<SubmissionSummary, 'id' | 'values' | 'submittedAt' | 'ciphertext'>;
+type SealedItem = Pick<
+  SubmissionSummary,
+  'id' | 'values' | 'submittedAt' | 'ciphertext' | 'amendment'
+>;
 
 export interface Decrypting extends Pick<Cipher, 'open' | 'openText'> {
   /** Never rejects. */
@@ -25,6 +28,7 @@ export function decrypting(identities: string[]): Decrypting {
         await opener.openText(item.ciphertext),
         item,
         matchesPattern,
+        item.amendment ? await opener.openText(item.amendment) : undefined,
       );
     } catch {
       return { values: item.values, seal: 'broken' };
@@ -34,8 +38,9 @@ export function decrypting(identities: string[]): Decrypting {
   return {
     ...opener,
     unseal(item, definition) {
-      const result = known.get(item.id) ?? unseal(item, definition);
-      known.set(item.id, result);
+      const key = JSON.stringify([item.id, item.values, item.amendment?.slice(-40)]);
+      const result = known.get(key) ?? unseal(item, definition);
+      known.set(key, result);
       return result;
     },
   };

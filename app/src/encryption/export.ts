@@ -1,10 +1,11 @@
 import type { DownloadedFile } from '@intray/core/api/client';
 import type { ExportRequest } from '@intray/core/api/routes/documents';
+import type { SubmissionSummary } from '@intray/core/api/routes/submissions';
 import { csvOf } from '@intray/core/exports/csv';
 import { workbookOf } from '@intray/core/exports/excel';
 import {
+  designIn,
   sheetsOf,
-  versionIn,
   xmlPartsOf,
   type ExportPlan,
   type ExportRow,
@@ -24,14 +25,11 @@ export async function exportOnDevice(
 ): Promise<DownloadedFile> {
   const { plan, items } = JSON.parse(new TextDecoder().decode(source.bytes)) as {
     plan: ExportPlan;
-    items: (ExportRow & { ciphertext: string | null })[];
+    items: (ExportRow & Pick<SubmissionSummary, 'ciphertext' | 'amendment'>)[];
   };
   for (let start = 0; start < items.length; start += AT_ONCE) {
     const opening = items.slice(start, start + AT_ONCE).map(async (item) => {
-      const { values, seal } = await keyring.unseal(
-        item,
-        versionIn(plan, item.formId, item.version).definition,
-      );
+      const { values, seal } = await keyring.unseal(item, designIn(plan, item).definition);
       Object.assign(item, {
         values,
         reference: seal === 'open' ? item.reference : `${item.reference} (!)`,

@@ -3,7 +3,8 @@
 import type { Api } from '@intray/core/api/client';
 import { ApiError } from '@intray/core/api/problems';
 import type { Encryption, Holder } from '@intray/core/api/routes/encryption';
-import { cipherOf, encryptText, openerWith, type Identity } from '@intray/device/age';
+import type { Bytes } from '@intray/core/outbox/entries';
+import { cipherOf, encrypt, encryptText, openerWith, type Identity } from '@intray/device/age';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { generateX25519Identity, identityToRecipient } from 'age-encryption';
@@ -21,7 +22,8 @@ export interface Keyring extends Encryption, Decrypting {
   isHolder: boolean;
   device: string;
   fingerprintOf: (recipient: string) => string;
-  sealNote: (text: string) => Promise<string>;
+  sealText: (text: string) => Promise<string>;
+  sealFile: (content: Bytes) => Promise<Bytes>;
   ask: () => Promise<{ id: string }>;
   grant: (holder: Holder) => Promise<unknown>;
   recover: (sheet: string) => Promise<unknown>;
@@ -70,7 +72,8 @@ export async function openKeyring(api: Api, own: Identity | undefined): Promise<
     isHolder: held.length > 0,
     device: cipher.recipient,
     fingerprintOf,
-    sealNote: (text) => encryptText(text, state.key?.recipient),
+    sealFile: (content) => encrypt(content, [state.key?.recipient]),
+    sealText: (text) => encryptText(text, state.key?.recipient),
     ask,
     grant: (holder) => grant(held, holder),
     async recover(sheet) {

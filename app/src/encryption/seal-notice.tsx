@@ -7,7 +7,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDesign } from '../inboxes/queries';
+import { useDesign } from '../inboxes/designs';
 import { useServices } from '../platform/services';
 import { useLink } from '../shell/links';
 import { to } from '../shell/routes';
@@ -15,6 +15,7 @@ import { useReader } from '../submissions/reader';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { useKeyring } from './queries';
+import { isReadable } from './unsealed';
 
 export function SealNotice({ seal }: { seal: Seal }): ReactNode {
   const { t } = useTranslation('encryption');
@@ -56,8 +57,7 @@ export function PrintButton({
   const { print } = useServices();
   const definition = useDesign(submission)?.definition;
   const readerOf = useReader();
-  const isReadable = submission.seal === 'open' || submission.seal === 'invalid';
-  if (!print || !definition || !isReadable) return null;
+  if (!print || !definition || !isReadable(submission)) return null;
   const reader = readerOf(definition);
   const html = (): string =>
     printableHtml(

@@ -17,7 +17,10 @@ export async function searchSealed(
   const verdicts = page.items.map(async (item) => {
     const definition = await definitionOf(item);
     const { values } = await keyring.unseal(item, definition);
-    const text = [item.reference.toLowerCase(), ...searchWords({ definition, values })].join(' ');
+    const text = [
+      item.reference.toLowerCase(),
+      ...searchWords({ definition, values }, item.respondent),
+    ].join(' ');
     return readings.some((words) => words.every((word) => text.includes(word))) ? [item] : [];
   });
   return { ...page, items: (await Promise.all(verdicts)).flat() };

@@ -1,19 +1,29 @@
+import type { Differences } from '@intray/core/amending/differences';
 import type { HistoryEntry, SubmissionSummary } from '@intray/core/api/routes/submissions';
 import type { Seal } from '@intray/core/encryption/unseal';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useDesign } from '../inboxes/queries';
+import { useDesign } from '../inboxes/designs';
 import type { Keyring } from './keyring';
 import { useKeyring } from './queries';
 
-async function openNote(
+async function openEntry(
   keyring: Keyring,
   entry: HistoryEntry,
   ifLocked: string,
 ): Promise<HistoryEntry> {
-  return entry.event === 'noted' && entry.ciphertext
-    ? { ...entry, text: await keyring.openText(entry.ciphertext).catch(() => ifLocked) }
-    : entry;
+  if (!('ciphertext' in entry) || !entry.ciphertext) return entry;
+  const opening = keyring.openText(entry.ciphertext);
+  if (entry.event === 'noted') return { ...entry, text: await opening.catch(() => ifLocked) };
+  const { before = {}, after = {} } = await opening
+    .then((json) => JSON.parse(json) as Partial<Differences>)
+    .catch(() => entry);
+  return { ...entry, before, after };
+}
+
+/** Whether this device can read all of an item's values. */
+export function isReadable({ ciphertext, seal }: SubmissionSummary & { seal?: Seal }): boolean {
+  return !ciphertext || seal === 'open' || seal === 'invalid';
 }
 
 /** The same item with its answers and notes decrypted, as far as this device can. No stored cache holds them. */
@@ -25,12 +35,12 @@ export function useUnsealed<Item extends SubmissionSummary & { history?: History
   const definition = useDesign(item)?.definition;
   const isReady = keyring && definition && item.ciphertext;
   const { data } = useQuery({
-    queryKey: ['unsealed', item.id, item.history?.length, keyring?.wrapped],
+    queryKey: ['unsealed', item.id, item.revision, item.history?.length, keyring?.wrapped],
     queryFn: isReady
       ? async () => ({
           ...(await keyring.unseal(item, definition)),
           history: await Promise.all(
-            (item.history ?? []).map((entry) => openNote(keyring, entry, t('lockedNote'))),
+            (item.history ?? []).map((entry) => openEntry(keyring, entry, t('lockedNote'))),
           ),
         })
       : skipToken,

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Linking, View } from 'react-native';
 import { Button } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { Hint } from '../ui/labelled';
@@ -14,10 +14,11 @@ import { useSurroundings } from './surroundings';
 interface Props {
   title: string;
   reference: string | undefined;
+  caseLink?: string;
   turn: number;
 }
 
-export function Confirmation({ title, reference, turn }: Props): ReactNode {
+export function Confirmation({ title, reference, caseLink, turn }: Props): ReactNode {
   const { colours } = useTheme();
   const styles = useStyles();
   const { voice, session } = useSurroundings();
@@ -43,6 +44,17 @@ export function Confirmation({ title, reference, turn }: Props): ReactNode {
         </View>
       ) : null}
       <Text style={styles.centred}>{reference ? texts.sentBody : texts.queuedBody}</Text>
+      {caseLink ? (
+        <Stack gap={1} align="center">
+          <Button
+            variant="primary"
+            role="link"
+            label={texts.followCase}
+            onPress={() => void Linking.openURL(caseLink)}
+          />
+          <Hint>{texts.caseLinkHint}</Hint>
+        </Stack>
+      ) : null}
       <Button label={texts.again} onPress={() => session?.startAgain()} />
     </Spotlight>
   );

@@ -102,7 +102,16 @@ function EntryCard({ entry, open }: { entry: OutboxEntry; open: Open }): ReactNo
       detail={`${which}\n${wordRefusal(entry.refusal.code, builtInTexts([i18n.language]))}`}
       onDelete={() => void outbox.throwAway(id)}
     >
-      <Button label={t('edit')} onPress={() => open({ formId, entryId: id })} />
+      <Button
+        label={t('edit')}
+        onPress={() =>
+          open({
+            formId,
+            entryId: id,
+            receivedOn: entry.submission.onBehalf ? entry.submission.filledOn : undefined,
+          })
+        }
+      />
       <Button label={t('sendAgain')} onPress={() => void outbox.sendAgain(id)} />
     </Kept>
   );
@@ -159,7 +168,7 @@ export function DeviceScreen({ navigation }: Props): ReactNode {
         <Scroll gap={3} maxWidth={680}>
           <LinkBox open={open} />
           {drafts.map(({ key, title }) => {
-            const [formId = '', entryId] = key.slice(prefix.length).split(' ');
+            const [formId = '', entryId, , receivedOn] = key.slice(prefix.length).split(' ');
             return (
               <Kept
                 key={key}
@@ -167,7 +176,10 @@ export function DeviceScreen({ navigation }: Props): ReactNode {
                 badge={<Badge label={t('draft')} />}
                 onDelete={() => deleteDraft(key)}
               >
-                <Button label={t('continue')} onPress={() => open({ formId, entryId })} />
+                <Button
+                  label={t('continue')}
+                  onPress={() => open({ formId, entryId, receivedOn })}
+                />
               </Kept>
             );
           })}

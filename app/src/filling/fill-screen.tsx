@@ -1,3 +1,4 @@
+import { problemsOf } from '@intray/core/answers/check';
 import { matchesPattern } from '@intray/core/answers/patterns';
 import type { PublicForm } from '@intray/core/api/routes/respondents';
 import type { Me } from '@intray/core/api/routes/sign-in';
@@ -6,6 +7,8 @@ import { needsCipher, sealedDraft } from '@intray/core/encryption/sealed-draft';
 import { draftIn, type DraftStore } from '@intray/core/filling/draft';
 import { createFillingSession, type FillingSession } from '@intray/core/filling/session';
 import { formLanguage } from '@intray/core/forms/form-language';
+import { onPaper } from '@intray/core/forms/on-paper';
+import { formatDate } from '@intray/core/notation/dates';
 import { respondentTexts } from '@intray/core/respondent-texts/catalogue';
 import { wordClosure } from '@intray/core/respondent-texts/wording';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -19,6 +22,7 @@ import type { FormsRoutes } from '../shell/routes';
 import { Screen } from '../shell/screen';
 import { useUrlMirror } from '../shell/url-state';
 import { ME } from '../sign-in/queries';
+import { Banner } from '../ui/banner';
 import { EmptyState } from '../ui/empty-state';
 import { Row } from '../ui/layout';
 import { DeviceLink } from './device-link';
@@ -47,12 +51,13 @@ function useFillingSession(
     createFillingSession(form, language, {
       outbox,
       pass,
-      prefill: params,
+      prefill: { ...params },
+      onBehalf: Boolean(params.receivedOn),
       entryId: params.entryId,
       draft,
       textsIn: (tag) => respondentTexts(form.definition, tag),
-      patternEngine: () => Promise.resolve(matchesPattern),
-      today: () => localDay(new Date()),
+      checker: () => Promise.resolve({ matchesPattern, problemsOf }),
+      today: () => params.receivedOn ?? localDay(new Date()),
       newId: () => services.newId(),
     }),
   );
@@ -64,7 +69,8 @@ function Filling(props: FillingProps): ReactNode {
   const { form, params, pass } = props;
   const { owner, cipher } = useSender();
   const key =
-    `${draftPrefix(owner)}${form.id} ${params.entryId ?? ''} ${pass ? form.respondent?.email : ''}`.trim();
+    draftPrefix(owner) +
+    [form.id, params.entryId, pass && form.respondent?.email, params.receivedOn].join(' ').trim();
   const plain = draftIn(useServices().lasting, key);
   const [enabled] = useState(() => needsCipher(form, plain));
   const sealed = useQuery({
@@ -84,6 +90,8 @@ function Filling(props: FillingProps): ReactNode {
 
 function OpenDraft({ draft, ...props }: FillingProps & { draft: DraftStore }): ReactNode {
   const { form, onBack } = props;
+  const { receivedOn } = props.params;
+  const { t, i18n } = useTranslation('casework');
   const session = useFillingSession(props, draft);
   const voice = useSyncExternalStore(session.subscribe, () => session.view().voice);
   const step = useSyncExternalStore(session.subscribe, () => session.view().step);
@@ -105,6 +113,13 @@ function OpenDraft({ draft, ...props }: FillingProps & { draft: DraftStore }): R
   );
   return (
     <Screen title={form.organisation.name} isSmall onBack={onBack} actions={actions} worksOffline>
+      {receivedOn ? (
+        <Banner
+          isFlush
+          tone="blue"
+          message={t('enter.banner', { day: formatDate(receivedOn, i18n.language) })}
+        />
+      ) : null}
       {form.closed && isBlank ? (
         <EmptyState icon={Lock} title={wordClosure(form, voice)} />
       ) : (
@@ -112,6 +127,16 @@ function OpenDraft({ draft, ...props }: FillingProps & { draft: DraftStore }): R
       )}
     </Screen>
   );
+}
+
+/** The clerk is not its respondent, and paper may have arrived before the form closed. */
+function forClerk(form: PublicForm): PublicForm {
+  return {
+    ...form,
+    definition: onPaper(form.definition),
+    respondent: undefined,
+    closed: undefined,
+  };
 }
 
 export function FillScreen({
@@ -130,6 +155,7 @@ export function FillScreen({
       pass
         ? apiWith(pass)('GET /public/forms/{id}', { params: { id: params.formId } })
         : openForm(apiWith(), services, owner, params.formId),
+    select: params.receivedOn ? forClerk : undefined,
     networkMode: 'always',
   });
   const onBack = (): void => navigation.goBack();
@@ -142,6 +168,7 @@ export function FillScreen({
     <Loaded query={query} frame={frame}>
       {(form) => {
         const language = formLanguage(form.definition, [
+          params.filledIn,
           ownLanguage,
           ...services.languages,
           form.organisation.defaultLanguage,
@@ -149,7 +176,7 @@ export function FillScreen({
         if (form.signIn) return frame(<Door form={form} language={language} onPass={setPass} />);
         return (
           <Filling
-            key={`${form.id} ${form.version} ${params.entryId}`}
+            key={`${form.id} ${form.version} ${params.entryId} ${params.receivedOn} ${params.filledIn}`}
             {...{ form, language, pass, params, onBack }}
           />
         );

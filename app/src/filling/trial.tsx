@@ -1,3 +1,4 @@
+import { problemsOf } from '@intray/core/answers/check';
 import { matchesPattern, patternFault } from '@intray/core/answers/patterns';
 import type { Api } from '@intray/core/api/client';
 import type { NewSubmission } from '@intray/core/api/routes/respondents';
@@ -40,10 +41,12 @@ function useTrialSession({ definition, onSubmit, firstStep }: Props): FillingSes
         outbox: createOutbox(memoryStore(), () => receive as Api),
         draft: { load: () => undefined, save: () => false },
         textsIn: (tag) => respondentTexts(definition, tag),
-        patternEngine: () =>
-          Promise.resolve(
-            (pattern, text) => patternFault(pattern) !== undefined || matchesPattern(pattern, text),
-          ),
+        checker: () =>
+          Promise.resolve({
+            problemsOf,
+            matchesPattern: (pattern, text) =>
+              patternFault(pattern) !== undefined || matchesPattern(pattern, text),
+          }),
         today: () => localDay(new Date()),
         newId: () => services.newId(),
       },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextFields } from '../designer/properties/text-fields';
 import { NumberField } from '../designer/typed-fields';
 import { useDefinition, useEditor, useEditorState } from '../drafting/editor-context';
+import { RetentionPanel } from '../privacy/retention-panel';
 import { Panel, Panels } from '../settings/section';
 import { useMay } from '../sign-in/queries';
 import { Hint } from '../ui/labelled';
@@ -111,11 +112,13 @@ function Encrypting(): ReactNode {
 }
 
 export function SettingsTab(): ReactNode {
+  const formId = useEditorState(({ form }) => form.id);
   return (
     <Panels>
       {useMay('publish') && <Receiving />}
       {useMay('design') && <ConfirmationText />}
       {useMay('design') && <Encrypting />}
+      {useMay('administer') && <RetentionPanel formId={formId} />}
       <FormActions />
     </Panels>
   );

@@ -11,7 +11,8 @@ export interface ItemColumn extends Column {
 
 export function useItemColumns(
   shown: InboxColumn[],
-  items: SubmissionSummary[] = [],
+  /** Without any, every column is given. */
+  items?: SubmissionSummary[],
 ): ItemColumn[] {
   const { t } = useTranslation('inboxes');
   const labelOf = useColumnLabel();
@@ -32,10 +33,17 @@ export function useItemColumns(
       sort: 'status',
       width: Math.max(
         110,
-        ...new Set(items.map((item) => (item.actionFailed ? 210 : Number(item.overdue) * 170))),
+        ...new Set(
+          items?.map((item) =>
+            item.actionFailed || item.needsRecheck ? 210 : Number(item.overdue) * 170,
+          ),
+        ),
       ),
     },
     { title: '', width: 24 },
-    { title: t('columns.received'), sort: 'received', width: 92, isQuiet: true },
+    ...(!items || items.some(({ dueAt }) => dueAt)
+      ? [{ title: t('columns.due'), sort: 'due', width: 76, isQuiet: true }]
+      : []),
+    { title: t('columns.received'), sort: 'received', width: 80, isQuiet: true },
   ];
 }

@@ -1,5 +1,6 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Download from 'lucide-react-native/icons/download';
+import FilePlus from 'lucide-react-native/icons/file-plus';
 import InboxIcon from 'lucide-react-native/icons/inbox';
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -8,8 +9,10 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { EnterDialog } from '../casework/enter-dialog';
 import { SealedListNotice } from '../encryption/seal-notice';
 import { ExportDialog } from '../exporting/export-dialog';
+import { useForms } from '../forms/queries';
 import { useIsOnline } from '../server/connection';
 import { Loaded } from '../server/loaded';
 import { loadMore } from '../server/routes';
@@ -22,6 +25,7 @@ import { Banner } from '../ui/banner';
 import { Button, IconButton } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { Pane, Row } from '../ui/layout';
+import { MoreMenu } from '../ui/menu';
 import { radius, useTheme } from '../ui/theme';
 import { BulkBar } from './bulk/bulk-bar';
 import { useDesk, useSteadyRows } from './desk';
@@ -46,10 +50,13 @@ function NoItems(): ReactNode {
 }
 
 export function ItemList({ onBack }: { onBack: () => void }): ReactNode {
-  const { t } = useTranslation(['inboxes', 'shell', 'exporting']);
+  const { t } = useTranslation(['inboxes', 'shell', 'exporting', 'casework', 'ui']);
   const { isCompact } = useTheme();
   const { inboxId, inbox, openId, filter, narrow, show } = useDesk();
-  const [dialog, setDialog] = useState<'filter' | 'shortcuts' | 'export'>();
+  const [dialog, setDialog] = useState<'filter' | 'shortcuts' | 'export' | 'enter'>();
+  const forms = (useForms().data ?? []).filter(
+    (form) => form.inboxId === inboxId && form.status === 'published',
+  );
   const mayExport = useMay('export');
   const isOnline = useIsOnline();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -102,15 +109,24 @@ export function ItemList({ onBack }: { onBack: () => void }): ReactNode {
           onPress={() => setDialog('export')}
         />
       )}
-      {isCompact ? (
+      {isCompact && (
         <IconButton label={t('select')} icon={ListChecks} onPress={() => setIsSelecting(true)} />
-      ) : (
-        <IconButton
-          label={t('shortcuts.title')}
-          icon={KeyboardIcon}
-          onPress={() => setDialog('shortcuts')}
-        />
       )}
+      <MoreMenu
+        label={t('moreOfInbox')}
+        items={[
+          forms.length > 0 && {
+            label: t('casework:enter.title'),
+            icon: FilePlus,
+            onPress: () => setDialog('enter'),
+          },
+          !isCompact && {
+            label: t('shortcuts.title'),
+            icon: KeyboardIcon,
+            onPress: () => setDialog('shortcuts'),
+          },
+        ]}
+      />
     </Row>
   );
 
@@ -178,6 +194,7 @@ export function ItemList({ onBack }: { onBack: () => void }): ReactNode {
           onClose={closeDialog}
         />
       )}
+      {dialog === 'enter' && <EnterDialog forms={forms} onClose={closeDialog} />}
       {dialog === 'filter' && <FilterDialog onClose={closeDialog} />}
       {dialog === 'shortcuts' && <ShortcutsDialog onClose={closeDialog} />}
     </Screen>

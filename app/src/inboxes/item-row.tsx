@@ -13,18 +13,20 @@ import { StatusBadge } from '../submissions/status-badge';
 import { Avatar } from '../ui/avatar';
 import { Hint } from '../ui/labelled';
 import { flex, Row } from '../ui/layout';
-import { TableRow, type Column } from '../ui/table';
+import { TableRow } from '../ui/table';
 import { Text } from '../ui/text';
 import { radius, themedStyles } from '../ui/theme';
+import { useDesign } from './designs';
 import type { ListedItem } from './desk';
-import { useDesign, useOpenedItem } from './queries';
+import type { ItemColumn } from './item-columns';
+import { useOpenedItem } from './queries';
 
 /** Where an item's row leads, and how. */
 export type Opening = (id: string) => Parameters<typeof useLink>;
 
 interface Props {
   listed: ListedItem;
-  columns: Column[];
+  columns: ItemColumn[];
   shown: InboxColumn[];
   isSelected: boolean;
   opening: Opening;
@@ -38,7 +40,9 @@ export function ItemRow({ listed, columns, shown, isSelected, opening, lead }: P
   const item = opened && opened.revision > listed.revision ? opened : listed;
   const { values, seal } = useUnsealed(listed);
   const link = useLink(...opening(item.id));
-  const age = useFormats().age(item.submittedAt);
+  const formats = useFormats();
+  const age = formats.age(item.submittedAt);
+  const due = item.dueAt ? formats.deadline(item.dueAt) : '';
   const readerOf = useReader();
   const design = useDesign(item);
   if (!design) return null;
@@ -90,6 +94,7 @@ export function ItemRow({ listed, columns, shown, isSelected, opening, lead }: P
         ...(shown.length > 0 ? answers.map(weighted) : [weighted(headline), title]),
         status,
         assignee,
+        ...(columns.some(({ sort }) => sort === 'due') ? [due] : []),
         age,
       ]}
       compact={{

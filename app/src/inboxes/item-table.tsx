@@ -2,11 +2,11 @@ import { CommonActions, StackActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { to } from '../shell/routes';
-import { Table, type Column } from '../ui/table';
+import { Table } from '../ui/table';
 import { useTheme } from '../ui/theme';
 import { Tick } from '../ui/tick';
 import { useDesk, type ListedItem } from './desk';
-import { useItemColumns } from './item-columns';
+import { useItemColumns, type ItemColumn } from './item-columns';
 import { ItemRow, type Opening } from './item-row';
 import type { ItemSelection } from './selection';
 
@@ -24,8 +24,9 @@ export function ItemTable({ items, selection, ...table }: Props): ReactNode {
   const { inboxId, inbox, openId, filter, narrow } = useDesk();
   const shown = inbox?.columns ?? [];
   const current = filter.sort ?? '-received';
-  const columns = useItemColumns(shown, items).map(({ sort, ...column }): Column => ({
+  const columns = useItemColumns(shown, items).map(({ sort, ...column }): ItemColumn => ({
     ...column,
+    sort,
     direction: current === sort ? 'ascending' : current === `-${sort}` ? 'descending' : undefined,
     onSort: sort ? () => narrow({ sort: current === sort ? `-${sort}` : sort }) : undefined,
   }));

@@ -2,8 +2,7 @@ import type { Api } from '@intray/core/api/client';
 import type { Reply } from '@intray/core/api/routes';
 import type { InboxFilter } from '@intray/core/api/routes/desk';
 import type { Inbox } from '@intray/core/api/routes/inboxes';
-import type { Deed, Submission, SubmissionSummary } from '@intray/core/api/routes/submissions';
-import type { Design } from '@intray/core/forms/form-file';
+import type { Submission, SubmissionSummary } from '@intray/core/api/routes/submissions';
 import type { Definition } from '@intray/core/forms/schema';
 import { newestOfEach } from '@intray/core/newest-of-each';
 import { useIsFocused } from '@react-navigation/native';
@@ -13,7 +12,6 @@ import {
   useQuery,
   useQueryClient,
   type FetchQueryOptions,
-  type QueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryOptions,
@@ -21,36 +19,13 @@ import {
 } from '@tanstack/react-query';
 import { useKeyringQuery } from '../encryption/queries';
 import { searchSealed } from '../encryption/search';
-import { useVersion, versionQuery } from '../forms/queries';
 import { useApi } from '../sign-in/session';
+import { fetchDesign } from './designs';
 
-const INBOXES = ['inboxes'];
+export const INBOXES = ['inboxes'];
 const POLL_MS = 4_000;
 
-const submissionKey = (id: string): string[] => ['submission', id];
-
-/** Items arrive together with the versions that they are read by, so that no row is drawn blank. */
-async function fetchDesigns(
-  cache: QueryClient,
-  api: Api,
-  items: SubmissionSummary[],
-): Promise<void> {
-  const queries = items.flatMap(({ formId, version, workflowVersion }) => [
-    versionQuery(api, formId, version),
-    versionQuery(api, formId, workflowVersion),
-  ]);
-  await Promise.all(queries.map((query) => cache.fetchQuery(query)));
-}
-
-export function useDesign({
-  formId,
-  version,
-  workflowVersion,
-}: SubmissionSummary): Design | undefined {
-  const definition = useVersion(formId, version).data?.definition;
-  const workflow = useVersion(formId, workflowVersion).data?.workflow;
-  return definition && workflow && { definition, workflow };
-}
+export const submissionKey = (id: string): string[] => ['submission', id];
 
 function inboxesQuery(api: Api): FetchQueryOptions<Inbox[]> {
   return { queryKey: INBOXES, queryFn: async () => (await api('GET /inboxes')).items };
@@ -65,42 +40,82 @@ export function useInboxes(): UseQueryResult<Inbox[]> {
 
 export type ItemsQuery = UseInfiniteQueryResult<{ items: SubmissionSummary[]; isPartial: boolean }>;
 
-export function useItems(id: string, filter: InboxFilter): ItemsQuery {
+type ItemsPage = Reply<'GET /inboxes/{id}/submissions'>;
+type PageQuery = InboxFilter & { cursor?: string };
+
+/** Reads a page of items together with their designs, so that no row is drawn blank. */
+function usePageReader(): (
+  id: string,
+  query: PageQuery,
+  signal: AbortSignal,
+) => Promise<ItemsPage> {
   const api = useApi();
+  const cache = useQueryClient();
   const keyringQuery = useKeyringQuery();
+  const definitionOf = async (item: SubmissionSummary): Promise<Definition> =>
+    (await fetchDesign(cache, api, item)).definition;
+
+  async function searchHere(
+    id: string,
+    { q = '', cursor, ...rest }: PageQuery,
+    signal: AbortSignal,
+  ): Promise<ItemsPage> {
+    const keyring = await cache.ensureQueryData(keyringQuery);
+    const found: ItemsPage = { items: [], next: cursor ?? null, isPartial: false };
+    do {
+      const all = await api('GET /inboxes/{id}/submissions', {
+        params: { id },
+        query: { ...rest, answers: 'all', limit: 200, cursor: found.next ?? undefined },
+      });
+      found.items.push(...(await searchSealed(all, q, keyring, definitionOf)).items);
+      found.next = all.next;
+    } while (found.next && found.items.length < 50 && !signal.aborted);
+    return found;
+  }
+
+  return async (id, query, signal) => {
+    const inboxes = query.q ? await cache.ensureQueryData(inboxesQuery(api)) : [];
+    const page = inboxes.some((inbox) => inbox.id === id && inbox.hasSealed)
+      ? await searchHere(id, query, signal)
+      : await api('GET /inboxes/{id}/submissions', { params: { id }, query });
+    await Promise.all(page.items.map(definitionOf));
+    return page;
+  };
+}
+
+/** Searches every inbox, until it has found at least `enough`. */
+export function useItemsEverywhere(
+  q: string,
+  enough: number,
+): UseQueryResult<(SubmissionSummary & { inboxId: string })[]> {
+  const api = useApi();
+  const readPage = usePageReader();
+  return useQuery({
+    queryKey: ['everywhere', q],
+    gcTime: 0,
+    async queryFn({ client, signal }) {
+      const found = [];
+      for (const { id: inboxId } of await client.fetchQuery(inboxesQuery(api))) {
+        for (
+          let cursor: string | null | undefined;
+          cursor !== null && found.length < enough && !signal.aborted;
+        ) {
+          const page: ItemsPage = await readPage(inboxId, { q, cursor }, signal);
+          found.push(...page.items.map((item) => ({ ...item, inboxId })));
+          cursor = page.next;
+        }
+      }
+      return found;
+    },
+  });
+}
+
+export function useItems(id: string, filter: InboxFilter): ItemsQuery {
+  const readPage = usePageReader();
   return useInfiniteQuery({
     meta: { isSearch: Boolean(filter.q) },
     queryKey: [...INBOXES, id, filter],
-    async queryFn({ pageParam: cursor, client, signal }) {
-      const { q, ...rest } = filter;
-      if (
-        q &&
-        (await client.ensureQueryData(inboxesQuery(api))).some(
-          (inbox) => inbox.id === id && inbox.hasSealed,
-        )
-      ) {
-        const keyring = await client.ensureQueryData(keyringQuery);
-        const definitionOf = async (item: SubmissionSummary): Promise<Definition> =>
-          (await client.fetchQuery(versionQuery(api, item.formId, item.version))).definition;
-        const found = { items: [] as SubmissionSummary[], next: cursor ?? null, isPartial: false };
-        do {
-          const all = await api('GET /inboxes/{id}/submissions', {
-            params: { id },
-            query: { ...rest, answers: 'all', limit: 200, cursor: found.next ?? undefined },
-          });
-          found.items.push(...(await searchSealed(all, q, keyring, definitionOf)).items);
-          found.next = all.next;
-        } while (found.next && found.items.length < 50 && !signal.aborted);
-        await fetchDesigns(client, api, found.items);
-        return found;
-      }
-      const page = await api('GET /inboxes/{id}/submissions', {
-        params: { id },
-        query: { ...filter, cursor },
-      });
-      await fetchDesigns(client, api, page.items);
-      return page;
-    },
+    queryFn: ({ pageParam: cursor, signal }) => readPage(id, { ...filter, cursor }, signal),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
     select: ({ pages }) => ({
@@ -125,7 +140,7 @@ function submissionQuery(api: Api, id: string): UseQueryOptions<Submission> {
     queryKey: submissionKey(id),
     async queryFn({ client }) {
       const submission = await api('GET /submissions/{id}', { params: { id } });
-      await fetchDesigns(client, api, [submission]);
+      await fetchDesign(client, api, submission);
       return submission;
     },
     refetchInterval: ({ state }) => (state.data?.isPending ? 700 : POLL_MS),
@@ -164,36 +179,4 @@ export function useItemsRefresh(): () => void {
   const cache = useQueryClient();
   return () =>
     [INBOXES, ['submission']].forEach((queryKey) => void cache.invalidateQueries({ queryKey }));
-}
-
-/** A deed with a route of its own, which answers with the item. */
-export type OwnDeed = Exclude<Deed, { kind: 'assign' | 'move' | 'unread' }>;
-
-export function useDeed({
-  id,
-  ciphertext,
-  revision,
-}: Submission): UseMutationResult<Submission, Error, OwnDeed> {
-  const api = useApi();
-  const cache = useQueryClient();
-  const queryKey = submissionKey(id);
-  const keyringQuery = useKeyringQuery();
-  const sealed = async (text: string): Promise<object> => ({
-    text: '',
-    ciphertext: await (await cache.fetchQuery(keyringQuery)).sealNote(text),
-  });
-  return useMutation({
-    mutationFn: async ({ kind, ...deed }) =>
-      api(`POST /submissions/{id}/${kind}`, {
-        params: { id },
-        body: { ...deed, revision, ...(ciphertext && 'text' in deed && (await sealed(deed.text))) },
-      }),
-    async onSuccess(submission) {
-      // A poll that is still under way would put the old state back.
-      await cache.cancelQueries({ queryKey });
-      cache.setQueryData(queryKey, submission);
-    },
-    onError: () => cache.invalidateQueries({ queryKey }),
-    onSettled: () => void cache.invalidateQueries({ queryKey: INBOXES }),
-  });
 }

@@ -8,6 +8,7 @@ const en = {
     mine: 'Mine',
     overdue: 'Overdue',
     failed: 'Action failed',
+    recheck: 'Check again',
   },
   columns: {
     name: 'Name',
@@ -16,6 +17,7 @@ const en = {
     form: 'Form',
     status: 'Status',
     received: 'Received',
+    due: 'Due',
   },
   unreadCount: '{{amount}} unread',
   allRead: 'Nothing unread',
@@ -74,6 +76,7 @@ const en = {
     move: 'Move',
     unread: 'Mark as unread',
     retry: 'Retry failed actions',
+    upgrade: 'Move to the current workflow',
   },
   bulk: {
     assign: 'Assign to',
@@ -85,6 +88,7 @@ const en = {
     allDone_other: 'Done for all {{count, number}} items',
     applies_one: 'This applies to 1 item.',
     applies_other: 'This applies to {{count, number}} items.',
+    needsValues: 'The button asks for office fields. Open the item to press it.',
   },
   shortcuts: {
     title: 'Keyboard shortcuts',
@@ -101,6 +105,7 @@ const en = {
   },
   backwards: 'The first day must not come after the last.',
   searchingHere: 'Decrypting and searching on this device…',
+  moreOfInbox: 'More for this inbox',
 };
 
 const de: typeof en = {
@@ -113,6 +118,7 @@ const de: typeof en = {
     mine: 'Meine',
     overdue: 'Überfällig',
     failed: 'Aktion fehlgeschlagen',
+    recheck: 'Neu prüfen',
   },
   columns: {
     name: 'Name',
@@ -121,6 +127,7 @@ const de: typeof en = {
     form: 'Formular',
     status: 'Status',
     received: 'Eingang',
+    due: 'Fällig',
   },
   unreadCount: '{{amount}} ungelesen',
   allRead: 'Nichts ungelesen',
@@ -181,6 +188,7 @@ const de: typeof en = {
     move: 'Verschieben',
     unread: 'Als ungelesen markieren',
     retry: 'Fehlgeschlagenes wiederholen',
+    upgrade: 'Auf aktuellen Ablauf umstellen',
   },
   bulk: {
     assign: 'Zuweisen an',
@@ -192,6 +200,7 @@ const de: typeof en = {
     allDone_other: 'Für alle {{count, number}} Vorgänge erledigt',
     applies_one: 'Das betrifft 1 Vorgang.',
     applies_other: 'Das betrifft {{count, number}} Vorgänge.',
+    needsValues: 'Die Schaltfläche fragt interne Felder ab. Öffnen Sie dafür den Vorgang.',
   },
   shortcuts: {
     title: 'Tastenkürzel',
@@ -208,6 +217,7 @@ const de: typeof en = {
   },
   backwards: 'Der erste Tag darf nicht nach dem letzten liegen.',
   searchingHere: 'Wird auf diesem Gerät entschlüsselt und durchsucht …',
+  moreOfInbox: 'Mehr zu diesem Postfach',
 };
 
 export const inboxTexts = { en, de };

@@ -20,7 +20,7 @@ import { useColumnLabel } from './column-label';
 import { useDesk, useInboxChoices } from './desk';
 import { useCounts } from './queries';
 
-const VIEWS = ['open', 'mine', 'unread', 'overdue', 'failed', 'closed'] as const;
+const VIEWS = ['open', 'mine', 'unread', 'overdue', 'failed', 'recheck', 'closed'] as const;
 
 function FilterChips(): ReactNode {
   const { t, i18n } = useTranslation(['inboxes', 'ui']);
@@ -73,7 +73,8 @@ export function ViewBar(): ReactNode {
   const tabs = [
     { value: 'all', label: t('views.all') },
     ...VIEWS.filter(
-      (view) => !['overdue', 'failed'].includes(view) || counts[view] || view === filter.view,
+      (view) =>
+        !['overdue', 'failed', 'recheck'].includes(view) || counts[view] || view === filter.view,
     ).map((view) => ({
       value: view,
       label: [t(`views.${view}`), counts[view] && formats.count(counts[view])]

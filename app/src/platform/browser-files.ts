@@ -1,3 +1,4 @@
+import { saveFile } from '@intray/device/save-file';
 import { getDocumentAsync } from 'expo-document-picker';
 import type { FileServices } from './files';
 
@@ -20,10 +21,5 @@ export const browserFiles: FileServices = {
     );
   },
 
-  saveFile({ name, type, bytes }) {
-    const href = URL.createObjectURL(new Blob([bytes], { type }));
-    Object.assign(document.createElement('a'), { href, download: name }).click();
-    setTimeout(() => URL.revokeObjectURL(href), 60_000);
-    return Promise.resolve();
-  },
+  saveFile,
 };

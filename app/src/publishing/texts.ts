@@ -56,6 +56,8 @@ const en = {
     table_misplaced: 'The table of all answers can only stand in a message or a letter.',
     needs_encrypted:
       'It needs an answer that is encrypted. Change it, or mark that field as readable for routing.',
+    not_an_office_field: 'It names an office field that is gone, or cannot be filled in this way.',
+    unknown_button: 'The button that it names for four eyes is gone.',
   } satisfies Record<PublishCode, string>,
   confirmTitle: 'Publish version {{version}}',
   confirm: 'Publish now',
@@ -161,6 +163,8 @@ const de: typeof en = {
       'Die Tabelle aller Angaben kann nur in einer Nachricht oder einem Schreiben stehen.',
     needs_encrypted:
       'Dafür wird eine verschlüsselte Angabe gebraucht. Ändern Sie das, oder markieren Sie das Feld als lesbar für die Weiterleitung.',
+    not_an_office_field: 'Das genannte interne Feld fehlt oder lässt sich so nicht füllen.',
+    unknown_button: 'Die für das Vier-Augen-Prinzip genannte Schaltfläche fehlt.',
   },
   confirmTitle: 'Version {{version}} veröffentlichen',
   confirm: 'Jetzt veröffentlichen',

@@ -67,6 +67,11 @@ const en = {
     needs_https:
       'Passwords must not travel unencrypted. The operator must serve Intray over HTTPS first.',
     not_a_directory_group: 'Pick the directory’s group from the list, or enter its full DN.',
+    needs_second_person: 'Someone else must press this button.',
+    item_closed: 'The item is closed.',
+    no_case_link: 'The private link was revoked or has expired. See More › Case page.',
+    nothing_asked: 'No correction is asked for.',
+    status_not_mapped: 'The item or the workflow has changed. Start again.',
   } satisfies Record<ErrorCode, string>,
   uses: {
     user: 'People',
@@ -159,6 +164,12 @@ const de: typeof en = {
       'Passwörter dürfen nicht unverschlüsselt übertragen werden. Der Betreiber muss Intray erst über HTTPS anbieten.',
     not_a_directory_group:
       'Wählen Sie die Gruppe des Verzeichnisses aus der Liste, oder geben Sie ihren vollständigen DN ein.',
+    needs_second_person: 'Diese Schaltfläche muss eine andere Person wählen.',
+    item_closed: 'Der Vorgang ist abgeschlossen.',
+    no_case_link:
+      'Der persönliche Link wurde widerrufen oder ist verfallen. Siehe Mehr › Vorgangsseite.',
+    nothing_asked: 'Es ist keine Korrektur angefordert.',
+    status_not_mapped: 'Vorgang oder Ablauf haben sich geändert. Beginnen Sie neu.',
   },
   uses: {
     user: 'Personen',

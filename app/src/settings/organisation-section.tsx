@@ -15,6 +15,7 @@ import { Select } from '../ui/select';
 import { Text } from '../ui/text';
 import { TextField } from '../ui/text-field';
 import { ColourField, LogoPanel } from './branding';
+import { CalendarPanel } from './calendar-panel';
 import { DesignerOrigins } from './designer-origins';
 import { Panel, Panels, Section } from './section';
 
@@ -112,6 +113,7 @@ export function OrganisationSection(): ReactNode {
         <Plan />
         <Particulars />
         <LogoPanel />
+        <CalendarPanel />
         <DesignerOrigins />
       </Panels>
     </Section>

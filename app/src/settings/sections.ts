@@ -1,6 +1,7 @@
 import Braces from 'lucide-react-native/icons/braces';
 import Building from 'lucide-react-native/icons/building';
 import CircleUser from 'lucide-react-native/icons/circle-user';
+import Eraser from 'lucide-react-native/icons/eraser';
 import Inbox from 'lucide-react-native/icons/inbox';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Network from 'lucide-react-native/icons/network';
@@ -24,6 +25,7 @@ const ICONS = {
   encryption: KeyRound,
   integrations: Plug,
   api: Braces,
+  privacy: Eraser,
   audit: ScrollText,
 };
 

@@ -10,6 +10,7 @@ import { GroupsSection } from '../people/groups-section';
 import { RolesSection } from '../people/roles-section';
 import { TokensSection } from '../people/tokens-section';
 import { UsersSection } from '../people/users-section';
+import { PrivacySection } from '../privacy/privacy-section';
 import { Failure } from '../server/loaded';
 import { OrganisationMenu } from '../shell/account-menus';
 import { NavLink } from '../shell/nav-link';
@@ -32,6 +33,7 @@ const screens: Record<SectionName, ComponentType> = {
   directory: DirectorySection,
   encryption: EncryptionSection,
   api: TokensSection,
+  privacy: PrivacySection,
   audit: AuditSection,
 };
 

@@ -15,6 +15,7 @@ const en = {
     integrations: 'Integrations',
     directory: 'Directory',
     encryption: 'Encryption',
+    privacy: 'Data protection',
   },
   yourName: 'Your name',
   yourNameHint: 'Colleagues see it beside what you do.',
@@ -42,6 +43,18 @@ const en = {
   cmsOrigins: 'Sites that may show the designer',
   cmsHint: 'One per line, as https://cms.example.org. Each also needs an API token.',
   saveSites: 'Save sites',
+  calendar: {
+    title: 'Working days',
+    week: 'Working week',
+    hint: 'Timers in working days count by these. Running timers follow a change.',
+    noWeekday: 'Tick at least one day',
+    closedDates: 'Closed dates',
+    closedHint: 'Public holidays and closures, one per line. A range reads {{from}} - {{to}}.',
+    unreadable:
+      '“{{line}}” is not a clear date. Write the day, the month and a year of four digits.',
+    tooMany: 'There can be {{limit}} dates. Remove past ones.',
+    save: 'Save working days',
+  },
 };
 
 const de: typeof en = {
@@ -61,6 +74,7 @@ const de: typeof en = {
     integrations: 'Anbindungen',
     directory: 'Verzeichnis',
     encryption: 'Verschlüsselung',
+    privacy: 'Datenschutz',
   },
   yourName: 'Ihr Name',
   yourNameHint: 'Er steht für andere neben dem, was Sie tun.',
@@ -88,6 +102,19 @@ const de: typeof en = {
   cmsOrigins: 'Websites, die den Designer zeigen dürfen',
   cmsHint: 'Eine je Zeile, etwa https://cms.example.org. Jede braucht außerdem ein API-Token.',
   saveSites: 'Websites speichern',
+  calendar: {
+    title: 'Arbeitstage',
+    week: 'Arbeitswoche',
+    hint: 'Danach richten sich Fristen in Arbeitstagen. Laufende Fristen werden angepasst.',
+    noWeekday: 'Wählen Sie mindestens einen Tag',
+    closedDates: 'Schließtage',
+    closedHint:
+      'Feiertage und Schließzeiten, je Zeile ein Eintrag. Ein Zeitraum: {{from}} - {{to}}.',
+    unreadable:
+      '„{{line}}“ ist kein eindeutiges Datum. Schreiben Sie Tag, Monat und das Jahr vierstellig.',
+    tooMany: 'Möglich sind {{limit}} Tage. Entfernen Sie vergangene.',
+    save: 'Arbeitstage speichern',
+  },
 };
 
 export const settingsTexts = { en, de };

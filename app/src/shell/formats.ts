@@ -36,6 +36,8 @@ export interface Formats {
   age: (instant: string) => string;
   /** The time, with as much of the date as differs from today's. */
   moment: (instant: string) => string;
+  /** The time if it is today, else the day. */
+  deadline: (instant: string) => string;
   dateAndTime: (instant: string) => string;
   count: (count: number) => string;
 }
@@ -71,6 +73,10 @@ export function useFormats(): Formats {
       const { days, isThisYear } = distanceTo(instant);
       if (days === 0) return format('time', instant);
       return format(isThisYear ? 'dayAndTime' : 'dateAndTime', instant);
+    },
+    deadline(instant) {
+      const { days, isThisYear } = distanceTo(instant);
+      return format(days === 0 ? 'time' : isThisYear ? 'day' : 'date', instant);
     },
     dateAndTime: (instant) => format('dateAndTime', instant),
     count: (count) =>

@@ -7,10 +7,16 @@ import {
 } from '@react-navigation/native';
 import type { Palette } from '../ui/palette';
 
+/** With a date of receipt, a clerk enters the form for someone. `filledIn` is that person's language. */
+interface Paper {
+  receivedOn?: string;
+  filledIn?: string;
+}
+
 export type FormsRoutes = {
   Forms: { q?: string } | undefined;
   Form: { formId: string; tab?: string };
-  Fill: { formId: string; entryId?: string };
+  Fill: { formId: string; entryId?: string } & Paper;
   Device: undefined;
 };
 
@@ -74,9 +80,9 @@ export const to = {
     screen: 'FormsTab',
     params: { ...ON_TOP, screen: 'Form', params: { formId, tab } },
   }),
-  fill: (formId: string): Destination => ({
+  fill: (formId: string, paper?: Paper): Destination => ({
     screen: 'FormsTab',
-    params: { ...ON_TOP, screen: 'Fill', params: { formId } },
+    params: { ...ON_TOP, screen: 'Fill', params: { formId, ...paper } },
   }),
   inboxes: (): Destination => ({ screen: 'InboxesTab', params: { screen: 'Inboxes', pop: true } }),
   inbox: (params: InboxesRoutes['Inbox']): Destination => ({

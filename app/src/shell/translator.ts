@@ -6,6 +6,7 @@ import {
 import { createInstance, type i18n } from 'i18next';
 import { analysisTexts } from '../analysis/texts';
 import { auditTexts } from '../audit/texts';
+import { caseworkTexts } from '../casework/texts';
 import { conditionTexts } from '../conditions/texts';
 import { designerTexts } from '../designer/texts';
 import { directoryTexts } from '../directory/texts';
@@ -19,6 +20,7 @@ import { integrationsTexts } from '../integrations/texts';
 import { languageTexts } from '../languages/texts';
 import { peopleTexts } from '../people/texts';
 import type { Services } from '../platform/services';
+import { privacyTexts } from '../privacy/texts';
 import { publishingTexts } from '../publishing/texts';
 import { serverTexts } from '../server/texts';
 import { settingsTexts } from '../settings/texts';
@@ -42,6 +44,8 @@ export const texts = {
   drafting: draftingTexts,
   inboxes: inboxTexts,
   submissions: submissionTexts,
+  casework: caseworkTexts,
+  privacy: privacyTexts,
   people: peopleTexts,
   audit: auditTexts,
   translating: translatingTexts,

@@ -38,6 +38,8 @@ export interface Session {
   signInByOpenId: (organisation: string) => Promise<void>;
   enter: (organisationId: string) => Promise<void>;
   signOut: () => Promise<void>;
+  /** For when the server has ended the session already. */
+  forget: () => Promise<void>;
 }
 
 export const [SessionProvider, useSession] = requiredContext<Session>('Session');
@@ -195,6 +197,7 @@ export function createSession({
       if (query) await finishOpenId(query);
     },
     enter: refresh,
+    forget,
     async signOut() {
       await api('POST /auth/sign-out');
       await forget();

@@ -10,11 +10,15 @@ import { Icon } from '../ui/icon';
 /** What needs attention about an item. */
 export function AttentionBadge({ item }: { item: SubmissionSummary }): ReactNode {
   const { t } = useTranslation('submissions');
-  if (!item.actionFailed)
+  if (!item.actionFailed && !item.needsRecheck)
     return item.overdue && <Badge tone="red" icon={Clock} label={t('overdue')} />;
   return (
     <>
-      <Badge tone="red" icon={TriangleAlert} label={t('actionFailed')} />
+      <Badge
+        tone="red"
+        icon={TriangleAlert}
+        label={t(item.actionFailed ? 'actionFailed' : 'recheck')}
+      />
       {item.overdue && (
         <View role="img" aria-label={t('overdue')}>
           <Icon glyph={Clock} tone="red" size={14} />

@@ -1,21 +1,20 @@
 import { mayChangeItem } from '@intray/core/access/claims';
 import type { Submission } from '@intray/core/api/routes/submissions';
-import { limits } from '@intray/core/limits';
 import type { Trigger } from '@intray/core/workflow/schema';
-import { findState } from '@intray/core/workflow/states';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeed, useDesign, type OwnDeed } from '../inboxes/queries';
-import { useServices } from '../platform/services';
+import { useCaseTasks } from '../casework/case-tasks';
+import { useDesign } from '../inboxes/designs';
 import { useIsOnline } from '../server/connection';
 import { useShortcuts } from '../shell/shortcuts';
 import { useMember } from '../sign-in/queries';
 import { Button } from '../ui/button';
 import { Bar } from '../ui/header';
 import { Stack } from '../ui/layout';
-import { TextField } from '../ui/text-field';
 import { isSecondClick } from '../ui/touchable';
+import { CommentField } from './comment-field';
+import { useDeed, type OwnDeed } from './deed';
 import { ItemMenu } from './item-menu';
 import { Notices } from './notices';
 import { useReader } from './reader';
@@ -30,7 +29,7 @@ interface Props {
 /** The workflow's buttons that apply to this item and this clerk, with Claim or Release. */
 export function ButtonBar({ submission, isAtBottom, onLeave }: Props): ReactNode {
   const { t } = useTranslation('submissions');
-  const services = useServices();
+  const tasks = useCaseTasks(submission);
   const isOnline = useIsOnline();
   const readerOf = useReader();
   const design = useDesign(submission);
@@ -47,17 +46,17 @@ export function ButtonBar({ submission, isAtBottom, onLeave }: Props): ReactNode
     const after =
       !isPending && isOnline && mayChange && (await mutateAsync(deed).catch(() => undefined));
     if (after && deed.kind === 'press') setComment(undefined);
-    if (!after || !design || after.status === submission.status) return;
-    services.toast(
-      t('nowIn', {
-        reference: after.reference,
-        status: staffText?.(findState(design.workflow, after.status)?.label),
-      }),
-    );
   }
 
   const act = (deed: OwnDeed): void => void perform(deed);
-  const press = ({ id }: Trigger): void => act({ kind: 'press', triggerId: id, comment });
+
+  function press(button: Trigger): void {
+    const asks = Boolean(button.asks?.length);
+    if (!asks && !submission.sendingButtons.includes(button.id))
+      act({ kind: 'press', triggerId: button.id, comment });
+    else if (!asks || tasks.isReadable) tasks.start({ name: 'press', button });
+  }
+
   useShortcuts({
     c: () => act({ kind: claiming }),
     ...Object.fromEntries(buttons.map((button, index) => [index + 1, () => press(button)])),
@@ -67,17 +66,9 @@ export function ButtonBar({ submission, isAtBottom, onLeave }: Props): ReactNode
   return (
     <Stack style={{ flexDirection: isAtBottom ? 'column-reverse' : 'column' }}>
       <Bar wrap isAtBottom={isAtBottom}>
-        {comment !== undefined && (
+        {comment !== undefined && !tasks.dialog && (
           <Stack style={{ width: '100%' }}>
-            <TextField
-              label={t('comment')}
-              hint={t('commentHint')}
-              multiline
-              autoFocus={!comment}
-              maxLength={limits.textLength}
-              value={comment}
-              onChange={setComment}
-            />
+            <CommentField value={comment} onChange={setComment} />
           </Stack>
         )}
         {buttons.map((button, index) => (
@@ -85,7 +76,11 @@ export function ButtonBar({ submission, isAtBottom, onLeave }: Props): ReactNode
             key={button.id}
             label={staffText(button.label)}
             variant={index === 0 ? 'primary' : 'secondary'}
-            disabled={!isOnline || submission.isPending}
+            disabled={
+              !isOnline ||
+              submission.isPending ||
+              (Boolean(button.asks?.length) && !tasks.isReadable)
+            }
             onPress={(event) => isSecondClick(event) || press(button)}
             style={isAtBottom && { flexGrow: 1 }}
           />
@@ -105,6 +100,7 @@ export function ButtonBar({ submission, isAtBottom, onLeave }: Props): ReactNode
           onComment={() => setComment(comment ?? '')}
         />
       </Bar>
+      {tasks.dialog}
       <Notices
         {...{ submission, design, error }}
         onDeed={mayChange && isOnline ? act : undefined}

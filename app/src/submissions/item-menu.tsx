@@ -1,16 +1,29 @@
 import type { Submission } from '@intray/core/api/routes/submissions';
+import Flag from 'lucide-react-native/icons/flag';
 import FolderInput from 'lucide-react-native/icons/folder-input';
+import GitBranch from 'lucide-react-native/icons/git-branch';
+import Link from 'lucide-react-native/icons/link';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Send from 'lucide-react-native/icons/send';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { CaseTask } from '../casework/case-props';
+import { useCaseTasks } from '../casework/case-tasks';
+import { useForms } from '../forms/queries';
 import { BulkDialog, type BulkKind } from '../inboxes/bulk/bulk-dialog';
+import { EraseDialog } from '../privacy/erase-dialog';
 import { useIsOnline } from '../server/connection';
 import { useErrorToast } from '../server/errors';
 import { useChange } from '../server/routes';
 import { useShortcuts } from '../shell/shortcuts';
-import { MoreMenu } from '../ui/menu';
+import { useMay } from '../sign-in/queries';
+import type { Glyph } from '../ui/icon';
+import { MoreMenu, type MenuItem } from '../ui/menu';
 
 interface Props {
   submission: Submission;
@@ -20,7 +33,12 @@ interface Props {
 }
 
 export function ItemMenu({ submission, mayChange, onComment, onLeave }: Props): ReactNode {
-  const { t } = useTranslation(['inboxes', 'submissions', 'ui']);
+  const { t } = useTranslation(['inboxes', 'submissions', 'casework', 'privacy', 'ui']);
+  const tasks = useCaseTasks(submission);
+  const isAdministrator = useMay('administer');
+  const newestVersion =
+    useForms().data?.find((form) => form.id === submission.formId)?.version ?? 0;
+  const [isErasing, setIsErasing] = useState(false);
   const [kind, setKind] = useState<BulkKind>();
   const { id, inboxId, reference, buttons } = submission;
   const marking = useChange(
@@ -31,6 +49,13 @@ export function ItemMenu({ submission, mayChange, onComment, onLeave }: Props): 
     { onError: useErrorToast() },
   );
   useShortcuts({ u: () => marking.mutate() });
+
+  const canWrite = mayChange && !submission.ciphertext;
+  const task = (name: Exclude<CaseTask['name'], 'press'>, icon: Glyph): MenuItem => ({
+    label: t(`casework:${name}`),
+    icon,
+    onPress: () => tasks.start({ name }),
+  });
 
   function close(hasActed: boolean): void {
     setKind(undefined);
@@ -50,6 +75,10 @@ export function ItemMenu({ submission, mayChange, onComment, onLeave }: Props): 
               icon: MessageSquare,
               onPress: onComment,
             },
+          canWrite && !submission.closedAt && task('ask', Undo2),
+          canWrite && task('message', Send),
+          mayChange && tasks.isReadable && task('correct', Pencil),
+          mayChange && task('link', Link),
           mayChange && {
             label: t('deeds.assign'),
             icon: UserCheck,
@@ -61,8 +90,25 @@ export function ItemMenu({ submission, mayChange, onComment, onLeave }: Props): 
             onPress: () => setKind('move'),
           },
           { label: t('deeds.unread'), icon: Mail, onPress: () => marking.mutate() },
+          isAdministrator && task('status', Flag),
+          isAdministrator &&
+            submission.workflowVersion < newestVersion && {
+              label: t('deeds.upgrade'),
+              icon: GitBranch,
+              onPress: () => setKind('upgrade'),
+            },
+          isAdministrator && {
+            label: t('privacy:erase'),
+            icon: Trash,
+            isDangerous: true,
+            onPress: () => setIsErasing(true),
+          },
         ]}
       />
+      {tasks.dialog}
+      {isErasing && (
+        <EraseDialog items={[submission]} onErased={onLeave} onClose={() => setIsErasing(false)} />
+      )}
       {kind && (
         <BulkDialog
           kind={kind}

@@ -4,7 +4,6 @@ import Send from 'lucide-react-native/icons/send';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { useDeed } from '../inboxes/queries';
 import { useIsOnline } from '../server/connection';
 import { useErrorText } from '../server/errors';
 import { useShortcuts } from '../shell/shortcuts';
@@ -12,6 +11,7 @@ import { IconButton } from '../ui/button';
 import { Stack } from '../ui/layout';
 import { TextField } from '../ui/text-field';
 import { useTheme } from '../ui/theme';
+import { useDeed } from './deed';
 import { useUnsentText } from './unsent-text';
 
 export function NoteBox({ submission }: { submission: Submission }): ReactNode {

@@ -1,34 +1,22 @@
-import { ApiError } from '@intray/core/api/problems';
 import type { Submission } from '@intray/core/api/routes/submissions';
 import type { Design } from '@intray/core/forms/form-file';
 import Clock from 'lucide-react-native/icons/clock';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import UserCheck from 'lucide-react-native/icons/user-check';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SealNotice } from '../encryption/seal-notice';
 import { useUnsealed } from '../encryption/unsealed';
-import type { OwnDeed } from '../inboxes/queries';
-import { useErrorText } from '../server/errors';
 import { useMember } from '../sign-in/queries';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Row } from '../ui/layout';
 import { useTheme } from '../ui/theme';
-import { useWording } from './wording';
-
-function Refusal({ error, design }: { error: Error; design: Design }): ReactNode {
-  const { t } = useTranslation('submissions');
-  const word = useWording(design);
-  const reason = useErrorText(error) ?? '';
-  const changes =
-    error instanceof ApiError &&
-    error.document.changes?.map((entry) => word(entry).text).join('; ');
-  return (
-    <Banner isFlush tone="amber" message={changes ? t('changedMeanwhile', { changes }) : reason} />
-  );
-}
+import type { OwnDeed } from './deed';
+import { useReader } from './reader';
+import { useRefusalText } from './refusal';
 
 interface Props {
   submission: Submission;
@@ -44,12 +32,16 @@ export function Notices({ submission, design, error, onDeed }: Props): ReactNode
   const { t } = useTranslation('submissions');
   const { assignee, actionFailed, isPending, isRetrying, overdue, history, seal } =
     useUnsealed(submission);
+  const { request, needsRecheck, barredButtons } = submission;
+  const refusal = useRefusalText(error, design);
+  const { staffText } = useReader()(design.definition);
+  const barred = design.workflow.triggers.find(({ id }) => barredButtons.includes(id));
   const member = useMember();
   const { isSplit } = useTheme();
   const note = history.filter((entry) => entry.event === 'noted').at(-1);
   return (
     <>
-      {error && <Refusal error={error} design={design} />}
+      {refusal ? <Banner isFlush tone="amber" message={refusal} /> : null}
       {assignee && assignee.id !== member.id && (
         <Banner isFlush tone="blue" icon={UserCheck} message={t('claimed', assignee)} />
       )}
@@ -66,6 +58,29 @@ export function Notices({ submission, design, error, onDeed }: Props): ReactNode
             </Row>
           )}
         </Banner>
+      )}
+      {needsRecheck && (
+        <Banner isFlush tone="red" message={t('recheckHint')}>
+          {onDeed && (
+            <Button
+              label={t('commands.acknowledged')}
+              onPress={() => onDeed({ kind: 'acknowledge' })}
+            />
+          )}
+        </Banner>
+      )}
+      {request && (
+        <Banner isFlush tone="blue" icon={Clock} message={t('awaitsCorrection')}>
+          {onDeed && <Button label={t('withdraw')} onPress={() => onDeed({ kind: 'withdraw' })} />}
+        </Banner>
+      )}
+      {barred && (
+        <Banner
+          isFlush
+          tone="blue"
+          icon={Users}
+          message={t('needsSecondPerson', { button: staffText(barred.label) })}
+        />
       )}
       {seal && <SealNotice seal={seal} />}
       {note && (

@@ -1,28 +1,60 @@
+import { mayChangeItem } from '@intray/core/access/claims';
+import { changedKeys, type Differences } from '@intray/core/amending/differences';
+import { officeEntry } from '@intray/core/amending/openings';
+import type { Attachment } from '@intray/core/answers/answers';
 import { decide } from '@intray/core/answers/decide';
 import { describePages, type Line } from '@intray/core/answers/describe';
-import type { Submission } from '@intray/core/api/routes/submissions';
+import type { HistoryEntry, Submission } from '@intray/core/api/routes/submissions';
 import { readablePart } from '@intray/core/encryption/readable';
+import { OFFICE } from '@intray/core/forms/fields';
+import { withOfficePage } from '@intray/core/forms/office';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCaseTasks } from '../casework/case-tasks';
 import { useUnsealed } from '../encryption/unsealed';
 import { AnswerLines } from '../filling/answer-lines';
-import { useDesign, useMarkRead } from '../inboxes/queries';
-import { Scroll, Stack } from '../ui/layout';
+import { useDesign } from '../inboxes/designs';
+import { useMarkRead } from '../inboxes/queries';
+import { useFormats } from '../shell/formats';
+import { useMember } from '../sign-in/queries';
+import { Button } from '../ui/button';
+import { Row, Scroll, Stack } from '../ui/layout';
 import { Text } from '../ui/text';
 import { AttachedFile } from './attachment';
+import { ChangedAnswers } from './changed-answers';
 import { Documents } from './documents';
 import { History } from './history';
 import { useReader } from './reader';
 
-function Part({ title, children }: { title: string; children: ReactNode }): ReactNode {
+function Part({
+  title,
+  action,
+  children,
+}: {
+  title: string;
+  action?: ReactNode;
+  children: ReactNode;
+}): ReactNode {
   return (
     <Stack gap={2.5}>
-      <Text variant="strong" level={2}>
-        {title}
-      </Text>
+      <Row justify="space-between">
+        <Text variant="strong" level={2}>
+          {title}
+        </Text>
+        {action}
+      </Row>
       {children}
     </Stack>
   );
+}
+
+/** The respondent's latest correction, until someone has pressed a button since. */
+function undecidedCorrection(history: HistoryEntry[]): Differences | undefined {
+  const last = history
+    .filter(({ event, actor }) => event === 'buttonPressed' || (event === 'corrected' && !actor))
+    .at(-1);
+  return last?.event === 'corrected' && changedKeys(last).length > 0 ? last : undefined;
 }
 
 interface Props {
@@ -33,8 +65,10 @@ interface Props {
 
 export function SubmissionBody({ submission: stored, before, after }: Props): ReactNode {
   const submission = useUnsealed(stored);
-  const isWhole = !stored.ciphertext || submission.seal === 'open' || submission.seal === 'invalid';
-  const { t } = useTranslation('submissions');
+  const { t } = useTranslation(['submissions', 'casework']);
+  const formats = useFormats();
+  const tasks = useCaseTasks(stored);
+  const mayChange = mayChangeItem(useMember(), stored.assignee?.id);
   const readerOf = useReader();
   const design = useDesign(submission);
   const { mutate: markRead } = useMarkRead();
@@ -49,13 +83,55 @@ export function SubmissionBody({ submission: stored, before, after }: Props): Re
     text,
   }));
 
-  const pages = describePages(
-    decide(isWhole ? design.definition : readablePart(design.definition), submission.values).pages,
-    readerOf(design.definition),
+  const { definition } = design;
+  const known = withOfficePage(tasks.isReadable ? definition : readablePart(definition));
+  const pages = describePages(decide(known, submission.values).pages, readerOf(definition));
+  const office = pages.find(({ key }) => key === OFFICE);
+  const mayFillIn = mayChange && tasks.isReadable && officeEntry(design).keys.length > 0;
+  const correction = undecidedCorrection(submission.history);
+  const drawFile = (file: Attachment): ReactNode => (
+    <AttachedFile key={file.id} itemId={id} isSealed={Boolean(stored.ciphertext)} file={file} />
   );
+
   return (
     <Scroll gap={6}>
       {before}
+      {submission.dueAt && (
+        <AnswerLines
+          lines={[
+            {
+              kind: 'answer',
+              key: 'due',
+              label: t('due'),
+              text: formats.dateAndTime(submission.dueAt),
+            },
+          ]}
+          notAnswered=""
+        />
+      )}
+      {correction && (
+        <Part title={t('correctedByRespondent')}>
+          <ChangedAnswers {...{ definition, drawFile }} changes={correction} />
+        </Part>
+      )}
+      {office && (
+        <Part
+          title={t('casework:office')}
+          action={
+            mayFillIn && (
+              <Button
+                variant="link"
+                label={t('casework:edit')}
+                icon={Pencil}
+                onPress={() => tasks.start({ name: 'office' })}
+              />
+            )
+          }
+        >
+          <AnswerLines lines={office.lines} notAnswered="–" drawFile={drawFile} />
+          {tasks.dialog}
+        </Part>
+      )}
       {submission.respondent && (
         <Part title={t('respondent')}>
           <Text selectable>
@@ -70,27 +146,18 @@ export function SubmissionBody({ submission: stored, before, after }: Props): Re
           <AnswerLines lines={kept} notAnswered="–" />
         </Part>
       )}
-      {pages.map(({ key, label, lines }) => (
-        <Part key={key} title={label || t('answers')}>
-          <AnswerLines
-            lines={lines}
-            notAnswered="–"
-            drawFile={(file) => (
-              <AttachedFile
-                key={file.id}
-                itemId={id}
-                isSealed={Boolean(stored.ciphertext)}
-                file={file}
-              />
-            )}
-          />
-        </Part>
-      ))}
+      {pages
+        .filter((page) => page !== office)
+        .map(({ key, label, lines }) => (
+          <Part key={key} title={label || t('answers')}>
+            <AnswerLines lines={lines} notAnswered="–" drawFile={drawFile} />
+          </Part>
+        ))}
       <Part title={t('documents')}>
         <Documents submission={submission} />
       </Part>
       <Part title={t('history')}>
-        <History entries={submission.history} design={design} />
+        <History {...{ submission, design, drawFile }} />
       </Part>
       {after}
     </Scroll>

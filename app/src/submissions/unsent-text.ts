@@ -1,21 +1,27 @@
 import { remembered } from '@intray/core/remembered';
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { QueryClient, useQueryClient } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 
-const textsOf = remembered<QueryClient, Map<string, string>>(() => new Map());
+const storeOf = remembered<
+  QueryClient,
+  { texts: Map<string, string | undefined>; listeners: Set<() => void> }
+>(() => ({ texts: new Map(), listeners: new Set() }));
 
 /** Text that is still there after a look at another item. It goes with the cache, on signing out. */
 export function useUnsentText(
   key: string,
 ): [string | undefined, (text: string | undefined) => void] {
-  const texts = textsOf(useQueryClient());
-  const [text, setText] = useState(texts.get(key));
+  const { texts, listeners } = storeOf(useQueryClient());
 
-  function keep(typed: string | undefined): void {
-    if (typed) texts.set(key, typed);
-    else texts.delete(key);
-    setText(typed);
+  function subscribe(listener: () => void): () => void {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
   }
 
-  return [text, keep];
+  function keep(typed: string | undefined): void {
+    texts.set(key, typed);
+    for (const listener of listeners) listener();
+  }
+
+  return [useSyncExternalStore(subscribe, () => texts.get(key)), keep];
 }

@@ -1,14 +1,19 @@
+import { changedKeys } from '@intray/core/amending/differences';
 import type { HistoryEntry } from '@intray/core/api/routes/submissions';
+import { findField } from '@intray/core/forms/fields';
 import type { Design } from '@intray/core/forms/form-file';
 import type { Call } from '@intray/core/workflow/schema';
 import { findState } from '@intray/core/workflow/states';
 import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import GitBranch from 'lucide-react-native/icons/git-branch';
+import Link from 'lucide-react-native/icons/link';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useTranslation } from 'react-i18next';
 import { useSentence } from '../conditions/sentence';
@@ -32,7 +37,7 @@ export interface Wording {
 /** Puts an entry of an item's history into the reader's language. */
 export function useWording(design: Design): (entry: HistoryEntry) => Wording {
   const { t } = useTranslation(['submissions', 'workflow']);
-  const { staffText } = useReader()(design.definition);
+  const { staffText, localise } = useReader()(design.definition);
   const conditionWords = useSentence();
   const triggerWords = useTriggerWords();
   const failureWords = useFailureWords();
@@ -72,7 +77,51 @@ export function useWording(design: Design): (entry: HistoryEntry) => Wording {
     const cause = trigger && t('byRule', { rule: triggerWords.sentence(trigger, design) });
     switch (entry.event) {
       case 'submitted':
-        return { icon: Send, text: t('submitted', { version: entry.version }) };
+        return {
+          icon: Send,
+          text: t(entry.actor ? 'entered' : 'submitted', { ...actor, version: entry.version }),
+        };
+      case 'corrected': {
+        const byRespondent =
+          changedKeys(entry).length > 0 ? 'correctedByRespondent' : 'confirmedByRespondent';
+        return { icon: Pencil, text: entry.actor ? t('corrected', actor) : t(byRespondent) };
+      }
+      case 'officeFilled':
+        return {
+          icon: Pencil,
+          text: entry.actor ? t('officeFilled', actor) : t('officeFilledByRule'),
+        };
+      case 'outcomeDiffers':
+        return { icon: TriangleAlert, text: t('outcomeDiffers'), cause, isTrouble: true };
+      case 'correctionAsked': {
+        const labels = entry.keys.map((key) =>
+          localise(findField(design.definition, key)?.field.label),
+        );
+        return {
+          icon: Undo2,
+          text: t('correctionAsked', { ...actor, fields: labels.join(', ') }),
+          detail: entry.text,
+        };
+      }
+      case 'messaged':
+        return { icon: Send, text: t('messaged', actor), detail: entry.text };
+      case 'shared':
+      case 'unshared':
+        return {
+          icon: Link,
+          text: t(entry.event, { document: entry.document }),
+          cause: entry.actor?.name,
+        };
+      case 'requestWithdrawn':
+      case 'linkRevoked':
+      case 'linkRenewed':
+        return { icon: Link, text: t(entry.event), cause: entry.actor?.name };
+      case 'upgraded':
+        return {
+          icon: GitBranch,
+          text: t('upgraded', { version: entry.version, status: statusName(entry.to) }),
+          cause: entry.actor?.name,
+        };
       case 'claimed':
       case 'released':
         return {
@@ -90,6 +139,7 @@ export function useWording(design: Design): (entry: HistoryEntry) => Wording {
       case 'retried':
       case 'dismissed':
       case 'cancelled':
+      case 'acknowledged':
         return {
           icon: MousePointerClick,
           text: t('pressed', { ...actor, button: t(`commands.${entry.event}`) }),
@@ -117,7 +167,8 @@ export function useWording(design: Design): (entry: HistoryEntry) => Wording {
           return {
             icon: Flag,
             text: t('statusSet', { status }),
-            cause: entry.actor ? undefined : cause,
+            detail: entry.reason,
+            cause: entry.actor ? entry.reason && entry.actor.name : cause,
           };
         return {
           icon: GitBranch,

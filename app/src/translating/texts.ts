@@ -30,6 +30,7 @@ const en = {
     subject: 'E-mail subject',
     body: 'Message',
     letter: 'Letter',
+    publicStatus: 'Public wording',
   },
   takeOriginals: 'Also take the texts in {{language}} that differ from the form’s ({{count}})',
 };
@@ -66,6 +67,7 @@ const de: typeof en = {
     subject: 'E-Mail-Betreff',
     body: 'Nachricht',
     letter: 'Schreiben',
+    publicStatus: 'Öffentliche Bezeichnung',
   },
   takeOriginals:
     'Auch die Texte auf {{language}} übernehmen, die vom Formular abweichen ({{count}})',

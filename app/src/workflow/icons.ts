@@ -8,8 +8,10 @@ import Globe from 'lucide-react-native/icons/globe';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Mail from 'lucide-react-native/icons/mail';
 import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import Send from 'lucide-react-native/icons/send';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { Glyph } from '../ui/icon';
 
@@ -18,6 +20,8 @@ export const TRIGGER_ICONS: Record<Trigger['kind'], Glyph> = {
   manual: MousePointerClick,
   statusChange: GitBranch,
   timer: Clock,
+  correctionRequest: Undo2,
+  correction: Pencil,
 };
 
 export const ACTION_ICONS: Record<Action['type'], Glyph> = {

@@ -1,5 +1,6 @@
 import type { Input } from '@intray/core/api/routes';
 import type { NewSubmission } from '@intray/core/api/routes/respondents';
+import { withOfficePage } from '@intray/core/forms/office';
 import type { CallResult } from '@intray/core/workflow/history';
 import type { Action } from '@intray/core/workflow/schema';
 import { useMutation } from '@tanstack/react-query';
@@ -15,13 +16,11 @@ import { useErrorToast } from '../server/errors';
 import { useApi } from '../sign-in/session';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
-import { Hint } from '../ui/labelled';
-import { Card, Divider, Row, Stack } from '../ui/layout';
+import { Divider, Row, Stack } from '../ui/layout';
 import { useReveal } from '../ui/revealing-scroll';
 import { Text } from '../ui/text';
-import { useTheme } from '../ui/theme';
 import { useFailureWords } from './call-words';
-import { DocumentPreview } from './document-preview';
+import { PreviewCard } from './preview-card';
 
 export type Sample = Pick<NewSubmission, 'language' | 'values'>;
 
@@ -50,7 +49,7 @@ function Result({ result }: { result: CallResult }): ReactNode {
 /** Shows what an action would send for answers typed into the real form, and sends only when asked. */
 export function TestRun({ action, sample, onSample }: Props): ReactNode {
   const { t } = useTranslation('workflow', { keyPrefix: 'test' });
-  const { colours } = useTheme();
+
   const api = useApi();
   const editor = useEditor();
   const definition = useDefinition();
@@ -95,15 +94,7 @@ export function TestRun({ action, sample, onSample }: Props): ReactNode {
       <Stack ref={outcome} collapsable={false} gap={3}>
         {result && <Result result={result} />}
         {preview && (
-          <Card gap={1} role="status" style={{ padding: 12, backgroundColor: colours.canvas }}>
-            <Hint>{!result && t('nothingSent')}</Hint>
-            <Text variant="strong" selectable>
-              {preview.heading}
-            </Text>
-            <Hint>{preview.lines.join('\n')}</Hint>
-            {preview.file && <DocumentPreview name={preview.heading} file={preview.file} />}
-            <Text selectable>{preview.body}</Text>
-          </Card>
+          <PreviewCard preview={preview} caption={result ? undefined : t('nothingSent')} />
         )}
       </Stack>
       {sample && (
@@ -122,7 +113,7 @@ export function TestRun({ action, sample, onSample }: Props): ReactNode {
       {isFilling && (
         <Trial
           title={t('title')}
-          definition={definition}
+          definition={withOfficePage(definition)}
           onSubmit={take}
           onClose={() => setIsFilling(false)}
         />

@@ -7,11 +7,18 @@ import { useSentence } from '../conditions/sentence';
 import { useReader } from '../submissions/reader';
 
 export const MINUTES_IN = { days: 1440, hours: 60, minutes: 1 };
-export type TimeUnit = keyof typeof MINUTES_IN;
-export const timeUnits = Object.keys(MINUTES_IN) as TimeUnit[];
+export const CLOCK_UNITS = ['days', 'hours', 'minutes'] as const;
+export const timeUnits = ['workingDays', ...CLOCK_UNITS] as const;
+export type TimeUnit = (typeof timeUnits)[number];
 
-export function largestUnitOf(minutes: number): TimeUnit {
-  return timeUnits.find((unit) => minutes % MINUTES_IN[unit] === 0) ?? 'minutes';
+/** A timer's delay in the largest unit that it fills. */
+export function delayOf({ workingDays, delayMinutes = 0 }: Trigger): {
+  unit: TimeUnit;
+  count: number;
+} {
+  if (workingDays) return { unit: 'workingDays', count: workingDays };
+  const unit = CLOCK_UNITS.find((one) => delayMinutes % MINUTES_IN[one] === 0) ?? 'minutes';
+  return { unit, count: delayMinutes / MINUTES_IN[unit] };
 }
 
 interface Manner {
@@ -32,9 +39,9 @@ export function useTriggerWords(): TriggerWords {
   const readerOf = useReader();
   const conditionWords = useSentence();
 
-  function delay({ delayMinutes = 0 }: Trigger): string {
-    const unit = largestUnitOf(delayMinutes);
-    return t(`delays.${unit}`, { count: delayMinutes / MINUTES_IN[unit] });
+  function delay(timer: Trigger): string {
+    const { unit, count } = delayOf(timer);
+    return t(`delays.${unit}`, { count });
   }
 
   function occasion(
@@ -48,11 +55,25 @@ export function useTriggerWords(): TriggerWords {
     const allowed = roles
       .filter(({ id }) => trigger.allowedRoleIds?.includes(id))
       .map(({ name }) => stress(name));
+    const where = trigger.fromState ? t('when.in', { from }) : '';
+    const someone =
+      allowed.length > 0
+        ? t('when.role', { roles: allowed.join(' / '), context: trigger.otherThan && 'second' })
+        : t('when.someone', { context: trigger.otherThan && 'second' });
     switch (trigger.kind) {
+      case 'correction':
+      case 'correctionRequest':
+        return t(`when.${trigger.kind}`, { correction: stress(t('when.aCorrection')), where });
       case 'submit':
         return t('when.submit', { submitted: stress(t('when.submitted')) });
       case 'timer':
-        return t('when.timer', { delay: stress(delay(trigger)), from });
+        return (
+          t(trigger.fromReceipt ? 'when.sinceReceipt' : 'when.timer', {
+            delay: stress(delay(trigger)),
+            from,
+            where,
+          }) + (trigger.isReminder ? ` ${t('when.reminder')}` : '')
+        );
       case 'statusChange':
         return t('when.statusChange', {
           from: trigger.fromState ? t('when.from', { from }) : '',
@@ -60,10 +81,9 @@ export function useTriggerWords(): TriggerWords {
         });
       case 'manual':
         return t('when.manual', {
-          who:
-            allowed.length > 0 ? t('when.role', { roles: allowed.join(' / ') }) : t('when.someone'),
+          who: someone,
           button: stress(staffText(trigger.label) || '…'),
-          where: trigger.fromState ? t('when.in', { from }) : '',
+          where,
         });
     }
   }

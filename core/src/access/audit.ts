@@ -1,10 +1,19 @@
 /** What the audit log records, by the kind that it can be filtered by. */
 export const auditActions = {
   signIns: ['signedIn', 'signInRefused'],
-  items: ['itemOpened', 'exported'],
-  forms: ['formPublished', 'formSettingsChanged', 'formDeleted', 'formArchived', 'formRestored'],
+  items: ['itemOpened', 'exported', 'itemErased', 'itemExpired'],
+  forms: [
+    'formPublished',
+    'formSettingsChanged',
+    'retentionSet',
+    'retentionRemoved',
+    'formDeleted',
+    'formArchived',
+    'formRestored',
+  ],
   settings: [
     'organisationChanged',
+    'calendarChanged',
     'planChanged',
     'upgradeRequested',
     'userInvited',

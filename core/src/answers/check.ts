@@ -1,5 +1,5 @@
 /** Finds what is wrong with the answers that `decide` has read. */
-import { ValidationError, type Schema } from 'yup';
+import { number, string, ValidationError, type Schema } from 'yup';
 import { answersTo } from '../conditions/scope';
 import { findField } from '../forms/fields';
 import type { Definition, Question } from '../forms/schema';
@@ -22,7 +22,14 @@ import type { AnswerProblem, Fault } from './faults';
 
 export type Circumstances = Omit<RuleContext, 'answerTo'>;
 
-const schemaOf = remembered((field: Question): Schema | undefined => typeOf(field).rules?.(field));
+/** What checks a form that is being filled in. */
+export interface Checker extends Pick<Circumstances, 'matchesPattern'> {
+  problemsOf: typeof problemsOf;
+}
+
+const schemaOf = remembered((field: Question): Schema | undefined =>
+  typeOf(field).rules?.(field, { string, number }),
+);
 
 function faultOf(shown: ShownQuestion, circumstances: Circumstances): Fault | undefined {
   const { field, value, fault, scope } = shown;

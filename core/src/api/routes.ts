@@ -1,6 +1,8 @@
 /** The route table. It types the server's handlers and the clients, and yields the OpenAPI document. */
 import type { z } from 'zod';
 import { analysisRoutes } from './routes/analysis';
+import { caseRoutes } from './routes/cases';
+import { caseworkRoutes } from './routes/casework';
 import { deskRoutes } from './routes/desk';
 import { directoryRoutes } from './routes/directory';
 import { documentRoutes } from './routes/documents';
@@ -11,6 +13,7 @@ import { inboxRoutes } from './routes/inboxes';
 import { integrationRoutes } from './routes/integrations';
 import { organisationRoutes } from './routes/organisations';
 import { peopleRoutes } from './routes/people';
+import { privacyRoutes } from './routes/privacy';
 import { respondentRoutes } from './routes/respondents';
 import { signInRoutes } from './routes/sign-in';
 import { submissionRoutes } from './routes/submissions';
@@ -32,6 +35,9 @@ export const routes = {
   ...documentRoutes,
   ...analysisRoutes,
   ...submissionRoutes,
+  ...caseworkRoutes,
+  ...caseRoutes,
+  ...privacyRoutes,
 };
 
 export type Routes = typeof routes;

@@ -29,3 +29,8 @@ export function daysBetween(from: string, to: string): number {
 export function dayAfter(day: string, days = 1): string {
   return new Date(midnightUtc(day).getTime() + days * DAY_MS).toISOString().slice(0, 10);
 }
+
+/** From 1 for Monday to 7 for Sunday. */
+export function weekdayOf(day: string): number {
+  return midnightUtc(day).getUTCDay() || 7;
+}

@@ -1,5 +1,5 @@
 /** Changes to a definition's tree. What a change leaves alone keeps its identity, so views skip it. */
-import { allFields, isRepeat, type Placed } from '../forms/fields';
+import { allFields, allPages, isRepeat, type Placed } from '../forms/fields';
 import type { Definition, Field, Page, Section } from '../forms/schema';
 import { limits } from '../limits';
 
@@ -16,8 +16,15 @@ export function mapKeepingIdentity<Item>(items: Item[], change: (item: Item) => 
 }
 
 export function mapPages(definition: Definition, change: (page: Page) => Page): Definition {
-  const pages = mapKeepingIdentity(definition.pages, change);
-  return pages === definition.pages ? definition : { ...definition, pages };
+  const before = allPages(definition);
+  const after = mapKeepingIdentity(before, change);
+  if (after === before) return definition;
+  const office = after[after.length - 1]?.fields;
+  return {
+    ...definition,
+    pages: after.slice(0, -1),
+    officeFields: office?.length ? office : undefined,
+  };
 }
 
 type ListChange = (fields: Field[], page: Page, section: Section | undefined) => Field[];

@@ -26,10 +26,10 @@ function readingsOf({ definition, workflow }: Design): Reading[] {
       condition: field.visibleIf,
       keys: keysReadBy(field),
     })),
-    ...workflow.triggers.map(({ id, condition, actions }): Reading => ({
+    ...workflow.triggers.map(({ id, condition, asks = [], actions }): Reading => ({
       subject: { at: 'trigger', key: id },
       condition,
-      keys: [...keysIn(condition), ...keysQuotedBy(actions)],
+      keys: [...keysIn(condition), ...asks, ...keysQuotedBy(actions)],
     })),
   ];
 }

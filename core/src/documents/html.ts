@@ -28,5 +28,5 @@ function blockHtml(block: Block): string {
 export function printableHtml(title: string, blocks: Block[]): string {
   const style =
     'body{font:10pt sans-serif}table{width:100%;table-layout:fixed;border-collapse:collapse}td,th{padding:4pt;border-bottom:1px solid #ccc;text-align:start;vertical-align:top;overflow-wrap:anywhere}';
-  return `<!doctype html><title>${escapeXml(title)}</title><style>${style}</style><h1>${escapeXml(title)}</h1>${blocks.map(blockHtml).join('')}`;
+  return `<!doctype html><meta charset="utf-8"><title>${escapeXml(title)}</title><style>${style}</style><h1>${escapeXml(title)}</h1>${blocks.map(blockHtml).join('')}`;
 }

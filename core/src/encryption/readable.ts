@@ -2,6 +2,7 @@
 import type { Answers } from '../answers/answers';
 import { decide } from '../answers/decide';
 import { allQuestions, isQuestion, type Placed } from '../forms/fields';
+import { withoutOffice } from '../forms/office';
 import type { Definition, Field, Question } from '../forms/schema';
 import { remembered } from '../remembered';
 
@@ -15,15 +16,23 @@ export const readableFields = remembered((definition: Definition): Question[] =>
   ),
 );
 
+function standingAlone(field: Question): Field {
+  const { key, label } = field;
+  if (field.type === 'calculated') return { key, label, type: 'number' };
+  return field.type === 'date'
+    ? { key, label, type: 'date' }
+    : { ...field, required: false, visibleIf: undefined };
+}
+
 /** A form of only those fields, without anything that depends on the others. */
 export const readablePart = remembered((definition: Definition): Definition => {
-  const fields = readableFields(definition).map((field): Field => {
-    if (field.type === 'calculated') return { key: field.key, type: 'number' };
-    return field.type === 'date'
-      ? { key: field.key, type: 'date' }
-      : { ...field, required: false, visibleIf: undefined };
-  });
-  return { ...definition, pages: [{ key: 'readable', fields }] };
+  const all = readableFields(definition).map(standingAlone);
+  const fields = all.slice(0, readableFields(withoutOffice(definition)).length);
+  return {
+    ...definition,
+    pages: [{ key: 'readable', fields }],
+    officeFields: all.slice(fields.length),
+  };
 });
 
 export function readableAnswers(definition: Definition, values: Answers): Answers {

@@ -1,8 +1,11 @@
 import { dequal } from 'dequal';
+import type { Differences } from '../amending/differences';
 import type { Answers } from '../answers/answers';
 import { checkAnswers, type Circumstances } from '../answers/check';
 import { respondentsToday } from '../answers/today';
 import type { NewSubmission } from '../api/routes/respondents';
+import { findField } from '../forms/fields';
+import { settleOffice, withoutOffice } from '../forms/office';
 import type { Definition } from '../forms/schema';
 import { readableAnswers } from './readable';
 
@@ -14,19 +17,36 @@ export interface Unsealed {
   seal: Seal;
 }
 
+/** What is encrypted when staff change an item's values. */
+export interface SealedAmendment extends Differences {
+  id: string;
+  values: Answers;
+}
+
 /** The server could not check what it could not read, so the reader's device does. */
 export function checkDecrypted(
   definition: Definition,
   json: string,
   item: { id: string; values: Answers; submittedAt: string },
   matchesPattern: Circumstances['matchesPattern'],
+  /** What staff have made of it since. */
+  amendmentJson?: string,
 ): Unsealed {
   const { id, values: given, filledOn } = JSON.parse(json) as NewSubmission;
   const today = respondentsToday(filledOn, item.submittedAt.slice(0, 10));
   const { values, problems } = checkAnswers(definition, given, { today, matchesPattern });
+  const latest = amendmentJson ? (JSON.parse(amendmentJson) as SealedAmendment) : { id, values };
   const isSound =
     id === item.id &&
+    latest.id === id &&
     problems.length === 0 &&
-    dequal(readableAnswers(definition, values), item.values);
-  return { values, seal: isSound ? 'open' : 'invalid' };
+    dequal(readableAnswers(definition, latest.values), readableAnswers(definition, item.values));
+  // A web service's reply fills its readable office fields without touching the ciphertext.
+  const office = Object.entries(item.values).filter(
+    ([key]) => !findField(withoutOffice(definition), key),
+  );
+  return {
+    values: settleOffice(definition, { ...latest.values, ...Object.fromEntries(office) }),
+    seal: isSound ? 'open' : 'invalid',
+  };
 }

@@ -7,6 +7,7 @@ import { wallClockIn } from '../calendar/wall-clock';
 import { allQuestions, findField, isQuestion } from '../forms/fields';
 import type { Design } from '../forms/form-file';
 import { formLocaliser } from '../forms/form-language';
+import { itemDesign, type Versioned } from '../forms/item-design';
 import type { Definition, Field } from '../forms/schema';
 import { headlineFields } from '../inboxes/headline';
 import type { InterfaceLanguage } from '../languages/interface-languages';
@@ -27,8 +28,7 @@ export interface ExportSheet {
   rows: SheetCell[][];
 }
 
-export interface ExportRow extends ExportedItem {
-  workflowVersion: number;
+export interface ExportRow extends ExportedItem, Versioned {
   assignee: string | null;
 }
 
@@ -74,10 +74,18 @@ const WORDS = {
   },
 };
 
-export function versionIn({ versions }: ExportPlan, formId: string, version: number): Design {
+function versionIn({ versions }: ExportPlan, formId: string, version: number): Design {
   const found = versions.find((one) => one.version === version && one.formId === formId);
   if (!found) throw new Error(`The export lacks version ${version} of ${formId}`);
   return found;
+}
+
+export function designIn(plan: ExportPlan, item: Versioned): Design {
+  return itemDesign(
+    item,
+    versionIn(plan, item.formId, item.version),
+    versionIn(plan, item.formId, item.workflowVersion),
+  );
 }
 
 function columnsOf({ versions, columns, language }: ExportPlan): AnswerColumn[] {
@@ -136,7 +144,7 @@ export function sheetsOf(
   }));
 
   function cellsOf(item: ExportRow, values: Answers, own: AnswerColumn[]): SheetCell[] {
-    const { definition } = versionIn(plan, item.formId, item.version);
+    const { definition } = designIn(plan, item);
     const reader = readerOf(definition);
     const cellIn = (row: Answers, key: string): SheetCell =>
       cellOf(findField(definition, key)?.field, answerAt(row, key) as Answer | undefined, reader);
@@ -206,7 +214,6 @@ export function sheetsOf(
 
 export function* xmlPartsOf(plan: ExportPlan, items: ExportRow[]): Generator<string> {
   yield `${XML_DECLARATION}<submissions>\n`;
-  for (const item of items)
-    yield submissionXml(versionIn(plan, item.formId, item.version).definition, item);
+  for (const item of items) yield submissionXml(designIn(plan, item).definition, item);
   yield '</submissions>\n';
 }

@@ -2,7 +2,7 @@
 import type { Attachment, Slot } from '../answers/answers';
 import type { Fault } from '../answers/faults';
 import type { FieldOf } from '../forms/schema';
-import type { Bytes, Parcel } from '../outbox/entries';
+import type { Bytes } from '../outbox/entries';
 import type { Outbox } from '../outbox/outbox';
 import { fileFault } from '../questions/file';
 
@@ -19,28 +19,33 @@ export interface Attaching {
   readFile: (id: string) => Promise<Bytes | undefined>;
 }
 
-interface Attachments extends Attaching {
+export interface Attachments extends Attaching {
   untilUploaded: () => Promise<void>;
   /** Takes every file that was attached here off the device, but for these. */
   keepOnly: (ids: string[]) => void;
 }
 
-interface Host extends Pick<Parcel, 'formId' | 'pass' | 'recipient'> {
-  outbox: Pick<Outbox, 'attach' | 'files'>;
+export interface FileHost {
+  files: Outbox['files'] & {
+    /** Resolves once the file is safe. The last share that it reports is undefined. */
+    add(id: string, bytes: Bytes, report: (share?: number) => void): Promise<void>;
+  };
   newId(): string;
-  filesAt(slot: Slot): Attachment[];
-  setFiles(slot: Slot, files: Attachment[], fault?: Fault): void;
   showUploads(uploads: Uploads): void;
 }
 
+interface Host extends FileHost {
+  filesAt(slot: Slot): Attachment[];
+  setFiles(slot: Slot, files: Attachment[], fault?: Fault): void;
+}
+
 export function createAttaching(host: Host): Attachments {
-  const { outbox } = host;
   const shares = new Map<string, number>();
   const attached: string[] = [];
   let lastUpload = Promise.resolve();
 
   function forget(id: string): void {
-    lastUpload.then(() => outbox.files.remove(id)).catch(() => undefined);
+    lastUpload.then(() => host.files.remove(id)).catch(() => undefined);
   }
 
   function report(id: string, share: number | undefined): void {
@@ -53,7 +58,7 @@ export function createAttaching(host: Host): Attachments {
     attached.push(id);
     report(id, 0);
     lastUpload = lastUpload
-      .then(async () => outbox.attach(host, id, await file.bytes(), (share) => report(id, share)))
+      .then(async () => host.files.add(id, await file.bytes(), (share) => report(id, share)))
       // The server then misses this file on Submit, and the respondent is asked for it again.
       .catch(() => report(id, undefined));
   }
@@ -79,7 +84,7 @@ export function createAttaching(host: Host): Attachments {
       );
       forget(id);
     },
-    readFile: (id) => outbox.files.read(id).catch(() => undefined),
+    readFile: (id) => host.files.read(id).catch(() => undefined),
     untilUploaded: () => lastUpload,
     keepOnly: (ids) =>
       attached

@@ -1,13 +1,18 @@
 import { answerAt } from '../answers/answers';
 import type { Respondent } from '../api/routes/respondents';
-import { allQuestions, type Placed } from '../forms/fields';
+import { allQuestions, isOffice, type Placed } from '../forms/fields';
 import type { Definition } from '../forms/schema';
 import type { Notation } from '../notation/notation';
 import { typeOf } from '../questions/question-types';
 import { spelt, withEntry, type Entries } from './entries';
 
-export function takesPrefill({ field, repeat }: Placed): boolean {
-  return !repeat && ['text', 'email', 'number', 'date', 'choice'].includes(field.type);
+export function takesPrefill(placed: Placed): boolean {
+  const { field, repeat } = placed;
+  return (
+    !repeat &&
+    !isOffice(placed) &&
+    ['text', 'email', 'number', 'date', 'choice'].includes(field.type)
+  );
 }
 
 /** Enters what a link brings, for the fields that allow it. A number comes with a decimal point, whatever the language. */

@@ -1,7 +1,7 @@
 /** One person filling in one form. Both fill views draw `view()` and call the rest. */
-import type { Answers, Attachment, Slot } from '../answers/answers';
+import type { Answers } from '../answers/answers';
 import { attachmentsIn } from '../answers/attachments';
-import type { Circumstances } from '../answers/check';
+import type { Checker } from '../answers/check';
 import type { AnswerProblem } from '../answers/faults';
 import type { PublicForm } from '../api/routes/respondents';
 import { readableAnswers } from '../encryption/readable';
@@ -9,20 +9,10 @@ import { formLanguage } from '../forms/form-language';
 import { notationOf } from '../notation/notation';
 import type { OutboxEntry, Parcel } from '../outbox/entries';
 import type { Outbox } from '../outbox/outbox';
-import type { Entry } from '../questions/question-type';
 import type { RespondentTexts } from '../respondent-texts/en';
-import { createAttaching, type Attaching } from './attaching';
 import type { Draft, DraftStore } from './draft';
-import {
-  defaults,
-  entriesFrom,
-  entryAt,
-  spelt,
-  withEntry,
-  withoutRow,
-  withRow,
-  type Entries,
-} from './entries';
+import { createEditing, type Editing } from './editing';
+import { defaults, entriesFrom, spelt } from './entries';
 import { withPrefill, withRespondent } from './prefill';
 import { sharedWith } from './shared';
 import * as filling from './state';
@@ -38,20 +28,19 @@ export interface FillingServices {
   /** A refused entry to start from. */
   entryId?: string;
   textsIn(language: string): RespondentTexts;
-  /** Asked for on Continue and Submit, which lets the pattern engine arrive after the page. */
-  patternEngine(): Promise<Circumstances['matchesPattern']>;
+  /** A clerk types it in for someone. `today` is then the date of receipt. */
+  onBehalf?: boolean;
+  /** Asked for on Continue and Submit, which lets it arrive after the page. */
+  checker(): Promise<Checker>;
   today(): string;
   newId(): string;
 }
 
-export interface FillingSession extends Attaching {
+export interface FillingSession extends Editing {
   view: () => FillingView;
   subscribe: (listener: () => void) => () => void;
   /** Takes up the draft or unsent submission on this device, and follows the outbox until stopped. */
   resume: () => () => void;
-  enter: (slot: Slot, entry: Entry) => void;
-  addRow: (key: string) => void;
-  removeRow: (key: string, row: number) => void;
   setLanguage: (language: string) => void;
   goTo: (step: string) => void;
   back: () => void;
@@ -88,21 +77,16 @@ export function createFillingSession(
   let voice = voiceOf(definition, language, services.textsIn(language));
   let view = viewOf(definition, voice, now.state, now);
 
-  const { untilUploaded, keepOnly, ...attaching } = createAttaching({
-    recipient: form.recipient,
-    pass: services.pass,
-    formId: form.id,
-    outbox,
+  const destination = { formId: form.id, recipient: form.recipient, pass: services.pass };
+  const { untilUploaded, keepOnly, ...editing } = createEditing({
+    definition,
+    state: () => now.state,
+    edit: (next) => now.isSending || keep({ ...now.state, ...next }),
+    defaults: () => defaults(voice.notation, services.today()),
     newId: () => services.newId(),
-    filesAt: (slot) => (entryAt(definition, now.state.entries, slot) ?? []) as Attachment[],
-    setFiles(slot, files, fault) {
-      const others = now.state.problems.filter(
-        ({ key, row }) => key !== slot.key || row !== slot.row,
-      );
-      edit(
-        withEntry(definition, now.state.entries, slot, files),
-        fault ? [...others, { ...fault, ...slot }] : others,
-      );
+    files: {
+      ...outbox.files,
+      add: (id, bytes, report) => outbox.attach(destination, id, bytes, report),
     },
     showUploads: (uploads) => show({ state: { ...now.state, uploads } }),
   });
@@ -153,15 +137,11 @@ export function createFillingSession(
     else show({ state, turn });
   }
 
-  function edit(entries: Entries, problems = now.state.problems): void {
-    if (!now.isSending) keep({ ...now.state, entries, problems });
-  }
-
   function follow(entry: OutboxEntry, decrypted?: Answers): void {
     const settled = { outboxId: entry.id, isSending: false, turn: now.turn + 1 };
     if (entry.state !== 'refused') {
-      const reference = entry.state === 'sent' ? entry.reference : undefined;
-      show({ ...settled, draft: 'none', confirmation: { reference } });
+      const { reference, caseLink } = entry.state === 'sent' ? entry : {};
+      show({ ...settled, draft: 'none', confirmation: { reference, caseLink } });
       return;
     }
     const { code, problems = [] } = entry.refusal;
@@ -187,7 +167,14 @@ export function createFillingSession(
     const { state, outboxId: refusedId } = now;
     const { values } = filling.decideEntries(definition, state);
     const id = services.newId();
-    const submission = { id, version: form.version, language: state.language, values, filledOn };
+    const submission = {
+      id,
+      version: form.version,
+      language: state.language,
+      values,
+      filledOn,
+      onBehalf: services.onBehalf,
+    };
     const onStored = (): void => {
       remember({ language: state.language, outboxId: id });
       dropRefused(refusedId);
@@ -272,7 +259,7 @@ export function createFillingSession(
   }
 
   return {
-    ...attaching,
+    ...editing,
     view: () => view,
     subscribe(listener) {
       listeners.add(listener);
@@ -283,23 +270,12 @@ export function createFillingSession(
       restore(saved);
       return watchOutbox(saved?.outboxId ?? services.entryId);
     },
-    enter: (slot, entry) => edit(withEntry(definition, now.state.entries, slot, entry)),
-    addRow: (key) =>
-      edit(withRow(definition, now.state.entries, key, defaults(voice.notation, services.today()))),
-    removeRow(key, row) {
-      // Later rows move up, so problems that name a row would point at the wrong one.
-      const problems = now.state.problems.filter((problem) => problem.row === undefined);
-      edit(withoutRow(now.state.entries, key, row), problems);
-    },
     setLanguage: (chosen) => move(filling.inLanguage(definition, now.state, chosen), now.turn),
     goTo: (step) => move(filling.atStep(now.state, step)),
     back: () => move(filling.stepBack(definition, now.state)),
     async proceed() {
       const { turn } = now;
-      const circumstances = {
-        matchesPattern: await services.patternEngine(),
-        today: services.today(),
-      };
+      const circumstances = { ...(await services.checker()), today: services.today() };
       const wasPressedTwice = now.turn !== turn || now.isSending;
       if (wasPressedTwice) return;
       const problems = filling.blockingProblems(definition, now.state, circumstances);

@@ -1,5 +1,5 @@
 /** The whole state of filling in a form, and its pure transitions. */
-import { problemsIn, problemsOf, type Circumstances } from '../answers/check';
+import { type Checker, type Circumstances } from '../answers/check';
 import { decide, type Decision, type ShownPage } from '../answers/decide';
 import type { AnswerProblem } from '../answers/faults';
 import { findField } from '../forms/fields';
@@ -90,11 +90,12 @@ export function withProblems(
 export function blockingProblems(
   definition: Definition,
   state: FillingState,
-  circumstances: Circumstances,
+  { problemsOf, ...circumstances }: Checker & Circumstances,
 ): AnswerProblem[] {
-  const decision = decideEntries(definition, state);
-  if (isLastStep(definition, state)) return problemsOf(definition, decision, circumstances);
-  return problemsIn(decision.pages[stepIndex(decision.pages, state)]?.fields ?? [], circumstances);
+  const { values, pages } = decideEntries(definition, state);
+  const index = stepIndex(pages, state);
+  const checked = isLastStep(definition, state) ? pages : pages.slice(index, index + 1);
+  return problemsOf(definition, { values, pages: checked }, circumstances);
 }
 
 /** After a change made from "Check your answers", only pages that the change revealed are visited. */

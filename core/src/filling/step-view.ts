@@ -1,5 +1,7 @@
 /** One step of a form, worded: a page, or "Check your answers". */
+import type { Shown } from '../answers/decide';
 import { describePages, type DescribedPage } from '../answers/describe';
+import type { AnswerProblem } from '../answers/faults';
 import { readableFields } from '../encryption/readable';
 import { findField } from '../forms/fields';
 import type { Definition } from '../forms/schema';
@@ -36,8 +38,8 @@ interface Message {
   message: string;
 }
 
-function messagesOf(definition: Definition, state: FillingState, voice: Voice): Message[] {
-  return state.problems.flatMap((problem) => {
+function messagesOf(definition: Definition, problems: AnswerProblem[], voice: Voice): Message[] {
+  return problems.flatMap((problem) => {
     const field = findField(definition, problem.key)?.field;
     if (!field) return [];
     const own =
@@ -57,6 +59,23 @@ function summaryOf(messages: Message[], items: Item[], { texts }: Voice): Summar
   const count = links.length;
   const title = count === 1 ? texts.oneProblem : fillIn(texts.manyProblems, { count });
   return count > 0 ? { title, links } : undefined;
+}
+
+/** Some fields with their problems, in words. */
+export function wordFields(
+  definition: Definition,
+  shown: Shown[],
+  { problems, uploads }: Pick<FillingState, 'problems' | 'uploads'>,
+  voice: Voice,
+): Pick<StepView, 'items' | 'summary'> {
+  const messages = messagesOf(definition, problems, voice);
+  const items = itemsOf(
+    shown,
+    voice,
+    new Map(messages.map(({ id, message }) => [id, message])),
+    uploads,
+  );
+  return { items, summary: summaryOf(messages, items, voice) };
 }
 
 function privacyOf(definition: Definition, { texts, localise }: Voice): string {
@@ -81,9 +100,7 @@ export function stepView(definition: Definition, state: FillingState, voice: Voi
   const stepOf = (at: number): string => fillIn(texts.step, { step: at + 1, steps: pages.length });
   const count = hasSteps && !isReview && stepOf(index);
 
-  const messages = messagesOf(definition, state, voice);
-  const byId = new Map(messages.map(({ id, message }) => [id, message]));
-  const items = itemsOf(current?.fields ?? [], voice, byId, state.uploads);
+  const { items, summary } = wordFields(definition, current?.fields ?? [], state, voice);
 
   return {
     step: current?.page.key ?? REVIEW,
@@ -93,7 +110,7 @@ export function stepView(definition: Definition, state: FillingState, voice: Voi
     progress: hasSteps ? (index + 1) / (pages.length + 1) : undefined,
     summary: state.refusal
       ? { title: texts.notSent, explanation: wordRefusal(state.refusal, texts), links: [] }
-      : summaryOf(messages, items, voice),
+      : summary,
     items,
     review: isReview ? describePages(pages, { ...texts, ...voice }, (at) => stepOf(at)) : undefined,
     canGoBack: index > 0,

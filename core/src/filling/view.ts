@@ -15,7 +15,7 @@ export interface Delivery {
   /** This form's other entries in the outbox, as far as they could not be sent at once. */
   earlier: OutboxEntry[];
   /** Set once submitted. Without a reference, the submission is still queued. */
-  confirmation: { reference: string | undefined } | undefined;
+  confirmation: { reference: string | undefined; caseLink?: string } | undefined;
   /** Grows whenever the focus should move: to the summary if there is one, else to the heading. */
   turn: number;
 }

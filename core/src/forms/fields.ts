@@ -20,6 +20,22 @@ interface FieldIndex {
   byKey: Map<string, Placed>;
 }
 
+/** The key of the page that the office fields count as. No designer's page can have it. */
+export const OFFICE = '-office';
+
+const NO_FIELDS: Field[] = [];
+const officePageOf = remembered((fields: Field[]): Page => ({ key: OFFICE, fields }));
+
+/** The respondent's pages, followed by that of the office fields. */
+export const allPages = remembered(({ pages, officeFields = NO_FIELDS }: Definition): Page[] => [
+  ...pages,
+  officePageOf(officeFields),
+]);
+
+export function isOffice({ page }: Pick<Placed, 'page'>): boolean {
+  return page.key === OFFICE;
+}
+
 const indexOf = remembered((definition: Definition): FieldIndex => {
   const inOrder: Placed[] = [];
   const visit = (page: Page, parent: Page | Section, level: number, repeat?: Section): void => {
@@ -28,7 +44,7 @@ const indexOf = remembered((definition: Definition): FieldIndex => {
       if (field.type === 'section') visit(page, field, level + 1, field.repeat ? field : repeat);
     }
   };
-  for (const page of definition.pages) visit(page, page, 1);
+  for (const page of allPages(definition)) visit(page, page, 1);
   return { inOrder, byKey: new Map(inOrder.map((placed) => [placed.field.key, placed])) };
 });
 

@@ -147,6 +147,10 @@ export const definition = z
       .optional()
       .describe("The form's own wording of built-in texts, by name"),
     pages: z.array(page).min(1).max(limits.fields),
+    officeFields: z
+      .array(field)
+      .optional()
+      .describe('Filled in by staff, and never sent to respondents'),
   })
   .refine(({ languages, defaultLanguage }) => languages.includes(defaultLanguage), {
     path: ['languages'],

@@ -1,6 +1,7 @@
 /** All that search, sorting and the charts know of an item. It can be derived again at any time. */
 
 import { answerAt, isEmpty, type Answer, type Answers } from '../answers/answers';
+import type { Respondent } from '../api/routes/respondents';
 import { dayIn } from '../calendar/time-zones';
 import { answersTo, type Scope } from '../conditions/scope';
 import { allQuestions, findField, isQuestion } from '../forms/fields';
@@ -23,6 +24,7 @@ export interface Tally {
 interface Source {
   reference: string;
   values: Answers;
+  respondent: Respondent | null;
   status: string;
   submittedAt: Date;
   /** Each status that it has left, oldest first. */
@@ -108,7 +110,10 @@ export function derive(
       : [['summary', headlineFields(definition)[0]?.key ?? ''] as const];
   return {
     day: dayIn(setting.timeZone, submittedAt),
-    words: [item.reference.toLowerCase(), ...searchWords({ definition, values })].flatMap(piecesOf),
+    words: [
+      item.reference.toLowerCase(),
+      ...searchWords({ definition, values }, item.respondent),
+    ].flatMap(piecesOf),
     sortValues: Object.fromEntries(
       sorts.map(([name, key]) => [name, sortValueOf(definition, values, key)]),
     ),

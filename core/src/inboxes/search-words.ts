@@ -1,4 +1,5 @@
 import type { Answer, Attachment } from '../answers/answers';
+import type { Respondent } from '../api/routes/respondents';
 import { answersTo, type Scope } from '../conditions/scope';
 import { allQuestions } from '../forms/fields';
 import type { Question } from '../forms/schema';
@@ -11,11 +12,11 @@ export function wordsOf(text: string): string[] {
   return [...new Set(fold(text).match(/[\p{L}\p{M}\p{N}]+(?:[-./@][\p{L}\p{M}\p{N}]+)*/gu))];
 }
 
-export function searchWords(scope: Scope): string[] {
+export function searchWords(scope: Scope, respondent?: Respondent | null): string[] {
   const texts = allQuestions(scope.definition).flatMap(({ field }) =>
     answersTo(field.key, scope).flatMap((answer) => searchable(field, answer)),
   );
-  return wordsOf(texts.join(' '));
+  return wordsOf([...texts, respondent?.name, respondent?.email].join(' '));
 }
 
 /** A choice is found by its label in any language, since that is what people saw. */

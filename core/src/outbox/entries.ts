@@ -32,7 +32,7 @@ export type Queued = AnyEntry & Parcel & { state: 'queued'; serverFaults?: numbe
 export type OutboxEntry =
   | Queued
   | (AnyEntry & Parcel & { state: 'refused'; refusal: { code: ErrorCode; problems?: Problem[] } })
-  | (AnyEntry & { state: 'sent'; reference: string });
+  | (AnyEntry & { state: 'sent'; reference: string; caseLink?: string });
 
 export interface OutboxStore {
   all(): Promise<OutboxEntry[]>;

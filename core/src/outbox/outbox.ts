@@ -58,12 +58,18 @@ export function createOutbox(
   const listeners = new Set<(entries: OutboxEntry[]) => void>();
   /** The entries whose sender is still waiting at the Submit button. */
   const awaited = new Set<string>();
+  /** A private link opens the answers, and the device may be shared. So it is never stored. */
+  const caseLinks = new Map<string, string | undefined>();
   let lastFlush = Promise.resolve();
   let lastUpload: Promise<unknown> = Promise.resolve();
   let isFlushDue = false;
 
   async function entries(): Promise<OutboxEntry[]> {
-    return (await store.all()).sort((one, other) => one.sequence - other.sequence);
+    return (await store.all())
+      .map((entry) =>
+        entry.state === 'sent' ? { ...entry, caseLink: caseLinks.get(entry.id) } : entry,
+      )
+      .sort((one, other) => one.sequence - other.sequence);
   }
 
   async function announce(): Promise<void> {
@@ -107,6 +113,10 @@ export function createOutbox(
       if (entry.state !== 'queued') continue;
       const outcome = await (cipher === NO_CIPHER ? attempt : attemptSealingIfNeeded)(entry);
       if (outcome.state === 'queued') return outcome.serverFaults ? store.put(outcome) : undefined;
+      if (outcome.state === 'sent') {
+        caseLinks.set(entry.id, outcome.caseLink);
+        delete outcome.caseLink;
+      }
       await store.put({ ...outcome, wasDelayed: !awaited.has(entry.id) });
       if (outcome.state === 'sent') await Promise.all(entry.fileIds.map((id) => files.remove(id)));
     }

@@ -1,19 +1,21 @@
 import type { Api } from '../api/client';
 import { ApiError, hasCode, isRefusal } from '../api/problems';
+import type { Reply } from '../api/routes';
 import type { OutboxEntry, OutboxStore, Parcel, Queued } from './entries';
 
 /** An entry that the server keeps failing on is set aside, so that it holds up no other. */
 const MOST_SERVER_FAULTS = 20;
+
+type Receipt = Reply<'POST /public/forms/{id}/submissions'>;
 
 /** The server names the files that it lacks, whether they never went up or were swept since. */
 async function deliver(
   api: Api,
   fileToSend: OutboxStore['files']['read'],
   { formId: id, submission }: Parcel,
-): Promise<string> {
-  const post = async (): Promise<string> =>
-    (await api('POST /public/forms/{id}/submissions', { params: { id }, body: submission }))
-      .reference;
+): Promise<Receipt> {
+  const post = (): Promise<Receipt> =>
+    api('POST /public/forms/{id}/submissions', { params: { id }, body: submission });
   try {
     return await post();
   } catch (error) {
@@ -44,7 +46,7 @@ export async function send(
       wasDelayed,
       sequence,
       state: 'sent',
-      reference: await deliver(api, fileToSend, entry),
+      ...(await deliver(api, fileToSend, entry)),
     };
   } catch (error) {
     if (!(error instanceof ApiError)) return entry;

@@ -48,9 +48,16 @@ const KINDS: Record<string, ChangeKind> = {
   confirmation: 'confirmation',
   actions: 'actions',
   ...Object.fromEntries(
-    ['width', 'display', 'multiline', 'autocomplete', 'colour', 'patternMessage', 'texts'].map(
-      (name) => [name, 'appearance'],
-    ),
+    [
+      'width',
+      'display',
+      'multiline',
+      'autocomplete',
+      'colour',
+      'publicLabel',
+      'patternMessage',
+      'texts',
+    ].map((name) => [name, 'appearance']),
   ),
 };
 
@@ -154,6 +161,7 @@ export function changesBetween(before: Design, after: Design): Change[] {
           label: definition.title,
           title: null,
           pages: null,
+          officeFields: null,
           languages: null,
         },
       ],

@@ -1,12 +1,15 @@
+import { fillableOfficeFields, replyFields } from '../amending/openings';
 import type { DesignChoices } from '../api/routes/forms';
 import { clausesOf } from '../conditions/clauses';
 import { unknownInWord } from '../documents/word-template';
 import type { Design } from '../forms/form-file';
+import type { Field } from '../forms/schema';
 import { isWritten } from '../languages/text';
 import {
   faultsOf,
   integrationKindFor,
   isComplete,
+  keysFilledBy,
   referencesOfAction,
   templatesOf,
 } from '../workflow/action-types';
@@ -19,6 +22,26 @@ import { actionKey, duplicatesIn, problemsAt, type Finding, type PublishProblem 
 
 function checkState(workflow: Workflow, key: string | undefined): Finding {
   return key !== undefined && !findState(workflow, key) && 'unknown_state';
+}
+
+function checkOfficeKeys(keys: string[], fields: Field[]): Finding {
+  return keys.some((key) => !fields.some((field) => field.key === key)) && 'not_an_office_field';
+}
+
+function checkTimer({ fromState, fromReceipt, workingDays, delayMinutes = 0 }: Trigger): Finding {
+  return !((fromState || fromReceipt) && (workingDays || delayMinutes >= 1)) && 'incomplete';
+}
+
+function checkButton(
+  { label, asks = [], otherThan, id }: Trigger,
+  { definition, workflow }: Design,
+): Finding[] {
+  const others = workflow.triggers.filter((other) => other.kind === 'manual' && other.id !== id);
+  return [
+    !isWritten(label, definition.defaultLanguage) && 'missing_label',
+    checkOfficeKeys(asks, fillableOfficeFields(definition)),
+    otherThan !== undefined && !others.some((other) => other.id === otherThan) && 'unknown_button',
+  ];
 }
 
 /** The rules that, whatever the answers, would keep changing the status for ever. */
@@ -81,6 +104,7 @@ function checkAction(
         !integration.plugin?.actions.some(({ name }) => name === params.action) &&
         'incomplete',
       ...faultsOf(action),
+      checkOfficeKeys(keysFilledBy(action), replyFields(design.definition)),
       JSON.stringify({ ...params, body: undefined, letter: undefined }).includes('answersTable') &&
         'table_misplaced',
       !isComplete(action, design.definition.defaultLanguage) && 'incomplete',
@@ -116,10 +140,8 @@ export function checkWorkflow(design: Design, choices: DesignChoices): PublishPr
     ...triggers.flatMap((trigger) => [
       ...problemsAt('trigger', trigger.id, [
         repeatedTriggers.has(trigger.id) && 'duplicate_key',
-        trigger.kind === 'manual' && !isWritten(trigger.label, language) && 'missing_label',
-        trigger.kind === 'timer' &&
-          !(trigger.fromState && (trigger.delayMinutes ?? 0) >= 1) &&
-          'incomplete',
+        ...(trigger.kind === 'manual' ? checkButton(trigger, design) : []),
+        trigger.kind === 'timer' && checkTimer(trigger),
         checkState(workflow, trigger.fromState),
         checkState(workflow, trigger.toState),
         trigger.allowedRoleIds?.some((id) => !choices.roles.some((role) => role.id === id)) &&

@@ -31,6 +31,8 @@ export type PublishCode =
   | 'initial_state'
   | 'unknown_state'
   | `missing_${keyof DesignChoices}`
+  | 'not_an_office_field'
+  | 'unknown_button'
   | 'incomplete'
   | 'placeholder'
   | 'endless_loop';

@@ -1,4 +1,3 @@
-import { string } from 'yup';
 import { faulty } from '../answers/faults';
 import { isDay } from '../calendar/days';
 import type { DateLimit, FieldOf } from '../forms/schema';
@@ -21,7 +20,7 @@ export const date: QuestionType<FieldOf<'date'>, string> = {
 
   typing: { parse: parseDate, spell: typedDate },
 
-  rules: ({ min, max }) =>
+  rules: ({ min, max }, { string }) =>
     string()
       .defined()
       .test(

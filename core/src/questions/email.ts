@@ -1,4 +1,3 @@
-import { string } from 'yup';
 import { isEmailAddress } from '../answers/email-address';
 import type { FieldOf } from '../forms/schema';
 import type { QuestionType } from './question-type';
@@ -7,7 +6,7 @@ import { text } from './text';
 
 export const email: QuestionType<FieldOf<'email'>, string> = {
   ...text,
-  rules: () =>
+  rules: (_field, { string }) =>
     string()
       .defined()
       .test(rule((value: string) => !isEmailAddress(value) && { code: 'not_an_email' })),

@@ -1,4 +1,3 @@
-import { number as numberSchema } from 'yup';
 import { faulty } from '../answers/faults';
 import type { FieldOf, Question } from '../forms/schema';
 import { limits } from '../limits';
@@ -23,8 +22,9 @@ export const number: QuestionType<FieldOf<'number'>, number> = {
 
   typing: { parse: parseNumber, spell: typedNumber },
 
-  rules: ({ min = -Infinity, max = Infinity, decimals = Infinity }) =>
-    numberSchema()
+  rules: ({ min = -Infinity, max = Infinity, decimals = Infinity }, yup) =>
+    yup
+      .number()
       .defined()
       .test(
         rule((value: number) => {

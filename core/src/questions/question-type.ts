@@ -1,4 +1,4 @@
-import type { Schema } from 'yup';
+import type { number, Schema, string } from 'yup';
 import type { Answer } from '../answers/answers';
 import type { Reading } from '../answers/faults';
 import type { Operator } from '../conditions/schema';
@@ -39,8 +39,8 @@ export interface QuestionType<Field extends Question = Question, Value extends A
   };
   /** For a type whose answer follows from earlier ones, whatever was given. */
   compute?(field: Field, scope: Scope): Value | undefined;
-  /** The checks on an answer that was given. Each message is a fault's code. */
-  rules?(field: Field): Schema;
+  /** The checks on an answer that was given. yup is handed in, so that the form page can fetch it late. */
+  rules?(field: Field, yup: { string: typeof string; number: typeof number }): Schema;
   display(value: Value, field: Field, reader: Reader): string;
 
   /** The operators that a designer is offered. */

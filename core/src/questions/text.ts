@@ -1,4 +1,3 @@
-import { string } from 'yup';
 import { characterCount, cleanText } from '../answers/clean-text';
 import { faulty } from '../answers/faults';
 import type { FieldOf } from '../forms/schema';
@@ -10,7 +9,7 @@ export const text = {
   accept: (sent) =>
     typeof sent === 'string' ? { value: cleanText(sent) || undefined } : faulty('wrong_type'),
 
-  rules({ min = 0, max = Infinity, pattern }) {
+  rules({ min = 0, max = Infinity, pattern }, { string }) {
     const limit = Math.min(max, limits.textLength);
     return string()
       .defined()

@@ -1,7 +1,7 @@
 import type { FormFile } from '../forms/form-file';
-import type { Page } from '../forms/schema';
-import { statusButton } from '../workflow/default-workflow';
-import { declaration, nameAndAddress, option, receipt, received, text } from './parts';
+import type { Field, Page } from '../forms/schema';
+import { claimsWorkflow } from './claims-workflow';
+import { declaration, nameAndAddress, option, text } from './parts';
 
 const aboutYou: Page = {
   key: 'aboutYou',
@@ -129,6 +129,25 @@ const confirm: Page = {
   ],
 };
 
+const officeFields: Field[] = [
+  {
+    key: 'approvedAmount',
+    type: 'number',
+    label: text('Approved amount', 'Anerkannter Betrag'),
+    required: true,
+    min: 0,
+    decimals: 2,
+    unit: '€',
+  },
+  {
+    key: 'reason',
+    type: 'text',
+    label: text('Reason', 'Begründung'),
+    help: text('The decision letter quotes it', 'Sie steht im Entscheidungsschreiben'),
+    multiline: true,
+  },
+];
+
 export const insuranceClaim: FormFile = {
   format: 1,
   name: 'Insurance claim',
@@ -138,75 +157,7 @@ export const insuranceClaim: FormFile = {
     languages: ['en', 'de'],
     title: text('Insurance claim', 'Schadenmeldung'),
     pages: [aboutYou, whatHappened, confirm],
+    officeFields,
   },
-  workflow: {
-    states: [
-      received,
-      { key: 'review', label: text('Review', 'Prüfung'), colour: 'amber' },
-      { key: 'approved', label: text('Approved', 'Genehmigt'), colour: 'green', isFinal: true },
-      { key: 'rejected', label: text('Rejected', 'Abgelehnt'), colour: 'red', isFinal: true },
-    ],
-    triggers: [
-      receipt,
-      {
-        id: 'decisionLetter',
-        kind: 'statusChange',
-        toState: 'approved',
-        actions: [
-          {
-            type: 'document',
-            stopOnError: true,
-            params: {
-              format: 'pdf',
-              title: text('Decision', 'Entscheidung'),
-              letter: text(
-                'Dear {{ values.firstName }} {{ values.lastName }},\n\nWe have approved your claim of {{ submittedOn }} for {{ values.amount }}.\n\n{{ comment }}\n\nYours sincerely,\n{{ organisation }}',
-                'Guten Tag {{ values.firstName }} {{ values.lastName }},\n\nwir haben Ihren Schaden vom {{ submittedOn }} über {{ values.amount }} anerkannt.\n\n{{ comment }}\n\nMit freundlichen Grüßen\n{{ organisation }}',
-              ),
-            },
-          },
-          {
-            type: 'email',
-            params: {
-              to: '{{ values.email }}',
-              documents: 'rule',
-              subject: text(
-                'Our decision on {{ reference }}',
-                'Unsere Entscheidung zu {{ reference }}',
-              ),
-              body: text('Our decision is attached.', 'Unsere Entscheidung finden Sie im Anhang.'),
-            },
-          },
-        ],
-      },
-      {
-        id: 'largeClaim',
-        kind: 'submit',
-        condition: { fieldKey: 'amount', operator: 'gt', value: '1000' },
-        actions: [{ type: 'setStatus', params: { state: 'review' } }],
-      },
-      {
-        id: 'reminder',
-        kind: 'timer',
-        fromState: 'review',
-        delayMinutes: 8 * 60,
-        actions: [
-          {
-            type: 'email',
-            params: {
-              to: '',
-              toAssignee: true,
-              subject: text('{{ reference }} is waiting', '{{ reference }} wartet'),
-              body: text(
-                'The claim from {{ values.lastName }} still needs a decision.\n\n{{ link }}',
-                'Über den Schaden von {{ values.lastName }} ist noch nicht entschieden.\n\n{{ link }}',
-              ),
-            },
-          },
-        ],
-      },
-      statusButton('approve', text('Approve', 'Genehmigen'), 'approved'),
-      statusButton('reject', text('Reject', 'Ablehnen'), 'rejected'),
-    ],
-  },
+  workflow: claimsWorkflow,
 };

@@ -65,8 +65,8 @@ export const receipt: Trigger = {
         to: '{{ values.email }}',
         subject: text('Received: {{ reference }}', 'Eingegangen: {{ reference }}'),
         body: text(
-          'Thank you. Please quote {{ reference }} if you contact us.\n\n{{ organisation }}',
-          'Vielen Dank. Bitte nennen Sie bei Rückfragen die Nummer {{ reference }}.\n\n{{ organisation }}',
+          'Thank you. Please quote {{ reference }} if you contact us.\n\nFollow your case with this private link:\n{{ caseLink }}\n\n{{ organisation }}',
+          'Vielen Dank. Bitte nennen Sie bei Rückfragen die Nummer {{ reference }}.\n\nMit diesem persönlichen Link verfolgen Sie Ihren Vorgang:\n{{ caseLink }}\n\n{{ organisation }}',
         ),
       },
     },

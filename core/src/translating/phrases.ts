@@ -16,6 +16,7 @@ export type PhraseKind =
   | 'patternMessage'
   | 'option'
   | 'status'
+  | 'publicStatus'
   | 'button'
   | 'subject'
   | 'body'
@@ -72,9 +73,13 @@ export function phrasesOf({ definition, workflow }: Design): Phrase[] {
       ),
     ]),
     ...phrase('confirmation', [], definition.confirmation, ['definition', 'confirmation']),
-    ...workflow.states.flatMap(({ key, label }, index) =>
-      phrase('status', [key], label, ['workflow', 'states', index, 'label']),
+    ...(definition.officeFields ?? []).flatMap((field, index) =>
+      fieldPhrases(field, ['definition', 'officeFields', index]),
     ),
+    ...workflow.states.flatMap(({ key, label, publicLabel }, index) => [
+      ...phrase('status', [key], label, ['workflow', 'states', index, 'label']),
+      ...phrase('publicStatus', [key], publicLabel, ['workflow', 'states', index, 'publicLabel']),
+    ]),
     ...workflow.triggers.flatMap(({ id, label, actions }, index) => [
       ...phrase('button', [id], label, ['workflow', 'triggers', index, 'label']),
       ...actions.flatMap(({ params }, position) =>

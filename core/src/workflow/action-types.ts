@@ -75,7 +75,9 @@ export const actionTypes: { [Type in Action['type']]: ActionType<Params<Type>> }
       headers,
       format === 'template' ? template : '',
     ],
-    isComplete: ({ keep }) => !keep || Boolean(keep.name.trim() && keep.from.trim()),
+    isComplete: ({ keep, fills = [] }) =>
+      (!keep || Boolean(keep.name.trim() && keep.from.trim())) &&
+      fills.every(({ from }) => from.trim()),
   },
   dbWrite: {
     blank: { integrationId: '', table: '', columns: {} },
@@ -100,6 +102,11 @@ export function referencesOfAction(action: Action): OutsideReference[] {
 
 export function templatesOf(action: Action): string[] {
   return (typeOf(action)?.templates?.(action.params) ?? []).flatMap((template) => template || []);
+}
+
+/** The office fields that an action fills from its reply. */
+export function keysFilledBy({ type, params }: Action): string[] {
+  return type === 'webService' ? (params.fills ?? []).map(({ fieldKey }) => fieldKey) : [];
 }
 
 export function faultsOf(action: Action): (ActionFault | false)[] {

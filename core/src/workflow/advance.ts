@@ -1,15 +1,25 @@
 /** The workflow as one pure function. The server stores the item and carries out the effects. */
 import type { Design } from '../forms/form-file';
 import { pendingRuns } from './buttons';
-import { hasFailed, type Item, type Outcome, type WorkflowEvent } from './item';
+import {
+  takeCorrection,
+  takeOfficeValues,
+  takeReplyValues,
+  takeRequest,
+  takeStatus,
+  takeUpgrade,
+} from './casework';
+import { timersOf } from './deadlines';
+import { hasFailed, type EventOf, type Item, type Outcome, type WorkflowEvent } from './item';
 import { Turn } from './turn';
 
 const RETRY_MINUTES = [1, 5, 15];
 
-type EventOf<Kind> = Extract<WorkflowEvent, { kind: Kind }>;
-
 /** An attempt can be reported twice, as after a crash. Only the first report counts. */
-function takeOutcome(turn: Turn, { result, ...attempt }: EventOf<'outcome'>): void {
+function takeOutcome(
+  turn: Turn,
+  { result: { filled, ...result }, ...attempt }: EventOf<'outcome'>,
+): void {
   const run = turn.progress.runs.find(({ id }) => id === attempt.run);
   const call = run?.calls.find(
     (open) => open.action === attempt.action && open.attempt === attempt.attempt && !open.hasFailed,
@@ -32,6 +42,7 @@ function takeOutcome(turn: Turn, { result, ...attempt }: EventOf<'outcome'>): vo
     retryInMinutes,
   });
   Object.assign(turn.progress.kept, result.kept);
+  if (filled) takeReplyValues(turn, filled);
   if (ok) run.calls = run.calls.filter((open) => open !== call);
   else if (retryInMinutes) turn.attempt(run, call, retryInMinutes);
   else call.hasFailed = true;
@@ -47,7 +58,7 @@ function takeOutcome(turn: Turn, { result, ...attempt }: EventOf<'outcome'>): vo
 function takeTimer(turn: Turn, { triggerId, visit }: EventOf<'timer'>): void {
   const { progress } = turn;
   if (visit !== progress.visit || progress.firedTimers.includes(triggerId)) return;
-  for (const timer of turn.matching(({ id }) => id === triggerId)) {
+  for (const timer of timersOf(turn.design, turn.item).filter(({ id }) => id === triggerId)) {
     progress.firedTimers.push(triggerId);
     turn.record({ event: 'timerFired', triggerId });
     turn.fire(timer);
@@ -67,38 +78,58 @@ function clearFailures(turn: Turn, retries: boolean, actorId: string): void {
   }
 }
 
-function take(turn: Turn, design: Design, event: WorkflowEvent): void {
+function takePress(turn: Turn, { triggerId, actorId, comment, change }: EventOf<'press'>): void {
+  turn.record({ event: 'buttonPressed', triggerId, comment }, actorId);
+  turn.progress.pressedBy = { ...turn.progress.pressedBy, [triggerId]: actorId };
+  if (change) takeOfficeValues(turn, change, actorId);
+  const button = turn.design.workflow.triggers.find(({ id }) => id === triggerId);
+  if (button) turn.fire(button, { actorId, comment });
+}
+
+function take(turn: Turn, event: WorkflowEvent): void {
   switch (event.kind) {
     case 'submit':
-      turn.record({ event: 'submitted', version: event.version });
+      turn.record({ event: 'submitted', version: event.version }, event.actorId);
       return turn
         .matching(({ kind }) => kind === 'submit')
         .forEach((trigger) => turn.fire(trigger));
-    case 'press': {
-      const { triggerId, actorId, comment } = event;
-      turn.record({ event: 'buttonPressed', triggerId, comment }, actorId);
-      return design.workflow.triggers
-        .filter(({ id }) => id === triggerId)
-        .forEach((button) => turn.fire(button, { actorId, comment }));
-    }
+    case 'press':
+      return takePress(turn, event);
+    case 'office':
+      return takeOfficeValues(turn, event.change, event.actorId);
+    case 'correct':
+      return takeCorrection(turn, event);
+    case 'ask':
+      return takeRequest(turn, event);
+    case 'withdraw':
+      return turn.withdrawRequest(event.actorId);
+    case 'acknowledge':
+      if (turn.progress.needsRecheck) turn.record({ event: 'acknowledged' }, event.actorId);
+      turn.progress.needsRecheck = undefined;
+      return;
+    case 'status':
+      return takeStatus(turn, event);
+    case 'upgrade':
+      return takeUpgrade(turn, event);
+    case 'reschedule':
+      turn.needsTimers = true;
+      return;
     case 'timer':
       return takeTimer(turn, event);
     case 'outcome':
       return takeOutcome(turn, event);
     case 'assign':
       return turn.assign(event.assigneeId, event.actorId);
-    case 'note':
-      return turn.record(
-        { event: 'noted', text: event.text, ciphertext: event.ciphertext },
-        event.actorId,
-      );
+    case 'record':
+      turn.record(event.event, event.actorId);
+      return turn.notify(event.notice);
     case 'move':
       return turn.move(event.inboxId, event.actorId);
     case 'retry':
     case 'dismiss':
       return clearFailures(turn, event.kind === 'retry', event.actorId);
     case 'cancel':
-      for (const run of pendingRuns(design.workflow, turn.progress)) {
+      for (const run of pendingRuns(turn.design.workflow, turn.progress)) {
         turn.record({ event: 'cancelled', triggerId: run.triggerId }, event.actorId);
         run.calls = run.calls.filter((call) => call.hasFailed);
         turn.stop(run);
@@ -108,6 +139,6 @@ function take(turn: Turn, design: Design, event: WorkflowEvent): void {
 
 export function advance(design: Design, item: Item, event: WorkflowEvent): Outcome {
   const turn = new Turn(design, item, event.kind === 'submit');
-  take(turn, design, event);
+  take(turn, event);
   return turn.finish();
 }

@@ -1,20 +1,31 @@
+import { answerAt } from '../answers/answers';
 import { holds } from '../conditions/holds';
 import type { Design } from '../forms/form-file';
 import type { Item, Progress, Run } from './item';
 import type { Trigger, Workflow } from './schema';
-import { isFinal } from './states';
+import { appliesIn } from './states';
 
-/** The manual triggers that someone with these roles may press on an item that they may process. */
+/** Who last pressed the button that this one gives the second approval to. */
+export function firstApprover(
+  { otherThan }: Trigger,
+  { pressedBy = {} }: Progress,
+): string | undefined {
+  return otherThan && answerAt(pressedBy, otherThan);
+}
+
+/** The manual triggers that are open to someone with these roles, on an item that they may process. */
 export function buttonsFor(
   { definition, workflow }: Design,
-  { status, values }: Pick<Item, 'status' | 'values'>,
+  { status, values, progress }: Pick<Item, 'status' | 'values' | 'progress'>,
   roleIds: readonly string[],
 ): Trigger[] {
-  return workflow.triggers.filter(({ kind, fromState, allowedRoleIds = [], condition }) => {
-    const fitsStatus = fromState ? fromState === status : !isFinal(workflow, status);
+  return workflow.triggers.filter((trigger) => {
+    const { kind, allowedRoleIds = [], otherThan, condition } = trigger;
     const fitsRole =
       allowedRoleIds.length === 0 || allowedRoleIds.some((id) => roleIds.includes(id));
-    return kind === 'manual' && fitsStatus && fitsRole && holds(condition, { definition, values });
+    const isItsTurn =
+      appliesIn(workflow, trigger, status) && (!otherThan || firstApprover(trigger, progress));
+    return kind === 'manual' && isItsTurn && fitsRole && holds(condition, { definition, values });
   });
 }
 

@@ -1,4 +1,4 @@
-import { interfaceLanguageFor } from '../languages/interface-languages';
+import { staffText } from '../languages/interface-languages';
 import type { Text } from '../languages/text';
 import type { Trigger, Workflow } from './schema';
 
@@ -14,12 +14,7 @@ export function statusButton(id: string, label: Text, state: string, fromState?:
 
 /** For a form that brings no workflow of its own. */
 export function defaultWorkflow(defaultLanguage: string): Workflow {
-  // Publishing asks for every label in the form's default language.
-  const label = (en: string, de: string): Text => ({
-    en,
-    de,
-    [defaultLanguage]: { en, de }[interfaceLanguageFor([defaultLanguage])],
-  });
+  const label = (en: string, de: string): Text => staffText(defaultLanguage, en, de);
   return {
     states: [
       { key: 'received', label: label('Received', 'Eingegangen'), colour: 'blue', isInitial: true },

@@ -1,6 +1,7 @@
 import type { Answers } from '../answers/answers';
 import type { Design } from '../forms/form-file';
-import type { CallResult, HistoryEvent } from './history';
+import type { CallResult, CorrectionRequest, HistoryEvent } from './history';
+import type { Action, Workflow } from './schema';
 import { initialStatus } from './states';
 
 /** A call that has not worked yet. */
@@ -18,6 +19,8 @@ export interface Run {
   triggerId: string;
   actorId: string | null;
   comment?: string;
+  /** Its own, where the item's workflow does not have its trigger. */
+  actions?: Action[];
   /** The stay in a status that it belongs to. */
   visit: number;
   /** The first action that has not started. */
@@ -40,6 +43,11 @@ export interface Progress {
   wasLooping?: boolean;
   /** Values from replies, by name. */
   kept: Record<string, string>;
+  /** Who last pressed each button. */
+  pressedBy?: Record<string, string>;
+  request?: CorrectionRequest;
+  /** A correction would have changed what a submit rule did. */
+  needsRecheck?: true;
 }
 
 export interface Item {
@@ -56,19 +64,41 @@ export interface Attempt {
   attempt: number;
 }
 
+/** All of an item's values after a change. Of an encrypted item, those that the server can read. */
+export interface Amendment {
+  values: Answers;
+  ciphertext?: string;
+}
+
 export type WorkflowEvent =
-  | { kind: 'submit'; version: number }
+  | { kind: 'submit'; version: number; actorId?: string }
   | { kind: 'timer'; triggerId: string; visit: number }
   | ({ kind: 'outcome'; result: CallResult } & Attempt)
-  | { kind: 'press'; actorId: string; triggerId: string; comment?: string }
+  | { kind: 'press'; actorId: string; triggerId: string; comment?: string; change?: Amendment }
+  | { kind: 'office'; actorId: string; change: Amendment }
+  | { kind: 'correct'; actorId: string | null; change: Amendment }
+  | { kind: 'ask'; actorId: string; request: CorrectionRequest; notice?: Action }
+  | { kind: 'status'; actorId: string; status: string; reason: string; runsRules?: boolean }
+  | {
+      kind: 'upgrade';
+      actorId: string;
+      status: string;
+      values: Answers;
+      former: Workflow;
+      versions: { formerVersion: number; version: number };
+      passedTimers: string[];
+    }
+  | { kind: 'reschedule' }
   | { kind: 'assign'; actorId: string | null; assigneeId: string | null }
-  | { kind: 'note'; actorId: string; text: string; ciphertext?: string }
+  | { kind: 'record'; actorId: string; event: HistoryEvent; notice?: Action }
   | { kind: 'move'; actorId: string; inboxId: string }
-  | { kind: 'retry' | 'dismiss' | 'cancel'; actorId: string };
+  | { kind: 'retry' | 'dismiss' | 'cancel' | 'withdraw' | 'acknowledge'; actorId: string };
+
+export type EventOf<Kind> = Extract<WorkflowEvent, { kind: Kind }>;
 
 export type Effect =
   | { kind: 'record'; event: HistoryEvent; actorId: string | null }
-  | { kind: 'timer'; triggerId: string; visit: number; delayMinutes: number }
+  | { kind: 'timer'; triggerId: string; visit: number }
   | ({ kind: 'call'; delayMinutes: number } & Attempt)
   | { kind: 'alert' };
 
@@ -84,4 +114,8 @@ export function newItem({ workflow }: Design, values: Answers, inboxId = ''): It
 
 export function hasFailed({ runs, wasLooping = false }: Progress): boolean {
   return wasLooping || runs.some(({ calls }) => calls.some((call) => call.hasFailed));
+}
+
+export function actionsOf({ triggers }: Workflow, { actions, triggerId }: Run): Action[] {
+  return actions ?? triggers.find(({ id }) => id === triggerId)?.actions ?? [];
 }

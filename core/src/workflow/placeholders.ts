@@ -9,6 +9,7 @@ import type { Workflow } from './schema';
 export const placeholderNames = [
   'reference',
   'answersTable',
+  'caseLink',
   'link',
   'status',
   'comment',
@@ -16,6 +17,7 @@ export const placeholderNames = [
   'today',
   'form',
   'organisation',
+  'signedInAs',
   'language',
   'id',
   'callId',

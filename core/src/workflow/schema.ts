@@ -7,6 +7,7 @@ import { limits } from '../limits';
 const state = z.strictObject({
   key,
   label: text,
+  publicLabel: text.optional().describe('What the respondent reads on the case page'),
   colour: string,
   isInitial: z.boolean().optional(),
   isFinal: z.boolean().optional(),
@@ -45,6 +46,7 @@ export const action = z.discriminatedUnion('type', [
     format: documentFormat,
     title: text.optional(),
     letter: text.optional(),
+    isShared: z.boolean().optional().describe('It shows on the case page'),
     integrationId: string.optional(),
   }),
   actionOf('webService', {
@@ -59,6 +61,11 @@ export const action = z.discriminatedUnion('type', [
       .optional(),
     template: template.optional(),
     keep: z.strictObject({ name: string, from: string }).optional(),
+    fills: z
+      .array(z.strictObject({ fieldKey: string, from: string }))
+      .max(limits.actions)
+      .optional()
+      .describe('Office fields that take a value from the reply'),
   }),
   actionOf('dbWrite', {
     integrationId: string,
@@ -72,11 +79,25 @@ export const triggerId = string.min(1).max(64);
 
 const trigger = z.strictObject({
   id: triggerId,
-  kind: z.enum(['submit', 'statusChange', 'timer', 'manual']),
+  kind: z.enum(['submit', 'statusChange', 'timer', 'manual', 'correctionRequest', 'correction']),
   label: text.optional(),
   fromState: key.optional(),
   toState: key.optional(),
   delayMinutes: z.number().min(0).max(limits.delayMinutes).optional(),
+  workingDays: z
+    .int()
+    .min(0)
+    .max(limits.workingDays)
+    .optional()
+    .describe('In place of `delayMinutes`'),
+  fromReceipt: z.boolean().optional(),
+  isReminder: z.boolean().optional().describe('The timer makes nothing overdue'),
+  asks: z
+    .array(key)
+    .max(limits.fields)
+    .optional()
+    .describe('The office fields that a button asks for'),
+  otherThan: triggerId.optional().describe('A button that someone else must have pressed'),
   condition: condition.optional(),
   allowedRoleIds: z.array(string).optional(),
   actions: z.array(action).max(limits.actions),

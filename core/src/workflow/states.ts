@@ -1,4 +1,4 @@
-import type { State, Workflow } from './schema';
+import type { State, Trigger, Workflow } from './schema';
 
 export function findState(workflow: Workflow, key: string): State | undefined {
   return workflow.states.find((state) => state.key === key);
@@ -11,4 +11,9 @@ export function initialStatus(workflow: Workflow): string {
 
 export function isFinal(workflow: Workflow, key: string): boolean {
   return findState(workflow, key)?.isFinal ?? false;
+}
+
+/** A rule that names no status applies in every one that is not final. */
+export function appliesIn(workflow: Workflow, { fromState }: Trigger, status: string): boolean {
+  return fromState ? fromState === status : !isFinal(workflow, status);
 }

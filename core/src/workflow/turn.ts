@@ -1,21 +1,33 @@
 /** The work of one event on a copy of the item. `advance` is its only user. */
+import type { Answers } from '../answers/answers';
 import { holds } from '../conditions/holds';
 import type { Design } from '../forms/form-file';
 import { limits } from '../limits';
+import { timersOf } from './deadlines';
 import type { HistoryEvent } from './history';
-import type { Effect, Item, OpenCall, Outcome, Progress, Run } from './item';
+import {
+  actionsOf,
+  type Effect,
+  type Item,
+  type OpenCall,
+  type Outcome,
+  type Progress,
+  type Run,
+} from './item';
 import type { Action, Trigger } from './schema';
+import { appliesIn, isFinal } from './states';
 
-type Cause = Pick<Run, 'actorId' | 'comment'> & { visit?: number };
+type Cause = Pick<Run, 'actorId' | 'comment' | 'actions'> & { visit?: number };
 
 export class Turn {
   readonly item: Item;
   readonly progress: Progress;
   readonly effects: Effect[] = [];
   changes = 0;
-  private readonly design: Design;
+  /** The timers that have not fired are set anew at the end. */
+  needsTimers: boolean;
+  readonly design: Design;
   private readonly isSubmit: boolean;
-  private readonly firstVisit: number;
   private readonly followers: (() => void)[] = [];
 
   constructor(design: Design, item: Item, isSubmit: boolean) {
@@ -23,7 +35,7 @@ export class Turn {
     this.isSubmit = isSubmit;
     this.progress = JSON.parse(JSON.stringify(item.progress)) as Progress;
     this.item = { ...item, progress: this.progress };
-    this.firstVisit = item.progress.visit;
+    this.needsTimers = isSubmit;
   }
 
   record(event: HistoryEvent, actorId: string | null = null): void {
@@ -38,11 +50,27 @@ export class Turn {
     );
   }
 
-  actionsOf({ triggerId }: Run): Action[] {
-    return this.design.workflow.triggers.find(({ id }) => id === triggerId)?.actions ?? [];
+  actionsOf(run: Run): Action[] {
+    return actionsOf(this.design.workflow, run);
   }
 
-  fire({ id: triggerId, actions }: Trigger, cause: Cause = { actorId: null }): void {
+  /** Starts the rules of a kind that apply in the item's status. */
+  fireAll(kind: Trigger['kind'], comment?: string): void {
+    const cause = { actorId: null, comment, visit: this.progress.visit };
+    const applies = (trigger: Trigger): boolean =>
+      trigger.kind === kind && appliesIn(this.design.workflow, trigger, this.item.status);
+    for (const trigger of this.matching(applies)) this.fire(trigger, cause);
+  }
+
+  /** Sends a mail that belongs to no rule, with the retries of any other. */
+  notify(mail: Action | undefined): void {
+    if (mail) this.fire({ id: '', actions: [mail] }, { actorId: null, actions: [mail] });
+  }
+
+  fire(
+    { id: triggerId, actions }: Pick<Trigger, 'id' | 'actions'>,
+    cause: Cause = { actorId: null },
+  ): void {
     const { progress } = this;
     const run = {
       ...cause,
@@ -114,6 +142,40 @@ export class Turn {
     this.record({ event: 'moved', inboxId, triggerId }, actorId);
   }
 
+  setValues(values: Answers): void {
+    this.item.values = values;
+    this.needsTimers = true;
+  }
+
+  /** Begins a stay in a status. A timer that counts from receipt fires once per item, any other once per stay. */
+  enter(status: string): void {
+    const { progress } = this;
+    const { workflow } = this.design;
+    this.item.status = status;
+    this.needsTimers = true;
+    progress.visit++;
+    progress.firedTimers = progress.firedTimers.filter((fired) =>
+      workflow.triggers.some(({ id, fromReceipt }) => id === fired && fromReceipt),
+    );
+    if (isFinal(workflow, status)) this.withdrawRequest(null);
+  }
+
+  /** Lines up the rules for the change that has just been made. */
+  followChange(from: string, comment?: string): void {
+    const to = this.item.status;
+    const cause = { actorId: null, comment, visit: this.progress.visit };
+    const following = this.matching(
+      ({ kind, fromState = from, toState = to }) =>
+        kind === 'statusChange' && fromState === from && toState === to,
+    );
+    this.followers.push(...following.map((trigger) => () => this.fire(trigger, cause)));
+  }
+
+  withdrawRequest(actorId: string | null): void {
+    if (this.progress.request) this.record({ event: 'requestWithdrawn' }, actorId);
+    this.progress.request = undefined;
+  }
+
   /** Starts the rules that follow on status changes, then the timers of the status that the item ends in. */
   finish(): Outcome {
     const { item, progress, effects } = this;
@@ -122,12 +184,10 @@ export class Turn {
     progress.runs = progress.runs.filter(({ calls }) => calls.length > 0);
     if (this.isSubmit) progress.lastRunOfSubmit = progress.lastRun;
 
-    const hasEntered = this.isSubmit || progress.visit !== this.firstVisit;
-    const timers = this.matching(
-      ({ kind, fromState }) => hasEntered && kind === 'timer' && fromState === item.status,
-    );
-    for (const { id, delayMinutes = 0 } of timers)
-      effects.push({ kind: 'timer', triggerId: id, visit: progress.visit, delayMinutes });
+    for (const { id } of this.needsTimers ? timersOf(this.design, item) : []) {
+      if (!progress.firedTimers.includes(id))
+        effects.push({ kind: 'timer', triggerId: id, visit: progress.visit });
+    }
     return { item, effects };
   }
 
@@ -155,17 +215,9 @@ export class Turn {
       return this.stop(run);
     }
 
-    item.status = to;
-    const visit = ++progress.visit;
-    run.visit = visit;
-    progress.firedTimers = [];
     this.record({ event: 'statusChanged', triggerId, from, to }, run.actorId);
-    const following = this.matching(
-      ({ kind, fromState = from, toState = to }) =>
-        kind === 'statusChange' && fromState === from && toState === to,
-    );
-    this.followers.push(
-      ...following.map((trigger) => () => this.fire(trigger, { actorId: null, comment, visit })),
-    );
+    this.enter(to);
+    run.visit = progress.visit;
+    this.followChange(from, comment);
   }
 }

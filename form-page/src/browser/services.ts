@@ -1,8 +1,5 @@
-import type { Circumstances } from '@intray/core/answers/check';
 import { localDay } from '@intray/core/calendar/days';
 import type { FillingServices } from '@intray/core/filling/session';
-import { allQuestions } from '@intray/core/forms/fields';
-import type { Definition } from '@intray/core/forms/schema';
 import { createOutbox, RESEND_INTERVAL_MS } from '@intray/core/outbox/outbox';
 import type { LoadCipher } from '@intray/core/outbox/sealing';
 import { browserOutboxStore } from '@intray/device/browser-outbox';
@@ -10,6 +7,7 @@ import { patience } from '@intray/device/transport';
 import { lastingStorage, tabStorage } from '@intray/device/web-storage';
 import { v4 as uuid } from 'uuid';
 import { textsIn, type PageData } from '../page-data';
+import { loadChecker } from './checker';
 import { apiWith, passTo } from './door';
 import { pageDraft } from './draft';
 
@@ -26,26 +24,15 @@ outbox.watch((entries) => {
 });
 flush();
 
-/** If the engine cannot be fetched, patterns are left to the server, which checks them anyway. */
-async function loadPatternEngine(definition: Definition): Promise<Circumstances['matchesPattern']> {
-  const hasPatterns = allQuestions(definition).some(
-    ({ field }) => field.type === 'text' && field.pattern,
-  );
-  const engine = hasPatterns
-    ? await import('@intray/core/answers/patterns').catch(() => undefined)
-    : undefined;
-  return engine?.matchesPattern ?? (() => true);
-}
-
 export function browserServices(data: PageData): FillingServices {
-  const patternEngine = loadPatternEngine(data.form.definition);
+  const checker = loadChecker(data.form.definition);
   return {
     outbox,
     pass: passTo(data.form.id),
     prefill: Object.fromEntries(new URLSearchParams(location.search)),
     draft: pageDraft(`intray draft ${data.form.id} ${data.form.respondent?.email ?? ''}`),
     textsIn: (language) => textsIn(data, language),
-    patternEngine: () => patternEngine,
+    checker: () => checker,
     today: () => localDay(new Date()),
     // Browsers offer `crypto.randomUUID` over HTTPS only, and intranets still use plain HTTP.
     newId: uuid,

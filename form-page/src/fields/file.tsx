@@ -9,19 +9,19 @@ import { controlAttributes, controlId, type QuestionProps } from './controls';
 import { Labelled } from './typed';
 
 function Thumbnail({ id, type }: Attachment): VNode {
-  const { session } = useSurroundings();
+  const { editing } = useSurroundings();
   const [url, setUrl] = useState('');
   useEffect(() => {
-    void session
+    void editing
       ?.readFile(id)
       .then((bytes) => bytes && setUrl(URL.createObjectURL(new Blob([bytes], { type }))));
-  }, [session, id, type]);
+  }, [editing, id, type]);
   useEffect(() => () => URL.revokeObjectURL(url), [url]);
   return url ? <img src={url} alt="" /> : <Icon name="file" />;
 }
 
 export function FileQuestion({ item }: QuestionProps<'file'>): VNode {
-  const { voice, session } = useSurroundings();
+  const { voice, editing } = useSurroundings();
   const { texts } = voice;
   const { field, uploads } = item;
   const slot = { key: field.key, row: item.row };
@@ -34,12 +34,12 @@ export function FileQuestion({ item }: QuestionProps<'file'>): VNode {
       type: file.type,
       bytes: async () => new Uint8Array(await file.arrayBuffer()),
     }));
-    session?.attach(slot, field, picked);
+    editing?.attach(slot, field, picked);
     input.value = '';
   }
 
   function remove(id: string): void {
-    session?.detach(slot, id);
+    editing?.detach(slot, id);
     document.getElementById(controlId(item.id))?.focus();
   }
 

@@ -8,9 +8,10 @@ interface Props {
   /** The form's own words, as Markdown. */
   message: string;
   reference: string | undefined;
+  caseLink?: string;
 }
 
-export function Confirmation({ title, message, reference }: Props): VNode {
+export function Confirmation({ title, message, reference, caseLink }: Props): VNode {
   const { voice, session } = useSurroundings();
   const { texts } = voice;
   return (
@@ -27,6 +28,14 @@ export function Confirmation({ title, message, reference }: Props): VNode {
       )}
       <p>{reference ? texts.sentBody : `${texts.queuedBody} ${texts.keepOpen}`}</p>
       {reference && message && <Markdown source={message} />}
+      {caseLink && (
+        <p class="follow">
+          <a href={caseLink} target="_blank" rel="noreferrer">
+            {texts.followCase}
+          </a>
+          <span class="caption">{texts.caseLinkHint}</span>
+        </p>
+      )}
       <button type="button" onClick={session?.startAgain}>
         {texts.again}
       </button>

@@ -7,6 +7,7 @@ import { CarryOver } from './carry-over';
 import { Confirmation } from './confirmation';
 import { DirectorySignIn } from './directory-sign-in';
 import { LanguagePicker } from './language-picker';
+import { Masthead } from './masthead';
 import { OnThisDevice } from './on-this-device';
 import { SignIn } from './sign-in';
 import { Step } from './step';
@@ -51,18 +52,14 @@ export function Page({ data, view, session, door }: Props): VNode {
   const { voice } = view;
   const { organisation, respondent } = data.form;
   const surroundings = useMemo(
-    () => ({ voice, session, door, markdown: new Map(data.markdown) }),
+    () => ({ voice, editing: session, session, door, markdown: new Map(data.markdown) }),
     [voice, session, door, data],
   );
   return (
     <SurroundingsContext.Provider value={surroundings}>
-      <header>
-        <strong>
-          {organisation.logoPath && <img src={organisation.logoPath} alt="" />}
-          {organisation.name}
-        </strong>
+      <Masthead organisation={organisation}>
         {data.languages.length > 1 && <LanguagePicker languages={data.languages} />}
-      </header>
+      </Masthead>
       <main>
         <Content data={data} view={view} />
         <OnThisDevice earlier={view.earlier} />

@@ -3,7 +3,7 @@ import type { VNode } from 'preact';
 import { Drawing } from '../fields/signature';
 import { useSurroundings } from './surroundings';
 
-function Lines({ lines }: { lines: Line[] }): VNode {
+export function Lines({ lines }: { lines: Line[] }): VNode {
   const { texts } = useSurroundings().voice;
   return (
     <dl>

@@ -1,4 +1,5 @@
 import type { Credentials } from '@intray/core/api/routes/directory';
+import type { Editing } from '@intray/core/filling/editing';
 import type { Voice } from '@intray/core/filling/items';
 import type { FillingSession } from '@intray/core/filling/session';
 import type { MarkdownNode } from '@intray/core/markdown/markdown';
@@ -16,9 +17,10 @@ export interface Door {
 export interface Surroundings {
   voice: Voice;
   markdown: ReadonlyMap<string, MarkdownNode[]>;
-  /** Absent on the server, where nothing can be pressed. */
-  session: FillingSession | undefined;
-  door: Door | undefined;
+  /** These are absent on the server, where nothing can be pressed. */
+  editing?: Editing;
+  session?: FillingSession;
+  door?: Door;
 }
 
 export const SurroundingsContext = createContext<Surroundings | undefined>(undefined);

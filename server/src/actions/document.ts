@@ -13,13 +13,23 @@ export const documentAction: Performer<Params<'document'>, null> = {
     const { name, type, content } = await makeDocument(context, params);
     const charset = params.format === 'xml' ? 'utf-8' : /charset=(.*)/.exec(type)?.[1];
     const hasUsualLayout = !charset && (params.format === 'pdf' || !params.integrationId);
-    const picture = hasUsualLayout
-      ? await context.services.threads.run('picturePaper', await paperOf(context, params), context)
-      : undefined;
+    const paper = hasUsualLayout ? await paperOf(context, params) : undefined;
+    const letter = (paper?.blocks ?? [])
+      .flatMap((block) => (block.kind === 'paragraph' ? block.text : []))
+      .join('\n\n');
+    // A designer looks at the layout, and a clerk reads the words.
+    const picture =
+      paper && (context.isSample || !letter)
+        ? await context.services.threads.run('picturePaper', paper, context)
+        : undefined;
     return {
       heading: name,
       lines: [],
-      body: charset ? iconv.decode(Buffer.from(content), charset).slice(0, LONGEST_PREVIEW) : '',
+      body: charset
+        ? iconv.decode(Buffer.from(content), charset).slice(0, LONGEST_PREVIEW)
+        : picture
+          ? ''
+          : letter,
       file: {
         type,
         content: Buffer.from(content).toString('base64'),
@@ -30,7 +40,7 @@ export const documentAction: Performer<Params<'document'>, null> = {
 
   async perform(context, _, params) {
     const made = await makeDocument(context, params);
-    if (!context.isSample) await storeDocument(context, params.format, made);
+    if (!context.isSample) await storeDocument(context, params, made);
     return { detail: made.name };
   },
 };

@@ -1,5 +1,6 @@
 import { isEmailAddress } from '@intray/core/answers/email-address';
 import { hasCode } from '@intray/core/api/problems';
+import { withoutOffice } from '@intray/core/forms/office';
 import { partsOfAddressList } from '@intray/core/workflow/action-syntax';
 import type { Params } from '@intray/core/workflow/schema';
 import { ownMailServer } from '../integrations/mail-server';
@@ -80,7 +81,9 @@ export const email: Performer<Params<'email'>, Prepared> = {
       ...mailBody(context, await render(context, localise(params.body), 'words')),
       enclosures: [
         ...(await documentsFor(context, params.documents)),
-        ...(params.attachFiles ? uploadsOf(context) : []),
+        ...(params.attachFiles
+          ? uploadsOf(context, withoutOffice(context.item.design.definition))
+          : []),
       ],
     };
   },
@@ -95,6 +98,8 @@ export const email: Performer<Params<'email'>, Prepared> = {
       ],
       body: text,
     }),
+
+  isPointless: ({ to }) => to.length === 0,
 
   async perform(context, { enclosures, ...mail }) {
     if (mail.to.length === 0) return { isSkipped: true };

@@ -1,5 +1,13 @@
+import { officeEntry } from '@intray/core/amending/openings';
+import type { Answers } from '@intray/core/answers/answers';
 import { cleanText } from '@intray/core/answers/clean-text';
+import { ApiError } from '@intray/core/api/problems';
+import { findField } from '@intray/core/forms/fields';
+import type { Field } from '@intray/core/forms/schema';
+import type { Params } from '@intray/core/workflow/schema';
+import { amendedValues, readableOpening } from '../casework/amendments';
 import { CallFailure } from '../platform/outbound/failure';
+import type { CallContext } from './performer';
 
 const LONGEST = 1_000;
 
@@ -31,4 +39,44 @@ export async function keptFrom(text: string, path: string): Promise<string> {
       for (const inner of Object.values(place)) places.push(inner);
   }
   throw new CallFailure('bad_reply', path);
+}
+
+/** XML has only text, and JSON no dates. */
+function asSent({ type }: Field, text: string): unknown {
+  if (type === 'number') return /^-?\d+(\.\d+)?$/.test(text) ? Number(text) : text;
+  if (type === 'checkbox') return /^(true|1|false|0)$/.test(text) ? /^[t1]/.test(text) : text;
+  return type === 'date' ? text.replace(/T.*/, '') : text;
+}
+
+/** The office fields' values in a reply. Each must be one that a clerk could have entered. */
+export async function filledFrom(
+  context: CallContext,
+  text: string,
+  fills: Params<'webService'>['fills'] = [],
+): Promise<Answers | undefined> {
+  if (fills.length === 0) return undefined;
+  const { item } = context;
+  const changes: Record<string, unknown> = {};
+  for (const { fieldKey, from } of fills) {
+    const field = findField(item.design.definition, fieldKey)?.field;
+    if (field) changes[fieldKey] = asSent(field, await keptFrom(text, from));
+  }
+  try {
+    const opening = { ...officeEntry(item.design, Object.keys(changes)), allowsGaps: true };
+    const values = Object.entries(
+      amendedValues(
+        context,
+        item,
+        item.isSealed ? readableOpening(item, opening) : opening,
+        changes,
+      ),
+    );
+    return Object.fromEntries(values.filter(([key]) => Object.hasOwn(changes, key)));
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    throw new CallFailure(
+      'bad_reply',
+      error.document.problems?.map(({ key, code }) => `${key}: ${code}`).join(', '),
+    );
+  }
 }

@@ -1,10 +1,10 @@
 import type { Preview } from '@intray/core/api/routes/workflows';
 import type { CallResult } from '@intray/core/workflow/history';
 import type { OrganisationContext } from '../platform/http/context';
-import type { StoredItem } from '../workflow/apply';
+import type { StoredItem } from '../workflow/items';
 
 export interface CallContext extends OrganisationContext {
-  item: Omit<StoredItem, 'revision' | 'writes' | 'workflowVersion'>;
+  item: Omit<StoredItem, 'revision' | 'writes' | 'workflowVersion' | 'onBehalf' | 'enteredAt'>;
   /** The same on every attempt, so that the other side can tell a repeat. */
   callId: string;
   comment?: string;
@@ -16,6 +16,8 @@ export interface CallContext extends OrganisationContext {
 export interface Performer<Params, Prepared> {
   prepare(context: CallContext, params: Params): Promise<Prepared>;
   preview(context: CallContext, prepared: Prepared, params: Params): Promise<Preview>;
+  /** Whether it is certain beforehand that the call will be skipped. */
+  isPointless?(prepared: Prepared): boolean;
   /** Throws if the call did not work. */
   perform(context: CallContext, prepared: Prepared, params: Params): Promise<CallResult>;
 }

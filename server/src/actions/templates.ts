@@ -12,6 +12,7 @@ import { respondentTexts } from '@intray/core/respondent-texts/catalogue';
 import { templateEngine, type PlaceholderName } from '@intray/core/workflow/placeholders';
 import { findState } from '@intray/core/workflow/states';
 import { Drop, toValue, type Liquid } from 'liquidjs';
+import { caseLinkOf } from '../cases/link';
 import { pluginFunctions } from '../integrations/plugins';
 import { CallFailure } from '../platform/outbound/failure';
 import { linkTo } from '../submissions/design';
@@ -103,6 +104,8 @@ const scopeOf = remembered(
       kept: item.progress.kept,
       answersTable: TABLE_MARK,
       link: linkTo(context, item),
+      caseLink: caseLinkOf(context, item) ?? '',
+      signedInAs: item.respondent?.email ?? '',
       status: new Worded(item.status, () =>
         reader.localise(findState(design.workflow, item.status)?.label),
       ),

@@ -6,7 +6,7 @@ import { openIntegration } from '../integrations/open';
 import { callEndpoint, urlOf } from '../integrations/web-endpoint';
 import { CallFailure } from '../platform/outbound/failure';
 import { contentOf, documentsFor, uploadsOf, type Enclosure } from './enclosures';
-import { keptFrom } from './kept';
+import { filledFrom, keptFrom } from './kept';
 import type { CallContext, Performer } from './performer';
 import { render } from './templates';
 
@@ -128,7 +128,7 @@ export const webService: Performer<Given, Prepared> = {
     };
   },
 
-  async perform(context, { path, headers, body }, { integrationId, method, keep }) {
+  async perform(context, { path, headers, body }, { integrationId, method, keep, fills }) {
     const endpoint = await openIntegration(context, 'webService', integrationId);
     const encoded = body && (await encode(context, body));
     const { status, text } = await callEndpoint(context, endpoint, context.callId, {
@@ -140,6 +140,7 @@ export const webService: Performer<Given, Prepared> = {
     return {
       detail: `${new URL(endpoint.config.url).host}: HTTP ${status}`,
       kept: keep && { [keep.name]: await keptFrom(text, keep.from) },
+      filled: await filledFrom(context, text, fills),
     };
   },
 };

@@ -8,14 +8,12 @@ import { refuseFile } from '../integrations/settings';
 import type { Handlers } from '../platform/http/context';
 import { readableItem } from '../submissions/files';
 import { makeDocument, starterTemplate } from './make';
-import { documentsOf } from './stored';
+import { documentsOf, downloadAmong } from './stored';
 
 export const documentHandlers: Handlers<typeof documentRoutes> = {
   async 'GET /submissions/{id}/documents/{key}'({ params: { id, key } }, context) {
     await readableItem(context, id);
-    const stored = (await documentsOf(context, id)).find((one) => one.key === key);
-    if (!stored) throw new ApiError('not_found');
-    return { ...stored, content: await context.services.files.read(stored.path) };
+    return downloadAmong(context, await documentsOf(context, id), key);
   },
   async 'GET /submissions/{id}/download'({ params: { id }, query }, context) {
     const item = await readableItem(context, id);

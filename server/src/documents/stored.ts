@@ -1,8 +1,12 @@
+import { ApiError } from '@intray/core/api/problems';
+import type { Params } from '@intray/core/workflow/schema';
 import type { CallContext } from '../actions/performer';
-import type { OrganisationContext } from '../platform/http/context';
+import { isForeignKeyViolation } from '../platform/database/database';
+import type { Context, OrganisationContext } from '../platform/http/context';
 import type { Download } from '../platform/http/downloads';
 
-interface StoredDocument {
+export interface StoredDocument {
+  isShared: boolean;
   key: string;
   name: string;
   type: string;
@@ -10,7 +14,7 @@ interface StoredDocument {
   format: string;
 }
 
-function documentPath(orgId: string, submissionId: string, key: string): string {
+export function documentPath(orgId: string, submissionId: string, key: string): string {
   return `orgs/${orgId}/docs/${submissionId}-${key}`;
 }
 
@@ -21,23 +25,39 @@ export async function documentsOf(
 ): Promise<StoredDocument[]> {
   const rows = await db
     .selectFrom('documents')
-    .select(['key', 'format', 'name', 'type'])
+    .select(['key', 'format', 'name', 'type', 'isShared'])
     .where('submissionId', '=', submissionId)
     .orderBy('createdAt')
     .execute();
   return rows.map((row) => ({ ...row, path: documentPath(orgId, submissionId, row.key) }));
 }
 
+export async function downloadAmong(
+  { services }: Context,
+  documents: StoredDocument[],
+  key: string,
+): Promise<Download> {
+  const stored = documents.find((one) => one.key === key);
+  if (!stored) throw new ApiError('not_found');
+  return { ...stored, content: await services.files.read(stored.path) };
+}
+
 export async function storeDocument(
   { db, orgId, now, item, callId, services }: CallContext,
-  format: string,
+  { format, isShared = false }: Params<'document'>,
   { name, type, content }: Pick<Download, 'name' | 'type'> & { content: Uint8Array },
 ): Promise<void> {
   const key = callId.slice(item.id.length + 1);
-  await services.files.write(documentPath(orgId, item.id, key), content);
+  const path = documentPath(orgId, item.id, key);
+  await services.files.write(path, content);
   await db
     .insertInto('documents')
-    .values({ orgId, submissionId: item.id, key, format, name, type, createdAt: now })
+    .values({ orgId, submissionId: item.id, key, format, name, type, isShared, createdAt: now })
     .onConflict((conflict) => conflict.doNothing())
-    .execute();
+    .execute()
+    .catch(async (error: unknown) => {
+      const wasErasedMeanwhile = isForeignKeyViolation(error);
+      if (wasErasedMeanwhile) await services.files.remove(path);
+      throw error;
+    });
 }

@@ -14,11 +14,12 @@ import { openIntegration } from '../integrations/open';
 import { refuseFile } from '../integrations/settings';
 import { describeOrganisation } from '../organisations/describe';
 import { isAmong } from '../platform/database/expressions';
+import { entryOf, zipOf } from '../platform/files/zip';
 import type { MemberContext } from '../platform/http/context';
 import { fileName, type Download } from '../platform/http/downloads';
 import { DeadlineError } from '../platform/threads/threads';
+import { attachmentsOf } from './attachments';
 import type { ExportJob } from './write';
-import { attachmentsOf, zipOf } from './zip';
 
 const CHUNK = 1_000;
 const CHUNKS_AT_ONCE = 3;
@@ -45,9 +46,10 @@ async function readChunk(
   ids: string[],
 ): Promise<{ json: string | null; versions: string[] }> {
   const { rows } = await sql<{ json: string | null; versions: string[] }>`
-    select case when sum(octet_length(coalesce(ciphertext, answers::text))) < ${limits.exportedAnswersBytes} then json_agg(json_build_object(
+    select case when sum(octet_length(coalesce(ciphertext, answers::text)) + coalesce(octet_length(amendment), 0)) < ${limits.exportedAnswersBytes} then json_agg(json_build_object(
         'id', s.id, 'reference', reference, 'formId', form_id, 'version', version, 'workflowVersion', workflow_version,
         'language', language, 'status', status, 'values', answers, 'ciphertext', ciphertext,
+        'amendment', amendment, 'onBehalf', on_behalf,
         'submittedAt', to_char(submitted_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
         'assignee', (select name from users where org_id = s.org_id and id = assignee_id)
       ) order by place)::text end as json,
@@ -172,7 +174,11 @@ export function exportInbox(
     const name = fileName(`${inbox.name} ${dayIn(timeZone, context.now)}`);
     const file = { ...output, name: `${name}.${output.extension}` };
     return attachments
-      ? { name: `${name}.zip`, type: 'application/zip', content: zipOf(context, file, attachments) }
+      ? {
+          name: `${name}.zip`,
+          type: 'application/zip',
+          content: zipOf([entryOf(file.name, () => file.content), ...attachments]),
+        }
       : file;
   });
 }

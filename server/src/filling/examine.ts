@@ -1,14 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { attachmentsIn } from '@intray/core/answers/attachments';
 import { checkAnswers } from '@intray/core/answers/check';
-import { matchesPattern } from '@intray/core/answers/patterns';
 import { respondentsToday } from '@intray/core/answers/today';
 import { ApiError } from '@intray/core/api/problems';
-import type { NewSubmission } from '@intray/core/api/routes/respondents';
+import type { NewSubmission, Respondent } from '@intray/core/api/routes/respondents';
 import { dayIn } from '@intray/core/calendar/time-zones';
 import { readablePart } from '@intray/core/encryption/readable';
 import { formLanguage } from '@intray/core/forms/form-language';
+import { itemDesign } from '@intray/core/forms/item-design';
+import { settleOffice } from '@intray/core/forms/office';
 import { searchWords } from '@intray/core/inboxes/search-words';
-import { limits } from '@intray/core/limits';
 import { advance } from '@intray/core/workflow/advance';
 import { newItem } from '@intray/core/workflow/item';
 import { allDesignsOf, designOf } from '../forms/versions';
@@ -16,6 +17,8 @@ import type { OrganisationContext } from '../platform/http/context';
 import { withReadingAssignee } from '../workflow/apply';
 import { consequencesOf } from '../workflow/effects';
 import { recipientOf, type LiveForm } from './live-form';
+import { admitClerk } from './on-behalf';
+import { withinPatternBudget } from './pattern-budget';
 import { admitRespondent } from './respondents';
 import type { Examined } from './store';
 import { missingUploads } from './uploads';
@@ -24,29 +27,44 @@ export interface Received extends NewSubmission {
   authorization: string | undefined;
 }
 
+interface Sender {
+  respondent?: Respondent;
+  /** The clerk who enters it for someone. */
+  actorId?: string;
+  /** For date limits. */
+  today: string;
+  submittedAt: Date;
+}
+
+async function admitSender(
+  context: OrganisationContext,
+  form: LiveForm,
+  received: Received,
+): Promise<Sender | ApiError> {
+  if (received.onBehalf) return admitClerk(context, form, received);
+  const respondent = await admitRespondent(context, form, received.authorization);
+  if (respondent instanceof ApiError) return respondent;
+  const today = respondentsToday(received.filledOn, dayIn(form.organisation.timeZone, context.now));
+  return { respondent, today, submittedAt: context.now };
+}
+
 /** Checks a new submission by the version it was filled in on, and runs that version's submit rules. */
 export async function examine(
   context: OrganisationContext,
   form: LiveForm,
-  {
-    id,
-    version,
-    language,
-    values: given,
-    filledOn,
-    authorization,
-    ciphertext,
-    fileIds = [],
-  }: Received,
+  received: Received,
 ): Promise<Examined | ApiError> {
+  const { id, version, language, ciphertext, fileIds = [], onBehalf = false } = received;
   if (version < 1 || version > form.version) {
     return new ApiError('not_found', { detail: `The form has no version ${version}.` });
   }
   if (version < form.oldestVersion) return new ApiError('version_retired');
-  const respondent = await admitRespondent(context, form, authorization);
-  if (respondent instanceof ApiError) return respondent;
+  const sender = await admitSender(context, form, received);
+  if (sender instanceof ApiError) return sender;
+  const { respondent, actorId, today, submittedAt } = sender;
 
-  const design = await designOf(context, form.id, version);
+  const published = await designOf(context, form.id, version);
+  const design = itemDesign({ onBehalf }, published, published);
   const { definition } = design;
   if (!ciphertext && (definition.encrypted || (await recipientOf(context, form))))
     return new ApiError('encryption_required');
@@ -62,23 +80,16 @@ export async function examine(
       problems: [{ code: 'not_encrypted', key: 'ciphertext' }],
     });
   }
-  const today = respondentsToday(filledOn, dayIn(form.organisation.timeZone, context.now));
-  let room: number = limits.patternedText;
-  const { values, problems } = checkAnswers(
-    ciphertext ? readablePart(definition) : definition,
-    given,
-    {
+  const checked = withinPatternBudget((matchesPattern) =>
+    checkAnswers(ciphertext ? readablePart(definition) : definition, received.values, {
       today,
-      matchesPattern: (pattern, text) =>
-        (room -= text.length) >= 0 && matchesPattern(pattern, text),
-    },
+      matchesPattern,
+    }),
   );
-  if (room < 0) {
-    return new ApiError('too_large', {
-      detail: `Answers with a pattern may have ${limits.patternedText} characters in all.`,
-    });
-  }
-  if (problems.length > 0) return new ApiError('invalid_answers', { problems });
+  if (checked instanceof ApiError) return checked;
+  if (checked.problems.length > 0)
+    return new ApiError('invalid_answers', { problems: checked.problems });
+  const values = ciphertext ? checked.values : settleOffice(definition, checked.values);
   const files = ciphertext
     ? fileIds.map((fileId) => ({ id: fileId }))
     : attachmentsIn(definition, values);
@@ -89,7 +100,7 @@ export async function examine(
   const outcome = await withReadingAssignee(
     context,
     { ...item, design },
-    advance(design, item, { kind: 'submit', version }),
+    advance(design, item, { kind: 'submit', version, actorId }),
   );
   return {
     version,
@@ -98,7 +109,14 @@ export async function examine(
     ciphertext,
     respondent,
     fileIds: [...new Set(files.map((file) => file.id))],
-    searchText: searchWords({ definition, values }).join(' '),
-    ...consequencesOf(context, design, id, outcome),
+    onBehalf,
+    submittedAt,
+    caseKey: randomUUID(),
+    searchText: searchWords({ definition, values }, respondent).join(' '),
+    ...consequencesOf(context, design, id, outcome, {
+      submittedAt,
+      enteredAt: context.now,
+      organisation: form.organisation,
+    }),
   };
 }

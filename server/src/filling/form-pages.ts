@@ -12,6 +12,7 @@ import {
   type PageAssets,
 } from '@intray/form-page/render';
 import type { FastifyInstance } from 'fastify';
+import { addCasePage } from '../cases/page';
 import { allowFraming } from '../embedding/framing';
 import { bundleIn } from '../platform/http/built-site';
 import type { Services } from '../services';
@@ -32,6 +33,8 @@ export async function formPages(
 
   await server.register(accepts);
   await server.register(fastifyStatic, { ...bundleIn(folder), prefix: '/assets/' });
+
+  addCasePage(server, services, assets);
 
   // Once a respondent has signed in, the page asks for itself again with the token, as data.
   server.get<PageRequest>('/:id', async (request, reply) => {

@@ -1,11 +1,32 @@
+import { may } from '@intray/core/access/permissions';
 import { ApiError } from '@intray/core/api/problems';
 import type { respondentRoutes } from '@intray/core/api/routes/respondents';
-import { within, type Handlers } from '../platform/http/context';
-import { liveForm, recipientOf } from './live-form';
+import { isSealed } from '@intray/core/encryption/cipher';
+import { findCase } from '../cases/open';
+import { within, type Handlers, type OrganisationContext } from '../platform/http/context';
+import { liveForm, recipientOf, type LiveForm } from './live-form';
+import { memberWith } from './on-behalf';
 import { publicFormOf } from './public-form';
 import { receive } from './receive';
 import { admitRespondent, signInByCode } from './respondents';
-import { storeUpload } from './uploads';
+import { requireFileField, storeUpload } from './uploads';
+
+/** A clerk's file, or one for a correction, may be for an item of any version, and may come after the form has closed. */
+async function admitUpload(
+  context: OrganisationContext,
+  form: LiveForm,
+  content: Uint8Array,
+  authorization: string | undefined,
+): Promise<void> {
+  if ((await findCase(context, form, authorization))?.item.progress.request) return;
+  const member = await memberWith(context, form, authorization);
+  if (member && may(member, 'processItems')) return;
+  const respondent = await admitRespondent(context, form, authorization);
+  if (respondent instanceof ApiError) throw respondent;
+  if (!isSealed(content) && (await recipientOf(context, form)))
+    throw new ApiError('encryption_required');
+  await requireFileField(context, form);
+}
 
 export const respondentHandlers: Handlers<typeof respondentRoutes> = {
   'GET /public/forms/{id}': async ({ params }, context, { request }) =>
@@ -20,15 +41,10 @@ export const respondentHandlers: Handlers<typeof respondentRoutes> = {
 
   'PUT /public/forms/{id}/files/{fileId}': async ({ params, body }, context, { request }) => {
     const form = await liveForm(context, params.id);
-    const respondent = await admitRespondent(context, form, request.headers.authorization);
-    if (respondent instanceof ApiError) throw respondent;
+    await admitUpload(within(context, form.orgId), form, body, request.headers.authorization);
     await storeUpload(within(context, form.orgId), form, params.fileId, body);
   },
 
-  'POST /public/forms/{id}/submissions': async ({ params, body }, { services }, { request }) => ({
-    reference: await receive(services, params.id, {
-      ...body,
-      authorization: request.headers.authorization,
-    }),
-  }),
+  'POST /public/forms/{id}/submissions': ({ params, body }, { services }, { request }) =>
+    receive(services, params.id, { ...body, authorization: request.headers.authorization }),
 };

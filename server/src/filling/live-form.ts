@@ -1,6 +1,7 @@
 import { QUEUE_DAYS } from '@intray/core/answers/today';
 import { ApiError } from '@intray/core/api/problems';
 import type { PublicForm } from '@intray/core/api/routes/respondents';
+import type { WorkCalendar } from '@intray/core/calendar/working-days';
 import type { FormSettings } from '@intray/core/forms/form-file';
 import { designOf } from '../forms/versions';
 import { planOf } from '../organisations/editions';
@@ -12,6 +13,7 @@ export interface Receipt {
   id: string;
   requestHash: string;
   reference: string;
+  caseKey: string;
 }
 
 /** What can change about a published form from one request to the next. */
@@ -31,6 +33,7 @@ export interface LiveForm {
     name: string;
     defaultLanguage: string;
     timeZone: string;
+    calendar: WorkCalendar;
     colour: string | null;
     logoId: string | null;
   };
@@ -52,13 +55,13 @@ const selectLiveForm: Statement = {
        where org_id = f.org_id and form_id = f.id and published_at <= $2) as "oldestVersion",
       json_build_object(
         'slug', o.slug, 'name', o.name, 'defaultLanguage', o.default_language, 'timeZone', o.time_zone,
-        'colour', o.colour, 'logoId', o.logo_id
+        'colour', o.colour, 'logoId', o.logo_id, 'calendar', o.calendar
       ) as organisation,
       (select type from directories where org_id = o.id and enabled_for <> 'admin' and f.settings ->> 'access' = 'members') as directory,
       (select recipient from encryption_keys where org_id = o.id order by serial desc limit 1) as recipient,
       o.trial_ends_at as "trialEndsAt",
       array(
-        select json_build_object('id', id, 'requestHash', encode(request_hash, 'hex'), 'reference', reference)
+        select json_build_object('id', id, 'requestHash', encode(request_hash, 'hex'), 'reference', reference, 'caseKey', case_key)
         from unnest($3::uuid[]) asked,
           lateral (select * from receipts where org_id = f.org_id and id = asked limit 1) found
       ) as receipts

@@ -1,9 +1,15 @@
 import type { PublicForm } from '@intray/core/api/routes/respondents';
+import { withoutOffice } from '@intray/core/forms/office';
 import { designOf } from '../forms/versions';
 import { brandingOf } from '../organisations/branding';
 import { within, type Context } from '../platform/http/context';
 import { recipientOf, whyClosed, type LiveForm } from './live-form';
 import { identify, needsSignIn, windowsDomainOf } from './respondents';
+
+export function publicOrganisation({ organisation }: LiveForm): PublicForm['organisation'] {
+  const { name, defaultLanguage, timeZone } = organisation;
+  return { name, defaultLanguage, timeZone, ...brandingOf(organisation) };
+}
 
 export async function publicFormOf(
   context: Context,
@@ -11,8 +17,8 @@ export async function publicFormOf(
   authorization: string | undefined,
 ): Promise<PublicForm> {
   const { id, version, settings } = form;
-  const { name, defaultLanguage, timeZone } = form.organisation;
-  const { definition } = await designOf(within(context, form.orgId), id, version);
+  const design = await designOf(within(context, form.orgId), id, version);
+  const definition = withoutOffice(design.definition);
   const respondent = await identify(context, form, authorization);
   const signIn = respondent ? undefined : needsSignIn(form);
   return {
@@ -28,6 +34,6 @@ export async function publicFormOf(
     directory: form.directory,
     hasWindowsSignIn: Boolean(windowsDomainOf(context, form)),
     respondent,
-    organisation: { name, defaultLanguage, timeZone, ...brandingOf(form.organisation) },
+    organisation: publicOrganisation(form),
   };
 }

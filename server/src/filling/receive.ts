@@ -3,8 +3,10 @@
  * that arrive during one turn share the next.
  */
 import { ApiError } from '@intray/core/api/problems';
+import type { Reply } from '@intray/core/api/routes';
 import { remembered } from '@intray/core/remembered';
 import { stringify } from 'safe-stable-stringify';
+import { caseToken, caseUrl } from '../cases/link';
 import { inBatches } from '../platform/batches';
 import { isConstraintViolation } from '../platform/database/database';
 import { within } from '../platform/http/context';
@@ -16,7 +18,7 @@ import { storeArrivals, type Arrival } from './store';
 
 const LARGEST_BATCH = 50;
 
-type Result = string | ApiError;
+type Result = Receipt | ApiError;
 
 /** Keyed, so that the receipt of an erased item cannot confirm a guess at its answers. */
 function hashOf(
@@ -49,7 +51,7 @@ async function receiveBatch(
 
   const known = new Set(form.receipts.map(({ id }) => id));
   const arrivals: Arrival[] = [];
-  const claims: (Omit<Receipt, 'reference'> | ApiError)[] = [];
+  const claims: (Pick<Receipt, 'id' | 'requestHash'> | ApiError)[] = [];
   for (const submission of batch) {
     const claim = { id: submission.id, requestHash: hashOf(services, form.id, submission) };
     const examined = known.has(claim.id)
@@ -65,9 +67,7 @@ async function receiveBatch(
   return claims.map((claim) => {
     if (claim instanceof ApiError) return claim;
     const receipt = receipts.find(({ id }) => id === claim.id);
-    return receipt?.requestHash === claim.requestHash
-      ? receipt.reference
-      : new ApiError('id_reused');
+    return receipt?.requestHash === claim.requestHash ? receipt : new ApiError('id_reused');
   });
 }
 
@@ -86,12 +86,17 @@ function receiveDespiteRaces(
 }
 
 const receiverOf = remembered((services: Services) =>
-  inBatches<Received, string>(LARGEST_BATCH, (formId, batch) =>
+  inBatches<Received, Receipt>(LARGEST_BATCH, (formId, batch) =>
     receiveDespiteRaces(services, formId, batch),
   ),
 );
 
-/** Resolves with the reference once the submission is committed. */
-export function receive(services: Services, formId: string, submission: Received): Promise<string> {
-  return receiverOf(services)(formId, submission);
+/** Resolves once the submission is committed. */
+export async function receive(
+  services: Services,
+  formId: string,
+  submission: Received,
+): Promise<Reply<'POST /public/forms/{id}/submissions'>> {
+  const { id, reference, caseKey } = await receiverOf(services)(formId, submission);
+  return { reference, caseLink: caseUrl(services, formId, caseToken(id, caseKey)) };
 }

@@ -12,6 +12,9 @@ export interface Examined extends Consequences {
   answers: Answers;
   ciphertext: string | undefined;
   respondent: Respondent | undefined;
+  onBehalf: boolean;
+  submittedAt: Date;
+  caseKey: string;
   fileIds: string[];
   searchText: string;
 }
@@ -37,14 +40,17 @@ const insertArrivals: Statement = {
       from counter, rows from (jsonb_to_recordset($7) as (
         id uuid, "requestHash" text, version integer, language text, answers jsonb, ciphertext text, respondent jsonb,
         "fileIds" uuid[], "searchText" text, status text, "inboxId" uuid, "assigneeId" uuid,
-        progress jsonb, "actionFailed" boolean, "isClosed" boolean, "dueAt" timestamptz, entries jsonb
+        progress jsonb, "actionFailed" boolean, "isClosed" boolean, "dueAt" timestamptz, entries jsonb,
+        "onBehalf" boolean, "submittedAt" timestamptz, "caseKey" uuid
       )) with ordinality given
     ), items as (
-      insert into submissions (org_id, form_id, submitted_at, closed_at, id, reference, version,
+      insert into submissions (org_id, form_id, entered_at, closed_at, id, reference, version,
         workflow_version, language, answers, ciphertext, respondent, status, inbox_id, assignee_id, progress,
-        action_failed, due_at, search_text)
+        action_failed, due_at, search_text,
+        on_behalf, submitted_at, case_key)
       select $1, $2, $5::timestamptz, case when "isClosed" then $5::timestamptz end, id, reference, version, version, language, answers, ciphertext, respondent, status, "inboxId", "assigneeId", progress,
-        "actionFailed", "dueAt", lower(reference) || ' ' || "searchText"
+        "actionFailed", "dueAt", lower(reference) || ' ' || "searchText",
+        "onBehalf", "submittedAt", "caseKey"
       from arrivals
     ), stale as (
       insert into stale_items (org_id, id) select $1, id from arrivals
@@ -56,16 +62,16 @@ const insertArrivals: Statement = {
       from arrivals, unnest("fileIds") file
       on conflict (org_id, id) do update set submission_id = excluded.submission_id
     ), events as (
-      insert into history (org_id, submission_id, at, event)
-      select $1, id, $5, jsonb_array_elements(entries) -> 'event' from arrivals
+      insert into history (org_id, submission_id, at, actor_id, event)
+      select $1, id, $5, "actorId", event from arrivals, jsonb_to_recordset(entries) e ("actorId" uuid, event jsonb)
     )
-    insert into receipts (org_id, id, request_hash, reference)
-    select $1, id, decode("requestHash", 'hex'), reference from arrivals
+    insert into receipts (org_id, id, request_hash, reference, case_key)
+    select $1, id, decode("requestHash", 'hex'), reference, "caseKey" from arrivals
     -- Adding jobs sends a notification, which makes commits take turns, so it is done only if there are any.
     where case when $3::jsonb = '[]' then true else (
       select count(*) >= 0 from graphile_worker.add_jobs(array(
         select jsonb_populate_recordset(null::graphile_worker.job_spec, $3)))) end
-    returning id, encode(request_hash, 'hex') as "requestHash", reference`,
+    returning id, encode(request_hash, 'hex') as "requestHash", reference, case_key`,
 };
 
 export async function storeArrivals(

@@ -6,9 +6,10 @@ import { limits, MEGABYTE } from '@intray/core/limits';
 import pLimit from 'p-limit';
 import { designOf } from '../forms/versions';
 import { daysAfter } from '../platform/clock';
+import { isAmong } from '../platform/database/expressions';
 import { inTransaction, type OrganisationContext } from '../platform/http/context';
 import { enqueue, type Task } from '../platform/jobs/tasks';
-import { recipientOf, type LiveForm } from './live-form';
+import { type LiveForm } from './live-form';
 
 export function uploadPath(orgId: string, id: string): string {
   return `orgs/${orgId}/files/${id}`;
@@ -28,12 +29,18 @@ export const sweepTask: Task<{ id: string }> = {
     }),
 };
 
-async function requireRoom(context: OrganisationContext, form: LiveForm): Promise<void> {
+export async function requireFileField(
+  context: OrganisationContext,
+  form: LiveForm,
+): Promise<void> {
   let takesFiles = false;
   for (let version = form.version; version >= form.oldestVersion && !takesFiles; version--) {
     takesFiles = fileKeysOf((await designOf(context, form.id, version)).definition).length > 0;
   }
   if (!takesFiles) throw new ApiError('not_found', { detail: 'The form takes no files.' });
+}
+
+async function requireRoom(context: OrganisationContext, form: LiveForm): Promise<void> {
   const { waiting } = await context.db
     .selectFrom('uploads')
     .select((eb) => eb.fn.sum('size').as('waiting'))
@@ -60,7 +67,7 @@ export async function storeUpload(
   const file = { size: content.length, isSealed: isSealed(content) };
   if (!file.isSealed && file.size > limits.fileBytes)
     throw new ApiError('too_large', { detail: `The limit is ${limits.fileBytes / MEGABYTE} MB.` });
-  if (!file.isSealed && (await recipientOf(outer, form))) throw new ApiError('encryption_required');
+
   await requireRoom(outer, form);
   async function store(context: OrganisationContext): Promise<void> {
     const { db, orgId, now, services } = context;
@@ -110,4 +117,23 @@ export async function missingUploads(
     )
     .map(({ id }) => ({ code: 'missing_file', key: id }));
   return problems.length > 0 ? new ApiError('missing_files', { problems }) : undefined;
+}
+
+/** Gives waiting files to an item that exists already. */
+export async function claimUploads(
+  context: OrganisationContext,
+  item: { id: string; formId: string },
+  files: { id: string; size?: number }[],
+): Promise<void> {
+  if (files.length === 0) return;
+  const { db } = context;
+  const these = isAmong(
+    'id',
+    files.map(({ id }) => id),
+  );
+  // Neither the sweep nor another item may take them between the check and the claim.
+  await db.selectFrom('uploads').select('id').where(these).forUpdate().execute();
+  const missing = await missingUploads(context, item.formId, files);
+  if (missing) throw missing;
+  await db.updateTable('uploads').set({ submissionId: item.id }).where(these).execute();
 }

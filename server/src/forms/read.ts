@@ -5,7 +5,15 @@ import { BY_NAME } from '../platform/database/expressions';
 import type { Tables } from '../platform/database/tables';
 import type { MemberContext, OrganisationContext } from '../platform/http/context';
 
-const SUMMARY = ['id', 'name', 'version', 'languages', 'updatedAt', 'isArchived'] as const;
+const SUMMARY = [
+  'id',
+  'name',
+  'version',
+  'languages',
+  'inboxId',
+  'updatedAt',
+  'isArchived',
+] as const;
 
 function summaryOf(row: Pick<Selectable<Tables['forms']>, (typeof SUMMARY)[number]>): FormSummary {
   const status = row.version > 0 ? 'published' : 'draft';
@@ -45,15 +53,7 @@ export async function readForm({ db }: OrganisationContext, id: string): Promise
   const row = await db
     .selectFrom('forms')
     .select(SUMMARY)
-    .select([
-      'prefix',
-      'inboxId',
-      'settings',
-      'revision',
-      'definition',
-      'workflow',
-      'publishedKeys',
-    ])
+    .select(['prefix', 'settings', 'revision', 'definition', 'workflow', 'publishedKeys'])
     .select(hasUnpublishedChanges)
     .select((eb) =>
       eb

@@ -6,7 +6,7 @@ import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import { describeOrganisation } from '../organisations/describe';
 import type { Tables } from '../platform/database/tables';
 import type { MemberContext } from '../platform/http/context';
-import { isOverdue } from '../submissions/read';
+import { isOverdue, NEEDS_RECHECK } from '../submissions/read';
 
 const eb = expressionBuilder<Tables, 'submissions'>();
 
@@ -16,6 +16,7 @@ export const VIEWS: Record<InboxView, (context: MemberContext) => Expression<Sql
   unread: () => eb.ref('unread'),
   overdue: ({ now }) => isOverdue(now),
   failed: () => eb.ref('actionFailed'),
+  recheck: () => NEEDS_RECHECK,
   closed: () => eb('closedAt', 'is not', null),
 };
 

@@ -6,6 +6,7 @@ import { sql, type AliasedRawBuilder } from 'kysely';
 import { BY_NAME } from '../platform/database/expressions';
 import { linkedIds } from '../platform/database/links';
 import type { MemberContext } from '../platform/http/context';
+import { DUE } from '../submissions/read';
 import { readableBy } from './access';
 import { VIEWS } from './filter';
 
@@ -20,7 +21,7 @@ function countOf<View extends InboxView>(
     .select('inboxId')
     .where('inboxId', '=', sql<string>`inboxes.id`)
     .where(VIEWS[view](context))
-    .orderBy(view === 'overdue' ? 'dueAt' : 'submittedAt');
+    .orderBy(view === 'overdue' ? DUE : 'submittedAt');
   return sql<number>`(select count(*)::integer from ${items.limit(limits.counted + 1)} capped)`.as(
     view,
   );
@@ -52,7 +53,7 @@ export function countViews(
   return context.db
     .selectFrom('inboxes')
     .select(
-      (['open', 'mine', 'unread', 'overdue', 'failed'] as const).map((view) =>
+      (['open', 'mine', 'unread', 'overdue', 'failed', 'recheck'] as const).map((view) =>
         countOf(context, view),
       ),
     )

@@ -2,11 +2,11 @@ import type { Parsed, Reply } from '@intray/core/api/routes';
 import type { InboxFilter, Match } from '@intray/core/api/routes/desk';
 import type { SubmissionSummary } from '@intray/core/api/routes/submissions';
 import { headlineFields } from '@intray/core/inboxes/headline';
-import { designOf } from '../forms/versions';
 import { isAmong } from '../platform/database/expressions';
 import { pageFrom } from '../platform/database/pages';
 import type { MemberContext } from '../platform/http/context';
-import { ASSIGNEE, isOverdue, SUMMARY } from '../submissions/read';
+import { designFor } from '../submissions/design';
+import { ASSIGNEE, instantsOf, isOverdue, SUMMARY } from '../submissions/read';
 import { findAll, findItems, inOrderOf } from './find';
 import { requireInbox } from './inboxes';
 
@@ -29,14 +29,14 @@ export async function listItems(
 
   const items: SubmissionSummary[] = [];
   for (const row of inOrderOf(ids, rows)) {
-    const { definition } = await designOf(context, row.formId, row.version);
+    const { definition } = await designFor(context, row);
     const shown = [...inbox.columns, ...headlineFields(definition)].map(({ key }) => key);
     const values = Object.entries(row.values).filter(
-      ([key]) => query.answers ?? shown.includes(key),
+      ([key]) => query.answers ?? row.ciphertext ?? shown.includes(key),
     );
     items.push({
       ...row,
-      submittedAt: row.submittedAt.toISOString(),
+      ...instantsOf(row),
       values: Object.fromEntries(values),
     });
   }

@@ -4,6 +4,7 @@ import { storableString } from '@intray/core/languages/schema';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { positionIn } from '../platform/database/pages';
+import { DUE } from '../submissions/read';
 
 interface Part {
   column: RawBuilder<unknown>;
@@ -11,13 +12,13 @@ interface Part {
   shape: z.ZodType;
 }
 
-const RECEIVED: Part[] = [
-  { column: sql`submitted_at`, shape: z.iso.datetime({ offset: true }).regex(/^2/) },
-  { column: sql`serial`, shape: z.int() },
-];
+const instant = z.iso.datetime({ offset: true }).regex(/^2/);
+const SERIAL: Part = { column: sql`serial`, shape: z.int() };
+const RECEIVED: Part[] = [{ column: sql`submitted_at`, shape: instant }, SERIAL];
 
 const OWN_COLUMNS: Record<string, Part[]> = {
   received: RECEIVED,
+  due: [{ column: DUE, shape: instant.or(z.literal('infinity')) }, SERIAL],
   reference: [
     { column: sql`length(reference)`, shape: z.int32() },
     { column: sql`reference collate "C"`, shape: storableString },

@@ -1,11 +1,14 @@
 import { ApiError } from '@intray/core/api/problems';
 import type { Parsed } from '@intray/core/api/routes';
+import type { WorkCalendar } from '@intray/core/calendar/working-days';
 import { audit } from '../audit/log';
 import { indexAgain } from '../indexing/backlog';
 import { findPerson } from '../people/users';
 import { daysAfter } from '../platform/clock';
 import { inTransaction, type MemberContext } from '../platform/http/context';
+import { enqueue } from '../platform/jobs/tasks';
 import { letter } from '../platform/mail/letter';
+import { rescheduleTask } from '../workflow/reschedule';
 import { describeOrganisation } from './describe';
 
 export function changeOrganisation(
@@ -21,6 +24,25 @@ export function changeOrganisation(
       .set({ ...change, languages })
       .execute();
     await audit(context, 'organisationChanged', change.name, [...languages, change.timeZone]);
+  });
+}
+
+export function changeCalendar(
+  outer: MemberContext,
+  { weekdays, closedDates }: WorkCalendar,
+): Promise<void> {
+  return inTransaction(outer, async (context) => {
+    const calendar = {
+      weekdays: [...new Set(weekdays)].sort(),
+      closedDates: [...new Set(closedDates)].sort(),
+    };
+    const { name } = await context.db
+      .updateTable('organisations')
+      .set({ calendar: JSON.stringify(calendar) })
+      .returning('name')
+      .executeTakeFirstOrThrow();
+    await enqueue(context, rescheduleTask, [{ payload: {} }]);
+    await audit(context, 'calendarChanged', name);
   });
 }
 

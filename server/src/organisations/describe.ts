@@ -14,6 +14,7 @@ export async function describeOrganisation(context: OrganisationContext): Promis
       'defaultLanguage',
       'languages',
       'timeZone',
+      'calendar',
       'colour',
       'logoId',
       'designerOrigins',

@@ -3,7 +3,7 @@ import { readAuditLog } from '../audit/log';
 import type { Handlers } from '../platform/http/context';
 import { issueToken } from '../sign-in/tokens';
 import { setLogo } from './branding';
-import { changeOrganisation, requestUpgrade } from './change';
+import { changeCalendar, changeOrganisation, requestUpgrade } from './change';
 import { createOrganisation } from './create';
 import { firstStepsOf } from './describe';
 
@@ -14,6 +14,7 @@ export const organisationHandlers: Handlers<typeof organisationRoutes> = {
     return { id, slug, token };
   },
   'PUT /organisation': ({ body }, context) => changeOrganisation(context, body),
+  'PUT /organisation/calendar': ({ body }, context) => changeCalendar(context, body),
   'PUT /organisation/logo': ({ body }, context) => setLogo(context, body),
   'DELETE /organisation/logo': (_, context) => setLogo(context, undefined),
   'POST /organisation/upgrade-request': (_, context) => requestUpgrade(context),

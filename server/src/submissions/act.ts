@@ -1,12 +1,15 @@
 /** What a clerk does to an item, and when it is refused. */
+import type { Deed } from '@intray/core/api/deeds';
 import { ApiError } from '@intray/core/api/problems';
-import type { Deed } from '@intray/core/api/routes/submissions';
+import type { Submission } from '@intray/core/api/routes/submissions';
+import { upgrade } from '../casework/upgrade';
 import { mayRead } from '../inboxes/access';
 import { inTransaction, type MemberContext } from '../platform/http/context';
-import { apply, lockItem } from '../workflow/apply';
+import { apply } from '../workflow/apply';
+import { lockItem } from '../workflow/items';
 import { eventFor } from './deeds';
 import { historyOf } from './history';
-import { setUnread } from './read';
+import { describeSubmission, setUnread } from './read';
 
 /** With a revision, the deed is refused if the item has changed since. */
 export function act(
@@ -31,7 +34,25 @@ export function act(
     if (revision !== undefined && revision !== item.revision) {
       throw new ApiError('stale_revision', { changes: await historyOf(context, id, revision) });
     }
+    if (deed.kind === 'upgrade') return upgrade(context, item, deed.mapping);
     if (deed.kind === 'press' || deed.kind === 'claim') await setUnread(context, id, false);
     await apply(context, item, await eventFor(context, deed, item));
   });
+}
+
+type DeedHandler<Kind> = (
+  input: {
+    params: { id: string };
+    body: Omit<Deed & { kind: Kind }, 'kind'> & { revision?: number };
+  },
+  context: MemberContext,
+) => Promise<Submission>;
+
+/** The handler of a deed that has a route of its own, which answers with the item. */
+export function doing<Kind extends Deed['kind']>(kind: Kind): DeedHandler<Kind> {
+  return async ({ params: { id }, body }, context) => {
+    await act(context, id, { ...body, kind } as Deed, body.revision);
+    // A button's rule may just have moved the item to an inbox that is not the caller's.
+    return describeSubmission(context, id);
+  };
 }

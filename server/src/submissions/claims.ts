@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { userCanRead } from '../inboxes/access';
 import type { MemberContext, OrganisationContext } from '../platform/http/context';
-import { apply, lockItem } from '../workflow/apply';
+import { apply } from '../workflow/apply';
+import { lockItem } from '../workflow/items';
 
 /** Releases the open items whose assignee can no longer read them. */
 export async function releaseLostClaims(

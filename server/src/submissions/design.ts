@@ -1,19 +1,16 @@
 import type { Design } from '@intray/core/forms/form-file';
+import { itemDesign, type Versioned } from '@intray/core/forms/item-design';
 import { designOf } from '../forms/versions';
 import type { OrganisationContext } from '../platform/http/context';
 
-/** An item is read by the version it was filled in on, and follows a workflow that may be another's. */
-export async function designFor(
-  context: OrganisationContext,
-  {
-    formId,
-    version,
-    workflowVersion,
-  }: { formId: string; version: number; workflowVersion: number },
-): Promise<Design> {
-  const { definition } = await designOf(context, formId, version);
-  const { workflow } = await designOf(context, formId, workflowVersion);
-  return { definition, workflow };
+export const VERSIONED = ['formId', 'version', 'workflowVersion', 'onBehalf'] as const;
+
+export async function designFor(context: OrganisationContext, item: Versioned): Promise<Design> {
+  return itemDesign(
+    item,
+    await designOf(context, item.formId, item.version),
+    await designOf(context, item.formId, item.workflowVersion),
+  );
 }
 
 export function linkTo(

@@ -2,21 +2,25 @@ import { mayChangeItem } from '@intray/core/access/claims';
 import { API_ROOT } from '@intray/core/api/client';
 import type { Submission } from '@intray/core/api/routes/submissions';
 import type { Named } from '@intray/core/api/shapes';
-import { buttonsFor, pendingRuns } from '@intray/core/workflow/buttons';
+import { buttonsFor, firstApprover, pendingRuns } from '@intray/core/workflow/buttons';
+import { lettersOf } from '@intray/core/workflow/rehearse';
 import { sql, type RawBuilder } from 'kysely';
 import { auditOpening } from '../audit/log';
+import { caseLinkOf } from '../cases/link';
 import { documentsOf } from '../documents/stored';
 import { mayRead, readableBy } from '../inboxes/access';
 import type { MemberContext } from '../platform/http/context';
-import { designFor } from './design';
+import { designFor, VERSIONED } from './design';
 import { historyOf } from './history';
+
+/** As its index has it. An item without a deadline comes last. */
+export const DUE = sql`coalesce(due_at, 'infinity')`;
+export const NEEDS_RECHECK = sql<boolean>`progress ? 'needsRecheck'`;
 
 export const SUMMARY = [
   'id',
   'reference',
-  'formId',
-  'version',
-  'workflowVersion',
+  ...VERSIONED,
   'status',
   'actionFailed',
   'unread',
@@ -24,14 +28,28 @@ export const SUMMARY = [
   'submittedAt',
   'answers as values',
   'ciphertext',
+  'amendment',
+  'respondent',
+  'dueAt',
+  NEEDS_RECHECK.as('needsRecheck'),
 ] as const;
+
+export function instantsOf({
+  submittedAt,
+  dueAt,
+}: {
+  submittedAt: Date;
+  dueAt: Date | null;
+}): Pick<Submission, 'submittedAt' | 'dueAt'> {
+  return { submittedAt: submittedAt.toISOString(), dueAt: dueAt?.toISOString() ?? null };
+}
 
 export const ASSIGNEE = sql<Named | null>`(
   select json_build_object('id', id, 'name', name) from users
   where org_id = submissions.org_id and id = submissions.assignee_id)`.as('assignee');
 
 export function isOverdue(now: Date): RawBuilder<boolean> {
-  return sql`(due_at is not null and due_at <= ${now})`;
+  return sql`(${DUE} <= ${now})`;
 }
 
 export function readSubmission(context: MemberContext, id: string): Promise<Submission> {
@@ -55,7 +73,8 @@ export async function describeSubmission(
       'progress',
       'inboxId',
       'language',
-      'respondent',
+      'caseKey',
+      'closedAt',
     ])
     .where('id', '=', id)
     .where(mayBeRead)
@@ -70,10 +89,19 @@ export async function describeSubmission(
     mayRead(member, item.inboxId) && mayChangeItem(member, item.assigneeId)
       ? buttonsFor(design, item, member.roleIds)
       : [];
+  const barred = buttons.filter((button) => firstApprover(button, item.progress) === member.id);
+  const own = buttons.flatMap((button) => (barred.includes(button) ? [] : button.id));
+  const sends = (triggerId: string): boolean =>
+    lettersOf(design, item, { kind: 'press', triggerId, actorId: member.id }).length > 0;
   return {
     ...item,
-    submittedAt: item.submittedAt.toISOString(),
-    buttons: buttons.map((button) => button.id),
+    ...instantsOf(item),
+    closedAt: item.closedAt?.toISOString() ?? null,
+    buttons: own,
+    sendingButtons: own.filter(sends),
+    barredButtons: barred.map((button) => button.id),
+    request: item.progress.request,
+    caseLink: caseLinkOf(context, item),
     isPending: pendingRuns(design.workflow, item.progress).length > 0,
     isRetrying: item.progress.runs.some(({ calls }) =>
       calls.some((call) => call.attempt > 1 && !call.hasFailed),

@@ -6,8 +6,8 @@ import { inTransaction, type OrganisationContext } from '../platform/http/contex
 import type { Task } from '../platform/jobs/tasks';
 import { letter } from '../platform/mail/letter';
 import { linkTo } from '../submissions/design';
-import { findItem, type StoredItem } from './apply';
 import type { JobOf } from './effects';
+import { findItem, type StoredItem } from './items';
 
 const MOST_RECIPIENTS = 50;
 

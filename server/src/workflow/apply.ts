@@ -1,66 +1,13 @@
 /** Stores what the workflow function decides. Every change to an item passes through here. */
-import { ApiError } from '@intray/core/api/problems';
-import type { Respondent } from '@intray/core/api/routes/respondents';
-import type { ExportedItem } from '@intray/core/exports/xml';
 import type { Design } from '@intray/core/forms/form-file';
+import { searchWords } from '@intray/core/inboxes/search-words';
 import { advance } from '@intray/core/workflow/advance';
 import type { Item, Outcome, Progress, WorkflowEvent } from '@intray/core/workflow/item';
 import { userCanRead } from '../inboxes/access';
 import { prepared, type Statement } from '../platform/database/database';
 import { inTransaction, type OrganisationContext } from '../platform/http/context';
-import { designFor } from '../submissions/design';
 import { consequencesOf } from './effects';
-
-export interface StoredItem extends Item, ExportedItem {
-  workflowVersion: number;
-  revision: number;
-  isSealed?: boolean;
-  /** Counts every write, where `revision` counts those that a clerk must have seen. */
-  writes: number;
-  respondent: Respondent | null;
-  organisation: { name: string; timeZone: string };
-  design: Design;
-}
-
-const SELECT_ITEM = /* sql */ `
-  select s.id, reference, form_id, version, workflow_version, language, status, inbox_id, assignee_id,
-    answers as values, ciphertext is not null as is_sealed, progress, revision, writes, respondent, submitted_at,
-    (select json_build_object('name', name, 'timeZone', time_zone) from organisations where id = $1) as organisation
-  from submissions s where org_id = $1 and s.id = $2`;
-
-async function select(
-  context: OrganisationContext,
-  statement: Statement,
-  id: string,
-): Promise<StoredItem | undefined> {
-  type Row = Omit<StoredItem, 'design' | 'submittedAt'> & { submittedAt: Date };
-  const [row] = await prepared<Row>(context.db, statement, [context.orgId, id]);
-  return (
-    row && {
-      ...row,
-      submittedAt: row.submittedAt.toISOString(),
-      design: await designFor(context, row),
-    }
-  );
-}
-
-export function findItem(
-  context: OrganisationContext,
-  id: string,
-): Promise<StoredItem | undefined> {
-  return select(context, { name: 'find item', text: SELECT_ITEM }, id);
-}
-
-/** Holds an item until the transaction ends. */
-export async function lockItem(context: OrganisationContext, id: string): Promise<StoredItem> {
-  const item = await select(
-    context,
-    { name: 'lock item', text: `${SELECT_ITEM} for no key update` },
-    id,
-  );
-  if (!item) throw new ApiError('not_found');
-  return item;
-}
+import { findItem, lockItem, timingOf, type StoredItem } from './items';
 
 /** One statement, which does nothing if the item was written since it was read. */
 const saveItem: Statement = {
@@ -70,12 +17,15 @@ const saveItem: Statement = {
       update submissions s set
         status = c.status, inbox_id = c."inboxId", assignee_id = c."assigneeId", progress = c.progress,
         action_failed = c."actionFailed", revision = $4, writes = $3 + 1, changed_in = pg_current_xact_id(),
-        unread = unread or inbox_id <> c."inboxId",
+        unread = unread or inbox_id <> c."inboxId" or c."isCorrected",
         closed_at = case when c."isClosed" then coalesce(closed_at, $5) end,
-        due_at = case when s.progress -> 'visit' = c.progress -> 'visit' then due_at else c."dueAt" end
+        due_at = c."dueAt", entered_at = c."enteredAt", workflow_version = c."workflowVersion",
+        answers = coalesce(c.answers, s.answers), amendment = coalesce(c.amendment, s.amendment),
+        search_text = coalesce(lower(reference) || ' ' || c."searchText", search_text)
       from jsonb_to_record($6) c (
         status text, "inboxId" uuid, "assigneeId" uuid, progress jsonb, "actionFailed" boolean,
-        "isClosed" boolean, "dueAt" timestamptz)
+        "isClosed" boolean, "isCorrected" boolean, "dueAt" timestamptz, "enteredAt" timestamptz,
+        "workflowVersion" integer, answers jsonb, amendment text, "searchText" text)
       where org_id = $1 and id = $2 and writes = $3
       returning 1
     ), entries as (
@@ -97,7 +47,7 @@ export function callKey(run: number, action: number): string {
   return `${run}-${action}`;
 }
 
-function openCallKeys({ runs }: Progress): string[] {
+export function openCallKeys({ runs }: Progress): string[] {
   return runs.flatMap(({ id, calls }) => calls.map(({ action }) => callKey(id, action)));
 }
 
@@ -132,19 +82,39 @@ export async function apply(
   const { item, effects } = outcome;
   if (effects.length === 0) return true;
 
+  const { design, workflowVersion } = before;
+  const hasNewValues = item.values !== before.values;
+  const hasMoved = item.progress.visit !== before.progress.visit;
+  const enteredAt = hasMoved && event.kind !== 'upgrade' ? context.now : before.enteredAt;
+  const changes = {
+    ...consequencesOf(context, design, before.id, outcome, { ...timingOf(before), enteredAt }),
+    workflowVersion,
+    isCorrected: event.kind === 'correct' && !event.actorId,
+    ...(hasNewValues && {
+      answers: item.values,
+      amendment: 'change' in event ? event.change?.ciphertext : undefined,
+      searchText: searchWords(
+        { definition: design.definition, values: item.values },
+        before.respondent,
+      ).join(' '),
+    }),
+  };
   // A mail that went out in the background is no reason to refuse a clerk's decision.
   const isNews =
     event.kind === 'press' ||
-    (['status', 'inboxId', 'assigneeId'] as const).some((name) => item[name] !== before[name]);
+    hasNewValues ||
+    hasMoved ||
+    item.inboxId !== before.inboxId ||
+    item.assigneeId !== before.assigneeId;
   const rows = await prepared(context.db, saveItem, [
     context.orgId,
     before.id,
     before.writes,
     before.revision + Number(isNews),
     context.now,
-    JSON.stringify(consequencesOf(context, before.design, before.id, outcome)),
+    JSON.stringify(changes),
     openCallKeys(item.progress),
-    item.progress.visit !== before.progress.visit || item.inboxId !== before.inboxId,
+    hasNewValues || hasMoved || item.inboxId !== before.inboxId,
   ]);
   return rows.length > 0;
 }

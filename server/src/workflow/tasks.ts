@@ -1,12 +1,14 @@
 import type { CallResult } from '@intray/core/workflow/history';
+import { actionsOf } from '@intray/core/workflow/item';
 import type { Call } from '@intray/core/workflow/schema';
 import type { CallContext } from '../actions/performer';
 import { performerOf } from '../actions/performers';
 import { prepared, type Statement } from '../platform/database/database';
 import type { Task } from '../platform/jobs/tasks';
 import { resultOfError } from '../platform/outbound/failure';
-import { applyLater, callKey, findItem } from './apply';
+import { applyLater, callKey } from './apply';
 import type { JobOf } from './effects';
+import { findItem } from './items';
 
 export const timerTask: Task<JobOf<'timer'>> = {
   name: 'timer',
@@ -58,9 +60,7 @@ export const callTask: Task<JobOf<'call'>> = {
     );
     if (!item || !run || !isAwaited) return;
 
-    const action = item.design.workflow.triggers.find(({ id }) => id === run.triggerId)?.actions[
-      index
-    ] as Call;
+    const action = actionsOf(item.design.workflow, run)[index] as Call;
     const key = callKey(runId, index);
     const call = { ...context, item, callId: `${item.id}-${key}`, comment: run.comment };
     const result = await perform(call, action, key, attempt === 1).catch(resultOfError);

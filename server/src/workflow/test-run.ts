@@ -3,6 +3,7 @@ import { decide } from '@intray/core/answers/decide';
 import { ApiError } from '@intray/core/api/problems';
 import type { Parsed, Reply } from '@intray/core/api/routes';
 import { formLanguage } from '@intray/core/forms/form-language';
+import { withOfficePage } from '@intray/core/forms/office';
 import { isCall } from '@intray/core/workflow/action-types';
 import { newItem } from '@intray/core/workflow/item';
 import type { CallContext } from '../actions/performer';
@@ -26,8 +27,16 @@ export async function sampleCall(
   ]);
   const id = randomUUID();
   const item = {
-    ...newItem(form, decide(form.definition, sample.values).values, form.inboxId),
-    ...{ id, formId, organisation, design: form, respondent: null },
+    ...newItem(form, decide(withOfficePage(form.definition), sample.values).values, form.inboxId),
+    ...{
+      id,
+      formId,
+      organisation,
+      design: form,
+      respondent: null,
+      closedAt: null,
+      caseKey: randomUUID(),
+    },
     reference: `${context.now.getFullYear()}-${form.prefix}-000000`,
     version: form.version + 1,
     language: formLanguage(form.definition, [sample.language]),

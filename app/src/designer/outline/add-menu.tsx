@@ -11,7 +11,7 @@ import { MenuButton } from '../../ui/menu';
 import { useCommands } from '../commands';
 import { fieldIcons } from '../field-icons';
 
-export function AddMenu(): ReactNode {
+export function AddMenu({ isIconOnly }: { isIconOnly?: boolean }): ReactNode {
   const { t } = useTranslation(['designer', 'publishing']);
   const commands = useCommands();
   const isFull = useEditorState(({ draft }) => allFields(draft.definition).length >= limits.fields);
@@ -24,5 +24,12 @@ export function AddMenu(): ReactNode {
     onPress: () => commands.addField(kind),
   }));
   const page = { label: t('newPage'), icon: FilePlus, onPress: commands.addPage };
-  return <MenuButton label={t('addField')} icon={Plus} items={[...fields, page]} />;
+  return (
+    <MenuButton
+      label={t('addField')}
+      icon={Plus}
+      isIconOnly={isIconOnly}
+      items={[...fields, page]}
+    />
+  );
 }

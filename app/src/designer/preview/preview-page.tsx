@@ -1,5 +1,6 @@
 import { previewItems } from '@intray/core/designing/preview';
 import type { Item } from '@intray/core/filling/items';
+import { isOffice } from '@intray/core/forms/fields';
 import type { Definition, Page } from '@intray/core/forms/schema';
 import { fillIn } from '@intray/core/respondent-texts/wording';
 import ListPlus from 'lucide-react-native/icons/list-plus';
@@ -78,16 +79,21 @@ export function PreviewPage({
   const { texts, localise } = voice;
   const { pages } = definition;
   const index = pages.indexOf(page);
+  const hasSteps = pages.length > 1 && !isOffice({ page });
   const [previous, next] = [pages[index - 1], pages[index + 1]];
 
   return (
     <>
       <Stack>
         <Hint>
-          {pages.length > 1 && fillIn(texts.step, { step: index + 1, steps: pages.length })}
+          {isOffice({ page })
+            ? t('staffOnly')
+            : hasSteps && fillIn(texts.step, { step: index + 1, steps: pages.length })}
         </Hint>
         <Text variant="title" level={2}>
-          {localise(page.label) || localise(definition.title) || t('untitled')}
+          {isOffice({ page })
+            ? t('officeFields')
+            : localise(page.label) || localise(definition.title) || t('untitled')}
         </Text>
       </Stack>
       {page.fields.length > 0 ? (
@@ -95,7 +101,7 @@ export function PreviewPage({
       ) : (
         <EmptyState icon={ListPlus} title={t('emptyPage')} message={t('emptyPageHint')} />
       )}
-      {pages.length > 1 && (
+      {hasSteps && (
         <Row>
           {previous && (
             <Button

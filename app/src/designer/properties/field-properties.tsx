@@ -140,7 +140,7 @@ export function FieldProperties({ placed }: { placed: Placed }): ReactNode {
         {(takesDefault(field) || takesPrefill(placed)) && (
           <Disclosure title={t('defaultValue')}>
             {takesDefault(field) && <DefaultValue field={field} />}
-            {!placed.repeat && (field.type === 'text' || field.type === 'email') && (
+            {takesPrefill(placed) && (field.type === 'text' || field.type === 'email') && (
               <Select
                 label={t('fromRespondent.label')}
                 options={([undefined, 'name', 'email'] as const).map((value) => ({

@@ -1,12 +1,14 @@
 import { mapPages } from '@intray/core/designing/tree';
-import { positionOfPage } from '@intray/core/forms/fields';
+import { isOffice, positionOfPage } from '@intray/core/forms/fields';
 import type { Page } from '@intray/core/forms/schema';
 import File from 'lucide-react-native/icons/file';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConditionEditor } from '../../conditions/condition-editor';
 import { useDefinition, useEditor } from '../../drafting/editor-context';
 import { Divider } from '../../ui/layout';
+import { Text } from '../../ui/text';
 import { useCommands } from '../commands';
 import { DeleteButton } from './delete-button';
 import { MoveButtons, PanelHeading } from './panel-heading';
@@ -25,6 +27,14 @@ export function PageProperties({ page }: { page: Page }): ReactNode {
     editor.change({ definition: changed }, { topic: Object.keys(change).join() });
   }
 
+  if (isOffice({ page })) {
+    return (
+      <>
+        <PanelHeading title={t('officeFields')} icon={Lock} />
+        <Text>{t('officeFieldsHint')}</Text>
+      </>
+    );
+  }
   return (
     <>
       <PanelHeading title={t('pageNumber', { number: index + 1 })} icon={File}>

@@ -30,7 +30,7 @@ const views: { [Type in QuestionField['type']]: ComponentType<QuestionProps<Type
 };
 
 export function Question(item: QuestionItem): ReactNode {
-  const { session } = useSurroundings();
+  const { editing } = useSurroundings();
   const controlRef = useControlRef(item.id);
   const { field, row, label, help, message } = item;
   const View = views[field.type] as ComponentType<QuestionProps>;
@@ -50,7 +50,7 @@ export function Question(item: QuestionItem): ReactNode {
         remark: item.remark,
       }}
       controlRef={controlRef}
-      onEnter={(entry) => session?.enter({ key: field.key, row }, entry)}
+      onEnter={(entry) => editing?.enter({ key: field.key, row }, entry)}
     />
   );
 }

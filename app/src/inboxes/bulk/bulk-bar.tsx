@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../server/connection';
+import { useMay } from '../../sign-in/queries';
 import { Button, IconButton } from '../../ui/button';
 import { Bar } from '../../ui/header';
 import { Row } from '../../ui/layout';
@@ -26,6 +27,7 @@ export function BulkBar({
 }): ReactNode {
   const { t } = useTranslation('inboxes');
   const { inboxId, filter } = useDesk();
+  const kinds: BulkKind[] = useMay('administer') ? [...KINDS, 'upgrade'] : KINDS;
   const isOnline = useIsOnline();
   // The rows as they were when the deed was chosen, so that one changed since is refused.
   const [asked, setAsked] = useState<{ kind: BulkKind; items: Match[] }>();
@@ -53,7 +55,7 @@ export function BulkBar({
         variant="primary"
         label={t('actions')}
         disabled={items.length === 0 || !isOnline}
-        items={KINDS.map((kind) => ({
+        items={kinds.map((kind) => ({
           label: t(`deeds.${kind}`),
           onPress: () => setAsked({ kind, items }),
         }))}

@@ -1,28 +1,32 @@
 import type { Api } from '@intray/core/api/client';
+import type { BulkDeed } from '@intray/core/api/deeds';
 import type { ErrorCode } from '@intray/core/api/problems';
 import type { Match } from '@intray/core/api/routes/desk';
-import type { Deed } from '@intray/core/api/routes/submissions';
-import { limits } from '@intray/core/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUpgradePlan } from '../../casework/upgrade-plan';
 import { useServices } from '../../platform/services';
 import { useErrorText } from '../../server/errors';
+import { CommentField } from '../../submissions/comment-field';
 import { Dialog } from '../../ui/dialog';
 import { flex, Row, Stack } from '../../ui/layout';
 import { Progress } from '../../ui/progress';
 import { Select } from '../../ui/select';
 import { Text } from '../../ui/text';
-import { TextField } from '../../ui/text-field';
 import { useColumnLabel } from '../column-label';
 import { useInboxChoices } from '../desk';
 import { useBulkRun, type BulkResult } from './run';
 
 const MOST_LISTED = 200;
 
-export type BulkKind = 'claim' | 'release' | 'assign' | 'move' | 'unread' | 'press' | 'retry';
+export type BulkKind =
+  'claim' | 'release' | 'assign' | 'move' | 'unread' | 'press' | 'retry' | 'upgrade';
 
 /** The deeds of a kind to choose from; none if the kind says it all. */
-function useVariants(kind: BulkKind, inboxId: string): { label: string; deed: Deed }[] | undefined {
+function useVariants(
+  kind: BulkKind,
+  inboxId: string,
+): { label: string; deed: BulkDeed }[] | undefined {
   const { users, inboxes, buttons, forms } = useInboxChoices(inboxId);
   const labelOf = useColumnLabel();
   if (kind === 'assign')
@@ -43,6 +47,8 @@ function useVariants(kind: BulkKind, inboxId: string): { label: string; deed: De
 
 function Results({ results, total }: { results: BulkResult[]; total: number }): ReactNode {
   const { t } = useTranslation(['inboxes', 'server']);
+  const wordRefusal = (code: ErrorCode): string =>
+    code === 'invalid_answers' ? t('bulk.needsValues') : t(`server:errors.${code}`);
   const refused = results.filter(({ refusal }) => refusal);
   const listed = [...refused, ...results.filter(({ refusal }) => !refusal)].slice(0, MOST_LISTED);
   return (
@@ -60,7 +66,7 @@ function Results({ results, total }: { results: BulkResult[]; total: number }): 
           <Row key={id} role="listitem" gap={4} align="flex-start">
             <Text>{reference}</Text>
             <Text ink={refusal ? 'danger' : 'muted'} style={flex.fill}>
-              {refusal ? t(`server:errors.${refusal as ErrorCode}`) : t('bulk.done')}
+              {refusal ? wordRefusal(refusal as ErrorCode) : t('bulk.done')}
             </Text>
           </Row>
         ))}
@@ -79,7 +85,7 @@ interface Props {
 }
 
 export function BulkDialog({ kind, inboxId, scope, itemsOf, onClose }: Props): ReactNode {
-  const { t } = useTranslation(['inboxes', 'submissions']);
+  const { t } = useTranslation('inboxes');
   const services = useServices();
   const variants = useVariants(kind, inboxId);
   const [chosen, setChosen] = useState(-1);
@@ -88,7 +94,10 @@ export function BulkDialog({ kind, inboxId, scope, itemsOf, onClose }: Props): R
     services.toast(t('bulk.allDone', { count }));
     onClose(true);
   });
-  const deed = variants ? variants[chosen]?.deed : ({ kind } as Deed);
+  const total = run.items?.length;
+  const upgrade = useUpgradePlan(kind === 'upgrade' ? run.items : undefined);
+  const deed =
+    kind === 'upgrade' ? upgrade.deed : variants ? variants[chosen]?.deed : ({ kind } as BulkDeed);
   const hasResults = run.results.length > 0;
 
   function close(): void {
@@ -98,7 +107,7 @@ export function BulkDialog({ kind, inboxId, scope, itemsOf, onClose }: Props): R
 
   const start = {
     label: t('apply'),
-    disabled: !deed || !run.total,
+    disabled: !deed || !total,
     isBusy: run.isRunning,
     onPress: () => deed && run.start(deed.kind === 'press' ? { ...deed, comment } : deed),
   };
@@ -106,14 +115,12 @@ export function BulkDialog({ kind, inboxId, scope, itemsOf, onClose }: Props): R
     <Dialog
       title={`${t(`deeds.${kind}`)} · ${scope}`}
       width={540}
-      action={hasResults && run.results.length === run.total ? undefined : start}
+      action={hasResults && run.results.length === total ? undefined : start}
       error={useErrorText(run.error)}
       onClose={close}
     >
-      {hasResults && <Results results={run.results} total={run.total ?? 0} />}
-      {!hasResults && run.total !== undefined && (
-        <Text>{t('bulk.applies', { count: run.total })}</Text>
-      )}
+      {hasResults && <Results results={run.results} total={total ?? 0} />}
+      {!hasResults && total !== undefined && <Text>{t('bulk.applies', { count: total })}</Text>}
       {!hasResults && variants && (
         <Select
           label={t(`bulk.${kind as 'assign' | 'move' | 'press'}`)}
@@ -123,15 +130,9 @@ export function BulkDialog({ kind, inboxId, scope, itemsOf, onClose }: Props): R
         />
       )}
       {!hasResults && kind === 'press' && (
-        <TextField
-          label={t('submissions:comment')}
-          hint={t('submissions:commentHint')}
-          multiline
-          maxLength={limits.textLength}
-          value={comment}
-          onChange={setComment}
-        />
+        <CommentField autoFocus={false} value={comment} onChange={setComment} />
       )}
+      {!hasResults && upgrade.plan}
     </Dialog>
   );
 }

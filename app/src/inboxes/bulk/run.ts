@@ -1,6 +1,6 @@
 import type { Api } from '@intray/core/api/client';
+import type { BulkDeed } from '@intray/core/api/deeds';
 import type { Match } from '@intray/core/api/routes/desk';
-import type { Deed } from '@intray/core/api/routes/submissions';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useId, useRef, useState } from 'react';
 import { useApi } from '../../sign-in/session';
@@ -12,11 +12,11 @@ export type BulkResult = Match & { refusal: string | null };
 
 interface BulkRun {
   /** Unknown until the items have been named. */
-  total: number | undefined;
+  items: Match[] | undefined;
   results: BulkResult[];
   isRunning: boolean;
   error: Error | null;
-  start: (deed: Deed) => void;
+  start: (deed: BulkDeed) => void;
   stop: () => void;
 }
 
@@ -39,7 +39,7 @@ export function useBulkRun(
   const [results, setResults] = useState<BulkResult[]>([]);
   const isStopped = useRef(false);
   const { mutate, isPending, error } = useMutation({
-    async mutationFn(deed: Deed) {
+    async mutationFn(deed: BulkDeed) {
       const [all = [], done] = [naming.data, [...results]];
       isStopped.current = false;
       while (done.length < all.length && !isStopped.current) {
@@ -57,7 +57,7 @@ export function useBulkRun(
     onSettled: refresh,
   });
   return {
-    total: naming.data?.length,
+    items: naming.data,
     results,
     isRunning: isPending,
     error: error ?? naming.error,

@@ -10,6 +10,7 @@ import { Button } from '../../ui/button';
 import { Hint } from '../../ui/labelled';
 import { Stack } from '../../ui/layout';
 import { asOptions, Select } from '../../ui/select';
+import { Switch } from '../../ui/switch';
 import { useChoices } from '../choices';
 import type { ActionProps } from './action-props';
 import { IntegrationSelect } from './integration-select';
@@ -85,6 +86,12 @@ export function DocumentSettings({ params, set }: ActionProps<'document'>): Reac
           />
         </>
       )}
+      <Switch
+        label={t('document.isShared')}
+        hint={t('document.isSharedHint')}
+        isOn={Boolean(params.isShared)}
+        onChange={(isShared) => set({ isShared })}
+      />
     </>
   );
 }

@@ -8,6 +8,8 @@ import { useDeleting } from '../../designer/properties/delete-button';
 import { PanelHeading } from '../../designer/properties/panel-heading';
 import { TextFields } from '../../designer/properties/text-fields';
 import { IconButton } from '../../ui/button';
+import { Hint } from '../../ui/labelled';
+import { Divider } from '../../ui/layout';
 import { toneOf, tones } from '../../ui/palette';
 import { Select } from '../../ui/select';
 import { Switch } from '../../ui/switch';
@@ -44,6 +46,13 @@ export function StatePanel({ state }: { state: State }): ReactNode {
         hint={t('finalHint')}
         isOn={Boolean(state.isFinal)}
         onChange={(isFinal) => set({ isFinal })}
+      />
+      <Divider />
+      <Hint>{t('publicLabelHint')}</Hint>
+      <TextFields
+        label={t('publicLabel')}
+        text={state.publicLabel}
+        onChange={(publicLabel) => set({ publicLabel })}
       />
       {question}
     </>

@@ -2,7 +2,12 @@
 import { listableFields } from '@intray/core/inboxes/headline';
 import type { Text } from '@intray/core/languages/text';
 import { limits } from '@intray/core/limits';
-import { keptNames, placeholderNames, templateFaults } from '@intray/core/workflow/placeholders';
+import {
+  keptNames,
+  placeholderNames,
+  templateFaults,
+  type PlaceholderName,
+} from '@intray/core/workflow/placeholders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNames } from '../../designer/names';
@@ -28,11 +33,13 @@ function useInsertions(use: Props['use']): Insertion[] {
   const answers = listableFields(useDefinition())
     .filter(({ type }) => use !== 'addresses' || type === 'email')
     .map((field) => ({ label: names.field(field), text: placeholder(`values.${field.key}`) }));
-  if (use === 'addresses') return answers;
+  const builtIn = (name: PlaceholderName): Insertion => ({
+    label: t(`placeholders.${name}`),
+    text: placeholder(name),
+  });
+  if (use === 'addresses') return [...answers, builtIn('signedInAs')];
   return [
-    ...placeholderNames
-      .filter((name) => use === 'prose' || name !== 'answersTable')
-      .map((name) => ({ label: t(`placeholders.${name}`), text: placeholder(name) })),
+    ...placeholderNames.filter((name) => use === 'prose' || name !== 'answersTable').map(builtIn),
     ...keptNames(workflow).map((name) => ({
       label: name,
       text: placeholder(`kept[${JSON.stringify(name)}]`),

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Select } from '../../ui/select';
-import { Switch } from '../../ui/switch';
-import { TextField } from '../../ui/text-field';
 import type { ActionProps } from './action-props';
 import { DocumentsSelect } from './document-settings';
 import { IntegrationSelect } from './integration-select';
+import { ReplySettings } from './reply-settings';
 import { TemplateField } from './template-field';
 
 const METHODS = ['POST', 'PUT', 'PATCH', 'GET', 'DELETE'] as const;
@@ -51,7 +50,7 @@ function BodySettings({
 
 export function WebServiceSettings({ params, set }: Props): ReactNode {
   const { t } = useTranslation('workflow', { keyPrefix: 'web' });
-  const { method, keep } = params;
+  const { method } = params;
   return (
     <>
       <IntegrationSelect
@@ -79,28 +78,7 @@ export function WebServiceSettings({ params, set }: Props): ReactNode {
         value={params.headers ?? ''}
         onChange={(headers) => set({ headers })}
       />
-      <Switch
-        label={t('keep')}
-        hint={t('keepHint')}
-        isOn={Boolean(keep)}
-        onChange={(isOn) => set({ keep: isOn ? { name: '', from: '' } : undefined })}
-      />
-      {keep && (
-        <>
-          <TextField
-            label={t('keepName')}
-            value={keep.name}
-            onChange={(name) => set({ keep: { ...keep, name } })}
-          />
-          <TextField
-            label={t('keepFrom')}
-            hint={t('keepFromHint')}
-            autoCapitalize="none"
-            value={keep.from}
-            onChange={(from) => set({ keep: { ...keep, from } })}
-          />
-        </>
-      )}
+      <ReplySettings params={params} set={set} />
     </>
   );
 }

@@ -8,7 +8,7 @@ import type { RouteGroup } from '../route';
 import { byId, day, id, listOf, name, named, pageOf, paging, search } from '../shapes';
 import { submissionSummary } from './submissions';
 
-const view = z.enum(['open', 'mine', 'unread', 'overdue', 'failed', 'closed']);
+const view = z.enum(['open', 'mine', 'unread', 'overdue', 'failed', 'recheck', 'closed']);
 
 export const inboxFilter = z
   .object({
@@ -25,7 +25,7 @@ export const inboxFilter = z
     q: search.describe('Parts of words of the answers or the reference'),
     sort: z
       .string()
-      .regex(/^-?(received|reference|status|form|summary|values\.\w{1,64})$/)
+      .regex(/^-?(received|due|reference|status|form|summary|values\.\w{1,64})$/)
       .describe('With a minus, descending. Of the answers, only the inbox’s columns'),
   })
   .partial();

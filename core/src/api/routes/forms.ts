@@ -13,6 +13,7 @@ const formSummary = z.object({
   status: z.enum(['draft', 'published', 'archived']),
   version: z.int().describe('The current version; 0 until first published'),
   languages: z.array(z.string()),
+  inboxId: id,
   updatedAt: instant,
 });
 
@@ -20,7 +21,6 @@ const publishedKey = z.object({ key: z.string(), shape: z.string(), options: z.a
 
 const form = formSummary.extend({
   prefix: z.string(),
-  inboxId: id,
   settings: formSettings,
   revision: z.int(),
   definition,

@@ -4,7 +4,7 @@ import { isTimeZone } from '../../calendar/time-zones';
 import { languageTag } from '../../languages/schema';
 import { limits } from '../../limits';
 import type { RouteGroup } from '../route';
-import { bytes, id, instant, name, pageOf, paging, search } from '../shapes';
+import { bytes, day, id, instant, name, pageOf, paging, search } from '../shapes';
 
 const timeZone = z.string().refine(isTimeZone, 'Not an IANA time zone');
 
@@ -18,6 +18,15 @@ const particulars = founding.extend({
     .optional(),
 });
 
+const calendar = z.object({
+  weekdays: z
+    .array(z.int().min(1).max(7))
+    .min(1)
+    .max(7)
+    .describe('From 1 for Monday to 7 for Sunday'),
+  closedDates: z.array(day).max(limits.closedDates),
+});
+
 export const branding = z.object({
   accent: z
     .object({ light: z.string(), dark: z.string() })
@@ -28,6 +37,7 @@ export const branding = z.object({
 
 export const organisation = particulars.extend({
   ...branding.shape,
+  calendar,
   id,
   slug: z.string(),
   plan: z.enum(['trial', 'paid', 'expired']).nullable().describe('Null in the self-hosted edition'),
@@ -73,6 +83,11 @@ export const organisationRoutes = {
     summary: "Change the organisation's name, languages and time zone",
     access: 'administer',
     body: particulars,
+  },
+  'PUT /organisation/calendar': {
+    summary: 'Set the working days that timers count by. Running timers follow',
+    access: 'administer',
+    body: calendar,
   },
   'PUT /organisation/logo': {
     summary: 'Set the logo: PNG or JPEG',

@@ -42,6 +42,12 @@ const newSubmission = z.object({
     ),
   fileIds: z.array(id).max(1_000).optional().describe('With a ciphertext, the files that it names'),
   filledOn: z.iso.date().optional().describe("The respondent's date, for limits set to today"),
+  onBehalf: z
+    .boolean()
+    .optional()
+    .describe(
+      'A clerk enters it for someone, with their own token. `filledOn` is then the date of receipt, and `values._scan` the scan',
+    ),
 });
 
 export type Respondent = z.infer<typeof respondent>;
@@ -81,7 +87,10 @@ export const respondentRoutes = {
     params: byId,
     body: newSubmission,
     bodyLimit: limits.answersBytes,
-    reply: z.object({ reference: z.string() }),
+    reply: z.object({
+      reference: z.string(),
+      caseLink: z.string().describe('The private link to the case page'),
+    }),
     creates: true,
   },
 } as const satisfies RouteGroup;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { cleanText } from '../../answers/clean-text';
 import { limits } from '../../limits';
-import { historyEvent } from '../../workflow/history';
+import { correctionRequest, historyEvent } from '../../workflow/history';
 import { triggerId } from '../../workflow/schema';
+import { bulkDeed, deeds } from '../deeds';
 import type { RouteGroup } from '../route';
 import {
   byId,
@@ -12,7 +12,6 @@ import {
   listOf,
   named,
   paging,
-  sealedText,
   serial,
   storedAnswers,
 } from '../shapes';
@@ -28,14 +27,22 @@ export const submissionSummary = z.object({
   actionFailed: z.boolean(),
   unread: z.boolean(),
   overdue: z.boolean(),
+  dueAt: instant.nullable(),
+  needsRecheck: z.boolean().describe("A correction would have changed a submit rule's outcome"),
+  onBehalf: z.boolean().describe('A clerk entered it for someone'),
   revision: z.int(),
   assignee: named.nullable(),
+  respondent: respondent.nullable().describe('Who had signed in, on a form that asks for it'),
   submittedAt: instant,
-  values: storedAnswers,
+  values: storedAnswers.describe('Answers and office fields'),
   ciphertext: z
     .string()
     .nullable()
     .describe('With one, `values` holds only what is readable for routing'),
+  amendment: z
+    .string()
+    .nullable()
+    .describe('Once staff have changed an encrypted item: all its `values`, encrypted'),
 });
 
 const historyEntry = z.intersection(
@@ -50,9 +57,13 @@ const historyEntry = z.intersection(
 const submission = submissionSummary.extend({
   inboxId: id,
   language: z.string(),
-  respondent: respondent.nullable().describe('Who had signed in, on a form that asks for it'),
+  closedAt: instant.nullable().describe('When it reached the final status that it is in'),
 
   buttons: z.array(triggerId).describe('The manual triggers that the caller may press now'),
+  sendingButtons: z.array(triggerId).describe('Those of them that send a letter or a mail'),
+  barredButtons: z.array(triggerId).describe('Those that need someone other than the caller'),
+  request: correctionRequest.optional().describe('The correction that the respondent is asked for'),
+  caseLink: z.string().optional().describe('Absent once it is revoked or has expired'),
   isPending: z
     .boolean()
     .describe("A button's status change waits for a call, so no button can be pressed"),
@@ -60,41 +71,21 @@ const submission = submissionSummary.extend({
   kept: z.record(z.string(), z.string()),
   history: z.array(historyEntry).describe('Oldest first'),
   documents: z.array(
-    z.object({ key: z.string(), name: z.string(), format: z.string(), url: z.string() }),
+    z.object({
+      key: z.string(),
+      name: z.string(),
+      format: z.string(),
+      url: z.string(),
+      isShared: z.boolean(),
+    }),
   ),
 });
 
-const remark = z.string().max(limits.textLength).overwrite(cleanText);
-const press = { triggerId, comment: remark.optional() };
-const note = {
-  text: remark,
-  ciphertext: sealedText
-    .max(40_000)
-    .optional()
-    .describe('In place of the text, on an encrypted item'),
-};
-
-const anyDeed = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('claim') }),
-  z.object({ kind: z.literal('release') }),
-  z.object({ kind: z.literal('unread') }),
-  z.object({ kind: z.literal(['retry', 'dismiss', 'cancel']) }),
-  z.object({ kind: z.literal('assign'), userId: id }),
-  z.object({ kind: z.literal('move'), inboxId: id }),
-  z.object({ kind: z.literal('note'), ...note }),
-  z.object({
-    kind: z.literal('press'),
-    ...press,
-    formId: id.optional().describe("Refuses other forms' items"),
-  }),
-]);
-
-export type Deed = z.infer<typeof anyDeed>;
 export type SubmissionSummary = z.infer<typeof submissionSummary>;
 export type Submission = z.infer<typeof submission>;
 export type HistoryEntry = z.infer<typeof historyEntry>;
 
-const deed = {
+export const itemDeed = {
   access: 'processItems',
   params: byId,
   body: z.object({ revision: serial.optional().describe('Refuses if the item has changed since') }),
@@ -119,28 +110,29 @@ export const submissionRoutes = {
     access: 'processItems',
     params: byId,
   },
-  'POST /submissions/{id}/claim': { ...deed, summary: 'Claim an item that nobody else has' },
-  'POST /submissions/{id}/retry': { ...deed, summary: 'Try the failed actions again' },
-  'POST /submissions/{id}/dismiss': { ...deed, summary: 'Give the failed actions up' },
+  'POST /submissions/{id}/claim': { ...itemDeed, summary: 'Claim an item that nobody else has' },
+  'POST /submissions/{id}/retry': { ...itemDeed, summary: 'Try the failed actions again' },
+  'POST /submissions/{id}/dismiss': { ...itemDeed, summary: 'Give the failed actions up' },
   'POST /submissions/{id}/cancel': {
-    ...deed,
+    ...itemDeed,
     summary: 'Cancel a button whose status change is still waiting',
   },
-  'POST /submissions/{id}/release': { ...deed, summary: 'Release a claimed item' },
+  'POST /submissions/{id}/release': { ...itemDeed, summary: 'Release a claimed item' },
   'POST /submissions/{id}/press': {
-    ...deed,
+    ...itemDeed,
     summary: 'Press a manual button',
-    body: deed.body.extend(press),
+    body: itemDeed.body.extend(deeds.press.shape),
+    bodyLimit: limits.answersBytes,
   },
   'POST /submissions/{id}/note': {
-    ...deed,
+    ...itemDeed,
     summary: 'Add a note for colleagues',
-    body: z.object(note),
+    body: deeds.note,
   },
   'POST /submissions/bulk': {
     summary: 'Do one thing to up to 100 items, each by itself',
     access: 'processItems',
-    body: z.object({ items: z.array(deed.body.extend({ id })).max(100), deed: anyDeed }),
+    body: z.object({ items: z.array(itemDeed.body.extend({ id })).max(100), deed: bulkDeed }),
     reply: listOf(z.object({ id, refusal: z.string().nullable().describe('An error code') })),
   },
   'GET /changes': {
@@ -150,7 +142,7 @@ export const submissionRoutes = {
     reply: listOf(
       submissionSummary
         .extend({ inboxId: id })
-        .omit({ values: true, ciphertext: true, unread: true }),
+        .omit({ values: true, ciphertext: true, amendment: true, respondent: true, unread: true }),
     ).extend({
       next: z.string(),
     }),

@@ -6,7 +6,7 @@ import { action } from '../../workflow/schema';
 import type { RouteGroup } from '../route';
 import { byId, id } from '../shapes';
 
-const preview = z.object({
+export const preview = z.object({
   heading: z.string(),
   lines: z.array(z.string()),
   body: z.string(),

@@ -13,6 +13,7 @@ import { documents } from './migrations/008-documents';
 import { embedding } from './migrations/009-embedding';
 import { directory } from './migrations/010-directory';
 import { encryption } from './migrations/011-encryption';
+import { casework } from './migrations/012-casework';
 import type { Tables } from './tables';
 
 function running(statements: string): Migration {
@@ -35,6 +36,7 @@ const migrations: Record<string, Migration> = {
   '009-embedding': running(embedding),
   '010-directory': running(directory),
   '011-encryption': running(encryption),
+  '012-casework': running(casework),
 };
 
 /** Both schemas are migrated under a lock, so instances may start together. */

@@ -9,6 +9,7 @@ import type { PublishedKey } from '@intray/core/api/routes/forms';
 import type { InboxColumn } from '@intray/core/api/routes/inboxes';
 import type { IntegrationKind, PluginManifest } from '@intray/core/api/routes/integrations';
 import type { Respondent } from '@intray/core/api/routes/respondents';
+import type { WorkCalendar } from '@intray/core/calendar/working-days';
 import type { FormSettings } from '@intray/core/forms/form-file';
 import type { Definition } from '@intray/core/forms/schema';
 import type { InterfaceLanguage } from '@intray/core/languages/interface-languages';
@@ -56,6 +57,7 @@ export interface Tables {
     defaultLanguage: string;
     languages: string[];
     timeZone: string;
+    calendar: Json<WorkCalendar, undefined>;
     colour: string | null;
     logo: Buffer | null;
     logoType: string | null;
@@ -110,6 +112,7 @@ export interface Tables {
     prefix: string;
     settings: Json<FormSettings>;
     isArchived: Generated<boolean>;
+    retentionDays: number | null;
     inboxId: string;
     revision: Generated<number>;
     definition: Json<Definition>;
@@ -164,6 +167,9 @@ export interface Tables {
     answers: Json<Answers>;
     respondent: Json<Respondent | null>;
     ciphertext: string | null;
+    amendment: string | null;
+    onBehalf: boolean;
+    caseKey: string | null;
     searchText: string;
     status: string;
     assigneeId: string | null;
@@ -183,6 +189,8 @@ export interface Tables {
     inboxId: string | null;
     reachedId: Generated<string>;
   };
+  words: Owned & { word: string };
+  receipts: Owned & { id: string };
   staleItems: Owned & { serial: GeneratedAlways<string>; id: string };
   sortValues: Owned & { itemId: string; name: string; sortedIn: string; value: string };
   totals: Owned & Total & { formId: string; day: string };
@@ -191,6 +199,7 @@ export interface Tables {
     submissionId: string;
     key: string;
     format: string;
+    isShared: boolean;
     name: string;
     type: string;
     createdAt: Date;

@@ -45,3 +45,11 @@ export async function enqueue<Payload>(
     context.db,
   );
 }
+
+/** One that is running goes on. */
+export async function removeJobs({ db }: OrganisationContext, keys: string[]): Promise<void> {
+  await sql`
+    select from graphile_worker.complete_jobs(array(select id from graphile_worker.jobs where key = any(${keys})))`.execute(
+    db,
+  );
+}

@@ -1,0 +1,75 @@
+import { parseDateList } from '@intray/core/calendar/date-list';
+import { limits } from '@intray/core/limits';
+import { typedDate } from '@intray/core/notation/dates';
+import { notationOf } from '@intray/core/notation/notation';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorToast } from '../server/errors';
+import { useChange } from '../server/routes';
+import { useMember } from '../sign-in/queries';
+import { Button } from '../ui/button';
+import { Row } from '../ui/layout';
+import { ParsedField } from '../ui/parsed-field';
+import { TickList } from '../ui/tick-list';
+import { Panel } from './section';
+
+/** The first week of 2024 starts on a Monday. */
+function weekdayName(weekday: number, language: string): string {
+  return new Date(2024, 0, weekday).toLocaleDateString(language, { weekday: 'long' });
+}
+
+export function CalendarPanel(): ReactNode {
+  const { t, i18n } = useTranslation(['settings', 'ui']);
+  const notation = notationOf(i18n.language);
+  const [body, setBody] = useState(useMember().organisation.calendar);
+  const [isReadable, setIsReadable] = useState(true);
+  const change = useChange((api) => api('PUT /organisation/calendar', { body }), {
+    toast: t('ui:saved'),
+    onError: useErrorToast(),
+  });
+
+  function parse(text: string): { value: string[] } | { error: string } {
+    const list = parseDateList(text, notation);
+    if ('unreadable' in list) return { error: t('calendar.unreadable', { line: list.unreadable }) };
+    return list.days.length > limits.closedDates
+      ? { error: t('calendar.tooMany', { limit: limits.closedDates }) }
+      : { value: list.days };
+  }
+
+  return (
+    <Panel title={t('calendar.title')}>
+      <TickList
+        label={t('calendar.week')}
+        hint={t('calendar.hint')}
+        error={body.weekdays.length === 0 ? t('calendar.noWeekday') : undefined}
+        options={[1, 2, 3, 4, 5, 6, 7].map((weekday) => ({
+          id: String(weekday),
+          name: weekdayName(weekday, i18n.language),
+        }))}
+        chosen={body.weekdays.map(String)}
+        onChange={(chosen) => setBody({ ...body, weekdays: chosen.map(Number) })}
+      />
+      <ParsedField
+        label={t('calendar.closedDates')}
+        hint={t('calendar.closedHint', {
+          from: typedDate('2027-12-24', notation),
+          to: typedDate('2027-12-31', notation),
+        })}
+        multiline
+        value={body.closedDates}
+        spell={(days) => days.map((day) => typedDate(day, notation)).join('\n')}
+        parse={parse}
+        onChange={(closedDates) => setBody({ ...body, closedDates })}
+        onReadable={setIsReadable}
+      />
+      <Row>
+        <Button
+          label={t('calendar.save')}
+          disabled={!isReadable || body.weekdays.length === 0}
+          isBusy={change.isPending}
+          onPress={() => change.mutate()}
+        />
+      </Row>
+    </Panel>
+  );
+}

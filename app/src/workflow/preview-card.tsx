@@ -1,0 +1,29 @@
+import type { Preview } from '@intray/core/api/routes/workflows';
+import type { ReactNode } from 'react';
+import { Hint } from '../ui/labelled';
+import { Card } from '../ui/layout';
+import { Text } from '../ui/text';
+import { useTheme } from '../ui/theme';
+import { DocumentPreview } from './document-preview';
+
+/** What an action would send. */
+export function PreviewCard({
+  preview,
+  caption,
+}: {
+  preview: Preview;
+  caption: string | undefined;
+}): ReactNode {
+  const { colours } = useTheme();
+  return (
+    <Card gap={1} role="status" style={{ padding: 12, backgroundColor: colours.canvas }}>
+      <Hint>{caption}</Hint>
+      <Text variant="strong" selectable>
+        {preview.heading}
+      </Text>
+      <Hint>{preview.lines.join('\n')}</Hint>
+      {preview.file && <DocumentPreview name={preview.heading} file={preview.file} />}
+      <Text selectable>{preview.body}</Text>
+    </Card>
+  );
+}

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { cleanText } from '../answers/clean-text';
+import { key } from '../forms/schema';
+import { storableString } from '../languages/schema';
+import { limits } from '../limits';
+import { triggerId } from '../workflow/schema';
+import { id, ids, sealedText, serial } from './shapes';
+
+const remark = z.string().max(limits.textLength).overwrite(cleanText);
+const message = {
+  text: remark.min(1),
+  notify: z.string().optional().describe('One of the item’s addresses, which is mailed the link'),
+};
+
+export const changedValues = z
+  .record(z.string(), z.unknown())
+  .describe('The new values by key. Null removes one');
+
+export const amendment = z.object({
+  values: changedValues.optional(),
+  ciphertext: sealedText
+    .optional()
+    .describe(
+      'On an encrypted item: `id`, all `values`, and the changed ones `before` and `after`',
+    ),
+  fileIds: ids.optional().describe('With a ciphertext, the files that it adds'),
+});
+
+/** What a clerk can do to an item, with what each takes. */
+export const deeds = {
+  press: amendment.extend({ triggerId, comment: remark.optional() }),
+  note: z.object({
+    text: remark,
+    ciphertext: sealedText
+      .max(40_000)
+      .optional()
+      .describe('In place of the text, on an encrypted item'),
+  }),
+  ask: z.object({ ...message, keys: z.array(z.string()).min(1).max(limits.fields) }),
+  message: z.object(message),
+  share: z.object({ key: storableString.max(64), isShared: z.boolean() }),
+  status: z.object({
+    status: key,
+    reason: remark.min(1),
+    runsRules: z.boolean().optional().describe('Starts the rules for this status change'),
+  }),
+};
+
+export const statusMapping = z
+  .array(z.object({ formId: id, version: serial.describe('The current one'), from: key, to: key }))
+  .max(1_000);
+
+export const bulkDeed = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('claim') }),
+  z.object({ kind: z.literal('release') }),
+  z.object({ kind: z.literal('unread') }),
+  z.object({ kind: z.literal(['retry', 'dismiss', 'cancel', 'withdraw', 'acknowledge']) }),
+  z.object({ kind: z.literal('assign'), userId: id }),
+  z.object({ kind: z.literal('move'), inboxId: id }),
+  z.object({ kind: z.literal('upgrade'), mapping: statusMapping }),
+  deeds.note.extend({ kind: z.literal('note') }),
+  deeds.press.pick({ triggerId: true, comment: true, values: true }).extend({
+    kind: z.literal('press'),
+    formId: id.optional().describe("Refuses other forms' items"),
+  }),
+]);
+
+export type SentAmendment = z.infer<typeof amendment>;
+export type StatusMapping = z.infer<typeof statusMapping>;
+export type BulkDeed = z.infer<typeof bulkDeed>;
+export type Deed =
+  | Exclude<BulkDeed, { kind: 'press' | 'note' }>
+  | {
+      [Kind in keyof typeof deeds]: { kind: Kind; formId?: string } & z.infer<(typeof deeds)[Kind]>;
+    }[keyof typeof deeds]
+  | ({ kind: 'correct' | 'office' } & SentAmendment)
+  | { kind: 'renew-link' | 'revoke-link' };
+export type DeedOf<Kind> = Extract<Deed, { kind: Kind }>;

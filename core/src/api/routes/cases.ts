@@ -1,0 +1,43 @@
+/** A respondent's own case. The bearer token is the part of the private link after the #. */
+import { z } from 'zod';
+import { limits } from '../../limits';
+import { correctionRequest } from '../../workflow/history';
+import { changedValues } from '../deeds';
+import type { RouteGroup } from '../route';
+import { byId, download, id, storedAnswers } from '../shapes';
+
+const publicCase = z.object({
+  reference: z.string(),
+  language: z.string(),
+  receivedOn: z.string(),
+  status: z.string().describe('Its public wording'),
+  values: storedAnswers.optional().describe('Absent if it is encrypted'),
+  messages: z.array(z.object({ day: z.string(), text: z.string() })).describe('Newest first'),
+  documents: z.array(z.object({ key: z.string(), name: z.string() })),
+  request: correctionRequest.optional(),
+});
+
+export type PublicCase = z.infer<typeof publicCase>;
+
+export const caseRoutes = {
+  'GET /public/forms/{id}/case': {
+    summary: 'Read a case, with the part of its link after the # as the bearer token',
+    access: 'anyone',
+    params: byId,
+    reply: publicCase,
+  },
+  'GET /public/forms/{id}/case/documents/{key}': {
+    summary: 'Download a document that was shared with the respondent',
+    access: 'anyone',
+    params: z.object({ id, key: z.string() }),
+    reply: download,
+  },
+  'POST /public/forms/{id}/case/correction': {
+    summary: 'Correct the answers that were asked for, and give those that this reveals',
+    access: 'anyone',
+    params: byId,
+    body: z.object({ values: changedValues }),
+    bodyLimit: limits.answersBytes,
+    reply: publicCase,
+  },
+} as const satisfies RouteGroup;

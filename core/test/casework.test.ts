@@ -1,0 +1,136 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { amend, amendmentProblems, wasShown } from '../src/amending/amend';
+import { differences } from '../src/amending/differences';
+import { correctionOf } from '../src/amending/openings';
+import { decide } from '../src/answers/decide';
+import { parseDateList } from '../src/calendar/date-list';
+import { dayAfter, daysBetween } from '../src/calendar/days';
+import { workingDayAfter } from '../src/calendar/working-days';
+import { changeField } from '../src/designing/rename';
+import { findField } from '../src/forms/fields';
+import { notationOf } from '../src/notation/notation';
+import { checkDesign } from '../src/publishing/check-design';
+import { insuranceClaim } from '../src/templates/insurance-claim';
+import { dueOf } from '../src/workflow/deadlines';
+import { choice, field, form, NO_CHOICES, repeat, TODAY, when } from './support';
+
+const definition = form(
+  choice('insured', ['yes', 'no']),
+  field('insurer', 'text', { required: true, visibleIf: when('insured', 'eq', 'yes') }),
+  field('start', 'date', { min: 'today' }),
+  field('end', 'date', { min: { fieldKey: 'start' } }),
+  repeat('things', [
+    field('price', 'number'),
+    field('share', 'number', { visibleIf: when('insured', 'eq', 'yes') }),
+  ]),
+);
+const before = { insured: 'no', start: '2026-05-01', end: '2026-05-09', things: [{ price: 10 }] };
+
+test.each([
+  [['insured'], { insured: 'yes' }, [], ['insurer']],
+  [['insured'], { insured: 'yes', insurer: 'A', things: [{ price: 10, share: 5 }] }, [], []],
+  [['insured'], { insured: 'yes', insurer: 'A', things: [{ price: 99, share: 5 }] }, ['price'], []],
+  [['insured'], { things: [] }, ['things'], []],
+  [['things'], { things: [{ price: 1 }, { price: 2 }] }, [], []],
+  [['start'], {}, [], []],
+  [['start'], { end: '2026-06-01' }, ['end'], []],
+  [['start'], { start: '2027-02-01' }, [], ['end']],
+  [['start'], { start: '2027-02-01', end: '2027-02-02' }, [], []],
+])(
+  'asked for %j, the changes %j trespass on %j and leave problems at %j',
+  (keys, changes, trespassed, faulty) => {
+    const opening = correctionOf(definition, keys);
+    const amended = amend(opening, before, { ...before, ...changes });
+    const problems = amendmentProblems(opening, before, amended, {
+      today: TODAY,
+      matchesPattern: () => true,
+    });
+    expect([amended.trespassed, problems.map(({ key }) => key)]).toEqual([trespassed, faulty]);
+  },
+);
+
+test('whatever is sent, an amendment without trespass changes no answer that was shown and not asked for', () => {
+  const answers = fc.record(
+    {
+      insured: fc.constantFrom('yes', 'no'),
+      insurer: fc.constantFrom('A', 'B'),
+      things: fc.array(fc.record({ price: fc.nat(1) }), { maxLength: 2 }),
+    },
+    { requiredKeys: [] },
+  );
+  fc.assert(
+    fc.property(
+      answers,
+      answers,
+      fc.subarray(['insured', 'insurer', 'things']),
+      (first, changes, keys) => {
+        const { values } = decide(definition, first);
+        const amended = amend(correctionOf(definition, keys), values, { ...values, ...changes });
+        const unasked = Object.keys(differences(values, amended.values).after).filter(
+          (key) => !keys.includes(key) && wasShown(definition, values, { key }),
+        );
+        expect(amended.trespassed.length > 0 || unasked.length === 0).toBe(true);
+      },
+    ),
+  );
+});
+
+test('a period in working days holds exactly that many, and ends on one', () => {
+  const day = fc.nat(60).map((offset) => dayAfter('2027-03-01', offset));
+  const calendar = fc.record({
+    weekdays: fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }),
+    closedDates: fc.array(day),
+  });
+  fc.assert(
+    fc.property(
+      day,
+      fc.integer({ min: 1, max: 30 }),
+      calendar,
+      (start, count, { weekdays, closedDates }) => {
+        const end = workingDayAfter(start, count, { weekdays, closedDates });
+        const working = Array.from({ length: daysBetween(start, end) }, (_, index) =>
+          dayAfter(start, index + 1),
+        ).filter(
+          (one) => weekdays.includes(new Date(one).getUTCDay() || 7) && !closedDates.includes(one),
+        );
+        expect([working.length, working.at(-1)]).toEqual([count, end]);
+      },
+    ),
+  );
+});
+
+test('one working day from the small hours of Maundy Thursday ends on the Tuesday after Easter, in summer time', () => {
+  const organisation = {
+    timeZone: 'Europe/Berlin',
+    calendar: { weekdays: [1, 2, 3, 4, 5], closedDates: ['2027-03-26', '2027-03-29'] },
+  };
+  const timing = { organisation, enteredAt: new Date('2027-03-24T23:30Z') };
+  expect(dueOf({ workingDays: 1 }, timing)).toEqual(new Date('2027-03-30T21:59Z'));
+});
+
+test.each([
+  '24.12.2027\n25.12.2027\n26.12.2027',
+  'Feiertage\r\n\r\n24.12.2027\tHeiligabend\r\n25.12.2027 1. Weihnachtstag\r\n2. Weihnachtstag;2027-12-26',
+  '26.12.2027, 24.12.2027 25.12.2027',
+  '24. Dezember 2027 bis 26.12.2027',
+  '24.12.2027-26.12.2027',
+])('closed dates are read from %j', (text) => {
+  expect(parseDateList(text, notationOf('de'))).toEqual({
+    days: ['2027-12-24', '2027-12-25', '2027-12-26'],
+  });
+});
+
+test.each(['24.12.', '31.02.2027', '26.12.2027 - 24.12.2027', '24.12.2027 - 26.12.'])(
+  'the line %j is named as unreadable',
+  (line) => {
+    expect(parseDateList(`1.1.2027\n${line}`, notationOf('de'))).toEqual({ unreadable: line });
+  },
+);
+
+test('renaming an office field carries the button that asks for it, and the letter, along', () => {
+  const old = findField(insuranceClaim.definition, 'approvedAmount').field;
+  const design = changeField(insuranceClaim, old, { ...old, key: 'granted' });
+  expect(JSON.stringify(design)).not.toContain('approvedAmount');
+  expect(checkDesign(design, { publishedKeys: [], choices: NO_CHOICES })).toEqual([]);
+});

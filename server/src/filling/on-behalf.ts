@@ -1,0 +1,47 @@
+/** A clerk types in a paper form. */
+import { ApiError } from '@intray/core/api/problems';
+import { dayIn } from '@intray/core/calendar/time-zones';
+import { instantAt } from '@intray/core/calendar/wall-clock';
+import { mayRead } from '../inboxes/access';
+import type { Context, Member } from '../platform/http/context';
+import { callerWith } from '../sign-in/admit';
+import { whyClosed, type LiveForm } from './live-form';
+
+export async function memberWith(
+  context: Context,
+  form: LiveForm,
+  authorization = '',
+): Promise<Member | undefined> {
+  const token = authorization.replace(/^Bearer /i, '');
+  const caller = token ? await callerWith(context, token) : undefined;
+  return caller?.member && caller.orgId === form.orgId ? caller.member : undefined;
+}
+
+/** Paper may have come in while the form was open, so its opening times do not count. */
+export async function admitClerk(
+  context: Context,
+  form: LiveForm,
+  { authorization, filledOn = '' }: { authorization?: string; filledOn?: string },
+): Promise<{ actorId: string; today: string; submittedAt: Date } | ApiError> {
+  const clerk = await memberWith(context, form, authorization);
+  if (!clerk) return new ApiError('not_signed_in');
+  if (!mayRead(clerk, form.inboxId)) return new ApiError('forbidden');
+  const closed = whyClosed(context, {
+    ...form,
+    settings: { maxSubmissions: form.settings.maxSubmissions },
+  });
+  if (closed) return new ApiError(closed);
+
+  const { timeZone } = form.organisation;
+  const officeToday = dayIn(timeZone, context.now);
+  if (filledOn < '2000' || filledOn > officeToday) {
+    return new ApiError('invalid_request', {
+      problems: [{ code: 'not_a_date_of_receipt', key: 'filledOn' }],
+    });
+  }
+  return {
+    actorId: clerk.id,
+    today: filledOn,
+    submittedAt: filledOn === officeToday ? context.now : instantAt(timeZone, filledOn),
+  };
+}

@@ -1,0 +1,77 @@
+/** Closing an organisation's account. Everyone is locked out at once, and the data is erased in the background. */
+import { ApiError } from '@intray/core/api/problems';
+import { sql } from 'kysely';
+import { uploadPath } from '../filling/uploads';
+import { lockIndex } from '../indexing/index-items';
+import { describeOrganisation } from '../organisations/describe';
+import {
+  inTransaction,
+  type AccountContext,
+  type MemberContext,
+  type OrganisationContext,
+} from '../platform/http/context';
+import { enqueue, type Task } from '../platform/jobs/tasks';
+import { eraseItems, removeFiles } from './erase';
+
+/** What deleting the organisation does not take along by itself, in an order that the foreign keys allow. */
+const TABLES = [
+  'receipts',
+  'uploads',
+  'staleItems',
+  'rebuilds',
+  'words',
+  'totals',
+  'runningExports',
+  'ntlmChallenges',
+  'formCounts',
+  'forms',
+  'auditLog',
+  'organisations',
+] as const;
+
+async function eraseTheRest(context: OrganisationContext): Promise<void> {
+  const { db, orgId } = context;
+  const unclaimed = await db.selectFrom('uploads').select('id').execute();
+  await removeFiles(
+    context,
+    unclaimed.map(({ id }) => uploadPath(orgId, id)),
+  );
+  const users = await db.selectFrom('users').select('accountId').execute();
+  await lockIndex(context);
+  for (const table of TABLES) await db.deleteFrom(table).execute();
+  await db.deleteFrom('sessions').where('directoryOrgId', '=', orgId).execute();
+  await sql`
+    delete from accounts a
+    where id = any(${users.map(({ accountId }) => accountId)}) and not exists (select from users where account_id = a.id)`.execute(
+    db,
+  );
+}
+
+export const closingTask: Task<object> = {
+  name: 'close organisation',
+  async run(context) {
+    const count = await eraseItems(context, (all) => all);
+    if (count > 0) await enqueue(context, closingTask, [{ payload: {} }]);
+    else await inTransaction(context, eraseTheRest);
+  },
+};
+
+export function closeOrganisation(
+  outer: MemberContext & Partial<AccountContext>,
+  typedName: string,
+): Promise<void> {
+  return inTransaction(outer, async (context) => {
+    const { db, session } = context;
+    if (!session)
+      throw new ApiError('forbidden', { detail: 'Only a person can close the account.' });
+    if (typedName !== (await describeOrganisation(context)).name) {
+      throw new ApiError('invalid_request', { problems: [{ code: 'wrong_name', key: 'name' }] });
+    }
+    await db.deleteFrom('sessions').where('id', '=', session.id).execute();
+    await db.deleteFrom('directories').execute();
+    await db.updateTable('users').set({ active: false, tokenHash: null }).execute();
+    // A form without a version has no public page, and none of its cases has one.
+    await db.updateTable('forms').set({ version: 0 }).execute();
+    await enqueue(context, closingTask, [{ payload: {} }]);
+  });
+}
