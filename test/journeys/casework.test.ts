@@ -70,7 +70,7 @@ test('a claim goes through a correction and two approvals to a letter with the a
 
   await visit(`/inboxes/${form.inboxId}`, clerk);
   await link(page, /-CLM-/).click();
-  await pickFromMenu(page, 'More', 'Ask for a correction');
+  await pickFromMenu(page, 'More actions', 'Ask for a correction');
   await textbox(dialog, 'Message').fill('The invoice says 5,000. Which is right?');
   await dialog.getByRole('checkbox', { name: 'Amount claimed' }).click();
   await dialog.getByRole('checkbox', { name: 'Photos and receipts' }).click();
@@ -137,7 +137,7 @@ test('a designer adds an office field to a button, and an Administrator moves an
     .toBe(2);
 
   await page.goto(`/inboxes/${form.inboxId}/${item.id}`);
-  await pickFromMenu(page, 'More', 'Move to the current workflow');
+  await pickFromMenu(page, 'More actions', 'Move to the current workflow');
   await select(page, '1 item in “Received” goes to', 'Review');
   await button(page, 'Apply').click();
   await page.getByText('Moved to the workflow of version 2, in Review').waitFor();
@@ -178,7 +178,7 @@ test.describe('on a phone', () => {
     await page.goto(`/inboxes/${form.inboxId}`);
     await link(page, /Axolotl.*23 Nov 2026/).click();
     await button(page, 'scan.txt').waitFor();
-    await pickFromMenu(page, 'More', 'Correct answers');
+    await pickFromMenu(page, 'More actions', 'Correct answers');
     await textbox(dialog, 'amount').fill('90');
     await button(dialog, 'Save').click();
     await expect(answer(page, 'Change to amount')).toHaveText(/€80.00.*€90.00/);

@@ -130,6 +130,7 @@ test('an encrypted item is read by holders only, through granting, removing and 
   await button(second, 'Use the recovery sheet').click();
   await textbox(second, 'Recovery sheet').fill(newest.toLowerCase());
   await button(second, 'Unlock').click();
+  await expect(second.getByRole('dialog')).toHaveCount(0);
   await second.getByText('This device holds the key').waitFor();
   await second.goto(itemUrl);
   await expect(answer(second, 'Story')).toContainText(`${MARKER} story`);
@@ -168,7 +169,7 @@ test('office fields and corrections are encrypted too, and the case page shows o
   await textbox(page, /^Grade/).fill('3');
   await button(page.getByRole('dialog'), 'Finish').click();
   await expect(answer(page, 'Finding')).toContainText(`${MARKER} finding`);
-  await pickFromMenu(page, 'More', 'Correct answers');
+  await pickFromMenu(page, 'More actions', 'Correct answers');
   await textbox(page, /^Story/).fill(`${MARKER} retold`);
   await page.getByRole('checkbox', { name: /^Urgent/ }).click();
   await button(page, 'Save').click();

@@ -14,3 +14,7 @@ export interface CaseProps {
   design: Design;
   onClose: () => void;
 }
+
+export function takesCorrections({ ciphertext, closedAt }: Submission): boolean {
+  return !ciphertext && !closedAt;
+}

@@ -15,7 +15,7 @@ const en = {
   notify: 'Mail the private link to',
   notifyNobody: 'Nobody',
   notNotified:
-    'No e-mail goes out, so tell the respondent yourself. The link is under More › Case page.',
+    'No e-mail goes out, so tell the respondent yourself. The link is under More actions › Case page.',
   send: 'Send',
   link: 'Case page',
   linkShows:
@@ -85,7 +85,7 @@ const de: typeof en = {
   notify: 'Persönlichen Link senden an',
   notifyNobody: 'Niemanden',
   notNotified:
-    'Es geht keine E-Mail hinaus. Geben Sie selbst Bescheid; den Link finden Sie unter Mehr › Vorgangsseite.',
+    'Es geht keine E-Mail hinaus. Geben Sie selbst Bescheid; den Link finden Sie unter Weitere Aktionen › Vorgangsseite.',
   send: 'Senden',
   link: 'Vorgangsseite',
   linkShows:

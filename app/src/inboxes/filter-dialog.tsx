@@ -16,8 +16,8 @@ export function FilterDialog({ onClose }: { onClose: () => void }): ReactNode {
   const [filter, setFilter] = useState(applied);
   const [readable, setReadable] = useState({ from: true, to: true });
   const isBackwards = Boolean(filter.from && filter.to && filter.from > filter.to);
-  const sorts = useItemColumns(inbox?.columns ?? []).flatMap(({ sort, title }) =>
-    sort
+  const sorts = useItemColumns(inbox?.columns ?? []).flatMap(({ name: sort, title }) =>
+    title
       ? [
           { value: sort, label: t('ui:ascending', { title }) },
           { value: `-${sort}`, label: t('ui:descending', { title }) },

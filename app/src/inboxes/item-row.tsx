@@ -82,21 +82,29 @@ export function ItemRow({ listed, columns, shown, isSelected, opening, lead }: P
     </Text>
   );
 
+  const cells: Record<string, ReactNode> = {
+    ...Object.fromEntries(
+      shown.map(({ key }, index) => [`values.${key}`, weighted(answers[index] ?? '')]),
+    ),
+    reference: (
+      <>
+        {mark}
+        {weighted(item.reference)}
+      </>
+    ),
+    summary: weighted(headline),
+    form: title,
+    status,
+    assignee,
+    due,
+    received: age,
+  };
+
   return (
     <TableRow
       {...link}
       {...{ columns, isSelected, lead }}
-      cells={[
-        <>
-          {mark}
-          {weighted(item.reference)}
-        </>,
-        ...(shown.length > 0 ? answers.map(weighted) : [weighted(headline), title]),
-        status,
-        assignee,
-        ...(columns.some(({ sort }) => sort === 'due') ? [due] : []),
-        age,
-      ]}
+      cells={columns.map(({ name }) => cells[name])}
       compact={{
         title: (
           <>

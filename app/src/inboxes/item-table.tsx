@@ -24,11 +24,11 @@ export function ItemTable({ items, selection, ...table }: Props): ReactNode {
   const { inboxId, inbox, openId, filter, narrow } = useDesk();
   const shown = inbox?.columns ?? [];
   const current = filter.sort ?? '-received';
-  const columns = useItemColumns(shown, items).map(({ sort, ...column }): ItemColumn => ({
-    ...column,
-    sort,
+  const [width, setWidth] = useState(Infinity);
+const wanted = useItemColumns(shown, items).filter(({ name }) => name !== 'due' || /^-?due$/.test(current) || items.some(({ dueAt }) => dueAt));
+const columns = columnsWithin(width, wanted, filter.sort).map(({ name: sort, ...column }): ItemColumn => ({ ...column, name: sort,
     direction: current === sort ? 'ascending' : current === `-${sort}` ? 'descending' : undefined,
-    onSort: sort ? () => narrow({ sort: current === sort ? `-${sort}` : sort }) : undefined,
+    onSort: column.title ? () => narrow({ sort: current === sort ? `-${sort}` : sort }) : undefined,
   }));
 
   const opening: Opening = (submissionId) => {
@@ -41,7 +41,7 @@ export function ItemTable({ items, selection, ...table }: Props): ReactNode {
   const hasAll = selection?.items.length === items.length;
 
   return (
-    <Table
+    <Stack fill onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}><Table
       {...table}
       columns={columns}
       items={items}
@@ -73,7 +73,7 @@ export function ItemTable({ items, selection, ...table }: Props): ReactNode {
               />
             )
           }
-        />
+        /></Stack>
       )}
     />
   );

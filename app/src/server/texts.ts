@@ -69,7 +69,7 @@ const en = {
     not_a_directory_group: 'Pick the directory’s group from the list, or enter its full DN.',
     needs_second_person: 'Someone else must press this button.',
     item_closed: 'The item is closed.',
-    no_case_link: 'The private link was revoked or has expired. See More › Case page.',
+    no_case_link: 'The private link was revoked or has expired. See More actions › Case page.',
     nothing_asked: 'No correction is asked for.',
     status_not_mapped: 'The item or the workflow has changed. Start again.',
   } satisfies Record<ErrorCode, string>,
@@ -167,7 +167,7 @@ const de: typeof en = {
     needs_second_person: 'Diese Schaltfläche muss eine andere Person wählen.',
     item_closed: 'Der Vorgang ist abgeschlossen.',
     no_case_link:
-      'Der persönliche Link wurde widerrufen oder ist verfallen. Siehe Mehr › Vorgangsseite.',
+      'Der persönliche Link wurde widerrufen oder ist verfallen. Siehe Weitere Aktionen › Vorgangsseite.',
     nothing_asked: 'Es ist keine Korrektur angefordert.',
     status_not_mapped: 'Vorgang oder Ablauf haben sich geändert. Beginnen Sie neu.',
   },

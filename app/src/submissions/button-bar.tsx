@@ -4,6 +4,7 @@ import type { Trigger } from '@intray/core/workflow/schema';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { takesCorrections } from '../casework/case-props';
 import { useCaseTasks } from '../casework/case-tasks';
 import { useDesign } from '../inboxes/designs';
 import { useIsOnline } from '../server/connection';
@@ -11,7 +12,7 @@ import { useShortcuts } from '../shell/shortcuts';
 import { useMember } from '../sign-in/queries';
 import { Button } from '../ui/button';
 import { Bar } from '../ui/header';
-import { Stack } from '../ui/layout';
+import { Row, Stack } from '../ui/layout';
 import { isSecondClick } from '../ui/touchable';
 import { CommentField } from './comment-field';
 import { useDeed, type OwnDeed } from './deed';
@@ -28,7 +29,7 @@ interface Props {
 
 /** The workflow's buttons that apply to this item and this clerk, with Claim or Release. */
 export function ButtonBar({ submission, isAtBottom, onLeave }: Props): ReactNode {
-  const { t } = useTranslation('submissions');
+  const { t } = useTranslation(['submissions', 'casework']);
   const tasks = useCaseTasks(submission);
   const isOnline = useIsOnline();
   const readerOf = useReader();
@@ -63,6 +64,17 @@ export function ButtonBar({ submission, isAtBottom, onLeave }: Props): ReactNode
   });
   if (!design || !staffText) return null;
 
+  const claimButton = mayChange && (
+    <Button
+      variant="quiet"
+      label={t(claiming)}
+      icon={UserCheck}
+      isIconOnly={isAtBottom && buttons.length > 1}
+      disabled={!isOnline}
+      onPress={(event) => isSecondClick(event) || act({ kind: claiming })}
+      style={{ alignSelf: 'flex-start' }}
+    />
+  );
   return (
     <Stack style={{ flexDirection: isAtBottom ? 'column-reverse' : 'column' }}>
       <Bar wrap isAtBottom={isAtBottom}>
@@ -71,30 +83,31 @@ export function ButtonBar({ submission, isAtBottom, onLeave }: Props): ReactNode
             <CommentField value={comment} onChange={setComment} />
           </Stack>
         )}
-        {buttons.map((button, index) => (
-          <Button
-            key={button.id}
-            label={staffText(button.label)}
-            variant={index === 0 ? 'primary' : 'secondary'}
-            disabled={
-              !isOnline ||
-              submission.isPending ||
-              (Boolean(button.asks?.length) && !tasks.isReadable)
-            }
-            onPress={(event) => isSecondClick(event) || press(button)}
-            style={isAtBottom && { flexGrow: 1 }}
-          />
-        ))}
-        {mayChange && (
-          <Button
-            variant="quiet"
-            label={t(claiming)}
-            icon={UserCheck}
-            isIconOnly={isAtBottom && buttons.length > 1}
-            disabled={!isOnline}
-            onPress={(event) => isSecondClick(event) || act({ kind: claiming })}
-          />
-        )}
+        <Row fill wrap>
+          {buttons.map((button, index) => (
+            <Button
+              key={button.id}
+              label={staffText(button.label)}
+              variant={index === 0 ? 'primary' : 'secondary'}
+              disabled={
+                !isOnline ||
+                submission.isPending ||
+                (Boolean(button.asks?.length) && !tasks.isReadable)
+              }
+              onPress={(event) => isSecondClick(event) || press(button)}
+              style={isAtBottom && { flexGrow: 1 }}
+            />
+          ))}
+          {!isAtBottom && mayChange && takesCorrections(submission) && (
+            <Button
+              label={t('casework:ask')}
+              disabled={!isOnline}
+              onPress={() => tasks.start({ name: 'ask' })}
+            />
+          )}
+          {!isAtBottom && claimButton}
+        </Row>
+        {isAtBottom && claimButton}
         <ItemMenu
           {...{ submission, mayChange, onLeave }}
           onComment={() => setComment(comment ?? '')}

@@ -12,7 +12,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CaseTask } from '../casework/case-props';
+import { takesCorrections, type CaseTask } from '../casework/case-props';
 import { useCaseTasks } from '../casework/case-tasks';
 import { useForms } from '../forms/queries';
 import { BulkDialog, type BulkKind } from '../inboxes/bulk/bulk-dialog';
@@ -24,6 +24,7 @@ import { useShortcuts } from '../shell/shortcuts';
 import { useMay } from '../sign-in/queries';
 import type { Glyph } from '../ui/icon';
 import { MoreMenu, type MenuItem } from '../ui/menu';
+import { useTheme } from '../ui/theme';
 
 interface Props {
   submission: Submission;
@@ -50,7 +51,7 @@ export function ItemMenu({ submission, mayChange, onComment, onLeave }: Props): 
   );
   useShortcuts({ u: () => marking.mutate() });
 
-  const canWrite = mayChange && !submission.ciphertext;
+  const { isSplit } = useTheme();
   const task = (name: Exclude<CaseTask['name'], 'press'>, icon: Glyph): MenuItem => ({
     label: t(`casework:${name}`),
     icon,
@@ -67,7 +68,7 @@ export function ItemMenu({ submission, mayChange, onComment, onLeave }: Props): 
       <MoreMenu
         label={t('ui:more')}
         disabled={!useIsOnline()}
-        style={{ marginStart: 'auto' }}
+        style={{ alignSelf: 'flex-start' }}
         items={[
           buttons.length > 0 &&
             !submission.ciphertext && {
@@ -75,8 +76,8 @@ export function ItemMenu({ submission, mayChange, onComment, onLeave }: Props): 
               icon: MessageSquare,
               onPress: onComment,
             },
-          canWrite && !submission.closedAt && task('ask', Undo2),
-          canWrite && task('message', Send),
+          mayChange && !isSplit && takesCorrections(submission) && task('ask', Undo2),
+          mayChange && !submission.ciphertext && task('message', Send),
           mayChange && tasks.isReadable && task('correct', Pencil),
           mayChange && task('link', Link),
           mayChange && {

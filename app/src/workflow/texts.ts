@@ -101,6 +101,10 @@ const en = {
     reminder: '(reminder)',
     someone_second: 'a second person',
     role_second: 'a second person with the role {{roles}}',
+    short: {
+      correction: 'Corrected',
+      correctionRequest: 'Correction asked for',
+    },
   },
   actions: {
     setStatus: 'Set status',
@@ -358,6 +362,10 @@ const de: typeof en = {
     reminder: '(Erinnerung)',
     someone_second: 'eine zweite Person',
     role_second: 'eine zweite Person mit der Rolle {{roles}}',
+    short: {
+      correction: 'Korrigiert',
+      correctionRequest: 'Korrektur angefordert',
+    },
   },
   actions: {
     setStatus: 'Status setzen',

@@ -99,6 +99,8 @@ export function useTriggerWords(): TriggerWords {
     short(trigger, { definition }) {
       if (trigger.kind === 'manual') return readerOf(definition).staffText(trigger.label);
       if (trigger.kind === 'timer') return t('when.after', { delay: delay(trigger) });
+      if (trigger.kind === 'correction' || trigger.kind === 'correctionRequest')
+        return t(`when.short.${trigger.kind}`);
       return trigger.condition ? conditionWords(trigger.condition, definition) : t('when.atOnce');
     },
   };
