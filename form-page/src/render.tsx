@@ -62,11 +62,13 @@ function renderDocument(
   language: string,
   assets: PageAssets,
   body: ComponentChildren,
+  loader?: string,
 ): string {
   const document = (
     <html lang={language} dir={directionOf(language)}>
       <head>
         <meta charset="utf-8" />
+        {loader && <script dangerouslySetInnerHTML={{ __html: loader }} />}
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>{title}</title>
         <link rel="icon" href="data:," />
@@ -116,9 +118,12 @@ export function renderFormPage(data: PageData, assets: PageAssets): string {
 }
 
 /** Inline, so that the case shows one round trip after the frame. Where it cannot be fetched, the frame says so. */
-export const CASE_LOADER = `var caseLoaded = fetch(location.pathname, { headers: { authorization: 'Bearer ' + location.hash.slice(1) } })
+export const CASE_LOADER = `
+const isParsed = new Promise((resolve) => document.addEventListener('readystatechange', resolve));
+const caseLoaded = fetch(location.pathname, { headers: { authorization: 'Bearer ' + location.hash.slice(1) } })
   .then((reply) => (reply.status < 500 ? reply.text() : Promise.reject()))
-  .then((html) => (document.body.innerHTML = html), () => (document.querySelector('h1').hidden = false))`;
+  .finally(() => isParsed)
+  .then((html) => (document.body.innerHTML = html), () => (document.querySelector('h1').hidden = false));`;
 
 type Owner = PublicForm['organisation'] | undefined;
 
@@ -134,8 +139,8 @@ export function renderCaseFrame(organisation: Owner, wishes: string[], assets: P
         <h1 hidden>{texts.tryAgain}</h1>
         <noscript>{texts.needsScript}</noscript>
       </main>
-      <script dangerouslySetInnerHTML={{ __html: CASE_LOADER }} />
     </>,
+    CASE_LOADER,
   );
 }
 

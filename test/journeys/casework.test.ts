@@ -70,7 +70,7 @@ test('a claim goes through a correction and two approvals to a letter with the a
 
   await visit(`/inboxes/${form.inboxId}`, clerk);
   await link(page, /-CLM-/).click();
-  await pickFromMenu(page, 'More actions', 'Ask for a correction');
+  await button(page, 'Ask for a correction').click();
   await textbox(dialog, 'Message').fill('The invoice says 5,000. Which is right?');
   await dialog.getByRole('checkbox', { name: 'Amount claimed' }).click();
   await dialog.getByRole('checkbox', { name: 'Photos and receipts' }).click();
@@ -81,12 +81,12 @@ test('a claim goes through a correction and two approvals to a letter with the a
     .toHaveLength(2);
 
   await casePage.reload();
-  await textbox(casePage, 'Amount claimed').fill('five');
+  await textbox(casePage, /^Amount claimed/).fill('five');
   await expect(casePage.getByRole('textbox')).toHaveCount(1);
   await button(casePage, 'Send correction').click();
   await expect(casePage.getByRole('alert')).toContainText('Amount claimed – Enter a number');
   await expectAccessible(casePage);
-  await textbox(casePage, 'Amount claimed').fill('5000');
+  await textbox(casePage, /^Amount claimed/).fill('5000');
   await casePage
     .locator('[type=file]')
     .setInputFiles({ name: 'invoice.png', mimeType: 'image/png', buffer: PIXEL });

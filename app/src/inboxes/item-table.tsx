@@ -1,12 +1,13 @@
 import { CommonActions, StackActions } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { to } from '../shell/routes';
+import { Stack } from '../ui/layout';
 import { Table } from '../ui/table';
 import { useTheme } from '../ui/theme';
 import { Tick } from '../ui/tick';
 import { useDesk, type ListedItem } from './desk';
-import { useItemColumns, type ItemColumn } from './item-columns';
+import { columnsWithin, useItemColumns, type ItemColumn } from './item-columns';
 import { ItemRow, type Opening } from './item-row';
 import type { ItemSelection } from './selection';
 
@@ -25,11 +26,19 @@ export function ItemTable({ items, selection, ...table }: Props): ReactNode {
   const shown = inbox?.columns ?? [];
   const current = filter.sort ?? '-received';
   const [width, setWidth] = useState(Infinity);
-const wanted = useItemColumns(shown, items).filter(({ name }) => name !== 'due' || /^-?due$/.test(current) || items.some(({ dueAt }) => dueAt));
-const columns = columnsWithin(width, wanted, filter.sort).map(({ name: sort, ...column }): ItemColumn => ({ ...column, name: sort,
-    direction: current === sort ? 'ascending' : current === `-${sort}` ? 'descending' : undefined,
-    onSort: column.title ? () => narrow({ sort: current === sort ? `-${sort}` : sort }) : undefined,
-  }));
+  const wanted = useItemColumns(shown, items).filter(
+    ({ name }) => name !== 'due' || /^-?due$/.test(current) || items.some(({ dueAt }) => dueAt),
+  );
+  const columns = columnsWithin(width, wanted, filter.sort).map(
+    ({ name: sort, ...column }): ItemColumn => ({
+      ...column,
+      name: sort,
+      direction: current === sort ? 'ascending' : current === `-${sort}` ? 'descending' : undefined,
+      onSort: column.title
+        ? () => narrow({ sort: current === sort ? `-${sort}` : sort })
+        : undefined,
+    }),
+  );
 
   const opening: Opening = (submissionId) => {
     const opened = { ...filter, inboxId, submissionId };
@@ -41,40 +50,42 @@ const columns = columnsWithin(width, wanted, filter.sort).map(({ name: sort, ...
   const hasAll = selection?.items.length === items.length;
 
   return (
-    <Stack fill onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}><Table
-      {...table}
-      columns={columns}
-      items={items}
-      inSight={items.findIndex(({ id }) => id === openId)}
-      lead={
-        selection && (
-          <Tick
-            role="checkbox"
-            label={t('selectAll')}
-            isLabelHidden
-            isChecked={hasAll}
-            onPress={() => selection.setAll(!hasAll)}
+    <Stack fill onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <Table
+        {...table}
+        columns={columns}
+        items={items}
+        inSight={items.findIndex(({ id }) => id === openId)}
+        lead={
+          selection && (
+            <Tick
+              role="checkbox"
+              label={t('selectAll')}
+              isLabelHidden
+              isChecked={hasAll}
+              onPress={() => selection.setAll(!hasAll)}
+            />
+          )
+        }
+        row={(item) => (
+          <ItemRow
+            listed={item}
+            {...{ columns, shown, opening }}
+            isSelected={item.id === openId}
+            lead={
+              selection && (
+                <Tick
+                  role="checkbox"
+                  label={t('selectOne', { reference: item.reference })}
+                  isLabelHidden
+                  isChecked={selection.has(item.id)}
+                  onPress={() => selection.toggle(item.id)}
+                />
+              )
+            }
           />
-        )
-      }
-      row={(item) => (
-        <ItemRow
-          listed={item}
-          {...{ columns, shown, opening }}
-          isSelected={item.id === openId}
-          lead={
-            selection && (
-              <Tick
-                role="checkbox"
-                label={t('selectOne', { reference: item.reference })}
-                isLabelHidden
-                isChecked={selection.has(item.id)}
-                onPress={() => selection.toggle(item.id)}
-              />
-            )
-          }
-        /></Stack>
-      )}
-    />
+        )}
+      />
+    </Stack>
   );
 }

@@ -1,6 +1,6 @@
 import type { Design } from '@intray/core/forms/form-file';
 import { transitionsOf } from '@intray/core/workflow/transitions';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useNames } from '../designer/names';
@@ -38,10 +38,18 @@ export function Diagram(): ReactNode {
     ...state,
     label: names.text(state.label) || '…',
   }));
-  const { width, height, nodes, arrows } = layOut(states, useArrows(draft), isCompact);
+  const [room, setRoom] = useState(Infinity);
+  const ways = useArrows(draft);
+  const preferred = layOut(states, ways, isCompact);
+  const { width, height, nodes, arrows } =
+    preferred.width > room && !isCompact ? layOut(states, ways, true) : preferred;
 
   return (
-    <ScrollView horizontal contentContainerStyle={styles.centring}>
+    <ScrollView
+      horizontal
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+      contentContainerStyle={styles.centring}
+    >
       <View style={{ width, height }}>
         <View aria-hidden>
           <Svg width={width} height={height}>
