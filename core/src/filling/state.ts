@@ -1,5 +1,5 @@
 /** The whole state of filling in a form, and its pure transitions. */
-import { type Checker, type Circumstances } from '../answers/check';
+import type { Checker, Circumstances } from '../answers/check';
 import { decide, type Decision, type ShownPage } from '../answers/decide';
 import type { AnswerProblem } from '../answers/faults';
 import { findField } from '../forms/fields';
