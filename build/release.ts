@@ -1,7 +1,8 @@
-import { writeFile } from 'node:fs/promises';
+import { copyFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import root from '../package.json';
 import server from '../server/package.json';
+import { ROOT } from './folders';
 import { UNBUNDLED } from './server';
 
 /** The server's bundle reads fonts and WebAssembly from these. */
@@ -20,5 +21,7 @@ export async function writeManifest(folder: string): Promise<void> {
     scripts: { start: 'node server/main.js', plan: 'node server/plan.js' },
     dependencies: Object.fromEntries(needed),
   };
+  // npm keeps the versions that it needs from this, and drops the rest.
+  await copyFile(join(ROOT, 'package-lock.json'), join(folder, 'package-lock.json'));
   await writeFile(join(folder, 'package.json'), JSON.stringify(manifest, null, 2));
 }

@@ -179,3 +179,13 @@ test('with no network and no room, it says so and keeps the answers', async () =
   await session.proceed();
   expect(session.view().confirmation).toEqual({ reference: 'REF-1' });
 });
+
+test('a draft that two tabs have opened goes out under one id', async () => {
+  const { session, open, outbox } = respondent();
+  session.enter({ key: 'amount' }, '12');
+  const second = open();
+  await proceed(session, 3);
+  await proceed(second, 3);
+  expect(second.view().confirmation).toEqual(session.view().confirmation);
+  expect(await outbox.entries()).toMatchObject([{ state: 'sent' }]);
+});

@@ -102,3 +102,18 @@ test("a directory that claims the address of another organisation's member gains
     await outcomeOf(enter(standInDirectory.add(['cn=clerks,dc=test'], office.admin.email))),
   ).toBe('address_taken');
 });
+
+test('a user who is taken out of the directory signs in by code, and its session ends', async ({
+  server,
+  office,
+}) => {
+  const { enter } = await connect(server, office);
+  const ada = standInDirectory.add(['cn=clerks,dc=test']);
+  const api = createApi(server.transport, (await enter(ada)).token);
+  const { member } = await api('GET /me');
+  await office.admin.api('PATCH /users/{id}', { params: member, body: { source: 'local' } });
+  expect(await outcomeOf(api('GET /inboxes'))).toBe('not_signed_in');
+  expect(await (await signIn(server, ada.email)).api('GET /me')).toMatchObject({
+    member: { id: member.id },
+  });
+});

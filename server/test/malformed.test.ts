@@ -31,6 +31,8 @@ function spoilt(value: unknown): fc.Arbitrary<unknown> {
 async function validRequests(office: Office) {
   const requests = await requestsInto(office);
   const params = await office.publish();
+  const item = await office.submit(params);
+  const mapping = [{ formId: params.id, version: 1, from: 'received', to: 'review' }];
   const person = { email: 'someone@example.org', name: 'Someone', code: '12345678' };
   const organisation = { body: { name: 'Town hall', defaultLanguage: 'en', timeZone: 'UTC' } };
   const key = { body: { recipient: `age1${'q'.repeat(58)}` } };
@@ -42,6 +44,12 @@ async function validRequests(office: Office) {
       body: { organisation: 'town-hall', username: 'ada', password: 'a guess' },
     },
     'POST /organisations': organisation,
+    'PUT /organisation': { body: { ...organisation.body, languages: ['en'] } },
+    'PUT /organisation/calendar': { body: { weekdays: [1], closedDates: ['2027-12-24'] } },
+    'POST /users': { body: { people: [person], roleIds: [], groupIds: [] } },
+    'POST /text-sheets': { body: { name: 'Texts', rows: [['id', 'en']] } },
+    'POST /submissions/bulk': { body: { items: [item], deed: { kind: 'upgrade', mapping } } },
+    'POST /submissions/upgrade-plan': { body: { ids: [item.id], mapping } },
     'POST /forms': { body: claimForm },
     'POST /integrations': requests['PUT /integrations/{id}'],
     'POST /groups': requests['PATCH /groups/{id}'],

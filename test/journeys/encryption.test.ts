@@ -1,6 +1,7 @@
 import { parseTable } from '@intray/core/designing/table';
 import type { FormFile } from '@intray/core/forms/form-file';
 import { defaultWorkflow, statusButton } from '@intray/core/workflow/default-workflow';
+import { cipherOf } from '@intray/device/age';
 import type { Locator, Page } from '@playwright/test';
 import { latestCode } from '../../dev/errands';
 import { formWith } from '../support/forms';
@@ -41,8 +42,8 @@ const report: FormFile = {
 
 const textOf = async (page: Page, opener: Locator) => String(await downloaded(page, opener));
 
-async function makeKey(page: Page) {
-  await button(page, 'Make a new key').click();
+async function makeKey(page: Page, label = 'Make a new key') {
+  await button(page, label).click();
   const sheet = await textOf(page, button(page, 'Save the recovery sheet'));
   await expect(button(page, 'Use this key')).toBeDisabled();
   await textbox(page, 'Recovery sheet').fill(sheet);
@@ -185,4 +186,46 @@ test('office fields and corrections are encrypted too, and the case page shows o
 
   await page.goto(caseLink);
   await expect(page.getByRole('main')).toHaveText(/-REQ-000001Status Closed$/);
+});
+
+test('a page that was opened before the form became encrypted sends nothing in the clear', async ({
+  page,
+  office,
+}) => {
+  const form = await office.publish({ ...report, settings: {} });
+  await page.goto(`/f/${form.id}`);
+  await office.admin.api('POST /encryption/keys', {
+    body: { recipient: (await cipherOf(undefined)).recipient },
+  });
+  await office.revise(form, ({ definition }) => (definition.encrypted = true));
+  const sent: (string | null)[] = [];
+  page.on('request', (request) => sent.push(request.postData()));
+
+  await textbox(page, /^Story/).fill(MARKER);
+  await page
+    .locator('[type=file]')
+    .setInputFiles({ name: 'proof.txt', mimeType: 'text/plain', buffer: Buffer.from(MARKER) });
+  await button(page, 'Submit').click();
+  await heading(page, /^Thank you/).waitFor();
+  expect(sent.join()).toContain('ciphertext');
+  expect(sent.join()).not.toContain(MARKER);
+});
+
+test('without the key, a search says what it leaves out, and an Administrator can replace the key', async ({
+  page,
+  visit,
+  office,
+}) => {
+  const lost = await cipherOf(undefined);
+  await office.admin.api('POST /encryption/keys', { body: { recipient: lost.recipient } });
+  const form = await office.publish(report);
+  await office.submit(form, {}, { ciphertext: await lost.sealText('{}') });
+
+  await visit(`/inboxes/${form.inboxId}?q=story`);
+  await link(page, 'Get access').click();
+  await makeKey(page, 'Replace a lost key');
+  await page.getByText('This device holds the key').waitFor();
+  expect(
+    (await office.admin.api('GET /public/forms/{id}/key', { params: form })).recipient,
+  ).not.toBe(lost.recipient);
 });

@@ -3,13 +3,7 @@ import type { ExportRequest } from '@intray/core/api/routes/documents';
 import type { SubmissionSummary } from '@intray/core/api/routes/submissions';
 import { csvOf } from '@intray/core/exports/csv';
 import { workbookOf } from '@intray/core/exports/excel';
-import {
-  designIn,
-  sheetsOf,
-  xmlPartsOf,
-  type ExportPlan,
-  type ExportRow,
-} from '@intray/core/exports/sheets';
+import { designIn, xmlPartsOf, type ExportPlan, type ExportRow } from '@intray/core/exports/sheets';
 import writeExcelFile, { type FileContent } from 'write-excel-file/universal-single-thread';
 import { textFile } from '../platform/files';
 import type { Keyring } from './keyring';
@@ -42,6 +36,6 @@ export async function exportOnDevice(
   if (format === 'csv') return textFile(name, 'text/csv', csvOf(plan, items, separator));
   if (format === 'xml')
     return textFile(name, 'application/xml', [...xmlPartsOf(plan, items)].join(''));
-  const file = await writeExcelFile(...workbookOf<FileContent>(sheetsOf(plan, items))).toBlob();
+  const file = await writeExcelFile(...workbookOf<FileContent>(plan, items)).toBlob();
   return { name, type: file.type, bytes: new Uint8Array(await file.arrayBuffer()) };
 }

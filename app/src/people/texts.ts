@@ -73,6 +73,7 @@ const en = {
   withdrawn: '“{{name}}” no longer has the permission “{{permission}}”',
   fromDirectory:
     'This person comes from the directory, which sets their name and their mapped groups.',
+  unlink: 'Let them sign in by code',
 };
 
 const de: typeof en = {
@@ -152,6 +153,7 @@ const de: typeof en = {
   withdrawn: '„{{name}}“ hat die Berechtigung „{{permission}}“ nicht mehr',
   fromDirectory:
     'Diese Person kommt aus dem Verzeichnis, das ihren Namen und die zugeordneten Gruppen bestimmt.',
+  unlink: 'Anmeldung per Code erlauben',
 };
 
 export const peopleTexts = { en, de };

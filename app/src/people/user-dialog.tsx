@@ -17,6 +17,10 @@ export function UserDialog({ user, onClose }: { user: User; onClose: () => void 
     toast: t('invitationsSent', { count: 1 }),
     onError: useErrorToast(),
   });
+  const unlinking = useChange(
+    (api) => api('PATCH /users/{id}', { params, body: { source: 'local' } }),
+    { toast: t('ui:saved'), then: onClose, onError: useErrorToast() },
+  );
   return (
     <EditDialog
       title={user.email}
@@ -29,7 +33,15 @@ export function UserDialog({ user, onClose }: { user: User; onClose: () => void 
       }}
       onClose={onClose}
     >
-      {user.source === 'directory' && <Banner tone="blue" message={t('fromDirectory')} />}
+      {user.source === 'directory' && (
+        <Banner tone="blue" message={t('fromDirectory')}>
+          <Button
+            label={t('unlink')}
+            isBusy={unlinking.isPending}
+            onPress={() => unlinking.mutate()}
+          />
+        </Banner>
+      )}
       <AccessFields access={access ?? { roleIds, groupIds }} onChange={setAccess} />
       {active && !user.lastSeenAt && (
         <Button

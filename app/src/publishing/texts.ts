@@ -55,9 +55,11 @@ const en = {
     bad_json: 'Its template does not give JSON. Put no quotation marks around a placeholder.',
     table_misplaced: 'The table of all answers can only stand in a message or a letter.',
     needs_encrypted:
-      'It needs an answer that is encrypted. Change it, or mark that field as readable for routing.',
+      'It uses all answers, which are encrypted. Write a text or template with only readable ones.',
     not_an_office_field: 'It names an office field that is gone, or cannot be filled in this way.',
     unknown_button: 'The button that it names for four eyes is gone.',
+    reads_encrypted:
+      'It needs an encrypted answer: {{message}}. Do without it, or mark the field as readable for routing.',
   } satisfies Record<PublishCode, string>,
   confirmTitle: 'Publish version {{version}}',
   confirm: 'Publish now',
@@ -162,9 +164,11 @@ const de: typeof en = {
     table_misplaced:
       'Die Tabelle aller Angaben kann nur in einer Nachricht oder einem Schreiben stehen.',
     needs_encrypted:
-      'Dafür wird eine verschlüsselte Angabe gebraucht. Ändern Sie das, oder markieren Sie das Feld als lesbar für die Weiterleitung.',
+      'Es werden alle Angaben verwendet, und die sind verschlüsselt. Verwenden Sie einen Text oder eine Vorlage nur mit lesbaren Angaben.',
     not_an_office_field: 'Das genannte interne Feld fehlt oder lässt sich so nicht füllen.',
     unknown_button: 'Die für das Vier-Augen-Prinzip genannte Schaltfläche fehlt.',
+    reads_encrypted:
+      'Dafür wird eine verschlüsselte Angabe gebraucht: {{message}}. Verzichten Sie darauf, oder markieren Sie das Feld als lesbar für die Weiterleitung.',
   },
   confirmTitle: 'Version {{version}} veröffentlichen',
   confirm: 'Jetzt veröffentlichen',

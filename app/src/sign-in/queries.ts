@@ -7,7 +7,9 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { saveDrafts } from '../drafting/unsaved';
+import { useServices } from '../platform/services';
 import { useIsOnline } from '../server/connection';
 import { useErrorToast } from '../server/errors';
 import { requiredContext } from '../ui/required-context';
@@ -49,8 +51,20 @@ export function useEnterOrganisation(): UseMutationResult<void, Error, string> {
 export function useSignOut(): UseMutationResult<void, Error, void> {
   const session = useSession();
   const cache = useQueryClient();
+  const { t } = useTranslation('signIn');
+  const services = useServices();
   return useMutation({
-    mutationFn: () => saveDrafts(cache).then(session.signOut),
+    async mutationFn() {
+      const member = cache.getQueryData<Me>(ME)?.member;
+      const entries = member
+        ? await services
+            .outboxOf(member.id)
+            .all()
+            .catch(() => [])
+        : [];
+      await saveDrafts(cache).then(session.signOut);
+      if (entries.some(({ state }) => state !== 'sent')) services.toast(t('unsentStay'), 'error');
+    },
     onError: useErrorToast(),
   });
 }

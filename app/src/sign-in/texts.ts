@@ -32,6 +32,7 @@ const en = {
   username: 'User name',
   password: 'Password',
   toProvider: 'Continue to sign in',
+  unsentStay: 'Unsent forms stay on this device until you sign in again.',
 };
 
 const de: typeof en = {
@@ -70,6 +71,7 @@ const de: typeof en = {
   username: 'Benutzername',
   password: 'Passwort',
   toProvider: 'Weiter zur Anmeldung',
+  unsentStay: 'Nicht gesendete Formulare bleiben bis zur nächsten Anmeldung auf diesem Gerät.',
 };
 
 export const signInTexts = { en, de };

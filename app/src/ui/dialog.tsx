@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from './banner';
@@ -7,6 +7,7 @@ import { Row, Stack } from './layout';
 import { Overlay } from './overlay';
 import { Text } from './text';
 import { useTheme } from './theme';
+import { TypingContext } from './typing-context';
 
 interface Props {
   title: string;
@@ -33,18 +34,22 @@ export function Dialog({
   const { t } = useTranslation();
   const { isCompact, gutter } = useTheme();
   const stretch = isCompact && styles.stretch;
+  const [work, setWork] = useState<'none' | 'typed' | 'warnedOf'>('none');
+  const noteTyping = useCallback(() => setWork('typed'), []);
+  const escape = (): void => (work === 'typed' && action ? setWork('warnedOf') : onClose());
   return (
-    <Overlay dims label={title} onClose={onClose} placement={{ width }}>
+    <Overlay dims label={title} onClose={escape} placement={{ width }}>
       <Text variant="subtitle" level={2} style={{ padding: gutter, paddingBottom: 12 }}>
         {title}
       </Text>
       <ScrollView keyboardShouldPersistTaps="handled">
         <Stack gap={4} style={{ paddingHorizontal: gutter, paddingVertical: 4 }}>
-          {children}
+          <TypingContext value={noteTyping}>{children}</TypingContext>
         </Stack>
       </ScrollView>
       <Stack gap={3} style={{ padding: gutter }}>
         {error ? <Banner tone="red" message={error} /> : null}
+        {work === 'warnedOf' && <Banner tone="amber" message={t('discardsTyping')} />}
         <Row wrap justify="flex-end">
           {aside && <Button {...aside} style={styles.aside} />}
           <Button label={action ? t('cancel') : t('close')} onPress={onClose} style={stretch} />

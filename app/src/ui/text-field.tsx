@@ -1,7 +1,8 @@
-import { useId, type ReactNode, type Ref } from 'react';
+import { use, useId, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Labelled, useControlStyles, type Labelling } from './labelled';
 import { flex, Row } from './layout';
+import { TypingContext } from './typing-context';
 
 export interface TextFieldProps extends Labelling, Omit<TextInputProps, 'onChange' | 'style'> {
   value: string;
@@ -15,6 +16,7 @@ export interface TextFieldProps extends Labelling, Omit<TextInputProps, 'onChang
 export function TextField(props: TextFieldProps): ReactNode {
   const { label, remark, isLabelHidden, hint, error, onChange, before, after, ...input } = props;
   const control = useControlStyles();
+  const noteTyping = use(TypingContext);
   const descriptionId = useId();
   return (
     <Labelled {...{ label, remark, isLabelHidden, hint, error, descriptionId }}>
@@ -26,7 +28,10 @@ export function TextField(props: TextFieldProps): ReactNode {
           aria-invalid={Boolean(error)}
           accessibilityHint={error}
           autoComplete="off"
-          onChangeText={onChange}
+          onChangeText={(text) => {
+            noteTyping?.();
+            onChange(text);
+          }}
           style={[
             control.box,
             control.text,

@@ -22,6 +22,7 @@ const en = {
   sortBy: 'Sort by {{title}}',
   ascending: '{{title}}, ascending',
   descending: '{{title}}, descending',
+  discardsTyping: 'What you typed is not saved. Cancel discards it.',
 };
 
 const de: typeof en = {
@@ -48,6 +49,7 @@ const de: typeof en = {
   sortBy: 'Nach {{title}} sortieren',
   ascending: '{{title}}, aufsteigend',
   descending: '{{title}}, absteigend',
+  discardsTyping: 'Ihre Eingaben sind nicht gespeichert. Abbrechen verwirft sie.',
 };
 
 export const uiTexts = { en, de };

@@ -10,6 +10,7 @@ export interface PaperCell {
   text: string;
   /** A signature, as an SVG path. */
   drawing?: string;
+  isNumber?: boolean;
 }
 
 export type Block =
@@ -44,6 +45,7 @@ export function shownQuestions(fields: Shown[]): ShownQuestion[] {
 export function paperCell({ field, value }: ShownQuestion, reader: Reader): PaperCell {
   return {
     text: displayAnswer(field, value, reader) ?? '',
+    isNumber: typeof value === 'number',
     drawing: field.type === 'signature' ? (value as Signature | undefined)?.path : undefined,
   };
 }

@@ -1,12 +1,22 @@
 import type { Cell, Feature, Options, Sheet } from 'write-excel-file/universal';
 import { getCellAddress } from 'write-excel-file/utility';
-import { cellText, type ExportSheet, type SheetCell } from './sheets';
+import type { InterfaceLanguage } from '../languages/interface-languages';
+import {
+  cellText,
+  sheetsOf,
+  type ExportPlan,
+  type ExportRow,
+  type ExportSheet,
+  type SheetCell,
+} from './sheets';
 
 const ROWS_MEASURED = 200;
 /** Excel's own limit. */
 const LONGEST_NAME = 31;
 
-function cellOf(cell: SheetCell): Cell {
+const DATE_FORMATS: Record<InterfaceLanguage, string> = { en: 'd mmm yyyy', de: 'dd.mm.yyyy' };
+
+function cellOf(cell: SheetCell, language: InterfaceLanguage): Cell {
   if (typeof cell === 'string') return cell || null;
   // Spreadsheets have no dates before 1900, and disagree about its first two months.
   if ('day' in cell && cell.day < '1900-03') return cell.day;
@@ -14,7 +24,7 @@ function cellOf(cell: SheetCell): Cell {
     return {
       type: Date,
       value: new Date(`${cell.day}T${cell.time ?? '00:00'}Z`),
-      format: cell.time ? 'yyyy-mm-dd hh:mm' : 'yyyy-mm-dd',
+      format: DATE_FORMATS[language] + (cell.time ? ' hh:mm' : ''),
     };
   const { number: value, decimals, unit } = cell;
   const format =
@@ -31,7 +41,11 @@ function widthsOf({ heads, rows }: ExportSheet): { width: number }[] {
 }
 
 /** What write-excel-file takes, in Node and in a browser alike. */
-export function workbookOf<Content>(sheets: ExportSheet[]): [Sheet<Content>[], Options<Content>] {
+export function workbookOf<Content>(
+  plan: ExportPlan,
+  items: ExportRow[],
+): [Sheet<Content>[], Options<Content>] {
+  const sheets = sheetsOf(plan, items);
   const taken = new Set(['history']);
   function nameOf({ name }: ExportSheet, index: number): string {
     const plain = name
@@ -61,7 +75,7 @@ export function workbookOf<Content>(sheets: ExportSheet[]): [Sheet<Content>[], O
     sheet: nameOf(sheet, index),
     data: [
       sheet.heads.map((value): Cell => ({ value, type: String, fontWeight: 'bold' })),
-      ...sheet.rows.map((row) => row.map(cellOf)),
+      ...sheet.rows.map((row) => row.map((cell) => cellOf(cell, plan.language))),
     ],
     columns: widthsOf(sheet),
     stickyRowsCount: 1,

@@ -8,6 +8,8 @@ export interface Draft {
   /** On an encrypted form, the entries under the device's key. */
   sealed?: string;
   fileIds?: string[];
+  /** The id that these answers go out under, so that a draft which two tabs have opened is stored once. */
+  id?: string;
   step?: string;
   title?: string;
   /** The form's version when this was last changed. */

@@ -59,6 +59,7 @@ export interface FillingSession extends Editing {
 
 interface Progress extends Delivery {
   state: filling.FillingState;
+  draftId?: string;
   outboxId?: string;
   discarded?: filling.FillingState;
 }
@@ -94,7 +95,14 @@ export function createFillingSession(
   function fresh(inLanguage: string, turn: number): Progress {
     const state = filling.startFilling(definition, inLanguage, services.today());
     state.entries = withRespondent(definition, state.entries, form.respondent);
-    return { ...NOT_STARTED, state, turn, outboxId: undefined, discarded: undefined };
+    return {
+      ...NOT_STARTED,
+      state,
+      turn,
+      draftId: undefined,
+      outboxId: undefined,
+      discarded: undefined,
+    };
   }
 
   function show(change: Partial<Progress>): void {
@@ -115,10 +123,13 @@ export function createFillingSession(
   function keep(state: filling.FillingState, change: Partial<Progress> = {}): void {
     const { entries, step } = state;
     const { outboxId, isLasting } = { ...now, ...change };
+    const draftId = (entries === now.state.entries && now.draftId) || services.newId();
     show({
       ...change,
       state,
+      draftId,
       draft: remember({
+        id: draftId,
         language: state.language,
         entries,
         step,
@@ -166,7 +177,7 @@ export function createFillingSession(
   async function submit(filledOn: string): Promise<void> {
     const { state, outboxId: refusedId } = now;
     const { values } = filling.decideEntries(definition, state);
-    const id = services.newId();
+    const id = now.draftId ?? services.newId();
     const submission = {
       id,
       version: form.version,
@@ -227,7 +238,13 @@ export function createFillingSession(
       { ...now.state, language: saved.language, entries, step },
       formLanguage(definition, [saved.language, language]),
     );
-    show({ state, outboxId, isLasting, draft: version === form.version ? 'kept' : 'outdated' });
+    show({
+      state,
+      draftId: saved.id,
+      outboxId,
+      isLasting,
+      draft: version === form.version ? 'kept' : 'outdated',
+    });
   }
 
   /** At first it takes up the entry that was left; later it follows the one that is awaited. */

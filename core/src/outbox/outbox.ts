@@ -16,12 +16,14 @@ export const RESEND_INTERVAL_MS = 15_000;
 const STRAY_FILE_MINUTES = 12 * 60;
 const MOST_SENT_KEPT = 200;
 
+type Destination = Pick<Parcel, 'formId' | 'pass' | 'recipient'>;
+
 export interface Outbox {
   /** Stores a submission and tries to send it. Rejects only if it could be neither stored nor sent. */
   submit(parcel: Parcel, onStored?: () => void): Promise<OutboxEntry>;
   /** Resolves once a file is safe: stored, or else sent. It goes up in the background; the last share is undefined. */
   attach(
-    to: Pick<Parcel, 'formId' | 'pass' | 'recipient'>,
+    to: Destination,
     fileId: string,
     bytes: Bytes,
     onProgress: (share?: number) => void,
@@ -85,33 +87,35 @@ export function createOutbox(
     return send(apiWith(entry.pass), fileToSend, entry);
   }
 
-  /** The form may have become encrypted since the entry was queued. */
-  async function attemptSealingIfNeeded(entry: Queued): Promise<OutboxEntry> {
-    const api = apiWith(entry.pass);
-    const sealIfNeeded = async (): Promise<Queued> => {
-      const form = await api('GET /public/forms/{id}/key', { params: { id: entry.formId } }).catch(
-        (error: unknown) => {
-          // While there is no telling, the entry stays queued. Sending it finds out why a form is gone.
-          if (!isRefusal(error)) throw error;
-        },
-      );
-      const sealed = await sealEntry({ ...entry, recipient: form?.recipient }, cipher);
-      if (form?.recipient) await store.put(sealed);
-      return sealed;
-    };
-    const outcome = await attempt(
-      entry.recipient || awaited.has(entry.id) ? entry : await sealIfNeeded(),
-    );
-    return outcome.state === 'refused' && outcome.refusal.code === 'encryption_required'
-      ? attempt(await sealIfNeeded())
-      : outcome;
+  /** The form may have become encrypted since it was opened, so nothing leaves in the clear without asking. */
+  async function presentRecipient({
+    formId: id,
+    pass,
+    recipient,
+  }: Destination): Promise<string | undefined> {
+    if (recipient || cipher === NO_CIPHER) return recipient;
+    try {
+      return (await apiWith(pass)('GET /public/forms/{id}/key', { params: { id } })).recipient;
+    } catch (error) {
+      // Sending finds out why a form is gone.
+      if (isRefusal(error)) return undefined;
+      throw error;
+    }
+  }
+
+  /** While there is no telling whether it must be sealed, this rejects, and the entry stays queued. */
+  async function sealIfNeeded(entry: Queued): Promise<Queued> {
+    const recipient = await presentRecipient(entry);
+    return recipient === entry.recipient ? entry : sealEntry({ ...entry, recipient }, cipher);
   }
 
   async function sendQueued(): Promise<void> {
     isFlushDue = false;
     for (const entry of await entries()) {
       if (entry.state !== 'queued') continue;
-      const outcome = await (cipher === NO_CIPHER ? attempt : attemptSealingIfNeeded)(entry);
+      const ready = await sealIfNeeded(entry);
+      if (ready !== entry) await store.put(ready);
+      const outcome = await attempt(ready);
       if (outcome.state === 'queued') return outcome.serverFaults ? store.put(outcome) : undefined;
       if (outcome.state === 'sent') {
         caseLinks.set(entry.id, outcome.caseLink);
@@ -147,7 +151,7 @@ export function createOutbox(
         entry.sequence = ((await entries()).pop()?.sequence ?? 0) + 1;
         await store.put(entry);
       } catch (storageError) {
-        const outcome = await attempt(entry);
+        const outcome = await attempt(await sealIfNeeded(entry));
         if (outcome.state === 'queued') throw storageError;
         return outcome;
       }
@@ -161,12 +165,12 @@ export function createOutbox(
       return outcome;
     },
 
-    async attach({ formId: id, pass, recipient }, fileId, content, onProgress) {
-      const body = await sealFile(content, recipient, cipher);
-      const sending = lastUpload.then(() =>
-        apiWith(pass)('PUT /public/forms/{id}/files/{fileId}', {
-          params: { id, fileId },
-          body,
+    async attach(to, fileId, content, onProgress) {
+      const body = await sealFile(content, to.recipient, cipher);
+      const sending = lastUpload.then(async () =>
+        apiWith(to.pass)('PUT /public/forms/{id}/files/{fileId}', {
+          params: { id: to.formId, fileId },
+          body: to.recipient ? body : await sealFile(content, await presentRecipient(to), cipher),
           onProgress,
         }),
       );

@@ -1,9 +1,11 @@
 import { keysIn, keysQuotedBy } from '../designing/references';
-import { readableFields } from '../encryption/readable';
+import { readablePart } from '../encryption/readable';
+import { findField } from '../forms/fields';
 import type { Design } from '../forms/form-file';
+import { formLocaliser } from '../forms/form-language';
 import { templatesOf } from '../workflow/action-types';
 import type { Action } from '../workflow/schema';
-import { actionKey, problemsAt, type PublishProblem } from './problems';
+import { actionKey, problemsAt, type PublishProblem, type Subject } from './problems';
 
 function takesAllAnswers(action: Action): boolean {
   const { type, params } = action;
@@ -23,14 +25,20 @@ function takesAllAnswers(action: Action): boolean {
 /** Names every rule and action that would need an answer which the server cannot read. */
 export function checkEncryption({ definition, workflow }: Design): PublishProblem[] {
   if (!definition.encrypted) return [];
-  const isSealed = (key: string): boolean =>
-    !readableFields(definition).some((field) => field.key === key);
+  const localise = formLocaliser(definition, definition.defaultLanguage);
+  const needing = (at: Subject['at'], key: string, keys: string[]): PublishProblem[] => {
+    const sealed = [...new Set(keys)].filter((one) => !findField(readablePart(definition), one));
+    const message = sealed
+      .map((one) => localise(findField(definition, one)?.field.label) || one)
+      .join(', ');
+    return message ? [{ at, key, code: 'reads_encrypted', message }] : [];
+  };
   return workflow.triggers.flatMap(({ id, condition, actions }) => [
-    ...problemsAt('trigger', id, [keysIn(condition).some(isSealed) && 'needs_encrypted']),
+    ...needing('trigger', id, keysIn(condition)),
     ...actions.flatMap((action, index) =>
-      problemsAt('action', actionKey(id, index), [
-        (takesAllAnswers(action) || keysQuotedBy([action]).some(isSealed)) && 'needs_encrypted',
-      ]),
+      takesAllAnswers(action)
+        ? problemsAt('action', actionKey(id, index), ['needs_encrypted'])
+        : needing('action', actionKey(id, index), keysQuotedBy([action])),
     ),
   ]);
 }

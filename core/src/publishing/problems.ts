@@ -15,6 +15,7 @@ export type PublishCode =
   | ActionFault
   | 'table_misplaced'
   | 'needs_encrypted'
+  | 'reads_encrypted'
   | ConditionFault
   | LimitFault
   | 'missing_title'

@@ -7,6 +7,7 @@ import { ownMailServer } from '../integrations/mail-server';
 import { spendMailAllowance } from '../platform/mail/allowance';
 import type { Mail, Mailer } from '../platform/mail/mailer';
 import { CallFailure } from '../platform/outbound/failure';
+import { addressIn } from '../platform/settings';
 import { contentOf, documentsFor, uploadsOf, type Enclosure } from './enclosures';
 import { mailBody } from './mail-body';
 import type { CallContext, Performer } from './performer';
@@ -63,7 +64,7 @@ async function operatorsMailServer(
       await spendMailAllowance(context, -recipients);
       throw error;
     });
-  return { mailer: { ...mailer, send }, address: settings.MAIL_FROM.replace(/^.*<|>$/g, '') };
+  return { mailer: { ...mailer, send }, address: addressIn(settings.MAIL_FROM) };
 }
 
 export const email: Performer<Params<'email'>, Prepared> = {

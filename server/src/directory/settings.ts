@@ -4,6 +4,7 @@ import type { DirectorySettings, DirectoryStep } from '@intray/core/api/routes/d
 import { sql } from 'kysely';
 import { audit } from '../audit/log';
 import { changeAccess } from '../people/change-access';
+import { LOCAL_USER } from '../people/users';
 import type { MemberContext } from '../platform/http/context';
 import { resultOfError } from '../platform/outbound/failure';
 import { seal } from '../platform/secret';
@@ -69,9 +70,7 @@ export function removeDirectory(outer: MemberContext): Promise<void> {
     await db
       .updateTable('users')
       .set({
-        source: 'local',
-        directoryId: null,
-        sealedRefreshToken: null,
+        ...LOCAL_USER,
         active: false,
         isSuspended: sql`active or is_suspended`,
       })

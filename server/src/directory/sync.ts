@@ -98,9 +98,12 @@ async function followProvider(
       .deleteFrom('sessions')
       .where('accountId', '=', accountId)
       .where('directoryOrgId', '=', orgId);
-    if (!sealedRefreshToken)
+    const token =
+      sealedRefreshToken &&
+      unseal<{ token: string }>(services.settings, orgId, sealedRefreshToken)?.token;
+    if (!token)
       return signOut.where('startedAt', '<', minutesAfter(now, -UNCHECKED_MINUTES)).execute();
-    const { token } = unseal<{ token: string }>(services.settings, orgId, sealedRefreshToken);
+
     const person = await askAgain(provider, settings, token, (next) =>
       keepRefreshToken(context, id, next),
     );

@@ -52,7 +52,9 @@ const LAYOUT = String.raw`
     table(columns: (2fr, 3fr), ..part.rows.map(((label, answer)) => (text(muted, cell(label, 30)), cell(answer, 44))).flatten())
   } else {
     let longest = calc.quo(76, part.heads.len())
-    table(columns: (1fr,) * part.heads.len(), table.header(..part.heads.map(head => text(muted, cell((text: head), longest)))),
+    let numeric(column) = part.rows.any(row => row.at(column).at("isNumber", default: false))
+    table(columns: (1fr,) * part.heads.len(),
+      align: range(part.heads.len()).map(column => if numeric(column) { end } else { start }), table.header(..part.heads.map(head => text(muted, cell((text: head), longest)))),
       ..part.rows.flatten().map(content => cell(content, longest)))
   }
 }`;

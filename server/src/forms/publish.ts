@@ -17,6 +17,7 @@ export function publish(
     const { db, orgId, member, now } = context;
     const form = await lockDraft(context, formId, revision);
     refuseIfExpired(await describeOrganisation(context));
+    if (form.publishedRevision === revision) return { version: form.version };
     const choices = await designChoices(context);
     const problems = checkDesign(form, { publishedKeys: form.publishedKeys, choices });
     if (problems.length > 0) throw new ApiError('not_publishable', { problems });
@@ -41,7 +42,7 @@ export function publish(
       .execute();
     await db
       .updateTable('forms')
-      .set({ version, publishedKeys, updatedAt: now })
+      .set({ version, publishedRevision: revision, publishedKeys, updatedAt: now })
       .where('id', '=', formId)
       .execute();
     await audit(context, 'formPublished', form.name, [`v${version}`]);

@@ -20,6 +20,7 @@ export async function openIntegration<Kind extends IntegrationKind>(
   { db, orgId, services }: OrganisationContext,
   kind: Kind,
   id: string,
+  { mayLackSecrets = false } = {},
 ): Promise<Opened<Kind>> {
   const [row] = await prepared<Opened<Kind> & { sealedSecrets: Buffer }>(db, integration, [
     orgId,
@@ -27,9 +28,11 @@ export async function openIntegration<Kind extends IntegrationKind>(
     kind,
   ]);
   if (!row) throw new CallFailure('gone');
-  return {
-    config: row.config,
-    file: row.file,
-    secrets: unseal<Secrets>(services.settings, orgId, row.sealedSecrets),
-  };
+  const secrets = unseal<Secrets>(services.settings, orgId, row.sealedSecrets);
+  if (!secrets && !mayLackSecrets)
+    throw new CallFailure(
+      'credentials',
+      "The server's secret has changed. Save this integration again, with its passwords.",
+    );
+  return { config: row.config, file: row.file, secrets: secrets ?? {} };
 }

@@ -57,7 +57,9 @@ async function completed(
       .where((eb) => eb.and({ id, kind }))
       .executeTakeFirstOrThrow();
 
-  const stored = id ? await openIntegration(context, kind, id) : undefined;
+  const stored = id
+    ? await openIntegration(context, kind, id, { mayLackSecrets: true })
+    : undefined;
   const targetOf = ({ host, port, security, url, tokenUrl }: Record<string, unknown>): string =>
     [
       host,

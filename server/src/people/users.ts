@@ -69,6 +69,9 @@ export async function withoutAllStaff(
   return groupIds.filter((id) => id !== allStaff.id);
 }
 
+/** What makes a user one who signs in by code. */
+export const LOCAL_USER = { source: 'local', directoryId: null, sealedRefreshToken: null } as const;
+
 export function changeUser(
   outer: MemberContext,
   id: string,
@@ -80,9 +83,16 @@ export function changeUser(
     const sortName = sortNameOf(name, before.email);
     await context.db
       .updateTable('users')
-      .set({ name, sortName, active, ...(change.active !== undefined && { isSuspended: false }) })
+      .set({
+        name,
+        sortName,
+        active,
+        ...(change.source && LOCAL_USER),
+        ...(change.active !== undefined && { isSuspended: false }),
+      })
       .where('id', '=', id)
       .execute();
+
     await replaceLinks(context, 'rolesOfUser', id, roleIds);
     await replaceLinks(
       context,
@@ -91,7 +101,7 @@ export function changeUser(
       groupIds && (await withoutAllStaff(context, groupIds)),
     );
 
-    if (name !== before.name || roleIds || groupIds) {
+    if (name !== before.name || roleIds || groupIds || change.source) {
       await audit(context, 'userChanged', before.email, [
         name,
         ...(await namesOf(context, { roles: roleIds, groups: groupIds })),

@@ -57,11 +57,12 @@ export function seal({ SECRET }: Secrets, orgId: string, content: object): Buffe
   return Buffer.concat([nonce, cipher.getAuthTag(), sealed]);
 }
 
+/** Gives nothing if the secret that it was sealed under is lost. */
 export function unseal<Content>(
   { SECRET, FORMER_SECRETS }: Secrets,
   orgId: string,
   sealed: Buffer,
-): Content {
+): Content | undefined {
   for (const secret of [SECRET, ...FORMER_SECRETS]) {
     const decipher = createDecipheriv(
       'aes-256-gcm',
@@ -76,7 +77,7 @@ export function unseal<Content>(
     }
     return JSON.parse(content.toString()) as Content;
   }
-  throw new Error('This was sealed under another secret. Add that one to FORMER_SECRETS.');
+  return undefined;
 }
 
 /** For hashes that are stored for good, and so must not change with the secret. */

@@ -5,6 +5,14 @@ import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { StartupError } from './startup-error';
 
+const isAddressOrRange = (entry: string): boolean =>
+  ipaddr.isValid(entry) || ipaddr.isValidCIDR(entry);
+
+/** The address in "Town hall <forms@example.org>". */
+export function addressIn(sender: string): string {
+  return sender.replace(/^.*<|>$/g, '');
+}
+
 const settings = z.object({
   DATABASE_URL: z.string('the address of PostgreSQL, as postgres://user:password@host/database'),
   SECRET: z.string('32 or more random characters, the same on every instance').min(32),
@@ -31,11 +39,21 @@ const settings = z.object({
     .transform((list) => list.split(',').map((email) => email.trim().toLowerCase()))
     .refine((emails) => emails.every(isEmailAddress), 'e-mail addresses, with commas between them'),
   MAILS_PER_DAY: z.coerce.number('a number above 0').int().positive().default(1_000),
-  MAIL_FROM: z.string().optional(),
+  MAIL_FROM: z
+    .string()
+    .refine(
+      (sender) => isEmailAddress(addressIn(sender)),
+      'an address, as Town hall <forms@example.org>',
+    )
+    .optional(),
   ALLOWED_HOSTS: z
     .string()
     .default('')
-    .transform((list) => list.toLowerCase().match(/[^\s,]+/g) ?? []),
+    .transform((list) => list.toLowerCase().match(/[^\s,]+/g) ?? [])
+    .refine(
+      (list) => list.every((entry) => isAddressOrRange(entry) || /^[\w.-]+$/.test(entry)),
+      'host names, IP addresses or ranges, without ports',
+    ),
   CALL_TIMEOUT_SECONDS: z.coerce.number('a number above 0').positive().default(15),
   NTLM_DOMAINS: z
     .string()
@@ -61,7 +79,7 @@ const settings = z.object({
     .string()
     .transform((list) => list.split(',').map((entry) => entry.trim()))
     .refine(
-      (list) => list.every((entry) => ipaddr.isValid(entry) || ipaddr.isValidCIDR(entry)),
+      (list) => list.every(isAddressOrRange),
       'IP addresses or ranges, with commas between them',
     )
     .default(['127.0.0.1', '::1']),

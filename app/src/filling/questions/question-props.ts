@@ -8,5 +8,6 @@ export interface QuestionProps<Type extends Question['type'] = Question['type']>
   item: QuestionItem<FieldOf<Type>>;
   labelling: Labelling;
   controlRef: (control: Control | null) => void;
+  onReturn: (() => void) | undefined;
   onEnter: (entry: Entry) => void;
 }

@@ -1,6 +1,7 @@
 import type { QuestionItem } from '@intray/core/filling/items';
 import type { Question as QuestionField } from '@intray/core/forms/schema';
 import type { ComponentType, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { Hint } from '../../ui/labelled';
 import { Markdown } from '../markdown';
 import { useControlRef, useSurroundings } from '../surroundings';
@@ -30,7 +31,7 @@ const views: { [Type in QuestionField['type']]: ComponentType<QuestionProps<Type
 };
 
 export function Question(item: QuestionItem): ReactNode {
-  const { editing } = useSurroundings();
+  const { editing, session } = useSurroundings();
   const controlRef = useControlRef(item.id);
   const { field, row, label, help, message } = item;
   const View = views[field.type] as ComponentType<QuestionProps>;
@@ -50,6 +51,8 @@ export function Question(item: QuestionItem): ReactNode {
         remark: item.remark,
       }}
       controlRef={controlRef}
+      // A phone's return key only puts the keyboard away.
+      onReturn={Platform.OS === 'web' ? () => void session?.proceed() : undefined}
       onEnter={(entry) => editing?.enter({ key: field.key, row }, entry)}
     />
   );

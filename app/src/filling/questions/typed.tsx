@@ -13,8 +13,15 @@ function typedProps({
   labelling,
   controlRef,
   onEnter,
+  onReturn,
 }: Readonly<QuestionProps>): TextFieldProps {
-  return { ...labelling, ref: controlRef, value: item.typed, onChange: onEnter };
+  return {
+    ...labelling,
+    ref: controlRef,
+    value: item.typed,
+    onChange: onEnter,
+    onSubmitEditing: onReturn,
+  };
 }
 
 export function TextQuestion(props: QuestionProps<'text'>): ReactNode {

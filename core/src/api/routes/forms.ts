@@ -131,7 +131,7 @@ export const formRoutes = {
     reply: z.object({ revision: z.int(), hasUnpublishedChanges: z.boolean() }),
   },
   'POST /forms/{id}/publish': {
-    summary: 'Freeze the draft as the next version; the revision stays the same',
+    summary: 'Freeze the draft as the next version. The same revision again gives the same version',
     access: 'publish',
     params: byId,
     body: z.object({ revision: serial }),

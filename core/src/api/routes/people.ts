@@ -89,7 +89,15 @@ export const peopleRoutes = {
     summary: 'Change a user; deactivating one releases their claims',
     access,
     params: byId,
-    body: z.object({ name, active: z.boolean(), roleIds: ids, groupIds: ids }).partial(),
+    body: z
+      .object({
+        name,
+        active: z.boolean(),
+        roleIds: ids,
+        groupIds: ids,
+        source: z.literal('local').describe('Takes them out of the directory'),
+      })
+      .partial(),
   },
   'POST /users/{id}/invitation': { summary: 'Send the invitation again', access, params: byId },
 

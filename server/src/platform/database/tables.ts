@@ -119,6 +119,7 @@ export interface Tables {
     workflow: Json<Workflow>;
     languages: GeneratedAlways<string[]>;
     version: Generated<number>;
+    publishedRevision: number | null;
     publishedKeys: Json<PublishedKey[], undefined>;
     updatedAt: Date;
   };

@@ -15,6 +15,7 @@ export const forms = /* sql */ `
     -- Kept beside the definition, so that listing forms reads none of them.
     languages jsonb not null generated always as (definition -> 'languages') stored,
     version integer not null default 0,
+    published_revision integer,
     published_keys jsonb not null default '[]',
     updated_at timestamptz not null,
     primary key (org_id, id),
