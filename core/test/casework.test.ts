@@ -50,6 +50,19 @@ test.each([
   },
 );
 
+test('a change that empties a row is no trespass, and makes no room for another row', () => {
+  const opening = correctionOf(definition, ['insured']);
+  const values = { insured: 'yes', insurer: 'A', things: [{ share: 1 }, { price: 2 }] };
+  const { entered } = amend(opening, values, { ...values, insured: 'no' });
+  expect(amend(opening, values, entered)).toMatchObject({
+    trespassed: [],
+    values: { things: [{ price: 2 }] },
+  });
+  expect(
+    amend(opening, values, { insured: 'no', things: [{}, { price: 2 }, { price: 3 }] }).trespassed,
+  ).toEqual(['things']);
+});
+
 test('whatever is sent, an amendment without trespass changes no answer that was shown and not asked for', () => {
   const answers = fc.record(
     {

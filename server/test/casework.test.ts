@@ -6,12 +6,12 @@ import { dayIn } from '@intray/core/calendar/time-zones';
 import { instantAt } from '@intray/core/calendar/wall-clock';
 import { withoutOffice } from '@intray/core/forms/office';
 import { expect } from 'vitest';
-import { signIn } from '../../dev/errands';
+import { signIn, type Person } from '../../dev/errands';
 import { caseAnswers, caseForm } from '../../test/support/casework';
 import { newAddress, openOffice } from '../../test/support/office';
 import { startReceiver } from '../../test/support/receiver';
-import { addWebService, claimWith, mail, onSubmit } from '../../test/support/workflows';
-import { DAY_MINUTES, outcomeOf, refusalOf, test } from './support';
+import { addWebService, claimWith, mail, onSubmit, setStatus } from '../../test/support/workflows';
+import { DAY_MINUTES, outcomeOf, refusalOf, test, times } from './support';
 
 const propose = (values: Given) => ({ triggerId: 'propose', values });
 
@@ -250,12 +250,12 @@ test('moving to the current workflow maps the status, brings its office fields, 
   ).toMatchObject({ values: { approvedAmount: 5 } });
 });
 
-test('a mail that is still to go out survives a move to a workflow without its rule', async ({
+test('a rule that is under way is finished after a move to a workflow without it', async ({
   server,
   office,
 }) => {
   const email = newAddress();
-  const form = await office.publish(claimWith(onSubmit(mail(email))));
+  const form = await office.publish(claimWith(onSubmit(mail(email), setStatus('review'))));
   const item = await office.submit(form);
   await office.revise(form, ({ workflow }) => workflow.triggers.pop());
   const mapping = [{ formId: form.id, version: 2, from: 'received', to: 'received' }];
@@ -264,6 +264,9 @@ test('a mail that is still to go out survives a move to a workflow without its r
   });
   await office.drainJobs();
   expect(server.mail.to(email)).toHaveLength(1);
+  expect(await office.admin.api('GET /submissions/{id}', { params: item })).toMatchObject({
+    status: 'review',
+  });
 });
 
 test.for([false, true])(
@@ -364,4 +367,39 @@ test("a clerk's correction keeps the original, its file and who made it, and the
     (await api('GET /inboxes/{id}/submissions', { params: { id: form.inboxId }, query: { q } }))
       .items.length;
   expect([await found('rossi'), await found('bianchi')]).toEqual([0, 1]);
+});
+
+test('neither a late reply, another button nor a correction after closing gets an amount past the second person', async ({
+  office,
+}) => {
+  await using receiver = await startReceiver((response) => response.end('{"amount": 9999}'));
+  const call = await addWebService(office.admin.api, receiver.url);
+  const adjust = {
+    id: 'adjust',
+    kind: 'manual',
+    label: { en: 'Adjust' },
+    asks: ['approvedAmount'],
+    actions: [],
+  };
+  const form = await office.publish(
+    caseForm(adjust, onSubmit(call({ fills: [{ fieldKey: 'approvedAmount', from: 'amount' }] }))),
+  );
+  const params = await office.submit(form, caseAnswers);
+  const [first, second] = await times(2, () => office.hire('Processor'));
+  const press = ({ api }: Person, triggerId: string, values?: Given) =>
+    api('POST /submissions/{id}/press', { params, body: { triggerId, values } });
+
+  await press(first, 'propose', { approvedAmount: 100 });
+  await office.drainJobs();
+  expect(await first.api('GET /submissions/{id}', { params })).toMatchObject({
+    values: { approvedAmount: 100 },
+  });
+  await press(second, 'adjust', { approvedAmount: 200 });
+  expect(await outcomeOf(press(second, 'countersign'))).toBe('needs_second_person');
+  await press(first, 'countersign');
+  expect(
+    await outcomeOf(
+      first.api('POST /submissions/{id}/correct', { params, body: { values: { amount: 9000 } } }),
+    ),
+  ).toBe('item_closed');
 });

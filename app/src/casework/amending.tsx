@@ -44,7 +44,7 @@ export function useAmending(
   const { id, formId, ciphertext } = submission;
   const held = useKeyring(Boolean(ciphertext)).data;
   const keyring = ciphertext ? held : undefined;
-  const [{ session, voice, opened }] = useState(() => {
+  const [{ session, voice }] = useState(() => {
     // Numbers and dates are typed as the clerk reads them, whatever languages the form has.
     const { language } = i18n;
     const own = {
@@ -60,11 +60,9 @@ export function useAmending(
     return {
       session: createAmendingSession(opening, submission.values, means),
       voice: own,
-      opened: submission.values,
     };
   });
 
-  const allChanges = (): Given => asChanges(differences(opened, session.view().values));
   const readable = (given: Given): Given =>
     Object.fromEntries(
       Object.entries(given).filter(
@@ -80,23 +78,23 @@ export function useAmending(
         body: keyring ? await keyring.sealFile(bytes) : bytes,
       }),
     );
-    if (!keyring) return { values: readable(allChanges()) };
+    if (!keyring) return { values: readable(session.changes()) };
 
     // The server cannot merge into a ciphertext, so the changes go onto the item as it is by now.
     const { values: latest } = await keyring.unseal(submission, definition);
     const values = settleOffice(
       definition,
-      amend(opening, latest, { ...latest, ...allChanges() }).values,
+      amend(opening, latest, { ...latest, ...session.changes() }).values,
     );
-    const sealed: SealedAmendment = { id, values, ...differences(latest, values) };
+    const sealed: SealedAmendment = { id, values };
     return {
-      values: readable(asChanges(sealed)),
+      values: readable(asChanges(differences(latest, values))),
       ciphertext: await keyring.sealText(JSON.stringify(sealed)),
       fileIds,
     };
   }
 
-  return { session, voice, changes: () => readable(allChanges()), finish };
+  return { session, voice, changes: () => readable(session.changes()), finish };
 }
 
 export function AmendedFields({ session, voice }: Pick<Amending, 'session' | 'voice'>): ReactNode {

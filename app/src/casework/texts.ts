@@ -54,6 +54,11 @@ const en = {
     upToDate_other: '{{count, number}} items follow it already.',
     missing:
       'Its rules read answers that some of these items lack, and which count as empty: {{fields}}',
+    emptied:
+      'These office fields will be emptied where their value no longer fits. The history keeps it: {{fields}}',
+    runTimers: 'Run timers that have run out',
+    passedTimers_one: '1 item has one. Otherwise its actions are skipped.',
+    passedTimers_other: '{{count, number}} items have one. Otherwise its actions are skipped.',
   },
   enter: {
     title: 'Enter for someone',
@@ -125,6 +130,11 @@ const de: typeof en = {
     upToDate_other: '{{count, number}} Vorgänge folgen ihr bereits.',
     missing:
       'Die Regeln lesen Angaben, die manchen dieser Vorgänge fehlen und als leer gelten: {{fields}}',
+    emptied:
+      'Diese internen Felder werden geleert, wo ihr Wert nicht mehr passt. Der Verlauf behält ihn: {{fields}}',
+    runTimers: 'Abgelaufene Fristen auslösen',
+    passedTimers_one: '1 Vorgang hat eine. Sonst entfallen ihre Aktionen.',
+    passedTimers_other: '{{count, number}} Vorgänge haben eine. Sonst entfallen ihre Aktionen.',
   },
   enter: {
     title: 'Für jemanden erfassen',

@@ -12,6 +12,7 @@ import { Banner } from '../ui/banner';
 import { Hint } from '../ui/labelled';
 import { Stack } from '../ui/layout';
 import { Select } from '../ui/select';
+import { Switch } from '../ui/switch';
 import { Text } from '../ui/text';
 
 function mappingOf(plans: UpgradePlan[]): StatusMapping {
@@ -29,7 +30,7 @@ function FormPlan({
 }): ReactNode {
   const { t } = useTranslation('casework', { keyPrefix: 'upgrade' });
   const labelOf = useColumnLabel();
-  const { formId, name, version, upToDate, missing } = plan;
+  const { formId, name, version, upToDate } = plan;
   const options = plan.states.map((state) => ({ value: state.key, label: labelOf(state) }));
   return (
     <Stack gap={3}>
@@ -45,8 +46,15 @@ function FormPlan({
         />
       ))}
       {upToDate > 0 && <Text>{t('upToDate', { count: upToDate })}</Text>}
-      {missing.length > 0 && (
-        <Banner tone="amber" message={t('missing', { fields: missing.map(labelOf).join(', ') })} />
+      {(['missing', 'emptied'] as const).map(
+        (kind) =>
+          plan[kind].length > 0 && (
+            <Banner
+              key={kind}
+              tone="amber"
+              message={t(kind, { fields: plan[kind].map(labelOf).join(', ') })}
+            />
+          ),
       )}
     </Stack>
   );
@@ -60,6 +68,7 @@ export function useUpgradePlan(items: Match[] | undefined): {
   const { t } = useTranslation('casework', { keyPrefix: 'upgrade' });
   const api = useApi();
   const [mapping, setMapping] = useState<StatusMapping>([]);
+  const [runsPassedTimers, setRunsPassedTimers] = useState(false);
   const query = useQuery({
     queryKey: ['upgrade plan', useId(), mapping],
     queryFn: items
@@ -74,9 +83,10 @@ export function useUpgradePlan(items: Match[] | undefined): {
   });
   const plans = query.data?.items ?? [];
   const groups = plans.flatMap((plan) => plan.groups);
+  const late = plans.reduce((total, plan) => total + plan.withPassedTimers, 0);
   const isReady = groups.length > 0 && groups.every(({ to }) => to) && !query.isPlaceholderData;
   return {
-    deed: isReady ? { kind: 'upgrade', mapping: mappingOf(plans) } : undefined,
+    deed: isReady ? { kind: 'upgrade', mapping: mappingOf(plans), runsPassedTimers } : undefined,
     plan: items && (
       <>
         <Hint>{t('hint')}</Hint>
@@ -91,6 +101,14 @@ export function useUpgradePlan(items: Match[] | undefined): {
             ))
           }
         </Loaded>
+        {late > 0 && (
+          <Switch
+            label={t('runTimers')}
+            hint={t('passedTimers', { count: late })}
+            isOn={runsPassedTimers}
+            onChange={setRunsPassedTimers}
+          />
+        )}
       </>
     ),
   };

@@ -1,24 +1,42 @@
-import type { Differences } from '@intray/core/amending/differences';
+import { differences } from '@intray/core/amending/differences';
+import type { Answers } from '@intray/core/answers/answers';
 import type { HistoryEntry, SubmissionSummary } from '@intray/core/api/routes/submissions';
 import type { Seal } from '@intray/core/encryption/unseal';
+import type { Definition } from '@intray/core/forms/schema';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDesign } from '../inboxes/designs';
 import type { Keyring } from './keyring';
 import { useKeyring } from './queries';
 
-async function openEntry(
+/** What a change did is worked out from the values before and after it, and not taken from whoever made it. */
+async function openHistory(
   keyring: Keyring,
-  entry: HistoryEntry,
+  item: SubmissionSummary & { history?: HistoryEntry[] },
+  definition: Definition,
   ifLocked: string,
-): Promise<HistoryEntry> {
-  if (!('ciphertext' in entry) || !entry.ciphertext) return entry;
-  const opening = keyring.openText(entry.ciphertext);
-  if (entry.event === 'noted') return { ...entry, text: await opening.catch(() => ifLocked) };
-  const { before = {}, after = {} } = await opening
-    .then((json) => JSON.parse(json) as Partial<Differences>)
-    .catch(() => entry);
-  return { ...entry, before, after };
+): Promise<HistoryEntry[]> {
+  const valuesAt = async (amendment: string | null): Promise<Answers> =>
+    (await keyring.unseal({ ...item, values: {}, amendment }, definition)).values;
+  const opened: HistoryEntry[] = [];
+  let previous: string | null = null;
+  for (const entry of item.history ?? []) {
+    if (!('ciphertext' in entry) || !entry.ciphertext) {
+      opened.push(entry);
+    } else if (entry.event === 'noted') {
+      opened.push({
+        ...entry,
+        text: await keyring.openText(entry.ciphertext).catch(() => ifLocked),
+      });
+    } else {
+      opened.push({
+        ...entry,
+        ...differences(await valuesAt(previous), await valuesAt(entry.ciphertext)),
+      });
+      previous = entry.ciphertext;
+    }
+  }
+  return opened;
 }
 
 /** Whether this device can read all of an item's values. */
@@ -39,9 +57,7 @@ export function useUnsealed<Item extends SubmissionSummary & { history?: History
     queryFn: isReady
       ? async () => ({
           ...(await keyring.unseal(item, definition)),
-          history: await Promise.all(
-            (item.history ?? []).map((entry) => openEntry(keyring, entry, t('lockedNote'))),
-          ),
+          history: await openHistory(keyring, item, definition, t('lockedNote')),
         })
       : skipToken,
     placeholderData: (previous, query) => (query?.queryKey[1] === item.id ? previous : undefined),

@@ -1,3 +1,4 @@
+import { mayCorrect } from '@intray/core/access/claims';
 import type { Submission } from '@intray/core/api/routes/submissions';
 import Flag from 'lucide-react-native/icons/flag';
 import FolderInput from 'lucide-react-native/icons/folder-input';
@@ -21,7 +22,7 @@ import { useIsOnline } from '../server/connection';
 import { useErrorToast } from '../server/errors';
 import { useChange } from '../server/routes';
 import { useShortcuts } from '../shell/shortcuts';
-import { useMay } from '../sign-in/queries';
+import { useMay, useMember } from '../sign-in/queries';
 import type { Glyph } from '../ui/icon';
 import { MoreMenu, type MenuItem } from '../ui/menu';
 import { useTheme } from '../ui/theme';
@@ -36,6 +37,7 @@ interface Props {
 export function ItemMenu({ submission, mayChange, onComment, onLeave }: Props): ReactNode {
   const { t } = useTranslation(['inboxes', 'submissions', 'casework', 'privacy', 'ui']);
   const tasks = useCaseTasks(submission);
+  const member = useMember();
   const isAdministrator = useMay('administer');
   const newestVersion =
     useForms().data?.find((form) => form.id === submission.formId)?.version ?? 0;
@@ -78,7 +80,10 @@ export function ItemMenu({ submission, mayChange, onComment, onLeave }: Props): 
             },
           mayChange && !isSplit && takesCorrections(submission) && task('ask', Undo2),
           mayChange && !submission.ciphertext && task('message', Send),
-          mayChange && tasks.isReadable && task('correct', Pencil),
+          mayChange &&
+            tasks.isReadable &&
+            mayCorrect(member, submission) &&
+            task('correct', Pencil),
           mayChange && task('link', Link),
           mayChange && {
             label: t('deeds.assign'),

@@ -168,7 +168,7 @@ const en = {
     reference: 'Reference',
     answersTable: 'Table of all answers',
     link: 'Link to the item, for staff',
-    status: 'Status',
+    status: 'Status, by its internal name',
     comment: 'Comment on the button',
     submittedOn: 'Date received',
     today: 'Today’s date',
@@ -179,6 +179,7 @@ const en = {
     callId: 'The call’s key',
     caseLink: 'Private link to the case page',
     signedInAs: 'Address that the respondent signed in with',
+    publicStatus: 'Status, in its public wording',
   },
   failures: {
     unreachable: 'The server could not be reached.',
@@ -429,7 +430,7 @@ const de: typeof en = {
     reference: 'Vorgangsnummer',
     answersTable: 'Tabelle aller Angaben',
     link: 'Link zum Vorgang, für Mitarbeitende',
-    status: 'Status',
+    status: 'Status, interner Name',
     comment: 'Kommentar zur Schaltfläche',
     submittedOn: 'Eingangsdatum',
     today: 'Heutiges Datum',
@@ -440,6 +441,7 @@ const de: typeof en = {
     callId: 'Aufrufschlüssel',
     caseLink: 'Persönlicher Link zur Vorgangsseite',
     signedInAs: 'Adresse, mit der sich die Person angemeldet hat',
+    publicStatus: 'Status, öffentliche Bezeichnung',
   },
   failures: {
     unreachable: 'Der Server war nicht erreichbar.',

@@ -7,3 +7,11 @@ export function mayChangeItem(
 ): boolean {
   return !assigneeId || assigneeId === member.id || may(member, 'administer');
 }
+
+/** The answers that a decision rests on are changed afterwards only by an Administrator. */
+export function mayCorrect(
+  member: { permissions: readonly Permission[] },
+  item: { closedAt: unknown },
+): boolean {
+  return !item.closedAt || may(member, 'administer');
+}

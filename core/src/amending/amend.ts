@@ -21,6 +21,8 @@ import type { Opening } from './openings';
 export interface Amended extends Decision {
   /** The fields that were changed though they are not open. */
   trespassed: string[];
+  /** The values with their blank rows, so that each row keeps its place for whoever checks them next. */
+  entered: Answers;
 }
 
 /** What a pass showed, by slot. */
@@ -33,6 +35,18 @@ function slotsIn(fields: Shown[], row?: number): [string, Shown][] {
       ...rows.flatMap((one, index) => slotsIn(one.fields, index)),
     ];
   });
+}
+
+function enteredIn(fields: Shown[]): Answers {
+  const entered: Answers = {};
+  for (const shown of fields) {
+    const { key } = shown.field;
+    if (shown.kind === 'section') Object.assign(entered, enteredIn(shown.fields));
+    if (shown.kind === 'repeat' && shown.rows.length > 0)
+      entered[key] = shown.rows.map((row) => enteredIn(row.fields));
+    if (shown.kind === 'question' && shown.value !== undefined) entered[key] = shown.value;
+  }
+  return entered;
 }
 
 const shownFor = remembered((definition: Definition) =>
@@ -71,7 +85,11 @@ export function amend(
   /** Its rows stay as they are, but for what is revealed in them. */
   function openRows(shown: ShownRepeat): Shown[] {
     const count = rowsAt(before, shown.field.key).length;
-    if (shown.fault || shown.rows.filter(({ isBlank }) => !isBlank).length !== count)
+    if (
+      shown.fault ||
+      shown.rows.length < count ||
+      shown.rows.slice(count).some(({ isBlank }) => !isBlank)
+    )
       trespassed.push(shown.field.key);
     const rows = shown.rows
       .slice(0, count)
@@ -105,7 +123,17 @@ export function amend(
   const pages = decision.pages
     .map(({ page, fields }) => ({ page, fields: openAmong(fields) }))
     .filter(({ fields }) => fields.length > 0);
-  return { values: replacingAnswers(definition, before, decision.values), pages, trespassed };
+  const entered = replacingAnswers(
+    definition,
+    before,
+    enteredIn(decision.pages.flatMap(({ fields }) => fields)),
+  );
+  return {
+    values: replacingAnswers(definition, before, decision.values),
+    entered,
+    pages,
+    trespassed,
+  };
 }
 
 /** What is wrong with the open fields. A date that was right on its day does not go wrong as time passes. */

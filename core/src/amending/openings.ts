@@ -3,7 +3,7 @@ import { allFields, isOffice, isQuestion, isRepeat, type Placed } from '../forms
 import type { Design } from '../forms/form-file';
 import { withOfficePage, withoutOffice } from '../forms/office';
 import type { Definition, Field } from '../forms/schema';
-import type { Workflow } from '../workflow/schema';
+import { firstApprovals } from '../workflow/buttons';
 
 export interface Opening {
   definition: Definition;
@@ -49,16 +49,12 @@ export function correctionOf(
   return { definition: withoutOffice(definition), keys };
 }
 
-/** What a second person is to approve changes only through the button that asks for it. */
-function countersignedKeys({ triggers }: Workflow): string[] {
-  return triggers.flatMap(({ id, asks = [] }) =>
-    triggers.some(({ otherThan }) => otherThan === id) ? asks : [],
-  );
-}
-
 /** The office fields that a button asks for; without any, all that can be filled in at any time. */
 export function officeEntry({ definition, workflow }: Design, asked?: string[]): Opening {
-  const lockedKeys = countersignedKeys(workflow).filter((key) => !asked?.includes(key));
+  // What a second person is to approve changes only through a button that asks for it.
+  const lockedKeys = firstApprovals(workflow)
+    .flatMap(({ asks = [] }) => asks)
+    .filter((key) => !asked?.includes(key));
   const keys =
     asked ??
     fillableOfficeFields(definition).flatMap(({ key }) => (lockedKeys.includes(key) ? [] : key));

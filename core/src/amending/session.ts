@@ -1,5 +1,5 @@
 /** One person changing some of an item's values. The app's dialog and the case page draw `view()`. */
-import type { Answers } from '../answers/answers';
+import type { Answers, Given } from '../answers/answers';
 import { attachmentsIn } from '../answers/attachments';
 import type { Circumstances } from '../answers/check';
 import type { AnswerProblem } from '../answers/faults';
@@ -12,18 +12,19 @@ import { findField, isOffice } from '../forms/fields';
 import type { Bytes } from '../outbox/entries';
 import { memoryStore } from '../outbox/memory-store';
 import { amend, amendmentProblems, wasShown } from './amend';
+import { asChanges, differences } from './differences';
 import type { Opening } from './openings';
 
 export interface AmendingView {
   items: Item[];
   summary: Summary | undefined;
-  /** All of the item's values, with the changes so far. */
-  values: Answers;
 }
 
 export interface AmendingSession extends Editing {
   view: () => AmendingView;
   subscribe: (listener: () => void) => () => void;
+  /** As the API takes them. */
+  changes: () => Given;
   isSound: () => boolean;
   /** Shows what is wrong, and gives whether nothing is. */
   check: () => boolean;
@@ -67,7 +68,7 @@ export function createAmendingSession(
 
   function viewNow(): AmendingView {
     const shown = amended.pages.flatMap(({ fields }) => fields);
-    return { ...wordFields(definition, shown, state, voice), values: amended.values };
+    return wordFields(definition, shown, state, voice);
   }
 
   function edit(next: Editable): void {
@@ -95,6 +96,7 @@ export function createAmendingSession(
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    changes: () => asChanges(differences(before, amended.entered)),
     isSound: () => problemsNow().length === 0,
     check() {
       edit({ ...state, problems: problemsNow() });

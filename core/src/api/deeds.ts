@@ -20,9 +20,7 @@ export const amendment = z.object({
   values: changedValues.optional(),
   ciphertext: sealedText
     .optional()
-    .describe(
-      'On an encrypted item: `id`, all `values`, and the changed ones `before` and `after`',
-    ),
+    .describe('On an encrypted item: its `id` and all its `values`, as encrypted JSON'),
   fileIds: ids.optional().describe('With a ciphertext, the files that it adds'),
 });
 
@@ -57,7 +55,11 @@ export const bulkDeed = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal(['retry', 'dismiss', 'cancel', 'withdraw', 'acknowledge']) }),
   z.object({ kind: z.literal('assign'), userId: id }),
   z.object({ kind: z.literal('move'), inboxId: id }),
-  z.object({ kind: z.literal('upgrade'), mapping: statusMapping }),
+  z.object({
+    kind: z.literal('upgrade'),
+    mapping: statusMapping,
+    runsPassedTimers: z.boolean().optional(),
+  }),
   deeds.note.extend({ kind: z.literal('note') }),
   deeds.press.pick({ triggerId: true, comment: true, values: true }).extend({
     kind: z.literal('press'),

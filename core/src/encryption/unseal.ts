@@ -1,5 +1,4 @@
 import { dequal } from 'dequal';
-import type { Differences } from '../amending/differences';
 import type { Answers } from '../answers/answers';
 import { checkAnswers, type Circumstances } from '../answers/check';
 import { respondentsToday } from '../answers/today';
@@ -18,7 +17,7 @@ export interface Unsealed {
 }
 
 /** What is encrypted when staff change an item's values. */
-export interface SealedAmendment extends Differences {
+export interface SealedAmendment {
   id: string;
   values: Answers;
 }

@@ -80,7 +80,7 @@ function clearFailures(turn: Turn, retries: boolean, actorId: string): void {
 
 function takePress(turn: Turn, { triggerId, actorId, comment, change }: EventOf<'press'>): void {
   turn.record({ event: 'buttonPressed', triggerId, comment }, actorId);
-  turn.progress.pressedBy = { ...turn.progress.pressedBy, [triggerId]: actorId };
+  turn.notePress(triggerId, actorId);
   if (change) takeOfficeValues(turn, change, actorId);
   const button = turn.design.workflow.triggers.find(({ id }) => id === triggerId);
   if (button) turn.fire(button, { actorId, comment });

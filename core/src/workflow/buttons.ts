@@ -5,6 +5,11 @@ import type { Item, Progress, Run } from './item';
 import type { Trigger, Workflow } from './schema';
 import { appliesIn } from './states';
 
+/** The buttons that a second person's must follow. */
+export function firstApprovals({ triggers }: Workflow): Trigger[] {
+  return triggers.filter(({ id }) => triggers.some(({ otherThan }) => otherThan === id));
+}
+
 /** Who last pressed the button that this one gives the second approval to. */
 export function firstApprover(
   { otherThan }: Trigger,

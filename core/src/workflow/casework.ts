@@ -2,10 +2,18 @@
 import { changedKeys, differences } from '../amending/differences';
 import type { Answers } from '../answers/answers';
 import { settleOffice } from '../forms/office';
+import { firstApprovals } from './buttons';
 import { actionsOf, type Amendment, type EventOf } from './item';
 import type { Trigger } from './schema';
+import { findState } from './states';
+import { statusesSetBy } from './transitions';
 import { Turn } from './turn';
 
+function givenApprovals({ design, progress: { pressedBy = {} } }: Turn): Trigger[] {
+  return firstApprovals(design.workflow).filter(({ id }) => Object.hasOwn(pressedBy, id));
+}
+
+/** Whoever changes a value that has had its first approval takes that approval over. */
 export function takeOfficeValues(
   turn: Turn,
   { values, ciphertext }: Amendment,
@@ -15,11 +23,18 @@ export function takeOfficeValues(
   if (!ciphertext && changedKeys(changes).length === 0) return;
   turn.setValues(values);
   turn.record({ event: 'officeFilled', ...changes, ciphertext }, actorId);
+  for (const { id, asks } of givenApprovals(turn)) {
+    if (actorId && changedKeys(changes).some((key) => asks?.includes(key)))
+      turn.notePress(id, actorId);
+  }
 }
 
+/** A reply may come late, and must not overwrite what someone has approved since. */
 export function takeReplyValues(turn: Turn, filled: Answers): void {
   const { definition } = turn.design;
-  const values = { ...turn.item.values, ...filled };
+  const approved = givenApprovals(turn).flatMap(({ asks = [] }) => asks);
+  const taken = Object.entries(filled).filter(([key]) => !approved.includes(key));
+  const values = { ...turn.item.values, ...Object.fromEntries(taken) };
   takeOfficeValues(
     turn,
     { values: definition.encrypted ? values : settleOffice(definition, values) },
@@ -74,10 +89,17 @@ export function takeUpgrade(
   { former, status, values, passedTimers, versions, actorId }: EventOf<'upgrade'>,
 ): void {
   const { item, progress } = turn;
-  for (const run of progress.runs) run.actions = actionsOf(former, run);
+  const { visit } = progress;
   const fired = new Set([...progress.firedTimers, ...passedTimers]);
   turn.record({ event: 'upgraded', ...versions, from: item.status, to: status }, actorId);
   takeOfficeValues(turn, { values }, null);
   turn.enter(status);
   progress.firedTimers = [...fired];
+  for (const run of progress.runs) {
+    run.actions = actionsOf(former, run);
+    const stillFits = statusesSetBy(run.actions.slice(run.next)).every((key) =>
+      findState(turn.design.workflow, key),
+    );
+    if (run.visit === visit && stillFits) run.visit = progress.visit;
+  }
 }

@@ -11,6 +11,7 @@ export const placeholderNames = [
   'answersTable',
   'caseLink',
   'link',
+  'publicStatus',
   'status',
   'comment',
   'submittedOn',

@@ -142,6 +142,10 @@ export class Turn {
     this.record({ event: 'moved', inboxId, triggerId }, actorId);
   }
 
+  notePress(triggerId: string, actorId: string): void {
+    this.progress.pressedBy = { ...this.progress.pressedBy, [triggerId]: actorId };
+  }
+
   setValues(values: Answers): void {
     this.item.values = values;
     this.needsTimers = true;

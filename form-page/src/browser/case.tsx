@@ -1,5 +1,4 @@
 /** The case page's script: brings to life what the frame's loader has fetched. */
-import { asChanges, differences } from '@intray/core/amending/differences';
 import { correctionOf } from '@intray/core/amending/openings';
 import { createApi } from '@intray/core/api/client';
 import { dayIn } from '@intray/core/calendar/time-zones';
@@ -34,11 +33,11 @@ function caseServices({ form: { id, definition, organisation } }: CaseData): Cas
         newId: uuid,
       });
     },
-    async sendCorrection({ values = {} }, session) {
+    async sendCorrection(session) {
       await session.upload((fileId, body) =>
         api('PUT /public/forms/{id}/files/{fileId}', { params: { id, fileId }, body }),
       );
-      const body = { values: asChanges(differences(values, session.view().values)) };
+      const body = { values: session.changes() };
       return api('POST /public/forms/{id}/case/correction', { params: { id }, body });
     },
   };

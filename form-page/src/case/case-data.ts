@@ -12,5 +12,5 @@ export interface CaseServices {
   download(key: string): Promise<void>;
   /** The rules that check answers are fetched only when a correction is asked for. */
   startCorrection(publicCase: PublicCase, voice: Voice): Promise<AmendingSession>;
-  sendCorrection(publicCase: PublicCase, session: AmendingSession): Promise<PublicCase>;
+  sendCorrection(session: AmendingSession): Promise<PublicCase>;
 }

@@ -40,9 +40,7 @@ export function Correction({ publicCase, services, onSent }: Props): VNode {
     const isSound = session.check();
     setAttempt({ isSending: isSound });
     if (isSound)
-      services
-        .sendCorrection(publicCase, session)
-        .then(onSent, () => setAttempt({ hasFailed: true }));
+      services.sendCorrection(session).then(onSent, () => setAttempt({ hasFailed: true }));
   }
 
   return (

@@ -2,6 +2,7 @@
 import { rowsAt, type Answer, type Answers } from '@intray/core/answers/answers';
 import { displayAnswer } from '@intray/core/answers/describe';
 import { dayIn } from '@intray/core/calendar/time-zones';
+import { publicStatus } from '@intray/core/cases/public-status';
 import { escapeXml } from '@intray/core/exports/xml';
 import { findField, isQuestion } from '@intray/core/forms/fields';
 import { localiser } from '@intray/core/languages/text';
@@ -109,6 +110,7 @@ const scopeOf = remembered(
       status: new Worded(item.status, () =>
         reader.localise(findState(design.workflow, item.status)?.label),
       ),
+      publicStatus: publicStatus(design, item),
       submittedOn: day(new Date(item.submittedAt)),
       today: day(now),
       form: reader.localise(design.definition.title),

@@ -1,22 +1,10 @@
 import { decide } from '@intray/core/answers/decide';
 import type { PublicCase } from '@intray/core/api/routes/cases';
 import { dayIn } from '@intray/core/calendar/time-zones';
-import { formLocaliser } from '@intray/core/forms/form-language';
-import { respondentTexts } from '@intray/core/respondent-texts/catalogue';
-import { findState } from '@intray/core/workflow/states';
+import { publicStatus } from '@intray/core/cases/public-status';
 import { documentsOf, type StoredDocument } from '../documents/stored';
 import { historyOf } from '../submissions/history';
 import type { OpenCase } from './open';
-
-/** A status's own name is internal. Without a public wording, it only says how far the case is. */
-function publicStatus({ item, definition }: OpenCase): string {
-  const { publicLabel, isInitial, isFinal } = findState(item.design.workflow, item.status) ?? {};
-  const stage = isFinal ? 'closed' : isInitial ? 'received' : 'open';
-  return (
-    formLocaliser(definition, item.language)(publicLabel) ||
-    respondentTexts(definition, item.language)[`status_${stage}`]
-  );
-}
 
 export async function sharedDocuments({ context, item }: OpenCase): Promise<StoredDocument[]> {
   return item.isSealed
@@ -41,7 +29,7 @@ export async function describeCase(opened: OpenCase): Promise<PublicCase> {
     reference: item.reference,
     language: item.language,
     receivedOn: dayIn(timeZone, new Date(item.submittedAt)),
-    status: publicStatus(opened),
+    status: publicStatus(item.design, item),
     values: item.isSealed ? undefined : decide(definition, item.values).values,
     messages: messages.reverse(),
     documents: documents.map(({ key, name }) => ({ key, name })),

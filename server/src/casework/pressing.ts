@@ -41,7 +41,7 @@ export async function pressing(
 ): Promise<WorkflowEvent> {
   const { id: triggerId, asks = [] } = requireButton(context, item, press);
   const change =
-    asks.length > 0 || press.values
+    asks.length > 0 || (press.values && !item.isSealed)
       ? await takeAmendment(context, item, officeEntry(item.design, asks), press)
       : undefined;
   return {

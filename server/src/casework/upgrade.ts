@@ -1,6 +1,7 @@
 /** Moves items to their form's current workflow. */
 import { may } from '@intray/core/access/permissions';
-import type { StatusMapping } from '@intray/core/api/deeds';
+import type { Answers } from '@intray/core/answers/answers';
+import type { DeedOf, StatusMapping } from '@intray/core/api/deeds';
 import { ApiError } from '@intray/core/api/problems';
 import type { UpgradePlan } from '@intray/core/api/routes/casework';
 import { keysIn, keysQuotedBy } from '@intray/core/designing/references';
@@ -9,8 +10,8 @@ import { findField } from '@intray/core/forms/fields';
 import type { Design } from '@intray/core/forms/form-file';
 import { settleOffice } from '@intray/core/forms/office';
 import type { Definition } from '@intray/core/forms/schema';
-import { newestOfEach } from '@intray/core/newest-of-each';
 import { deadlineOf, dueOf, timersOf } from '@intray/core/workflow/deadlines';
+import type { Workflow } from '@intray/core/workflow/schema';
 import { findState } from '@intray/core/workflow/states';
 import { sql } from 'kysely';
 import { designOf } from '../forms/versions';
@@ -48,11 +49,26 @@ function mappedStatus(
   )?.to;
 }
 
-/** A timer that would have run out already makes the item overdue, but sends nothing. */
+/** What an item would be in the current workflow, with the timers that have run out without firing. */
+async function prospectOf(
+  context: MemberContext,
+  item: StoredItem,
+  { version }: Current,
+  status: string,
+): Promise<{ design: Design; values: Answers; passedTimers: string[] }> {
+  const design = await designFor(context, { ...item, workflowVersion: version });
+  const values = item.isSealed ? item.values : settleOffice(design.definition, item.values);
+  const passed = timersOf(design, { status, values }).filter(
+    (timer) =>
+      !item.progress.firedTimers.includes(timer.id) && dueOf(timer, timingOf(item)) <= context.now,
+  );
+  return { design, values, passedTimers: passed.map(({ id }) => id) };
+}
+
 export async function upgrade(
   context: MemberContext,
   item: StoredItem,
-  mapping: StatusMapping,
+  { mapping, runsPassedTimers }: DeedOf<'upgrade'>,
 ): Promise<void> {
   if (!may(context.member, 'administer')) throw new ApiError('forbidden');
   const current = await currentOf(context, item.formId);
@@ -61,15 +77,10 @@ export async function upgrade(
   if (!status || !findState(current.design.workflow, status))
     throw new ApiError('status_not_mapped');
 
-  const moved = { ...item, workflowVersion: current.version };
-  const design = await designFor(context, moved);
-  const values = item.isSealed ? item.values : settleOffice(design.definition, item.values);
-  const passed = timersOf(design, { status, values }).filter(
-    (timer) => dueOf(timer, timingOf(item)) <= context.now,
-  );
+  const { design, values, passedTimers } = await prospectOf(context, item, current, status);
   await apply(
     context,
-    { ...moved, design },
+    { ...item, workflowVersion: current.version, design },
     {
       kind: 'upgrade',
       actorId: context.member.id,
@@ -77,18 +88,17 @@ export async function upgrade(
       values,
       former: item.design.workflow,
       versions: { formerVersion: item.workflowVersion, version: current.version },
-      passedTimers: passed.map(({ id }) => id),
+      passedTimers: runsPassedTimers ? [] : passedTimers,
     },
   );
 }
 
 /** The fields that the rules read, and that an item with this definition lacks or has encrypted. */
-function missingFields({ definition, workflow }: Design, own: Definition): UpgradePlan['missing'] {
+function missingKeys(workflow: Workflow, own: Definition): string[] {
   const readable = own.encrypted ? readablePart(own) : own;
   return workflow.triggers
     .flatMap(({ condition, actions }) => [...keysIn(condition), ...keysQuotedBy(actions)])
-    .filter((key) => !findField(readable, key))
-    .map((key) => ({ key, label: findField(definition, key)?.field.label ?? {} }));
+    .filter((key) => !findField(readable, key));
 }
 
 async function planFor(
@@ -101,12 +111,15 @@ async function planFor(
   const { workflow } = current.design;
   const groups = new Map<string, UpgradePlan['groups'][number]>();
   const definitions = new Set<Definition>();
-  let upToDate = 0;
+  const emptied = new Set<string>();
+  let [upToDate, withPassedTimers] = [0, 0];
 
   async function count(item: StoredItem): Promise<void> {
-    const { status: from, values } = item;
-    const design = await designFor(context, { ...item, workflowVersion: current.version });
+    const from = item.status;
     const to = findState(workflow, mappedStatus(item, current, mapping) ?? from)?.key;
+    const { design, values, passedTimers } = await prospectOf(context, item, current, to ?? from);
+    if (to && passedTimers.length > 0) withPassedTimers++;
+    for (const key of Object.keys(item.values)) if (!Object.hasOwn(values, key)) emptied.add(key);
     const label = findState(item.design.workflow, from)?.label ?? {};
     const deadline = to && deadlineOf(design, { status: to, values }, timingOf(item));
     const group = groups.get(from) ?? { from, to, label, count: 0, overdue: 0 };
@@ -122,16 +135,23 @@ async function planFor(
       else await count(item);
     }
   }
-  const missing = [...definitions].flatMap((definition) =>
-    missingFields(current.design, definition),
+  const missing = new Set(
+    [...definitions].flatMap((definition) => missingKeys(workflow, definition)),
   );
+  const labelled = (keys: Set<string>): UpgradePlan['missing'] =>
+    [...keys].map((key) => ({
+      key,
+      label: findField(current.design.definition, key)?.field.label ?? {},
+    }));
   return {
     ...current,
     formId,
     upToDate,
     states: workflow.states,
     groups: [...groups.values()],
-    missing: newestOfEach(missing, ({ key }) => key),
+    missing: labelled(missing),
+    emptied: labelled(emptied),
+    withPassedTimers,
   };
 }
 

@@ -3,6 +3,7 @@ import { ApiError } from '@intray/core/api/problems';
 import type { respondentRoutes } from '@intray/core/api/routes/respondents';
 import { isSealed } from '@intray/core/encryption/cipher';
 import { findCase } from '../cases/open';
+import { allDesignsOf } from '../forms/versions';
 import { within, type Handlers, type OrganisationContext } from '../platform/http/context';
 import { liveForm, recipientOf, type LiveForm } from './live-form';
 import { memberWith } from './on-behalf';
@@ -20,7 +21,12 @@ async function admitUpload(
 ): Promise<void> {
   if ((await findCase(context, form, authorization))?.item.progress.request) return;
   const member = await memberWith(context, form, authorization);
-  if (member && may(member, 'processItems')) return;
+  if (member && may(member, 'processItems')) {
+    const wasEverPlain = async (): Promise<boolean> =>
+      (await allDesignsOf(context, form.id)).some(({ definition }) => !definition.encrypted);
+    if (isSealed(content) || (await wasEverPlain())) return;
+    throw new ApiError('encryption_required');
+  }
   const respondent = await admitRespondent(context, form, authorization);
   if (respondent instanceof ApiError) throw respondent;
   if (!isSealed(content) && (await recipientOf(context, form)))

@@ -34,7 +34,7 @@ export function act(
     if (revision !== undefined && revision !== item.revision) {
       throw new ApiError('stale_revision', { changes: await historyOf(context, id, revision) });
     }
-    if (deed.kind === 'upgrade') return upgrade(context, item, deed.mapping);
+    if (deed.kind === 'upgrade') return upgrade(context, item, deed);
     if (deed.kind === 'press' || deed.kind === 'claim') await setUnread(context, id, false);
     await apply(context, item, await eventFor(context, deed, item));
   });

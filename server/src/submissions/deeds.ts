@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mayChangeItem } from '@intray/core/access/claims';
+import { mayChangeItem, mayCorrect } from '@intray/core/access/claims';
 import { correctableFields, correctionOf, officeEntry } from '@intray/core/amending/openings';
 import type { Deed, DeedOf } from '@intray/core/api/deeds';
 import { ApiError } from '@intray/core/api/problems';
@@ -106,6 +106,7 @@ export async function eventFor(
       return recording({ event: 'noted', text: deed.text, ciphertext: deed.ciphertext });
     case 'office':
     case 'correct': {
+      if (deed.kind === 'correct' && !mayCorrect(member, item)) throw new ApiError('item_closed');
       const opening =
         deed.kind === 'office'
           ? officeEntry(item.design)

@@ -80,7 +80,7 @@ export async function apply(
 ): Promise<boolean> {
   const outcome = await withReadingAssignee(context, before, advance(before.design, before, event));
   const { item, effects } = outcome;
-  if (effects.length === 0) return true;
+  if (effects.length === 0 && event.kind !== 'reschedule') return true;
 
   const { design, workflowVersion } = before;
   const hasNewValues = item.values !== before.values;

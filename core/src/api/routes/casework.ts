@@ -9,15 +9,19 @@ import { id, listOf } from '../shapes';
 import { itemDeed } from './submissions';
 import { preview } from './workflows';
 
+const fields = z.array(z.object({ key: z.string(), label: text }));
+
 const upgradePlan = z.object({
   formId: id,
   name: z.string(),
   version: z.int().describe('The current one'),
   states: z.array(z.object({ key, label: text })),
   upToDate: z.int().describe('How many follow it already'),
-  missing: z
-    .array(z.object({ key: z.string(), label: text }))
-    .describe('Fields that its rules read, and some items lack'),
+  missing: fields.describe('Fields that its rules read, and some items lack'),
+  emptied: fields.describe('Office fields whose values do not fit it'),
+  withPassedTimers: z
+    .int()
+    .describe('How many have a timer in it that has run out, and has not fired'),
   groups: z.array(
     z.object({
       from: key,

@@ -9,7 +9,7 @@ create index on submissions (org_id, inbox_id, length(reference), (reference col
 create index on submissions (org_id, inbox_id, submitted_at, serial) where closed_at is null;
 create index on submissions (org_id, inbox_id, submitted_at, serial) where action_failed;
 create index on submissions (org_id, inbox_id, assignee_id, submitted_at, serial) where closed_at is null and assignee_id is not null;
-create index on submissions (org_id, inbox_id, due_at) where due_at is not null;
+create index on submissions (org_id, inbox_id, coalesce(due_at, 'infinity'), serial);
 
 create table saved_views (
   org_id uuid not null,

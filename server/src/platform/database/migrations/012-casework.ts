@@ -16,8 +16,6 @@ alter table submissions
   -- All values of an encrypted item, once staff have changed any.
   add amendment text;
 
-drop index submissions_org_id_inbox_id_due_at_idx;
-create index on submissions (org_id, inbox_id, coalesce(due_at, 'infinity'), serial);
 create index on submissions (org_id, inbox_id, submitted_at, serial) where progress ? 'needsRecheck';
 create index on submissions (form_id, closed_at) where closed_at is not null;
 `;

@@ -1,0 +1,17 @@
+import type { Design } from '../forms/form-file';
+import { formLocaliser } from '../forms/form-language';
+import { respondentTexts } from '../respondent-texts/catalogue';
+import { findState } from '../workflow/states';
+
+/** A status's own name is internal. Without a public wording, respondents are only told how far their case is. */
+export function publicStatus(
+  { definition, workflow }: Design,
+  { status, language }: { status: string; language: string },
+): string {
+  const { publicLabel, isInitial, isFinal } = findState(workflow, status) ?? {};
+  const stage = isFinal ? 'closed' : isInitial ? 'received' : 'open';
+  return (
+    formLocaliser(definition, language)(publicLabel) ||
+    respondentTexts(definition, language)[`status_${stage}`]
+  );
+}
