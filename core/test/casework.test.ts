@@ -128,18 +128,22 @@ test.each([
   '26.12.2027, 24.12.2027 25.12.2027',
   '24. Dezember 2027 bis 26.12.2027',
   '24.12.2027-26.12.2027',
+  '24. Dezember 2027 Heiligabend\n25.12.2027 - Weihnachten\n2027-12-26: Stephanstag',
 ])('closed dates are read from %j', (text) => {
   expect(parseDateList(text, notationOf('de'))).toEqual({
     days: ['2027-12-24', '2027-12-25', '2027-12-26'],
   });
 });
 
-test.each(['24.12.', '31.02.2027', '26.12.2027 - 24.12.2027', '24.12.2027 - 26.12.'])(
-  'the line %j is named as unreadable',
-  (line) => {
-    expect(parseDateList(`1.1.2027\n${line}`, notationOf('de'))).toEqual({ unreadable: line });
-  },
-);
+test.each([
+  '24.12.',
+  '31.02.2027',
+  'Weihnachten',
+  '26.12.2027 - 24.12.2027',
+  '24.12.2027 - 26.12.',
+])('the line %j is named as unreadable', (line) => {
+  expect(parseDateList(`1.1.2027\n${line}`, notationOf('de'))).toEqual({ unreadable: line });
+});
 
 test('renaming an office field carries the button that asks for it, and the letter, along', () => {
   const old = findField(insuranceClaim.definition, 'approvedAmount').field;

@@ -169,11 +169,9 @@ test('an organisation exports everything and closes its account, which leaves no
   expect(await outcomeOf(neighbour.admin.api('GET /submissions/{id}', { params: kept }))).toBe(
     'ok',
   );
-  // The jobs that would have swept its uploads run out within a day.
-  await server.clock.advance(DAY_MINUTES);
-  await server.drainJobs();
-  const stored = await everythingStored(server);
-  expect(
-    [MARKER, new RegExp(`.{80}(${office.orgId}|${email})`)].map((trace) => trace.exec(stored)?.[0]),
-  ).toEqual([undefined, undefined]);
+  const trace = new RegExp(`.{80}(zebrafisch|quokka|${office.orgId}|${email})`, 'i');
+  // The queue removes the closing's own job a moment after it has run.
+  await expect
+    .poll(async () => trace.exec(await everythingStored(server))?.[0], { timeout: 20_000 })
+    .toBeUndefined();
 });

@@ -49,6 +49,7 @@ const en = {
     retentionSet: 'Set the days of retention',
     retentionRemoved: 'Switched retention off',
     calendarChanged: 'Changed the working days',
+    statusSet: 'Set a status by hand',
   },
   automatic: 'Automatic',
 };
@@ -104,6 +105,7 @@ const de: typeof en = {
     retentionSet: 'Aufbewahrung in Tagen festgelegt',
     retentionRemoved: 'Aufbewahrungsfrist aufgehoben',
     calendarChanged: 'Arbeitstage geändert',
+    statusSet: 'Status von Hand gesetzt',
   },
   automatic: 'Automatisch',
 };

@@ -1,6 +1,6 @@
 import { limits } from '@intray/core/limits';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CopyField } from '../shell/copy-field';
 import { useDeed } from '../submissions/deed';
@@ -18,8 +18,25 @@ export function LinkDialog({ submission, design, onClose }: CaseProps): ReactNod
   const { t } = useTranslation('casework');
   const { caseLink, documents, ciphertext } = submission;
   const { mutate, isPending, error } = useDeed(submission);
+  const [asked, setAsked] = useState<'renew' | 'revoke'>();
+  const back = (): void => setAsked(undefined);
+  const refusal = useRefusalText(error, design);
+  if (asked) {
+    const label = t(`${asked}Link`);
+    const onPress = (): void => mutate({ kind: `${asked}-link` }, { onSuccess: back });
+    return (
+      <Dialog
+        title={label}
+        error={refusal}
+        action={{ label, variant: 'danger', isBusy: isPending, onPress }}
+        onClose={back}
+      >
+        <Text>{t('linkStops')}</Text>
+      </Dialog>
+    );
+  }
   return (
-    <Dialog title={t('link')} width={560} error={useRefusalText(error, design)} onClose={onClose}>
+    <Dialog title={t('link')} width={560} error={refusal} onClose={onClose}>
       <Text>
         {t(ciphertext ? 'linkShowsStatus' : 'linkShows')}{' '}
         {t('linkExpires', { days: limits.caseLinkDays })}
@@ -34,14 +51,14 @@ export function LinkDialog({ submission, design, onClose }: CaseProps): ReactNod
           label={t('renewLink')}
           icon={RotateCw}
           disabled={isPending}
-          onPress={() => mutate({ kind: 'renew-link' })}
+          onPress={() => (caseLink ? setAsked('renew') : mutate({ kind: 'renew-link' }))}
         />
         {caseLink ? (
           <Button
             variant="danger"
             label={t('revokeLink')}
             disabled={isPending}
-            onPress={() => mutate({ kind: 'revoke-link' })}
+            onPress={() => setAsked('revoke')}
           />
         ) : null}
       </Row>

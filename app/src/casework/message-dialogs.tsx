@@ -24,7 +24,7 @@ interface Writing {
 
 /** A message for the case page, and whom to tell of it. */
 function useWriting({ submission, design }: CaseProps): Writing {
-  const { t } = useTranslation('casework');
+  const { t } = useTranslation(['casework', 'server']);
   const { localise } = useReader()(design.definition);
   const addresses = addressesOf(design.definition, submission);
   const [text = '', setText] = useUnsentText(`message ${submission.id}`);
@@ -42,6 +42,7 @@ function useWriting({ submission, design }: CaseProps): Writing {
     clear: () => setText(undefined),
     fields: (
       <>
+        {!submission.caseLink && <Banner tone="amber" message={t('server:errors.no_case_link')} />}
         <TextField
           label={t('messageText')}
           hint={t('messageHint')}

@@ -8,6 +8,7 @@ import { Switch } from '../ui/switch';
 import { TextField } from '../ui/text-field';
 import type { CaseProps } from './case-props';
 import { DeedDialog } from './deed-dialog';
+import { Letters } from './letters';
 
 export function StatusDialog(props: CaseProps): ReactNode {
   const { submission, design } = props;
@@ -50,6 +51,9 @@ export function StatusDialog(props: CaseProps): ReactNode {
         isOn={runsRules}
         onChange={setRunsRules}
       />
+      {runsRules && (
+        <Letters submission={submission} occasion={status !== undefined && { status }} />
+      )}
     </DeedDialog>
   );
 }

@@ -71,6 +71,9 @@ const en = {
     begin: 'Type in the answers',
     banner: 'You are entering this for someone. Received on {{day}}.',
   },
+  locked: 'These need a second person, and change only through their button: {{fields}}',
+  linkStops:
+    'The link that the respondent has stops working at once, also in e-mails already sent.',
 };
 
 const de: typeof en = {
@@ -147,6 +150,9 @@ const de: typeof en = {
     begin: 'Angaben erfassen',
     banner: 'Sie erfassen dies für jemanden. Eingegangen am {{day}}.',
   },
+  locked:
+    'Diese brauchen eine zweite Person und ändern sich nur über ihre Schaltfläche: {{fields}}',
+  linkStops: 'Der bisherige Link gilt ab sofort nicht mehr, auch in bereits gesendeten E-Mails.',
 };
 
 export const caseworkTexts = { en, de };

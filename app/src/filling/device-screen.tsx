@@ -1,3 +1,4 @@
+import type { Given } from '@intray/core/answers/answers';
 import { draftIn } from '@intray/core/filling/draft';
 import { formatDate } from '@intray/core/notation/dates';
 import type { OutboxEntry } from '@intray/core/outbox/entries';
@@ -66,6 +67,12 @@ function Kept({ title, badge, detail, onDelete, children }: KeptProps): ReactNod
   );
 }
 
+/** A day and the first answer, by which entries of one form differ. */
+function telling(day: string | undefined, values: Given, language: string): string {
+  const first = Object.values(values).find((answer) => typeof answer === 'string');
+  return [day && formatDate(day, language), first?.slice(0, 60)].filter(Boolean).join(' · ');
+}
+
 function EntryCard({ entry, open }: { entry: OutboxEntry; open: Open }): ReactNode {
   const { t, i18n } = useTranslation('filling');
   const { outbox } = useSender();
@@ -78,15 +85,11 @@ function EntryCard({ entry, open }: { entry: OutboxEntry; open: Open }): ReactNo
         detail={entry.reference}
       />
     );
-  const first =
-    !entry.pass &&
-    Object.values(entry.submission.values).find((answer) => typeof answer === 'string');
-  const which = [
-    formatDate(entry.submission.filledOn ?? '', i18n.language),
-    first && first.slice(0, 60),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const which = telling(
+    entry.submission.filledOn,
+    entry.pass ? {} : entry.submission.values,
+    i18n.language,
+  );
   if (entry.state === 'queued')
     return (
       <Kept
@@ -146,7 +149,7 @@ function LinkBox({ open }: { open: Open }): ReactNode {
 
 /** Drafts, and submissions that are queued, refused or sent. */
 export function DeviceScreen({ navigation }: Props): ReactNode {
-  const { t } = useTranslation('filling');
+  const { t, i18n } = useTranslation('filling');
   const { lasting } = useServices();
   const prefix = draftPrefix(useSender().owner);
   const entries = useOutboxEntries();
@@ -167,13 +170,16 @@ export function DeviceScreen({ navigation }: Props): ReactNode {
       <Pane ground="canvas">
         <Scroll gap={3} maxWidth={680}>
           <LinkBox open={open} />
-          {drafts.map(({ key, title }) => {
-            const [formId = '', entryId, , receivedOn] = key.slice(prefix.length).split(' ');
+          {drafts.map(({ key, title, entries: typed = {} }) => {
+            const [formId = '', entryId, signedInAs, receivedOn] = key
+              .slice(prefix.length)
+              .split(' ');
             return (
               <Kept
                 key={key}
                 title={title}
                 badge={<Badge label={t('draft')} />}
+                detail={telling(receivedOn, signedInAs ? {} : typed, i18n.language)}
                 onDelete={() => deleteDraft(key)}
               >
                 <Button

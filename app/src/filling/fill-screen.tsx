@@ -14,8 +14,16 @@ import { wordClosure } from '@intray/core/respondent-texts/wording';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
-import { useId, useLayoutEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import {
+  useId,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
+import { EnterDialog } from '../casework/enter-dialog';
 import { useServices } from '../platform/services';
 import { Loaded } from '../server/loaded';
 import type { FormsRoutes } from '../shell/routes';
@@ -61,7 +69,11 @@ function useFillingSession(
       newId: () => services.newId(),
     }),
   );
-  useLayoutEffect(() => session.resume(), [session]);
+  useLayoutEffect(() => {
+    // A clerk comes back to enter the next form, and not to see the last one's reference.
+    if (params.receivedOn && !draft.load()?.entries) draft.save(undefined);
+    return session.resume();
+  }, [session, draft, params.receivedOn]);
   return session;
 }
 
@@ -92,7 +104,13 @@ function OpenDraft({ draft, ...props }: FillingProps & { draft: DraftStore }): R
   const { form, onBack } = props;
   const { receivedOn } = props.params;
   const { t, i18n } = useTranslation('casework');
-  const session = useFillingSession(props, draft);
+  const own = useFillingSession(props, draft);
+  const [isNextPaper, setIsNextPaper] = useState(false);
+  // The next paper form has its own date of receipt and language.
+  const session = useMemo(
+    () => (receivedOn ? { ...own, startAgain: () => setIsNextPaper(true) } : own),
+    [own, receivedOn],
+  );
   const voice = useSyncExternalStore(session.subscribe, () => session.view().voice);
   const step = useSyncExternalStore(session.subscribe, () => session.view().step);
   const isBlank = useSyncExternalStore(
@@ -120,6 +138,13 @@ function OpenDraft({ draft, ...props }: FillingProps & { draft: DraftStore }): R
           message={t('enter.banner', { day: formatDate(receivedOn, i18n.language) })}
         />
       ) : null}
+      {isNextPaper && (
+        <EnterDialog
+          offers={({ id }) => id === form.id}
+          onBegin={own.startAgain}
+          onClose={() => setIsNextPaper(false)}
+        />
+      )}
       {form.closed && isBlank ? (
         <EmptyState icon={Lock} title={wordClosure(form, voice)} />
       ) : (

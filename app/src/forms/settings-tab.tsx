@@ -1,5 +1,5 @@
 import type { FormSettings } from '@intray/core/forms/form-file';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextFields } from '../designer/properties/text-fields';
 import { NumberField } from '../designer/typed-fields';

@@ -1,3 +1,4 @@
+import type { FormSummary } from '@intray/core/api/routes/forms';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Download from 'lucide-react-native/icons/download';
 import FilePlus from 'lucide-react-native/icons/file-plus';
@@ -54,9 +55,9 @@ export function ItemList({ onBack }: { onBack: () => void }): ReactNode {
   const { isCompact } = useTheme();
   const { inboxId, inbox, openId, filter, narrow, show } = useDesk();
   const [dialog, setDialog] = useState<'filter' | 'shortcuts' | 'export' | 'enter'>();
-  const forms = (useForms().data ?? []).filter(
-    (form) => form.inboxId === inboxId && form.status === 'published',
-  );
+  const leadsHere = (form: FormSummary): boolean =>
+    form.inboxId === inboxId && form.status === 'published';
+  const hasForms = useForms().data?.some(leadsHere);
   const mayExport = useMay('export');
   const isOnline = useIsOnline();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -115,7 +116,7 @@ export function ItemList({ onBack }: { onBack: () => void }): ReactNode {
       <MoreMenu
         label={t('moreOfInbox')}
         items={[
-          forms.length > 0 && {
+          hasForms && {
             label: t('casework:enter.title'),
             icon: FilePlus,
             onPress: () => setDialog('enter'),
@@ -194,7 +195,7 @@ export function ItemList({ onBack }: { onBack: () => void }): ReactNode {
           onClose={closeDialog}
         />
       )}
-      {dialog === 'enter' && <EnterDialog forms={forms} onClose={closeDialog} />}
+      {dialog === 'enter' && <EnterDialog offers={leadsHere} onClose={closeDialog} />}
       {dialog === 'filter' && <FilterDialog onClose={closeDialog} />}
       {dialog === 'shortcuts' && <ShortcutsDialog onClose={closeDialog} />}
     </Screen>

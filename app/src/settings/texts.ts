@@ -50,8 +50,7 @@ const en = {
     noWeekday: 'Tick at least one day',
     closedDates: 'Closed dates',
     closedHint: 'Public holidays and closures, one per line. A range reads {{from}} - {{to}}.',
-    unreadable:
-      '“{{line}}” is not a clear date. Write the day, the month and a year of four digits.',
+    unreadable: '“{{line}}” is neither a clear date nor a range from an earlier to a later one.',
     tooMany: 'There can be {{limit}} dates. Remove past ones.',
     save: 'Save working days',
   },
@@ -111,7 +110,7 @@ const de: typeof en = {
     closedHint:
       'Feiertage und Schließzeiten, je Zeile ein Eintrag. Ein Zeitraum: {{from}} - {{to}}.',
     unreadable:
-      '„{{line}}“ ist kein eindeutiges Datum. Schreiben Sie Tag, Monat und das Jahr vierstellig.',
+      '„{{line}}“ ist weder ein eindeutiges Datum noch ein Zeitraum von einem früheren zu einem späteren.',
     tooMany: 'Möglich sind {{limit}} Tage. Entfernen Sie vergangene.',
     save: 'Arbeitstage speichern',
   },

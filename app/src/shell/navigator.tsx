@@ -2,7 +2,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, type ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { FormsScreen } from '../forms/forms-screen';
 import { InboxScreen } from '../inboxes/inbox-screen';
 import { InboxesScreen } from '../inboxes/inboxes-screen';

@@ -79,7 +79,12 @@ export function Notices({ submission, design, error, onDeed }: Props): ReactNode
           isFlush
           tone="blue"
           icon={Users}
-          message={t('needsSecondPerson', { button: staffText(barred.label) })}
+          message={t('needsSecondPerson', {
+            button: staffText(barred.label),
+            first: staffText(
+              design.workflow.triggers.find(({ id }) => id === barred.otherThan)?.label,
+            ),
+          })}
         />
       )}
       {seal && <SealNotice seal={seal} />}

@@ -83,7 +83,7 @@ const en = {
   recheckHint: 'With the corrected answers, a rule would have decided otherwise on receipt.',
   awaitsCorrection: 'Waiting for the respondent’s correction.',
   withdraw: 'Withdraw',
-  needsSecondPerson: '“{{button}}” needs a second person.',
+  needsSecondPerson: '“{{button}}” needs a second person, after “{{first}}”.',
 };
 
 const de: typeof en = {
@@ -173,7 +173,7 @@ const de: typeof en = {
   recheckHint: 'Mit den korrigierten Angaben hätte eine Regel beim Eingang anders entschieden.',
   awaitsCorrection: 'Die Korrektur steht noch aus.',
   withdraw: 'Zurückziehen',
-  needsSecondPerson: '„{{button}}“ braucht eine zweite Person.',
+  needsSecondPerson: '„{{button}}“ braucht nach „{{first}}“ eine zweite Person.',
 };
 
 export const submissionTexts = { en, de };

@@ -1,7 +1,7 @@
 /** What the audit log records, by the kind that it can be filtered by. */
 export const auditActions = {
   signIns: ['signedIn', 'signInRefused'],
-  items: ['itemOpened', 'exported', 'itemErased', 'itemExpired'],
+  items: ['itemOpened', 'exported', 'statusSet', 'itemErased', 'itemExpired'],
   forms: [
     'formPublished',
     'formSettingsChanged',

@@ -11,6 +11,7 @@ import {
 import type { AnswerProblem } from '../answers/faults';
 import { answersTo } from '../conditions/scope';
 import { slotId } from '../filling/items';
+import { findField } from '../forms/fields';
 import { replacingAnswers } from '../forms/office';
 import type { Definition } from '../forms/schema';
 import type { Notation } from '../notation/notation';
@@ -143,12 +144,19 @@ export function amendmentProblems(
   amended: Amended,
   circumstances: Circumstances,
 ): AnswerProblem[] {
-  return problemsOf(definition, amended, circumstances).filter(({ code, limit, key, row = 0 }) => {
+  function unfilledRepeatOf(key: string): string | undefined {
+    const repeat = findField(definition, key)?.repeat?.key;
+    return repeat && rowsAt(amended.values, repeat).length === 0 ? repeat : undefined;
+  }
+
+  return problemsOf(definition, amended, circumstances).filter(({ code, limit, key, row }) => {
     const [old, now] = [before, amended.values].map(
-      (values) => answersTo(key, { definition, values })[row],
+      (values) => answersTo(key, { definition, values })[row ?? 0],
     );
-    const isExcusable =
-      limit === circumstances.today || (allowsGaps && ['required', 'too_few_rows'].includes(code));
+    const isOldGap =
+      ['required', 'too_few_rows'].includes(code) &&
+      wasShown(definition, before, { key: unfilledRepeatOf(key) ?? key });
+    const isExcusable = limit === circumstances.today || (allowsGaps && isOldGap);
     return !(isExcusable && isSameAnswer(old, now));
   });
 }

@@ -1,9 +1,15 @@
 import { dequal } from 'dequal';
-import { answerAt, isEmpty, type Answers, type Given } from '../answers/answers';
+import {
+  answerAt,
+  isEmpty,
+  rowsAt,
+  type Answer,
+  type Answers,
+  type Given,
+} from '../answers/answers';
 import { displayAnswer, rowLabel } from '../answers/describe';
-import { answersTo } from '../conditions/scope';
-import { allQuestions } from '../forms/fields';
-import type { Definition } from '../forms/schema';
+import { allFields, allQuestions, isQuestion, isRepeat } from '../forms/fields';
+import type { Definition, Field, Question } from '../forms/schema';
 import type { Reader } from '../questions/question-type';
 
 /** The answers that differ, as they were and as they are. */
@@ -44,29 +50,56 @@ export interface DescribedChange {
   after: string | undefined;
 }
 
-/** Each changed answer in words. In a repeating section, each changed answer of each row. */
+interface Row {
+  index: number;
+  values: Answers;
+}
+
+/** The rows that have no twin among the others, so that removing one does not read as a change to all below it. */
+function rowsWithoutTwin(rows: Answers[], others: Answers[]): Row[] {
+  const unmatched = [...others];
+  return rows.flatMap((values, index) => {
+    const twin = unmatched.findIndex((other) => dequal(values, other));
+    if (twin >= 0) unmatched.splice(twin, 1);
+    return twin >= 0 ? [] : { index, values };
+  });
+}
+
+/** Each changed answer in words. */
 export function describeDifferences(
   definition: Definition,
   found: Differences,
   reader: Reader,
 ): DescribedChange[] {
-  const keys = changedKeys(found);
-  return allQuestions(definition).flatMap(({ field, repeat }) => {
-    if (!keys.includes((repeat ?? field).key)) return [];
-    const before = answersTo(field.key, { definition, values: found.before });
-    const after = answersTo(field.key, { definition, values: found.after });
-    const rows = (before.length > after.length ? before : after).map((_, row) => row);
-    return rows
-      .filter((row) => !isSameAnswer(before[row], after[row]))
-      .map((row) => ({
-        label: [
-          repeat && rowLabel(reader.localise(repeat.label), row),
-          reader.localise(field.label),
-        ]
-          .filter(Boolean)
-          .join(' · '),
-        before: displayAnswer(field, before[row], reader),
-        after: displayAnswer(field, after[row], reader),
-      }));
+  function describe(field: Question, pair: Differences, heading?: string): DescribedChange[] {
+    const [before, after] = [pair.before, pair.after].map(
+      (values) => answerAt(values, field.key) as Answer | undefined,
+    );
+    if (isSameAnswer(before, after)) return [];
+    const label = [heading, reader.localise(field.label)].filter(Boolean).join(' · ');
+    return [
+      {
+        label,
+        before: displayAnswer(field, before, reader),
+        after: displayAnswer(field, after, reader),
+      },
+    ];
+  }
+
+  function describeRows(section: Field): DescribedChange[] {
+    const [before, after] = [rowsAt(found.before, section.key), rowsAt(found.after, section.key)];
+    const [gone, come] = [rowsWithoutTwin(before, after), rowsWithoutTwin(after, before)];
+    const questions = allQuestions(definition).filter(({ repeat }) => repeat === section);
+    return (gone.length > come.length ? gone : come).flatMap(({ index }, place) => {
+      const pair = { before: gone[place]?.values ?? {}, after: come[place]?.values ?? {} };
+      return questions.flatMap(({ field }) =>
+        describe(field, pair, rowLabel(reader.localise(section.label), index)),
+      );
+    });
+  }
+
+  return allFields(definition).flatMap(({ field }) => {
+    if (isRepeat(field)) return describeRows(field);
+    return isQuestion(field) ? describe(field, found) : [];
   });
 }

@@ -6,7 +6,7 @@ import type { Definition, Field } from './schema';
 /** No designer's field can have this key. */
 const SCAN = '_scan';
 
-/** A form as a clerk types it in from paper: its scan goes with it, and holds the signatures. */
+/** A form as a clerk types it in from paper: its scan holds the signatures, and its sender may have no e-mail address. */
 export const onPaper = remembered((definition: Definition): Definition => {
   const label = staffText(definition.defaultLanguage, 'Paper form', 'Papierformular');
   const scan: Field = {
@@ -15,7 +15,7 @@ export const onPaper = remembered((definition: Definition): Definition => {
     label: staffText(definition.defaultLanguage, 'Scan', 'Scan'),
   };
   const { pages } = mapFields(definition, (field) =>
-    field.type === 'signature' ? { ...field, required: false } : field,
+    field.type === 'signature' || field.type === 'email' ? { ...field, required: false } : field,
   );
   return { ...definition, pages: [...pages, { key: SCAN, label, fields: [scan] }] };
 });

@@ -10,27 +10,31 @@ export function firstApprovals({ triggers }: Workflow): Trigger[] {
   return triggers.filter(({ id }) => triggers.some(({ otherThan }) => otherThan === id));
 }
 
-/** Who last pressed the button that this one gives the second approval to. */
-export function firstApprover(
+/** Whether a button waits for someone other than this person to have pressed the one that it names. */
+export function lacksSecondPerson(
   { otherThan }: Trigger,
   { pressedBy = {} }: Progress,
-): string | undefined {
-  return otherThan && answerAt(pressedBy, otherThan);
+  actorId: string,
+): boolean {
+  return otherThan !== undefined && (answerAt(pressedBy, otherThan) ?? actorId) === actorId;
 }
 
 /** The manual triggers that are open to someone with these roles, on an item that they may process. */
 export function buttonsFor(
   { definition, workflow }: Design,
-  { status, values, progress }: Pick<Item, 'status' | 'values' | 'progress'>,
+  { status, values }: Pick<Item, 'status' | 'values'>,
   roleIds: readonly string[],
 ): Trigger[] {
   return workflow.triggers.filter((trigger) => {
-    const { kind, allowedRoleIds = [], otherThan, condition } = trigger;
+    const { kind, allowedRoleIds = [], condition } = trigger;
     const fitsRole =
       allowedRoleIds.length === 0 || allowedRoleIds.some((id) => roleIds.includes(id));
-    const isItsTurn =
-      appliesIn(workflow, trigger, status) && (!otherThan || firstApprover(trigger, progress));
-    return kind === 'manual' && isItsTurn && fitsRole && holds(condition, { definition, values });
+    return (
+      kind === 'manual' &&
+      appliesIn(workflow, trigger, status) &&
+      fitsRole &&
+      holds(condition, { definition, values })
+    );
   });
 }
 

@@ -1,6 +1,7 @@
 /** The case page's script: brings to life what the frame's loader has fetched. */
 import { correctionOf } from '@intray/core/amending/openings';
 import { createApi } from '@intray/core/api/client';
+import { hasCode } from '@intray/core/api/problems';
 import { dayIn } from '@intray/core/calendar/time-zones';
 import { directionOf } from '@intray/core/languages/choose-language';
 import { saveFile } from '@intray/device/save-file';
@@ -16,6 +17,15 @@ declare const caseLoaded: Promise<unknown>;
 
 const api = createApi(httpTransport(), location.hash.slice(1));
 
+/** The request was withdrawn, or an earlier try got through. The page then shows how the case stands. */
+function reloadIfOutdated(error: unknown): never {
+  if (hasCode(error, 'nothing_asked')) {
+    window.onbeforeunload = null;
+    location.reload();
+  }
+  throw error;
+}
+
 function caseServices({ form: { id, definition, organisation } }: CaseData): CaseServices {
   return {
     download: (key) =>
@@ -26,19 +36,26 @@ function caseServices({ form: { id, definition, organisation } }: CaseData): Cas
         loadPatternEngine(definition),
       ]);
       const today = dayIn(organisation.timeZone, new Date());
-      return createAmendingSession(correctionOf(definition, request?.keys), values, {
+      const session = createAmendingSession(correctionOf(definition, request?.keys), values, {
         voice,
         today,
         matchesPattern,
         newId: uuid,
       });
+      session.subscribe(() => (window.onbeforeunload = (event) => event.preventDefault()));
+      return session;
     },
     async sendCorrection(session) {
       await session.upload((fileId, body) =>
         api('PUT /public/forms/{id}/files/{fileId}', { params: { id, fileId }, body }),
       );
       const body = { values: session.changes() };
-      return api('POST /public/forms/{id}/case/correction', { params: { id }, body });
+      const corrected = await api('POST /public/forms/{id}/case/correction', {
+        params: { id },
+        body,
+      }).catch(reloadIfOutdated);
+      window.onbeforeunload = null;
+      return corrected;
     },
   };
 }

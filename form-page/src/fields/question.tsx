@@ -1,6 +1,6 @@
 import type { QuestionItem } from '@intray/core/filling/items';
 import type { Question as QuestionField } from '@intray/core/forms/schema';
-import { type FunctionComponent, type VNode } from 'preact';
+import type { FunctionComponent, VNode } from 'preact';
 import { useSurroundings } from '../page/surroundings';
 import { CheckboxQuestion } from './checkbox';
 import { ChoiceQuestion } from './choice';

@@ -1,7 +1,7 @@
 import { caseworkRoutes } from '@intray/core/api/routes/casework';
 import type { Handlers } from '../platform/http/context';
 import { doing } from '../submissions/act';
-import { previewPress } from './pressing';
+import { previewLetters } from './preview';
 import { planUpgrade } from './upgrade';
 
 export const caseworkHandlers: Handlers<typeof caseworkRoutes> = {
@@ -16,7 +16,7 @@ export const caseworkHandlers: Handlers<typeof caseworkRoutes> = {
   'POST /submissions/{id}/renew-link': doing('renew-link'),
   'POST /submissions/{id}/status': doing('status'),
   'POST /submissions/{id}/preview': ({ params, body }, context) =>
-    previewPress(context, params.id, body),
+    previewLetters(context, params.id, body),
   'POST /submissions/upgrade-plan': async ({ body }, context) => ({
     items: await planUpgrade(context, body.ids, body.mapping),
   }),

@@ -9,7 +9,7 @@ import { daysAfter } from '../platform/clock';
 import { isAmong } from '../platform/database/expressions';
 import { inTransaction, type OrganisationContext } from '../platform/http/context';
 import { enqueue, type Task } from '../platform/jobs/tasks';
-import { type LiveForm } from './live-form';
+import type { LiveForm } from './live-form';
 
 export function uploadPath(orgId: string, id: string): string {
   return `orgs/${orgId}/files/${id}`;

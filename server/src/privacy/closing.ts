@@ -10,7 +10,7 @@ import {
   type MemberContext,
   type OrganisationContext,
 } from '../platform/http/context';
-import { enqueue, type Task } from '../platform/jobs/tasks';
+import { enqueue, removeJobs, type Task } from '../platform/jobs/tasks';
 import { eraseItems, removeFiles } from './erase';
 
 /** What deleting the organisation does not take along by itself, in an order that the foreign keys allow. */
@@ -37,6 +37,7 @@ async function eraseTheRest(context: OrganisationContext): Promise<void> {
     unclaimed.map(({ id }) => uploadPath(orgId, id)),
   );
   const users = await db.selectFrom('users').select('accountId').execute();
+  await removeJobs(context);
   await lockIndex(context);
   for (const table of TABLES) await db.deleteFrom(table).execute();
   await db.deleteFrom('sessions').where('directoryOrgId', '=', orgId).execute();

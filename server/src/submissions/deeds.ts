@@ -8,6 +8,7 @@ import type { HistoryEvent } from '@intray/core/workflow/history';
 import { hasFailed, type WorkflowEvent } from '@intray/core/workflow/item';
 import type { Action } from '@intray/core/workflow/schema';
 import { findState } from '@intray/core/workflow/states';
+import { audit } from '../audit/log';
 import { noticeFor } from '../cases/notice';
 import { takeAmendment } from '../casework/amendments';
 import { pressing } from '../casework/pressing';
@@ -145,6 +146,7 @@ export async function eventFor(
         throw new ApiError('invalid_request', {
           problems: [{ code: 'unknown_state', key: 'status' }],
         });
+      await audit(context, 'statusSet', item.reference);
       return { ...deed, actorId };
     case 'retry':
       if (!hasFailed(item.progress)) throw new ApiError('nothing_failed');

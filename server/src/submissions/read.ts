@@ -2,7 +2,7 @@ import { mayChangeItem } from '@intray/core/access/claims';
 import { API_ROOT } from '@intray/core/api/client';
 import type { Submission } from '@intray/core/api/routes/submissions';
 import type { Named } from '@intray/core/api/shapes';
-import { buttonsFor, firstApprover, pendingRuns } from '@intray/core/workflow/buttons';
+import { buttonsFor, lacksSecondPerson, pendingRuns } from '@intray/core/workflow/buttons';
 import { lettersOf } from '@intray/core/workflow/rehearse';
 import { sql, type RawBuilder } from 'kysely';
 import { auditOpening } from '../audit/log';
@@ -89,7 +89,7 @@ export async function describeSubmission(
     mayRead(member, item.inboxId) && mayChangeItem(member, item.assigneeId)
       ? buttonsFor(design, item, member.roleIds)
       : [];
-  const barred = buttons.filter((button) => firstApprover(button, item.progress) === member.id);
+  const barred = buttons.filter((button) => lacksSecondPerson(button, item.progress, member.id));
   const own = buttons.flatMap((button) => (barred.includes(button) ? [] : button.id));
   const sends = (triggerId: string): boolean =>
     lettersOf(design, item, { kind: 'press', triggerId, actorId: member.id }).length > 0;

@@ -1,6 +1,6 @@
 import type { Trigger } from '@intray/core/workflow/schema';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConditionEditor } from '../../conditions/condition-editor';
 import { PanelHeading } from '../../designer/properties/panel-heading';

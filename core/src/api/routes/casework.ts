@@ -49,8 +49,11 @@ export const caseworkRoutes = {
   },
   'POST /submissions/{id}/preview': {
     ...amending,
-    summary: 'Show the letters and mails that a button would send',
-    body: deeds.press.pick({ triggerId: true, comment: true, values: true }),
+    summary:
+      'Show the letters and mails that a button, or the rules for a change of status, would send',
+    body: deeds.press
+      .pick({ triggerId: true, comment: true, values: true })
+      .or(deeds.status.pick({ status: true })),
     reply: listOf(
       preview.extend({
         isShared: z.boolean().optional(),

@@ -46,10 +46,13 @@ export async function enqueue<Payload>(
   );
 }
 
-/** One that is running goes on. */
-export async function removeJobs({ db }: OrganisationContext, keys: string[]): Promise<void> {
-  await sql`
-    select from graphile_worker.complete_jobs(array(select id from graphile_worker.jobs where key = any(${keys})))`.execute(
+/** Removes the jobs with these keys, or without any, all of the organisation's. One that is running goes on. */
+export async function removeJobs(
+  { db, orgId }: OrganisationContext,
+  keys?: string[],
+): Promise<void> {
+  const which = keys ? sql`key = any(${keys})` : sql`flags ? ${orgId}`;
+  await sql`select from graphile_worker.complete_jobs(array(select id from graphile_worker.jobs where ${which}))`.execute(
     db,
   );
 }
