@@ -21,7 +21,7 @@ export async function writeManifest(folder: string): Promise<void> {
     scripts: { start: 'node server/main.js', plan: 'node server/plan.js' },
     dependencies: Object.fromEntries(needed),
   };
-  // npm keeps the versions that it needs from this, and drops the rest.
+  // `npm install` keeps the locked versions of the listed dependencies and prunes the rest.
   await copyFile(join(ROOT, 'package-lock.json'), join(folder, 'package-lock.json'));
   await writeFile(join(folder, 'package.json'), JSON.stringify(manifest, null, 2));
 }

@@ -3,50 +3,58 @@ import { basename, join } from 'node:path';
 import { build } from 'esbuild';
 import type { PageAssets } from './src/render';
 
-const BROWSERS = ['es2022', 'safari15.4'];
-const COMMON = { absWorkingDir: import.meta.dirname, bundle: true, minify: true };
+const BROWSER_TARGETS = ['es2022', 'safari15.4'];
+const COMMON_OPTIONS = { absWorkingDir: import.meta.dirname, bundle: true, minify: true };
 
-/** Each page is built by itself, so that neither is cut into pieces for the other's sake. Gives the scripts to name in the page. */
-async function bundleScript(entry: string, outdir: string): Promise<string[]> {
+/**
+ * Bundles one entry point and returns its script URLs. Entry points are built separately to avoid
+ * extra shared chunks.
+ */
+async function bundleScript(entry: string, outputDirectory: string): Promise<string[]> {
   const { metafile } = await build({
-    ...COMMON,
+    ...COMMON_OPTIONS,
     entryPoints: [entry],
     entryNames: '[name]-[hash]',
-    outdir,
+    outdir: outputDirectory,
     splitting: true,
     format: 'esm',
-    target: BROWSERS,
+    target: BROWSER_TARGETS,
     metafile: true,
   });
-  // Naming the shared chunks in the page saves the round trip of discovering them.
+  // Listing statically imported chunks in the HTML saves a round trip.
   return Object.entries(metafile.outputs)
     .filter(([, { entryPoint }]) => entryPoint === entry)
     .flatMap(([path, { imports }]) => [
-      ...imports.flatMap((one) => (one.kind === 'import-statement' ? one.path : [])),
+      ...imports.flatMap((dependency) =>
+        dependency.kind === 'import-statement' ? dependency.path : [],
+      ),
       path,
     ])
     .map((script) => `/f/assets/${basename(script)}`);
 }
 
-/** Builds the pages' scripts into a folder, with an assets.json that tells the server about them. */
-export async function bundleFormPage(outdir: string, moreScripts: string[] = []): Promise<void> {
-  await rm(outdir, { recursive: true, force: true });
+/** Bundles the pages into `outputDirectory`, with an assets.json manifest for the server. */
+export async function bundleFormPage(
+  outputDirectory: string,
+  moreScripts: string[] = [],
+): Promise<void> {
+  await rm(outputDirectory, { recursive: true, force: true });
   const { outputFiles } = await build({
-    ...COMMON,
+    ...COMMON_OPTIONS,
     entryPoints: ['src/page.css'],
-    target: BROWSERS,
+    target: BROWSER_TARGETS,
     write: false,
   });
   const assets: PageAssets = {
     styles: outputFiles.map(({ text }) => text.trim()).join(''),
-    scripts: [...moreScripts, ...(await bundleScript('src/browser/main.tsx', outdir))],
-    caseScripts: [...moreScripts, ...(await bundleScript('src/browser/case.tsx', outdir))],
+    scripts: [...moreScripts, ...(await bundleScript('src/browser/main.tsx', outputDirectory))],
+    caseScripts: [...moreScripts, ...(await bundleScript('src/browser/case.tsx', outputDirectory))],
   };
   await build({
-    ...COMMON,
+    ...COMMON_OPTIONS,
     entryPoints: ['src/embed.ts', 'src/service-worker.ts'],
-    outdir,
+    outdir: outputDirectory,
     target: 'es2020',
   });
-  await writeFile(join(outdir, 'assets.json'), JSON.stringify(assets));
+  await writeFile(join(outputDirectory, 'assets.json'), JSON.stringify(assets));
 }

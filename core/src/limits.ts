@@ -37,7 +37,7 @@ export const limits = {
   delayMinutes: 10 * 366 * 24 * 60,
   workingDays: 366,
   closedDates: 500,
-  /** How long a case's private link works once the case is closed. */
+  /** Days after an item is closed until its case link expires. */
   caseLinkDays: 90,
   retentionDays: 36_600,
   /** The characters of one submission that patterns are matched against. */

@@ -1,18 +1,18 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { amend, amendmentProblems, wasShown } from '../src/amending/amend';
-import { differences } from '../src/amending/differences';
-import { correctionOf } from '../src/amending/openings';
+import { applyAmendment, validateAmendment, wasVisible } from '../src/amending/amend';
+import { diffAnswers } from '../src/amending/diff';
+import { createCorrectionScope } from '../src/amending/scopes';
 import { decide } from '../src/answers/decide';
 import { parseDateList } from '../src/calendar/date-list';
 import { dayAfter, daysBetween } from '../src/calendar/days';
-import { workingDayAfter } from '../src/calendar/working-days';
+import { addWorkingDays } from '../src/calendar/working-days';
 import { changeField } from '../src/designing/rename';
 import { findField } from '../src/forms/fields';
 import { notationOf } from '../src/notation/notation';
 import { checkDesign } from '../src/publishing/check-design';
 import { insuranceClaim } from '../src/templates/insurance-claim';
-import { dueOf } from '../src/workflow/deadlines';
+import { computeDueTime } from '../src/workflow/deadlines';
 import { choice, field, form, NO_CHOICES, repeat, TODAY, when } from './support';
 
 const definition = form(
@@ -40,26 +40,30 @@ test.each([
 ])(
   'asked for %j, the changes %j trespass on %j and leave problems at %j',
   (keys, changes, trespassed, faulty) => {
-    const opening = correctionOf(definition, keys);
-    const amended = amend(opening, before, { ...before, ...changes });
-    const problems = amendmentProblems(opening, before, amended, {
+    const scope = createCorrectionScope(definition, keys);
+    const amended = applyAmendment(scope, before, { ...before, ...changes });
+    const problems = validateAmendment(scope, before, amended, {
       today: TODAY,
       matchesPattern: () => true,
     });
-    expect([amended.trespassed, problems.map(({ key }) => key)]).toEqual([trespassed, faulty]);
+    expect([amended.forbiddenKeys, problems.map(({ key }) => key)]).toEqual([trespassed, faulty]);
   },
 );
 
 test('a change that empties a row is no trespass, and makes no room for another row', () => {
-  const opening = correctionOf(definition, ['insured']);
+  const scope = createCorrectionScope(definition, ['insured']);
   const values = { insured: 'yes', insurer: 'A', things: [{ share: 1 }, { price: 2 }] };
-  const { entered } = amend(opening, values, { ...values, insured: 'no' });
-  expect(amend(opening, values, entered)).toMatchObject({
+  const { valuesWithBlankRows: entered } = applyAmendment(scope, values, {
+    ...values,
+    insured: 'no',
+  });
+  expect(applyAmendment(scope, values, entered)).toMatchObject({
     trespassed: [],
     values: { things: [{ price: 2 }] },
   });
   expect(
-    amend(opening, values, { insured: 'no', things: [{}, { price: 2 }, { price: 3 }] }).trespassed,
+    applyAmendment(scope, values, { insured: 'no', things: [{}, { price: 2 }, { price: 3 }] })
+      .forbiddenKeys,
   ).toEqual(['things']);
 });
 
@@ -79,11 +83,14 @@ test('whatever is sent, an amendment without trespass changes no answer that was
       fc.subarray(['insured', 'insurer', 'things']),
       (first, changes, keys) => {
         const { values } = decide(definition, first);
-        const amended = amend(correctionOf(definition, keys), values, { ...values, ...changes });
-        const unasked = Object.keys(differences(values, amended.values).after).filter(
-          (key) => !keys.includes(key) && wasShown(definition, values, { key }),
+        const amended = applyAmendment(createCorrectionScope(definition, keys), values, {
+          ...values,
+          ...changes,
+        });
+        const unasked = Object.keys(diffAnswers(values, amended.values).after).filter(
+          (key) => !keys.includes(key) && wasVisible(definition, values, { key }),
         );
-        expect(amended.trespassed.length > 0 || unasked.length === 0).toBe(true);
+        expect(amended.forbiddenKeys.length > 0 || unasked.length === 0).toBe(true);
       },
     ),
   );
@@ -101,11 +108,13 @@ test('a period in working days holds exactly that many, and ends on one', () => 
       fc.integer({ min: 1, max: 30 }),
       calendar,
       (start, count, { weekdays, closedDates }) => {
-        const end = workingDayAfter(start, count, { weekdays, closedDates });
+        const end = addWorkingDays(start, count, { weekdays, closedDates });
         const working = Array.from({ length: daysBetween(start, end) }, (_, index) =>
           dayAfter(start, index + 1),
         ).filter(
-          (one) => weekdays.includes(new Date(one).getUTCDay() || 7) && !closedDates.includes(one),
+          (candidate) =>
+            weekdays.includes(new Date(candidate).getUTCDay() || 7) &&
+            !closedDates.includes(candidate),
         );
         expect([working.length, working.at(-1)]).toEqual([count, end]);
       },
@@ -119,7 +128,7 @@ test('one working day from the small hours of Maundy Thursday ends on the Tuesda
     calendar: { weekdays: [1, 2, 3, 4, 5], closedDates: ['2027-03-26', '2027-03-29'] },
   };
   const timing = { organisation, enteredAt: new Date('2027-03-24T23:30Z') };
-  expect(dueOf({ workingDays: 1 }, timing)).toEqual(new Date('2027-03-30T21:59Z'));
+  expect(computeDueTime({ workingDays: 1 }, timing)).toEqual(new Date('2027-03-30T21:59Z'));
 });
 
 test.each([
@@ -142,7 +151,7 @@ test.each([
   '26.12.2027 - 24.12.2027',
   '24.12.2027 - 26.12.',
 ])('the line %j is named as unreadable', (line) => {
-  expect(parseDateList(`1.1.2027\n${line}`, notationOf('de'))).toEqual({ unreadable: line });
+  expect(parseDateList(`1.1.2027\n${line}`, notationOf('de'))).toEqual({ invalidLine: line });
 });
 
 test('renaming an office field carries the button that asks for it, and the letter, along', () => {

@@ -35,7 +35,7 @@ function respondent(language = 'en') {
       outbox,
       draft: { load: () => kept, save: (draft) => ((kept = structuredClone(draft)), true) },
       textsIn: (wish) => builtInTexts([wish]),
-      checker: async () => ({ matchesPattern, problemsOf }),
+      loadValidator: async () => ({ matchesPattern, problemsOf }),
       today: () => TODAY,
       newId: () => crypto.randomUUID(),
     });

@@ -132,9 +132,14 @@ function registration(index: number): Answers {
   };
 }
 
-/** The clerks take turns, as a second approval needs. */
-async function decide(clerks: Api[], id: string, index: number, steps: number): Promise<void> {
-  for (let step = 0; step < steps; step++) {
+/** Alternates between `clerks`, because the second approval needs a different user. */
+async function pressButtons(
+  clerks: Api[],
+  id: string,
+  index: number,
+  stepCount: number,
+): Promise<void> {
+  for (let step = 0; step < stepCount; step++) {
     const api = turn(clerks, index + step);
     const {
       buttons,
@@ -173,7 +178,7 @@ export async function liveThroughMonth(
     });
     await clock.advance(minutesAgo(index) - minutesAgo(index + 1));
     if (index < SUBMISSIONS - LEFT_OPEN)
-      await decide(clerks, id, index, index < SUBMISSIONS - LEFT_OPEN - 3 ? 2 : 1);
+      await pressButtons(clerks, id, index, index < SUBMISSIONS - LEFT_OPEN - 3 ? 2 : 1);
     else if (index < SUBMISSIONS - LEFT_UNREAD)
       await clerk('POST /submissions/{id}/claim', { params: { id }, body: {} });
   }

@@ -1,6 +1,6 @@
 import type { DownloadedFile } from '@intray/core/api/client';
 
-/** Hands a file to the browser's downloads. */
+/** Starts a browser download of `bytes`. */
 export function saveFile({ name, type, bytes }: DownloadedFile): Promise<void> {
   const href = URL.createObjectURL(new Blob([bytes], { type }));
   Object.assign(document.createElement('a'), { href, download: name }).click();

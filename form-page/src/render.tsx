@@ -18,8 +18,8 @@ import type { ComponentChildren, VNode } from 'preact';
 import { renderToString } from 'preact-render-to-string';
 import { CasePage } from './case/case-page';
 import { DATA_ID, ROOT_ID, textsIn, type PageData } from './page-data';
-import { Masthead } from './page/masthead';
 import { Page } from './page/page';
+import { PageHeader } from './page/page-header';
 
 export interface PageAssets {
   /** Inlined, so that the first paint waits for nothing but the page. */
@@ -62,13 +62,13 @@ function renderDocument(
   language: string,
   assets: PageAssets,
   body: ComponentChildren,
-  loader?: string,
+  inlineScript?: string,
 ): string {
   const document = (
     <html lang={language} dir={directionOf(language)}>
       <head>
         <meta charset="utf-8" />
-        {loader && <script dangerouslySetInnerHTML={{ __html: loader }} />}
+        {inlineScript && <script dangerouslySetInnerHTML={{ __html: inlineScript }} />}
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>{title}</title>
         <link rel="icon" href="data:," />
@@ -83,9 +83,9 @@ function renderDocument(
   return `<!doctype html>${renderToString(document)}`;
 }
 
-/** A page with the data that the browser draws it from again. */
-function Hydratable({ data, children }: { data: PageData; children: ComponentChildren }): VNode {
-  // With no "<" in it, no text of the form can end the script element.
+/** Renders `children` with `data` serialised for hydration. */
+function HydrationRoot({ data, children }: { data: PageData; children: ComponentChildren }): VNode {
+  // Escaping "<" prevents form text from closing the script element.
   const json = JSON.stringify(data).replaceAll('<', '\\u003c');
   return (
     <>
@@ -95,7 +95,7 @@ function Hydratable({ data, children }: { data: PageData; children: ComponentChi
   );
 }
 
-function withAccent(assets: PageAssets, { accent }: Branding = {}): PageAssets {
+function addAccentStyles(assets: PageAssets, { accent }: Branding = {}): PageAssets {
   if (!accent) return assets;
   const styles = `:root{--accent:${accent.light}}@media(prefers-color-scheme:dark){:root{--accent:${accent.dark}}}`;
   return { ...assets, styles: assets.styles + styles };
@@ -110,41 +110,48 @@ export function renderFormPage(data: PageData, assets: PageAssets): string {
   return renderDocument(
     view.title,
     language,
-    withAccent(assets, form.organisation),
-    <Hydratable data={data}>
+    addAccentStyles(assets, form.organisation),
+    <HydrationRoot data={data}>
       <Page data={data} view={view} />
-    </Hydratable>,
+    </HydrationRoot>,
   );
 }
 
-/** Inline, so that the case shows one round trip after the frame. Where it cannot be fetched, the frame says so. */
-export const CASE_LOADER = `
+/**
+ * Fetches the case with the token from the URL fragment. Inlined to save a round trip. On failure
+ * it reveals the shell's error heading.
+ */
+export const CASE_LOADER_SCRIPT = `
 const isParsed = new Promise((resolve) => document.addEventListener('readystatechange', resolve));
 const caseLoaded = fetch(location.pathname, { headers: { authorization: 'Bearer ' + location.hash.slice(1) } })
   .then((reply) => (reply.status < 500 ? reply.text() : Promise.reject()))
   .finally(() => isParsed)
   .then((html) => (document.body.innerHTML = html), () => (document.querySelector('h1').hidden = false));`;
 
-type Owner = PublicForm['organisation'] | undefined;
+type OptionalOrganisation = PublicForm['organisation'] | undefined;
 
-export function renderCaseFrame(organisation: Owner, wishes: string[], assets: PageAssets): string {
-  const texts = builtInTexts(wishes);
+export function renderCaseShell(
+  organisation: OptionalOrganisation,
+  preferredLanguages: string[],
+  assets: PageAssets,
+): string {
+  const texts = builtInTexts(preferredLanguages);
   return renderDocument(
     texts.followCase,
-    builtInLanguage(wishes),
-    withAccent({ ...assets, scripts: assets.caseScripts }, organisation),
+    builtInLanguage(preferredLanguages),
+    addAccentStyles({ ...assets, scripts: assets.caseScripts }, organisation),
     <>
-      <Masthead organisation={organisation} />
+      <PageHeader organisation={organisation} />
       <main>
         <h1 hidden>{texts.tryAgain}</h1>
         <noscript>{texts.needsScript}</noscript>
       </main>
     </>,
-    CASE_LOADER,
+    CASE_LOADER_SCRIPT,
   );
 }
 
-/** What takes the place of the frame's body. */
+/** Returns the HTML that replaces the shell's body. */
 export function renderCase(form: PublicForm, publicCase: PublicCase): string {
   const page = pageDataFor(form, publicCase.language);
   const data = {
@@ -153,17 +160,20 @@ export function renderCase(form: PublicForm, publicCase: PublicCase): string {
     languages: page.languages.filter(({ tag }) => tag === page.language),
   };
   return renderToString(
-    <Hydratable data={data}>
+    <HydrationRoot data={data}>
       <CasePage data={data} />
-    </Hydratable>,
+    </HydrationRoot>,
   );
 }
 
-export function renderMissingCase(organisation: Owner, wishes: string[]): string {
-  const texts = builtInTexts(wishes);
+export function renderMissingCase(
+  organisation: OptionalOrganisation,
+  preferredLanguages: string[],
+): string {
+  const texts = builtInTexts(preferredLanguages);
   return renderToString(
     <>
-      <Masthead organisation={organisation} />
+      <PageHeader organisation={organisation} />
       <main>
         <h1>{texts.caseGone}</h1>
         <p>{texts.notFoundBody}</p>

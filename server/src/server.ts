@@ -7,10 +7,7 @@ import { addEmbedding } from './embedding/framing';
 import { formPages } from './filling/form-pages';
 import { handlers } from './handlers';
 import { api } from './platform/http/api';
-import {
-  acceptWaitingConnectionsOnClose,
-  dropUnusedConnectionsOnClose,
-} from './platform/http/closing';
+import { drainAcceptQueueOnClose, dropUnusedConnectionsOnClose } from './platform/http/closing';
 import { addHealthChecks } from './platform/http/health';
 import { sendProblem } from './platform/http/problems';
 import { addSecurityHeaders } from './platform/http/security-headers';
@@ -32,7 +29,7 @@ export async function createServer(services: Services): Promise<FastifyInstance>
     return503OnClosing: false,
   });
   server.setErrorHandler(sendProblem);
-  acceptWaitingConnectionsOnClose(server);
+  drainAcceptQueueOnClose(server);
   dropUnusedConnectionsOnClose(server);
 
   await addSecurityHeaders(server, settings.PUBLIC_URL);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Given } from '@intray/core/answers/answers';
 import { expect } from 'vitest';
-import { caseAnswers, caseForm, holderOf } from '../../test/support/casework';
+import { caseAnswers, createCaseApi, createCaseForm } from '../../test/support/casework';
 import { newAddress, openOffice } from '../../test/support/office';
 import { claimWith, onSubmit, setStatus } from '../../test/support/workflows';
 import { DAY_MINUTES, outcomeOf, refusalOf, test, times } from './support';
@@ -9,10 +9,10 @@ import { DAY_MINUTES, outcomeOf, refusalOf, test, times } from './support';
 test('a case shows its public status and only what was shared', async ({ server, office }) => {
   const { api } = office.admin;
   const form = await office.publish(
-    caseForm(onSubmit({ type: 'document', params: { format: 'xml' } })),
+    createCaseForm(onSubmit({ type: 'document', params: { format: 'xml' } })),
   );
   const params = await office.submit(form, caseAnswers);
-  const holder = holderOf(server, params);
+  const holder = createCaseApi(server, params);
   await office.drainJobs();
   await api('POST /submissions/{id}/note', { params, body: { text: 'Looks odd' } });
   const {
@@ -46,8 +46,9 @@ test('a link opens one case, until it is replaced, revoked, or 90 days past clos
   const [form, otherForm] = [await office.publish(), await office.publish()];
   const params = await office.submit(form);
   const opens = async (link: { caseLink: string }, on = form) =>
-    (await outcomeOf(holderOf(server, link)('GET /public/forms/{id}/case', { params: on }))) ===
-    'ok';
+    (await outcomeOf(
+      createCaseApi(server, link)('GET /public/forms/{id}/case', { params: on }),
+    )) === 'ok';
   const guessed = { caseLink: params.caseLink.replace(/.{10}$/, 'AAAAAAAAAA') };
   expect([await opens(params), await opens(guessed), await opens(params, otherForm)]).toEqual([
     true,
@@ -74,9 +75,9 @@ test('a respondent corrects what was asked and what that reveals, once, and 500 
 }) => {
   const { api } = office.admin;
   const email = newAddress();
-  const form = await office.publish(caseForm());
+  const form = await office.publish(createCaseForm());
   const params = await office.submit(form, { ...caseAnswers, email, amount: 500 });
-  const holder = holderOf(server, params);
+  const holder = createCaseApi(server, params);
   const correct = (values: Given) =>
     holder('POST /public/forms/{id}/case/correction', { params: form, body: { values } });
   expect(await outcomeOf(correct({ amount: 1 }))).toBe('nothing_asked');

@@ -4,10 +4,10 @@ import type { Api } from '@intray/core/api/client';
 import { dayAfter } from '@intray/core/calendar/days';
 import { dayIn } from '@intray/core/calendar/time-zones';
 import { instantAt } from '@intray/core/calendar/wall-clock';
-import { withoutOffice } from '@intray/core/forms/office';
+import { omitOfficeFields } from '@intray/core/forms/office';
 import { expect } from 'vitest';
 import { signIn, type Person } from '../../dev/errands';
-import { caseAnswers, caseForm } from '../../test/support/casework';
+import { caseAnswers, createCaseForm } from '../../test/support/casework';
 import { newAddress, openOffice } from '../../test/support/office';
 import { startReceiver } from '../../test/support/receiver';
 import { addWebService, claimWith, mail, onSubmit, setStatus } from '../../test/support/workflows';
@@ -20,7 +20,7 @@ test('office fields are asked for by a button, reach letters, columns and export
   office,
 }) => {
   const { api } = office.admin;
-  const form = await office.publish(caseForm());
+  const form = await office.publish(createCaseForm());
   const params = await office.submit(form, { ...caseAnswers, approvedAmount: 9999 });
   const inbox = { id: form.inboxId };
   await api('PUT /inboxes/{id}', {
@@ -61,9 +61,9 @@ test('office fields are asked for by a button, reach letters, columns and export
   }
 
   const headers = { authorization: `Bearer ${new URL(params.caseLink).hash.slice(1)}` };
-  for (const path of [`/f/${form.id}`, `/api/v1/public/forms/${form.id}`].flatMap((one) => [
-    one,
-    `${one}/case`,
+  for (const path of [`/f/${form.id}`, `/api/v1/public/forms/${form.id}`].flatMap((candidate) => [
+    candidate,
+    `${candidate}/case`,
   ])) {
     const response = await server.transport(path, { headers });
     expect(response.status).toBe(200);
@@ -77,7 +77,10 @@ test('a second approval needs a second person, who cannot change the amount, and
 }) => {
   const [first, second] = [office.admin.api, (await office.hire('Processor')).api];
   const email = newAddress();
-  const params = await office.submit(await office.publish(caseForm()), { ...caseAnswers, email });
+  const params = await office.submit(await office.publish(createCaseForm()), {
+    ...caseAnswers,
+    email,
+  });
   const body = { triggerId: 'countersign' };
   expect(
     await first('POST /submissions/{id}/press', {
@@ -86,8 +89,8 @@ test('a second approval needs a second person, who cannot change the amount, and
     }),
   ).toMatchObject({
     buttons: ['sendBack', 'reject'],
-    sendingButtons: ['reject'],
-    barredButtons: ['countersign'],
+    previewButtons: ['reject'],
+    blockedButtons: ['countersign'],
   });
   expect(await outcomeOf(first('POST /submissions/{id}/press', { params, body }))).toBe(
     'needs_second_person',
@@ -125,7 +128,7 @@ test.for([
     await using receiver = await startReceiver((response) => response.end(reply));
     const call = await addWebService(office.admin.api, receiver.url);
     const form = await office.publish(
-      caseForm(onSubmit(call({ fills: [{ fieldKey: 'risk', from: 'score' }] }))),
+      createCaseForm(onSubmit(call({ fills: [{ fieldKey: 'risk', from: 'score' }] }))),
     );
     const params = await office.submit(form, caseAnswers);
     await office.drainJobs();
@@ -138,7 +141,7 @@ test('a reminder makes nothing overdue, and a deadline from receipt outlasts sta
 }) => {
   const server = await serverWith({});
   const office = await openOffice(server);
-  const params = await office.submit(await office.publish(caseForm()), caseAnswers);
+  const params = await office.submit(await office.publish(createCaseForm()), caseAnswers);
   const today = dayIn('Europe/Berlin', server.clock.now());
   const calendar = { weekdays: [1, 2, 3, 4, 5, 6, 7], closedDates: [dayAfter(today, 8)] };
   await office.admin.api('PUT /organisation/calendar', { body: calendar });
@@ -171,7 +174,7 @@ test('a reminder makes nothing overdue, and a deadline from receipt outlasts sta
 
 test('a list sorted by due date pages through to the items that have none', async ({ office }) => {
   const { api } = office.admin;
-  const [plain, timed] = [await office.publish(), await office.publish(caseForm())];
+  const [plain, timed] = [await office.publish(), await office.publish(createCaseForm())];
   const [none, alsoNone, due] = [
     await office.submit(plain),
     await office.submit(plain),
@@ -196,8 +199,8 @@ test('moving to the current workflow maps the status, brings its office fields, 
   const { api } = office.admin;
   const email = newAddress();
   const form = await office.publish({
-    ...caseForm(),
-    definition: withoutOffice(caseForm().definition),
+    ...createCaseForm(),
+    definition: omitOfficeFields(createCaseForm().definition),
     workflow: undefined,
   });
   const params = await office.submit(form, { ...caseAnswers, email });
@@ -205,7 +208,7 @@ test('moving to the current workflow maps the status, brings its office fields, 
   await office.revise(form, (design) =>
     Object.assign(
       design,
-      caseForm({
+      createCaseForm({
         id: 'late',
         kind: 'timer',
         fromState: 'review',
@@ -216,10 +219,10 @@ test('moving to the current workflow maps the status, brings its office fields, 
   );
   await server.clock.advance(2);
   const mapping = [{ formId: form.id, version: 2, from: 'inProgress', to: 'review' }];
-  const move = async (caller: Api, chosen: object[]) =>
+  const move = async (caller: Api, selected: object[]) =>
     (
       await caller('POST /submissions/bulk', {
-        body: { items: [params], deed: { kind: 'upgrade', mapping: chosen } },
+        body: { items: [params], command: { kind: 'upgrade', mapping: selected } },
       })
     ).items[0].refusal;
 
@@ -260,7 +263,7 @@ test('a rule that is under way is finished after a move to a workflow without it
   await office.revise(form, ({ workflow }) => workflow.triggers.pop());
   const mapping = [{ formId: form.id, version: 2, from: 'received', to: 'received' }];
   await office.admin.api('POST /submissions/bulk', {
-    body: { items: [item], deed: { kind: 'upgrade', mapping } },
+    body: { items: [item], command: { kind: 'upgrade', mapping } },
   });
   await office.drainJobs();
   expect(server.mail.to(email)).toHaveLength(1);
@@ -272,7 +275,7 @@ test('a rule that is under way is finished after a move to a workflow without it
 test.for([false, true])(
   'an Administrator sets any status with a reason (rules: %s)',
   async (runsRules, { office }) => {
-    const params = await office.submit(await office.publish(caseForm()), caseAnswers);
+    const params = await office.submit(await office.publish(createCaseForm()), caseAnswers);
     const body = { status: 'approved', reason: 'Decided in court', runsRules };
     const set = (caller: Api, change = {}) =>
       outcomeOf(caller('POST /submissions/{id}/status', { params, body: { ...body, ...change } }));
@@ -298,7 +301,7 @@ test('a clerk enters a paper form after closing, with its date and scan, and is 
 }) => {
   const clerk = await office.hire('Processor');
   const form = await office.publish({
-    ...caseForm(),
+    ...createCaseForm(),
     settings: { access: 'members', closesAt: '2026-12-31T00:00:00Z' },
   });
   const scan = { id: randomUUID(), name: 'scan.pdf', size: 4, type: 'application/pdf' };
@@ -345,7 +348,7 @@ test("a clerk's correction keeps the original, its file and who made it, and the
   office,
 }) => {
   const { api, id } = await office.hire('Processor');
-  const form = await office.publish(caseForm());
+  const form = await office.publish(createCaseForm());
   const receipt = [await office.upload(form, 'bill.jpg', 'a bill')];
   const params = await office.submit(form, { ...caseAnswers, amount: 15_000, receipt });
   const { history, needsRecheck } = await api('POST /submissions/{id}/correct', {
@@ -382,7 +385,10 @@ test('neither a late reply, another button nor a correction after closing gets a
     actions: [],
   };
   const form = await office.publish(
-    caseForm(adjust, onSubmit(call({ fills: [{ fieldKey: 'approvedAmount', from: 'amount' }] }))),
+    createCaseForm(
+      adjust,
+      onSubmit(call({ fills: [{ fieldKey: 'approvedAmount', from: 'amount' }] })),
+    ),
   );
   const params = await office.submit(form, caseAnswers);
   const [first, second] = await times(2, () => office.hire('Processor'));

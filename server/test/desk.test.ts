@@ -1,5 +1,5 @@
 import type { Api } from '@intray/core/api/client';
-import type { Deed } from '@intray/core/api/deeds';
+import type { ItemCommand } from '@intray/core/api/commands';
 import type { InboxFilter } from '@intray/core/api/routes/desk';
 import type { Submission, SubmissionSummary } from '@intray/core/api/routes/submissions';
 import { dayAfter } from '@intray/core/calendar/days';
@@ -29,8 +29,8 @@ async function listed(api: Api, id: string, filter: InboxFilter) {
   return items;
 }
 
-const bulk = async (api: Api, items: { id: string }[], deed: Deed) =>
-  (await api('POST /submissions/bulk', { body: { items, deed } })).items.map(
+const bulk = async (api: Api, items: { id: string }[], command: ItemCommand) =>
+  (await api('POST /submissions/bulk', { body: { items, command } })).items.map(
     ({ refusal }) => refusal,
   );
 
@@ -90,7 +90,7 @@ test('counts, filters and charts equal a plain recount after random events', asy
   };
   const { form, inbox } = await office.department('Claims', claimWith(timer));
   const other = await office.department('Other');
-  const deed = fc.constantFrom<Deed>(
+  const command = fc.constantFrom<ItemCommand>(
     { kind: 'claim' },
     { kind: 'release' },
     { kind: 'unread' },
@@ -101,7 +101,7 @@ test('counts, filters and charts equal a plain recount after random events', asy
     fc.record({
       cents: fc.integer({ min: 100, max: 200_000 }),
       claimType: fc.constantFrom('water', 'fire'),
-      deed,
+      command,
       target: fc.nat(),
       minutes: fc.nat(500),
     }),
@@ -122,7 +122,7 @@ test('counts, filters and charts equal a plain recount after random events', asy
     );
     await server.clock.advance(step.minutes);
     if (step.target % 2) await analyse();
-    await bulk(api, [sent[step.target % sent.length]], step.deed);
+    await bulk(api, [sent[step.target % sent.length]], step.command);
   }
 
   const all = await Promise.all(sent.map((params) => api('GET /submissions/{id}', { params })));
@@ -198,7 +198,7 @@ test("days are the organisation's across a clock change, and an option that a la
   expect((await analyse()).days.map(({ count }) => count)).toEqual([1, 1, 0]);
 });
 
-test("a bulk deed gives each item's own result, and touches none in someone else's inbox", async ({
+test("a bulk command gives each item's own result, and touches none in someone else's inbox", async ({
   office,
 }) => {
   const form = await office.publish();

@@ -48,7 +48,7 @@ async function validRequests(office: Office) {
     'PUT /organisation/calendar': { body: { weekdays: [1], closedDates: ['2027-12-24'] } },
     'POST /users': { body: { people: [person], roleIds: [], groupIds: [] } },
     'POST /text-sheets': { body: { name: 'Texts', rows: [['id', 'en']] } },
-    'POST /submissions/bulk': { body: { items: [item], deed: { kind: 'upgrade', mapping } } },
+    'POST /submissions/bulk': { body: { items: [item], command: { kind: 'upgrade', mapping } } },
     'POST /submissions/upgrade-plan': { body: { ids: [item.id], mapping } },
     'POST /forms': { body: claimForm },
     'POST /integrations': requests['PUT /integrations/{id}'],

@@ -2,10 +2,10 @@ import { createApi, type Api, type DownloadedFile } from '@intray/core/api/clien
 import { unzipSync } from 'fflate';
 import { expect } from 'vitest';
 import { signIn } from '../../dev/errands';
-import { caseAnswers, caseForm, holderOf } from '../../test/support/casework';
+import { caseAnswers, createCaseApi, createCaseForm } from '../../test/support/casework';
 import { openOffice, type Office } from '../../test/support/office';
 import { startReceiver } from '../../test/support/receiver';
-import { everythingStored } from '../../test/support/stored';
+import { dumpStorage } from '../../test/support/storage-dump';
 import { addWebService, onSubmit } from '../../test/support/workflows';
 import { requestsInto } from './requests';
 import { DAY_MINUTES, outcomeOf, test, times } from './support';
@@ -18,7 +18,7 @@ async function markedItem(office: Office) {
   await using receiver = await startReceiver((response) => response.writeHead(500).end());
   const call = await addWebService(api, receiver.url);
   const form = await office.publish(
-    caseForm(onSubmit({ type: 'document', params: { format: 'xml' } }, call())),
+    createCaseForm(onSubmit({ type: 'document', params: { format: 'xml' } }, call())),
   );
   const receipt = [await office.upload(form, 'Zebrafisch.txt', 'Zebrafisch')];
   const params = await office.submit(form, {
@@ -64,14 +64,14 @@ test('erasure leaves no trace of an item but its reference, and takes nothing of
   });
 
   await api('DELETE /submissions/{id}', { params });
-  expect(MARKER.exec(await everythingStored(server))?.[0]).toBeUndefined();
+  expect(MARKER.exec(await dumpStorage(server))?.[0]).toBeUndefined();
   const jobs = await server.services.database.pool.query(
     'select key from graphile_worker.jobs where strpos(key, $1) > 0',
     [params.id],
   );
   expect(jobs.rows).toEqual([]);
   expect(
-    await outcomeOf(holderOf(server, params)('GET /public/forms/{id}/case', { params: form })),
+    await outcomeOf(createCaseApi(server, params)('GET /public/forms/{id}/case', { params: form })),
   ).toBe('not_found');
   expect((await api('GET /audit-log', { query: {} })).items[0]).toMatchObject({
     action: 'itemErased',
@@ -172,6 +172,6 @@ test('an organisation exports everything and closes its account, which leaves no
   const trace = new RegExp(`.{80}(zebrafisch|quokka|${office.orgId}|${email})`, 'i');
   // The queue removes the closing's own job a moment after it has run.
   await expect
-    .poll(async () => trace.exec(await everythingStored(server))?.[0], { timeout: 20_000 })
+    .poll(async () => trace.exec(await dumpStorage(server))?.[0], { timeout: 20_000 })
     .toBeUndefined();
 });

@@ -1,15 +1,15 @@
 import { insuranceClaim } from '@intray/core/templates/insurance-claim';
 import { extractText } from 'unpdf';
-import { caseForm } from '../support/casework';
+import { createCaseForm } from '../support/casework';
 import { PIXEL } from '../support/forms';
 import { newAddress } from '../support/office';
-import { everythingStored } from '../support/stored';
+import { dumpStorage } from '../support/storage-dump';
 import { addField, publish } from './steps';
 import {
   answer,
   button,
   chooseFile,
-  downloaded,
+  downloadFile,
   expect,
   expectAccessible,
   link,
@@ -60,9 +60,9 @@ test('a claim goes through a correction and two approvals to a letter with the a
   await textbox(page, 'Full name as signature').fill('Giulia Rossi');
   await button(page, 'Continue').click();
   await button(page, 'Submit').click();
-  const opening = context.waitForEvent('page');
+  const newPagePromise = context.waitForEvent('page');
   await link(page, 'Follow your case').click();
-  const casePage = await opening;
+  const casePage = await newPagePromise;
   await casePage.setViewportSize(PHONE.viewport);
   await expect(casePage.getByRole('main')).toContainText('Status Received');
   const token = new URL(casePage.url()).hash.slice(1);
@@ -112,7 +112,7 @@ test('a claim goes through a correction and two approvals to a letter with the a
 
   await casePage.reload();
   await expect(casePage.getByRole('main')).toContainText('Status Approved');
-  const letter = await downloaded(casePage, button(casePage, /^Decision .*pdf$/));
+  const letter = await downloadFile(casePage, button(casePage, /^Decision .*pdf$/));
   expect((await extractText(new Uint8Array(letter), { mergePages: true })).text).toContain(
     '€4,200.50',
   );
@@ -156,7 +156,7 @@ test.describe('on a phone', () => {
     server,
     office,
   }) => {
-    const form = await office.publish(caseForm());
+    const form = await office.publish(createCaseForm());
     const dialog = page.getByRole('dialog');
     await visit(`/inboxes/${form.inboxId}`);
     await pickFromMenu(page, 'More for this inbox', 'Enter for someone');
@@ -187,10 +187,12 @@ test.describe('on a phone', () => {
     await textbox(page, /^Name, e-mail/).fill('axolotl');
     await button(page, 'Find').click();
     await page.getByRole('checkbox').click();
-    expect((await downloaded(page, button(page, 'Export'))).toString()).toContain('files/scan.txt');
+    expect((await downloadFile(page, button(page, 'Export'))).toString()).toContain(
+      'files/scan.txt',
+    );
     await button(page, 'Erase').click();
     await button(page, 'Erase for good').click();
     await page.getByText('No item matches').waitFor();
-    expect(/.{80}axolotl/i.exec(await everythingStored(server))?.[0]).toBeUndefined();
+    expect(/.{80}axolotl/i.exec(await dumpStorage(server))?.[0]).toBeUndefined();
   });
 });

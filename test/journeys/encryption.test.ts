@@ -5,12 +5,12 @@ import { cipherOf } from '@intray/device/age';
 import type { Locator, Page } from '@playwright/test';
 import { latestCode } from '../../dev/errands';
 import { formWith } from '../support/forms';
-import { everythingStored } from '../support/stored';
+import { dumpStorage } from '../support/storage-dump';
 import { onSubmit, setStatus } from '../support/workflows';
 import {
   answer,
   button,
-  downloaded,
+  downloadFile,
   expect,
   heading,
   link,
@@ -40,11 +40,12 @@ const report: FormFile = {
   },
 };
 
-const textOf = async (page: Page, opener: Locator) => String(await downloaded(page, opener));
+const downloadText = async (page: Page, opener: Locator) =>
+  String(await downloadFile(page, opener));
 
 async function makeKey(page: Page, label = 'Make a new key') {
   await button(page, label).click();
-  const sheet = await textOf(page, button(page, 'Save the recovery sheet'));
+  const sheet = await downloadText(page, button(page, 'Save the recovery sheet'));
   await expect(button(page, 'Use this key')).toBeDisabled();
   await textbox(page, 'Recovery sheet').fill(sheet);
   await button(page, 'Use this key').click();
@@ -65,8 +66,8 @@ test('an encrypted item is read by holders only, through granting, removing and 
   server,
   office,
 }) => {
-  const sent: string[] = [];
-  page.on('request', (request) => sent.push(`${request.url()} ${request.postData()}`));
+  const requestBodies: string[] = [];
+  page.on('request', (request) => requestBodies.push(`${request.url()} ${request.postData()}`));
   await visit('/settings/encryption');
   await makeKey(page);
   const form = await office.publish(report);
@@ -94,15 +95,15 @@ test('an encrypted item is read by holders only, through granting, removing and 
   await textbox(page, 'Add a note for colleagues').fill(`${MARKER} note`);
   await page.keyboard.press('Enter');
   await expect(region(page, 'Item').getByRole('listitem').last()).toContainText(`${MARKER} note`);
-  expect(await textOf(page, button(page, `${MARKER}.txt`))).toBe(`${MARKER} file`);
+  expect(await downloadText(page, button(page, `${MARKER}.txt`))).toBe(`${MARKER} file`);
   await button(page, 'Export').click();
   await select(page, 'Format', 'CSV');
   expect(
-    parseTable(await textOf(page, button(page.getByRole('dialog'), 'Export')), ',').slice(1),
+    parseTable(await downloadText(page, button(page.getByRole('dialog'), 'Export')), ',').slice(1),
   ).toEqual([expect.arrayContaining([`${MARKER} story`])]);
 
-  for (const place of [sent, await everythingStored(server), withDraft, await onDevice(page)])
-    expect(JSON.stringify(place).match(/.{0,80}ebrafi/)).toBeNull();
+  for (const source of [requestBodies, await dumpStorage(server), withDraft, await onDevice(page)])
+    expect(JSON.stringify(source).match(/.{0,80}ebrafi/)).toBeNull();
 
   const itemUrl = page.url().split('?')[0];
   const clerk = await office.hire('Processor');
@@ -182,7 +183,7 @@ test('office fields and corrections are encrypted too, and the case page shows o
     query: {},
   });
   expect(items[0].values).toEqual({ urgent: true, grade: 3 });
-  expect(/.{80}ebrafi/.exec(await everythingStored(server))?.[0]).toBeUndefined();
+  expect(/.{80}ebrafi/.exec(await dumpStorage(server))?.[0]).toBeUndefined();
 
   await page.goto(caseLink);
   await expect(page.getByRole('main')).toHaveText(/-REQ-000001Status Closed$/);
@@ -198,8 +199,8 @@ test('a page that was opened before the form became encrypted sends nothing in t
     body: { recipient: (await cipherOf(undefined)).recipient },
   });
   await office.revise(form, ({ definition }) => (definition.encrypted = true));
-  const sent: (string | null)[] = [];
-  page.on('request', (request) => sent.push(request.postData()));
+  const requestBodies: (string | null)[] = [];
+  page.on('request', (request) => requestBodies.push(request.postData()));
 
   await textbox(page, /^Story/).fill(MARKER);
   await page
@@ -207,8 +208,8 @@ test('a page that was opened before the form became encrypted sends nothing in t
     .setInputFiles({ name: 'proof.txt', mimeType: 'text/plain', buffer: Buffer.from(MARKER) });
   await button(page, 'Submit').click();
   await heading(page, /^Thank you/).waitFor();
-  expect(sent.join()).toContain('ciphertext');
-  expect(sent.join()).not.toContain(MARKER);
+  expect(requestBodies.join()).toContain('ciphertext');
+  expect(requestBodies.join()).not.toContain(MARKER);
 });
 
 test('without the key, a search says what it leaves out, and an Administrator can replace the key', async ({
@@ -216,10 +217,10 @@ test('without the key, a search says what it leaves out, and an Administrator ca
   visit,
   office,
 }) => {
-  const lost = await cipherOf(undefined);
-  await office.admin.api('POST /encryption/keys', { body: { recipient: lost.recipient } });
+  const lostKey = await cipherOf(undefined);
+  await office.admin.api('POST /encryption/keys', { body: { recipient: lostKey.recipient } });
   const form = await office.publish(report);
-  await office.submit(form, {}, { ciphertext: await lost.sealText('{}') });
+  await office.submit(form, {}, { ciphertext: await lostKey.sealText('{}') });
 
   await visit(`/inboxes/${form.inboxId}?q=story`);
   await link(page, 'Get access').click();
@@ -227,5 +228,5 @@ test('without the key, a search says what it leaves out, and an Administrator ca
   await page.getByText('This device holds the key').waitFor();
   expect(
     (await office.admin.api('GET /public/forms/{id}/key', { params: form })).recipient,
-  ).not.toBe(lost.recipient);
+  ).not.toBe(lostKey.recipient);
 });

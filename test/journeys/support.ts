@@ -64,8 +64,8 @@ export const region = (page: Page, name: string) => page.getByRole('region', { n
 export const answer = (scope: Scope, label: string) =>
   scope.getByRole('group', { name: label, exact: true });
 
-export async function pickFromMenu(page: Scope, opener: string | RegExp, item: string) {
-  await button(page, opener).click();
+export async function pickFromMenu(page: Scope, trigger: string | RegExp, item: string) {
+  await button(page, trigger).click();
   await page.getByRole('menuitem', { name: item, exact: true }).click();
 }
 
@@ -78,18 +78,18 @@ export async function select(page: Page, label: string, option: string) {
 
 export async function chooseFile(
   page: Page,
-  opener: Locator,
+  trigger: Locator,
   file: Parameters<Locator['setInputFiles']>[0],
 ) {
   const chooser = page.waitForEvent('filechooser');
-  await opener.click();
+  await trigger.click();
   await (await chooser).setFiles(file);
 }
 
-export async function downloaded(page: Page, opener: Locator) {
-  const saved = page.waitForEvent('download');
-  await opener.click();
-  return readFile(await (await saved).path());
+export async function downloadFile(page: Page, trigger: Locator) {
+  const downloadEvent = page.waitForEvent('download');
+  await trigger.click();
+  return readFile(await (await downloadEvent).path());
 }
 
 export async function expectAccessible(page: Page) {

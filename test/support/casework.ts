@@ -7,17 +7,17 @@ import type { Trigger } from '@intray/core/workflow/schema';
 import type { Reachable } from '../../dev/errands';
 import { formWith } from './forms';
 
-const field = (key: string, type: string, more = {}) =>
-  ({ key, type, label: { en: key }, ...more }) as Field;
+const createField = (key: string, type: string, overrides = {}) =>
+  ({ key, type, label: { en: key }, ...overrides }) as Field;
 
-/** The insurance template's workflow and office fields, on a short form. */
-export function caseForm(...triggers: Trigger[]): FormFile {
+/** A short form with the insurance template's workflow and office fields. */
+export function createCaseForm(...triggers: Trigger[]): FormFile {
   const file = formWith(
-    field('firstName', 'text'),
-    field('lastName', 'text', { required: true }),
-    field('email', 'email'),
-    field('amount', 'number', { required: true, decimals: 2, unit: '€' }),
-    field('receipt', 'file', {
+    createField('firstName', 'text'),
+    createField('lastName', 'text', { required: true }),
+    createField('email', 'email'),
+    createField('amount', 'number', { required: true, decimals: 2, unit: '€' }),
+    createField('receipt', 'file', {
       visibleIf: { fieldKey: 'amount', operator: 'gt', value: '10000' },
       required: true,
     }),
@@ -25,8 +25,8 @@ export function caseForm(...triggers: Trigger[]): FormFile {
   const workflow = { ...claimsWorkflow, triggers: [...claimsWorkflow.triggers, ...triggers] };
   file.definition.officeFields = [
     ...(insuranceClaim.definition.officeFields ?? []),
-    field('risk', 'number'),
-    field('unpaid', 'calculated', { formula: 'amount - approvedAmount' }),
+    createField('risk', 'number'),
+    createField('unpaid', 'calculated', { formula: 'amount - approvedAmount' }),
   ];
   return { ...file, workflow };
 }
@@ -38,7 +38,7 @@ export const caseAnswers = {
   amount: 1500,
 };
 
-/** The API as the holder of a private link calls it. */
-export function holderOf({ transport }: Reachable, { caseLink }: { caseLink: string }): Api {
+/** Creates an API client that authenticates with the token of `caseLink`. */
+export function createCaseApi({ transport }: Reachable, { caseLink }: { caseLink: string }): Api {
   return createApi(transport, new URL(caseLink).hash.slice(1));
 }

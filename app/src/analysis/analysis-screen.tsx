@@ -6,7 +6,6 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateField } from '../designer/typed-fields';
 import { Loaded } from '../server/loaded';
 import { useRead } from '../server/routes';
 import type { AnalysisRoutes } from '../shell/routes';
@@ -16,6 +15,7 @@ import { Banner } from '../ui/banner';
 import { EmptyState } from '../ui/empty-state';
 import { Pane, Row, Scroll, Stack } from '../ui/layout';
 import { asOptions, Select } from '../ui/select';
+import { DateField } from '../ui/typed-fields';
 import { ChoiceCards, DaysCard, NumbersCard, StatusCard, StaysCard } from './cards';
 import { useDrill } from './drill';
 

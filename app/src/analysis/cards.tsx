@@ -90,17 +90,17 @@ export function StaysCard({ analysis: { stays }, drill }: Props): ReactNode {
   const { tones } = useTheme().colours;
   const labelOf = useColumnLabel();
   if (stays.length === 0) return null;
-  const unitFor = (seconds: number): (typeof CLOCK_UNITS)[number] =>
-    CLOCK_UNITS.find((one) => seconds >= 120 * MINUTES_IN[one]) ?? 'minutes';
-  const inUnit = (seconds: number, unit: (typeof CLOCK_UNITS)[number]): number =>
+  const chooseUnit = (seconds: number): (typeof CLOCK_UNITS)[number] =>
+    CLOCK_UNITS.find((candidate) => seconds >= 120 * MINUTES_IN[candidate]) ?? 'minutes';
+  const convertToUnit = (seconds: number, unit: (typeof CLOCK_UNITS)[number]): number =>
     Math.round(seconds / 6 / MINUTES_IN[unit]) / 10;
   const spell = (seconds: number): string =>
-    `${formatNumber(inUnit(seconds, unitFor(seconds)), i18n.language)} ${t(`units.${unitFor(seconds)}`)}`;
-  const unit = unitFor(Math.max(...stays.map(({ meanSeconds }) => meanSeconds)));
+    `${formatNumber(convertToUnit(seconds, chooseUnit(seconds)), i18n.language)} ${t(`units.${chooseUnit(seconds)}`)}`;
+  const unit = chooseUnit(Math.max(...stays.map(({ meanSeconds }) => meanSeconds)));
   const figures = stays.map((stay) => ({
     label: labelOf(stay),
     onPress: drill && (() => drill({ status: stay.key })),
-    value: inUnit(stay.meanSeconds, unit),
+    value: convertToUnit(stay.meanSeconds, unit),
     colour: tones[toneOf(stay.colour)].ink,
     cells: [formatNumber(stay.count, i18n.language), spell(stay.meanSeconds)],
   }));

@@ -37,16 +37,17 @@ function Entries({
   }
 
   function row({ at, actor, action, subject, details }: AuditEntry): ReactElement {
-    const who = actor ?? t(action === 'itemExpired' ? 'automatic' : 'operator');
+    const actorName = actor ?? t(action === 'itemExpired' ? 'automatic' : 'operator');
     const when = formats.dateAndTime(at);
-    const deed = [t(`actions.${action}`), subject].filter(Boolean).join(': ');
-    const text = details.length > 0 ? `${deed} (${details.map(wordDetail).join(', ')})` : deed;
+    const command = [t(`actions.${action}`), subject].filter(Boolean).join(': ');
+    const text =
+      details.length > 0 ? `${command} (${details.map(wordDetail).join(', ')})` : command;
     return (
       <TableRow
         columns={columns}
-        cells={[when, who, text]}
-        compact={{ title: text, detail: who, detailEnd: when }}
-        onPress={() => setOpen({ title: `${who} · ${when}`, text })}
+        cells={[when, actorName, text]}
+        compact={{ title: text, detail: actorName, detailEnd: when }}
+        onPress={() => setOpen({ title: `${actorName} · ${when}`, text })}
       />
     );
   }

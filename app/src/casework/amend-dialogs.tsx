@@ -1,44 +1,50 @@
-import { correctionOf, officeEntry, type Opening } from '@intray/core/amending/openings';
+import {
+  createCorrectionScope,
+  createOfficeScope,
+  type EditScope,
+} from '@intray/core/amending/scopes';
 import { findField } from '@intray/core/forms/fields';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { OwnDeed } from '../submissions/deed';
 import { useReader } from '../submissions/reader';
+import type { SingleItemCommand } from '../submissions/use-command';
 import { Hint } from '../ui/labelled';
-import { AmendedFields, useAmending } from './amending';
-import type { CaseProps } from './case-props';
-import { DeedDialog } from './deed-dialog';
+import { AmendmentFields, useAmendmentForm } from './amendment-form';
+import type { CaseDialogProps } from './case-props';
+import { CommandDialog } from './command-dialog';
 
 function AmendDialog({
   kind,
-  opening,
+  scope,
   ...props
-}: CaseProps & { kind: 'office' | 'correct'; opening: Opening }): ReactNode {
+}: CaseDialogProps & { kind: 'office' | 'correct'; scope: EditScope }): ReactNode {
   const { t } = useTranslation(['casework', 'ui']);
-  const { localise } = useReader()(opening.definition);
-  const locked = (opening.lockedKeys ?? []).map((key) =>
-    localise(findField(opening.definition, key)?.field.label),
+  const { localise } = useReader()(scope.definition);
+  const lockedLabels = (scope.lockedKeys ?? []).map((key) =>
+    localise(findField(scope.definition, key)?.field.label),
   );
-  const amending = useAmending(props, opening);
+  const amendmentForm = useAmendmentForm(props, scope);
 
-  async function deedOf(): Promise<OwnDeed | undefined> {
-    const amendment = await amending.finish();
+  async function buildCommand(): Promise<SingleItemCommand | undefined> {
+    const amendment = await amendmentForm.buildAmendment();
     return amendment && { ...amendment, kind };
   }
 
   return (
-    <DeedDialog {...props} title={t(kind)} label={t('ui:save')} deedOf={deedOf}>
+    <CommandDialog {...props} title={t(kind)} label={t('ui:save')} buildCommand={buildCommand}>
       <Hint>{t(`${kind}Hint`)}</Hint>
-      <AmendedFields {...amending} />
-      <Hint>{locked.length > 0 && t('locked', { fields: locked.join(', ') })}</Hint>
-    </DeedDialog>
+      <AmendmentFields {...amendmentForm} />
+      <Hint>{lockedLabels.length > 0 && t('locked', { fields: lockedLabels.join(', ') })}</Hint>
+    </CommandDialog>
   );
 }
 
-export function OfficeDialog(props: CaseProps): ReactNode {
-  return <AmendDialog {...props} kind="office" opening={officeEntry(props.design)} />;
+export function OfficeDialog(props: CaseDialogProps): ReactNode {
+  return <AmendDialog {...props} kind="office" scope={createOfficeScope(props.design)} />;
 }
 
-export function CorrectDialog(props: CaseProps): ReactNode {
-  return <AmendDialog {...props} kind="correct" opening={correctionOf(props.design.definition)} />;
+export function CorrectDialog(props: CaseDialogProps): ReactNode {
+  return (
+    <AmendDialog {...props} kind="correct" scope={createCorrectionScope(props.design.definition)} />
+  );
 }

@@ -1,13 +1,13 @@
-/** The dialogs that work on one item. Some draw form fields, so all are fetched with the forms. */
+/** Dialogs for one item. Some render form fields, so all are in the lazy form bundle. */
 import type { ComponentType, ReactNode } from 'react';
 import { CorrectDialog, OfficeDialog } from './amend-dialogs';
-import type { CaseProps, CaseTask } from './case-props';
+import type { CaseDialogProps, CaseDialogTarget } from './case-props';
 import { LinkDialog } from './link-dialog';
 import { AskDialog, MessageDialog } from './message-dialogs';
 import { PressDialog } from './press-dialog';
 import { StatusDialog } from './status-dialog';
 
-const dialogs: Record<CaseTask['name'], ComponentType<CaseProps>> = {
+const dialogs: Record<CaseDialogTarget['name'], ComponentType<CaseDialogProps>> = {
   press: PressDialog,
   office: OfficeDialog,
   correct: CorrectDialog,
@@ -17,7 +17,7 @@ const dialogs: Record<CaseTask['name'], ComponentType<CaseProps>> = {
   status: StatusDialog,
 };
 
-export function CaseDialog(props: CaseProps): ReactNode {
-  const Own = dialogs[props.task.name];
-  return <Own {...props} />;
+export function CaseDialog(props: CaseDialogProps): ReactNode {
+  const DialogComponent = dialogs[props.target.name];
+  return <DialogComponent {...props} />;
 }

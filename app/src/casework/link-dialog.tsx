@@ -3,40 +3,41 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CopyField } from '../shell/copy-field';
-import { useDeed } from '../submissions/deed';
-import { useRefusalText } from '../submissions/refusal';
+import { useCommandErrorText } from '../submissions/command-error';
+import { useCommand } from '../submissions/use-command';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 import { Row } from '../ui/layout';
 import { Switch } from '../ui/switch';
 import { Text } from '../ui/text';
-import type { CaseProps } from './case-props';
+import type { CaseDialogProps } from './case-props';
 
-/** The case page: its link, and the documents that it shows. */
-export function LinkDialog({ submission, design, onClose }: CaseProps): ReactNode {
+/** Manages the case link and which documents are shared. */
+export function LinkDialog({ submission, design, onClose }: CaseDialogProps): ReactNode {
   const { t } = useTranslation('casework');
   const { caseLink, documents, ciphertext } = submission;
-  const { mutate, isPending, error } = useDeed(submission);
-  const [asked, setAsked] = useState<'renew' | 'revoke'>();
-  const back = (): void => setAsked(undefined);
-  const refusal = useRefusalText(error, design);
-  if (asked) {
-    const label = t(`${asked}Link`);
-    const onPress = (): void => mutate({ kind: `${asked}-link` }, { onSuccess: back });
+  const { mutate, isPending, error } = useCommand(submission);
+  const [pendingAction, setPendingAction] = useState<'renew' | 'revoke'>();
+  const closeConfirmation = (): void => setPendingAction(undefined);
+  const errorText = useCommandErrorText(error, design);
+  if (pendingAction) {
+    const label = t(`${pendingAction}Link`);
+    const onPress = (): void =>
+      mutate({ kind: `${pendingAction}-link` }, { onSuccess: closeConfirmation });
     return (
       <Dialog
         title={label}
-        error={refusal}
+        error={errorText}
         action={{ label, variant: 'danger', isBusy: isPending, onPress }}
-        onClose={back}
+        onClose={closeConfirmation}
       >
         <Text>{t('linkStops')}</Text>
       </Dialog>
     );
   }
   return (
-    <Dialog title={t('link')} width={560} error={refusal} onClose={onClose}>
+    <Dialog title={t('link')} width={560} error={errorText} onClose={onClose}>
       <Text>
         {t(ciphertext ? 'linkShowsStatus' : 'linkShows')}{' '}
         {t('linkExpires', { days: limits.caseLinkDays })}
@@ -51,14 +52,14 @@ export function LinkDialog({ submission, design, onClose }: CaseProps): ReactNod
           label={t('renewLink')}
           icon={RotateCw}
           disabled={isPending}
-          onPress={() => (caseLink ? setAsked('renew') : mutate({ kind: 'renew-link' }))}
+          onPress={() => (caseLink ? setPendingAction('renew') : mutate({ kind: 'renew-link' }))}
         />
         {caseLink ? (
           <Button
             variant="danger"
             label={t('revokeLink')}
             disabled={isPending}
-            onPress={() => setAsked('revoke')}
+            onPress={() => setPendingAction('revoke')}
           />
         ) : null}
       </Row>

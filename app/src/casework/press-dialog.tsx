@@ -1,42 +1,42 @@
-import { officeEntry } from '@intray/core/amending/openings';
+import { createOfficeScope } from '@intray/core/amending/scopes';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CommentField } from '../submissions/comment-field';
-import type { OwnDeed } from '../submissions/deed';
 import { useReader } from '../submissions/reader';
 import { useUnsentText } from '../submissions/unsent-text';
+import type { SingleItemCommand } from '../submissions/use-command';
 import { Button } from '../ui/button';
-import { AmendedFields, useAmending } from './amending';
-import type { CaseProps } from './case-props';
-import { DeedDialog } from './deed-dialog';
-import { Letters } from './letters';
+import { AmendmentFields, useAmendmentForm } from './amendment-form';
+import type { CaseDialogProps } from './case-props';
+import { CommandDialog } from './command-dialog';
+import { CorrespondencePreview } from './correspondence-preview';
 
-/** For a button that asks for office fields, or that sends a letter or a mail. */
-export function PressDialog(props: CaseProps): ReactNode {
-  const { submission, design, task } = props;
-  const { id: triggerId = '', label, asks = [] } = task.button ?? {};
+/** Confirms a button that has `asks` or that produces a document or an e-mail. */
+export function PressDialog(props: CaseDialogProps): ReactNode {
+  const { submission, design, target } = props;
+  const { id: triggerId = '', label, asks = [] } = target.button ?? {};
   const { t } = useTranslation('submissions');
   const name = useReader()(design.definition).staffText(label);
-  const amending = useAmending(props, officeEntry(design, asks));
-  const { session } = amending;
-  useSyncExternalStore(session.subscribe, session.view);
+  const amendmentForm = useAmendmentForm(props, createOfficeScope(design, asks));
+  const { session } = amendmentForm;
+  useSyncExternalStore(session.subscribe, session.getView);
   const [comment, setComment] = useUnsentText(`comment ${submission.id}`);
 
-  async function deedOf(): Promise<OwnDeed | undefined> {
-    const amendment = asks.length > 0 ? await amending.finish() : {};
+  async function buildCommand(): Promise<SingleItemCommand | undefined> {
+    const amendment = asks.length > 0 ? await amendmentForm.buildAmendment() : {};
     return amendment && { ...amendment, kind: 'press', triggerId, comment };
   }
 
   return (
-    <DeedDialog
+    <CommandDialog
       {...props}
       title={`${name} · ${submission.reference}`}
       label={name}
-      deedOf={deedOf}
-      onDone={() => setComment(undefined)}
+      buildCommand={buildCommand}
+      onSuccess={() => setComment(undefined)}
     >
-      <AmendedFields {...amending} />
+      <AmendmentFields {...amendmentForm} />
       {comment !== undefined && <CommentField value={comment} onChange={setComment} />}
       {comment === undefined && !submission.ciphertext && (
         <Button
@@ -46,10 +46,12 @@ export function PressDialog(props: CaseProps): ReactNode {
           onPress={() => setComment('')}
         />
       )}
-      <Letters
+      <CorrespondencePreview
         submission={submission}
-        occasion={session.isSound() && { triggerId, comment, values: amending.changes() }}
+        request={
+          session.isValid() && { triggerId, comment, values: amendmentForm.getReadablePatch() }
+        }
       />
-    </DeedDialog>
+    </CommandDialog>
   );
 }

@@ -1,37 +1,42 @@
 import { limits } from '@intray/core/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { OwnDeed } from '../submissions/deed';
 import { useReader } from '../submissions/reader';
+import type { SingleItemCommand } from '../submissions/use-command';
 import { Select } from '../ui/select';
 import { Switch } from '../ui/switch';
 import { TextField } from '../ui/text-field';
-import type { CaseProps } from './case-props';
-import { DeedDialog } from './deed-dialog';
-import { Letters } from './letters';
+import type { CaseDialogProps } from './case-props';
+import { CommandDialog } from './command-dialog';
+import { CorrespondencePreview } from './correspondence-preview';
 
-export function StatusDialog(props: CaseProps): ReactNode {
+export function StatusDialog(props: CaseDialogProps): ReactNode {
   const { submission, design } = props;
   const { t } = useTranslation('casework');
   const { staffText } = useReader()(design.definition);
   const [status, setStatus] = useState<string>();
   const [reason, setReason] = useState('');
   const [runsRules, setRunsRules] = useState(false);
-  const [wasTried, setWasTried] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   const options = design.workflow.states.flatMap(({ key, label }) =>
     key === submission.status ? [] : { value: key, label: staffText(label) },
   );
 
-  function deedOf(): OwnDeed | undefined {
-    setWasTried(true);
+  function buildCommand(): SingleItemCommand | undefined {
+    setHasSubmitted(true);
     return status && reason.trim() ? { kind: 'status', status, reason, runsRules } : undefined;
   }
 
   return (
-    <DeedDialog {...props} title={t('status')} label={t('setStatus')} deedOf={deedOf}>
+    <CommandDialog
+      {...props}
+      title={t('status')}
+      label={t('setStatus')}
+      buildCommand={buildCommand}
+    >
       <Select
         label={t('newStatus')}
-        error={wasTried && !status ? t('statusMissing') : undefined}
+        error={hasSubmitted && !status ? t('statusMissing') : undefined}
         options={options}
         value={status}
         onChange={setStatus}
@@ -39,7 +44,7 @@ export function StatusDialog(props: CaseProps): ReactNode {
       <TextField
         label={t('reason')}
         hint={t('reasonHint')}
-        error={wasTried && !reason.trim() ? t('reasonMissing') : undefined}
+        error={hasSubmitted && !reason.trim() ? t('reasonMissing') : undefined}
         multiline
         maxLength={limits.textLength}
         value={reason}
@@ -52,8 +57,11 @@ export function StatusDialog(props: CaseProps): ReactNode {
         onChange={setRunsRules}
       />
       {runsRules && (
-        <Letters submission={submission} occasion={status !== undefined && { status }} />
+        <CorrespondencePreview
+          submission={submission}
+          request={status !== undefined && { status }}
+        />
       )}
-    </DeedDialog>
+    </CommandDialog>
   );
 }

@@ -57,8 +57,8 @@ const en = {
     emptied:
       'These office fields will be emptied where their value no longer fits. The history keeps it: {{fields}}',
     runTimers: 'Run timers that have run out',
-    passedTimers_one: '1 item has one. Otherwise its actions are skipped.',
-    passedTimers_other: '{{count, number}} items have one. Otherwise its actions are skipped.',
+    expiredTimers_one: '1 item has one. Otherwise its actions are skipped.',
+    expiredTimers_other: '{{count, number}} items have one. Otherwise its actions are skipped.',
   },
   enter: {
     title: 'Enter for someone',
@@ -136,8 +136,8 @@ const de: typeof en = {
     emptied:
       'Diese internen Felder werden geleert, wo ihr Wert nicht mehr passt. Der Verlauf behält ihn: {{fields}}',
     runTimers: 'Abgelaufene Fristen auslösen',
-    passedTimers_one: '1 Vorgang hat eine. Sonst entfallen ihre Aktionen.',
-    passedTimers_other: '{{count, number}} Vorgänge haben eine. Sonst entfallen ihre Aktionen.',
+    expiredTimers_one: '1 Vorgang hat eine. Sonst entfallen ihre Aktionen.',
+    expiredTimers_other: '{{count, number}} Vorgänge haben eine. Sonst entfallen ihre Aktionen.',
   },
   enter: {
     title: 'Für jemanden erfassen',

@@ -1,5 +1,5 @@
-/** "Move to the current workflow": which status becomes which, and what follows from it. */
-import type { BulkDeed, StatusMapping } from '@intray/core/api/deeds';
+/** Status mapping and preview for "Move to the current workflow". */
+import type { BulkCommand, StatusMapping } from '@intray/core/api/commands';
 import type { UpgradePlan } from '@intray/core/api/routes/casework';
 import type { Match } from '@intray/core/api/routes/desk';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
@@ -15,7 +15,7 @@ import { Select } from '../ui/select';
 import { Switch } from '../ui/switch';
 import { Text } from '../ui/text';
 
-function mappingOf(plans: UpgradePlan[]): StatusMapping {
+function buildStatusMapping(plans: UpgradePlan[]): StatusMapping {
   return plans.flatMap(({ formId, version, groups }) =>
     groups.flatMap(({ from, to }) => (to ? { formId, version, from, to } : [])),
   );
@@ -29,20 +29,20 @@ function FormPlan({
   onMap: (entry: StatusMapping[number]) => void;
 }): ReactNode {
   const { t } = useTranslation('casework', { keyPrefix: 'upgrade' });
-  const labelOf = useColumnLabel();
+  const getLabel = useColumnLabel();
   const { formId, name, version, upToDate } = plan;
-  const options = plan.states.map((state) => ({ value: state.key, label: labelOf(state) }));
+  const options = plan.states.map((state) => ({ value: state.key, label: getLabel(state) }));
   return (
     <Stack gap={3}>
       <Text variant="strong">{t('target', { name, version })}</Text>
       {plan.groups.map(({ from, to, label, count, overdue }) => (
         <Select
           key={from}
-          label={t('group', { count, status: labelOf({ key: from, label }) })}
+          label={t('group', { count, status: getLabel({ key: from, label }) })}
           hint={overdue > 0 && t('overdue', { count: overdue })}
           options={options}
           value={to}
-          onChange={(chosen) => onMap({ formId, version, from, to: chosen })}
+          onChange={(selected) => onMap({ formId, version, from, to: selected })}
         />
       ))}
       {upToDate > 0 && <Text>{t('upToDate', { count: upToDate })}</Text>}
@@ -52,7 +52,7 @@ function FormPlan({
             <Banner
               key={kind}
               tone="amber"
-              message={t(kind, { fields: plan[kind].map(labelOf).join(', ') })}
+              message={t(kind, { fields: plan[kind].map(getLabel).join(', ') })}
             />
           ),
       )}
@@ -60,15 +60,15 @@ function FormPlan({
   );
 }
 
-/** There is a deed once every status is mapped. */
+/** `command` is undefined until every status is mapped. */
 export function useUpgradePlan(items: Match[] | undefined): {
-  deed: BulkDeed | undefined;
+  command: BulkCommand | undefined;
   plan: ReactNode;
 } {
   const { t } = useTranslation('casework', { keyPrefix: 'upgrade' });
   const api = useApi();
   const [mapping, setMapping] = useState<StatusMapping>([]);
-  const [runsPassedTimers, setRunsPassedTimers] = useState(false);
+  const [runsExpiredTimers, setRunsExpiredTimers] = useState(false);
   const query = useQuery({
     queryKey: ['upgrade plan', useId(), mapping],
     queryFn: items
@@ -83,10 +83,12 @@ export function useUpgradePlan(items: Match[] | undefined): {
   });
   const plans = query.data?.items ?? [];
   const groups = plans.flatMap((plan) => plan.groups);
-  const late = plans.reduce((total, plan) => total + plan.withPassedTimers, 0);
+  const expiredTimerCount = plans.reduce((total, plan) => total + plan.expiredTimerCount, 0);
   const isReady = groups.length > 0 && groups.every(({ to }) => to) && !query.isPlaceholderData;
   return {
-    deed: isReady ? { kind: 'upgrade', mapping: mappingOf(plans), runsPassedTimers } : undefined,
+    command: isReady
+      ? { kind: 'upgrade', mapping: buildStatusMapping(plans), runsExpiredTimers }
+      : undefined,
     plan: items && (
       <>
         <Hint>{t('hint')}</Hint>
@@ -101,12 +103,12 @@ export function useUpgradePlan(items: Match[] | undefined): {
             ))
           }
         </Loaded>
-        {late > 0 && (
+        {expiredTimerCount > 0 && (
           <Switch
             label={t('runTimers')}
-            hint={t('passedTimers', { count: late })}
-            isOn={runsPassedTimers}
-            onChange={setRunsPassedTimers}
+            hint={t('expiredTimers', { count: expiredTimerCount })}
+            isOn={runsExpiredTimers}
+            onChange={setRunsExpiredTimers}
           />
         )}
       </>

@@ -8,11 +8,11 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNames } from '../designer/names';
-import { DateField, NumberField } from '../designer/typed-fields';
 import { IconButton } from '../ui/button';
 import { Row, Stack } from '../ui/layout';
 import { Select } from '../ui/select';
 import { TextField } from '../ui/text-field';
+import { DateField, NumberField } from '../ui/typed-fields';
 import { operatorWord } from './sentence';
 
 function operatorsFor(field: Field | undefined): Operator[] {

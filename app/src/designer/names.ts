@@ -1,6 +1,6 @@
 /** What the parts of a form are called, also while they have no label. */
 import { kindOf } from '@intray/core/designing/new-parts';
-import { findField, OFFICE } from '@intray/core/forms/fields';
+import { findField, OFFICE_PAGE_KEY } from '@intray/core/forms/fields';
 import { formLanguage } from '@intray/core/forms/form-language';
 import type { Field, Option, Page } from '@intray/core/forms/schema';
 import { localiser, type Text } from '@intray/core/languages/text';
@@ -36,7 +36,7 @@ export function useNames(): Names {
     text,
     field: (field) => text(field.label) || t('unlabelled', { kind: t(`kinds.${kindOf(field)}`) }),
     page({ key, label }, index) {
-      if (key === OFFICE) return t('officeFields');
+      if (key === OFFICE_PAGE_KEY) return t('officeFields');
       return text(label) ? `${index + 1} · ${text(label)}` : t('pageNumber', { number: index + 1 });
     },
     option: ({ label }, index) => text(label) || t('optionNumber', { number: index + 1 }),

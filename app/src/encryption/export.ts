@@ -2,8 +2,13 @@ import type { DownloadedFile } from '@intray/core/api/client';
 import type { ExportRequest } from '@intray/core/api/routes/documents';
 import type { SubmissionSummary } from '@intray/core/api/routes/submissions';
 import { csvOf } from '@intray/core/exports/csv';
-import { workbookOf } from '@intray/core/exports/excel';
-import { designIn, xmlPartsOf, type ExportPlan, type ExportRow } from '@intray/core/exports/sheets';
+import { buildWorkbook } from '@intray/core/exports/excel';
+import {
+  getExportDesign,
+  xmlPartsOf,
+  type ExportPlan,
+  type ExportRow,
+} from '@intray/core/exports/sheets';
 import writeExcelFile, { type FileContent } from 'write-excel-file/universal-single-thread';
 import { textFile } from '../platform/files';
 import type { Keyring } from './keyring';
@@ -23,7 +28,7 @@ export async function exportOnDevice(
   };
   for (let start = 0; start < items.length; start += AT_ONCE) {
     const opening = items.slice(start, start + AT_ONCE).map(async (item) => {
-      const { values, seal } = await keyring.unseal(item, designIn(plan, item).definition);
+      const { values, seal } = await keyring.unseal(item, getExportDesign(plan, item).definition);
       Object.assign(item, {
         values,
         reference: seal === 'open' ? item.reference : `${item.reference} (!)`,
@@ -36,6 +41,6 @@ export async function exportOnDevice(
   if (format === 'csv') return textFile(name, 'text/csv', csvOf(plan, items, separator));
   if (format === 'xml')
     return textFile(name, 'application/xml', [...xmlPartsOf(plan, items)].join(''));
-  const file = await writeExcelFile(...workbookOf<FileContent>(plan, items)).toBlob();
+  const file = await writeExcelFile(...buildWorkbook<FileContent>(plan, items)).toBlob();
   return { name, type: file.type, bytes: new Uint8Array(await file.arrayBuffer()) };
 }

@@ -1,45 +1,51 @@
-import { differences } from '@intray/core/amending/differences';
+import { diffAnswers } from '@intray/core/amending/diff';
 import type { Answers } from '@intray/core/answers/answers';
 import type { HistoryEntry, SubmissionSummary } from '@intray/core/api/routes/submissions';
 import type { Seal } from '@intray/core/encryption/unseal';
 import type { Definition } from '@intray/core/forms/schema';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useDesign } from '../inboxes/designs';
+import { useDesign } from '../submissions/designs';
 import type { Keyring } from './keyring';
 import { useKeyring } from './queries';
 
-/** What a change did is worked out from the values before and after it, and not taken from whoever made it. */
-async function openHistory(
+/**
+ * Decrypts history entries. Each diff is computed from consecutive ciphertexts, so its author
+ * cannot misreport it.
+ */
+async function decryptHistory(
   keyring: Keyring,
   item: SubmissionSummary & { history?: HistoryEntry[] },
   definition: Definition,
-  ifLocked: string,
+  fallbackText: string,
 ): Promise<HistoryEntry[]> {
-  const valuesAt = async (amendment: string | null): Promise<Answers> =>
+  const decryptValues = async (amendment: string | null): Promise<Answers> =>
     (await keyring.unseal({ ...item, values: {}, amendment }, definition)).values;
-  const opened: HistoryEntry[] = [];
-  let previous: string | null = null;
+  const entries: HistoryEntry[] = [];
+  let previousCiphertext: string | null = null;
   for (const entry of item.history ?? []) {
     if (!('ciphertext' in entry) || !entry.ciphertext) {
-      opened.push(entry);
+      entries.push(entry);
     } else if (entry.event === 'noted') {
-      opened.push({
+      entries.push({
         ...entry,
-        text: await keyring.openText(entry.ciphertext).catch(() => ifLocked),
+        text: await keyring.openText(entry.ciphertext).catch(() => fallbackText),
       });
     } else {
-      opened.push({
+      entries.push({
         ...entry,
-        ...differences(await valuesAt(previous), await valuesAt(entry.ciphertext)),
+        ...diffAnswers(
+          await decryptValues(previousCiphertext),
+          await decryptValues(entry.ciphertext),
+        ),
       });
-      previous = entry.ciphertext;
+      previousCiphertext = entry.ciphertext;
     }
   }
-  return opened;
+  return entries;
 }
 
-/** Whether this device can read all of an item's values. */
+/** Whether all of the item's values are available in plaintext on this device. */
 export function isReadable({ ciphertext, seal }: SubmissionSummary & { seal?: Seal }): boolean {
   return !ciphertext || seal === 'open' || seal === 'invalid';
 }
@@ -57,10 +63,11 @@ export function useUnsealed<Item extends SubmissionSummary & { history?: History
     queryFn: isReady
       ? async () => ({
           ...(await keyring.unseal(item, definition)),
-          history: await openHistory(keyring, item, definition, t('lockedNote')),
+          history: await decryptHistory(keyring, item, definition, t('lockedNote')),
         })
       : skipToken,
-    placeholderData: (previous, query) => (query?.queryKey[1] === item.id ? previous : undefined),
+    placeholderData: (previousCiphertext, query) =>
+      query?.queryKey[1] === item.id ? previousCiphertext : undefined,
     staleTime: 'static',
     networkMode: 'always',
   });

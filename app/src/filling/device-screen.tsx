@@ -67,10 +67,10 @@ function Kept({ title, badge, detail, onDelete, children }: KeptProps): ReactNod
   );
 }
 
-/** A day and the first answer, by which entries of one form differ. */
-function telling(day: string | undefined, values: Given, language: string): string {
-  const first = Object.values(values).find((answer) => typeof answer === 'string');
-  return [day && formatDate(day, language), first?.slice(0, 60)].filter(Boolean).join(' · ');
+/** Formats `day` and the first text value, to distinguish entries of the same form. */
+function formatEntrySummary(day: string | undefined, values: Given, language: string): string {
+  const firstText = Object.values(values).find((answer) => typeof answer === 'string');
+  return [day && formatDate(day, language), firstText?.slice(0, 60)].filter(Boolean).join(' · ');
 }
 
 function EntryCard({ entry, open }: { entry: OutboxEntry; open: Open }): ReactNode {
@@ -85,7 +85,7 @@ function EntryCard({ entry, open }: { entry: OutboxEntry; open: Open }): ReactNo
         detail={entry.reference}
       />
     );
-  const which = telling(
+  const summary = formatEntrySummary(
     entry.submission.filledOn,
     entry.pass ? {} : entry.submission.values,
     i18n.language,
@@ -95,14 +95,14 @@ function EntryCard({ entry, open }: { entry: OutboxEntry; open: Open }): ReactNo
       <Kept
         title={title}
         badge={<Badge tone="amber" label={t('queued')} />}
-        detail={`${which}\n${t('queuedHint')}`}
+        detail={`${summary}\n${t('queuedHint')}`}
       />
     );
   return (
     <Kept
       title={title}
       badge={<Badge tone="red" label={t('refused')} />}
-      detail={`${which}\n${wordRefusal(entry.refusal.code, builtInTexts([i18n.language]))}`}
+      detail={`${summary}\n${wordRefusal(entry.refusal.code, builtInTexts([i18n.language]))}`}
       onDelete={() => void outbox.throwAway(id)}
     >
       <Button
@@ -170,7 +170,7 @@ export function DeviceScreen({ navigation }: Props): ReactNode {
       <Pane ground="canvas">
         <Scroll gap={3} maxWidth={680}>
           <LinkBox open={open} />
-          {drafts.map(({ key, title, entries: typed = {} }) => {
+          {drafts.map(({ key, title, entries: input = {} }) => {
             const [formId = '', entryId, signedInAs, receivedOn] = key
               .slice(prefix.length)
               .split(' ');
@@ -179,7 +179,7 @@ export function DeviceScreen({ navigation }: Props): ReactNode {
                 key={key}
                 title={title}
                 badge={<Badge label={t('draft')} />}
-                detail={telling(receivedOn, signedInAs ? {} : typed, i18n.language)}
+                detail={formatEntrySummary(receivedOn, signedInAs ? {} : input, i18n.language)}
                 onDelete={() => deleteDraft(key)}
               >
                 <Button

@@ -7,7 +7,7 @@ import { needsCipher, sealedDraft } from '@intray/core/encryption/sealed-draft';
 import { draftIn, type DraftStore } from '@intray/core/filling/draft';
 import { createFillingSession, type FillingSession } from '@intray/core/filling/session';
 import { formLanguage } from '@intray/core/forms/form-language';
-import { onPaper } from '@intray/core/forms/on-paper';
+import { toPaperDefinition } from '@intray/core/forms/paper-definition';
 import { formatDate } from '@intray/core/notation/dates';
 import { respondentTexts } from '@intray/core/respondent-texts/catalogue';
 import { wordClosure } from '@intray/core/respondent-texts/wording';
@@ -23,7 +23,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EnterDialog } from '../casework/enter-dialog';
+import { PaperEntryDialog } from '../casework/paper-entry-dialog';
 import { useServices } from '../platform/services';
 import { Loaded } from '../server/loaded';
 import type { FormsRoutes } from '../shell/routes';
@@ -64,13 +64,13 @@ function useFillingSession(
       entryId: params.entryId,
       draft,
       textsIn: (tag) => respondentTexts(form.definition, tag),
-      checker: () => Promise.resolve({ matchesPattern, problemsOf }),
+      loadValidator: () => Promise.resolve({ matchesPattern, problemsOf }),
       today: () => params.receivedOn ?? localDay(new Date()),
       newId: () => services.newId(),
     }),
   );
   useLayoutEffect(() => {
-    // A clerk comes back to enter the next form, and not to see the last one's reference.
+    // Paper entry starts with an empty form instead of the previous confirmation.
     if (params.receivedOn && !draft.load()?.entries) draft.save(undefined);
     return session.resume();
   }, [session, draft, params.receivedOn]);
@@ -104,12 +104,13 @@ function OpenDraft({ draft, ...props }: FillingProps & { draft: DraftStore }): R
   const { form, onBack } = props;
   const { receivedOn } = props.params;
   const { t, i18n } = useTranslation('casework');
-  const own = useFillingSession(props, draft);
-  const [isNextPaper, setIsNextPaper] = useState(false);
-  // The next paper form has its own date of receipt and language.
+  const baseSession = useFillingSession(props, draft);
+  const [isPaperDialogOpen, setIsPaperDialogOpen] = useState(false);
+  // Each paper form needs its own date of receipt and language.
   const session = useMemo(
-    () => (receivedOn ? { ...own, startAgain: () => setIsNextPaper(true) } : own),
-    [own, receivedOn],
+    () =>
+      receivedOn ? { ...baseSession, startAgain: () => setIsPaperDialogOpen(true) } : baseSession,
+    [baseSession, receivedOn],
   );
   const voice = useSyncExternalStore(session.subscribe, () => session.view().voice);
   const step = useSyncExternalStore(session.subscribe, () => session.view().step);
@@ -138,11 +139,11 @@ function OpenDraft({ draft, ...props }: FillingProps & { draft: DraftStore }): R
           message={t('enter.banner', { day: formatDate(receivedOn, i18n.language) })}
         />
       ) : null}
-      {isNextPaper && (
-        <EnterDialog
-          offers={({ id }) => id === form.id}
-          onBegin={own.startAgain}
-          onClose={() => setIsNextPaper(false)}
+      {isPaperDialogOpen && (
+        <PaperEntryDialog
+          filterForm={({ id }) => id === form.id}
+          onStart={baseSession.startAgain}
+          onClose={() => setIsPaperDialogOpen(false)}
         />
       )}
       {form.closed && isBlank ? (
@@ -154,11 +155,11 @@ function OpenDraft({ draft, ...props }: FillingProps & { draft: DraftStore }): R
   );
 }
 
-/** The clerk is not its respondent, and paper may have arrived before the form closed. */
-function forClerk(form: PublicForm): PublicForm {
+/** Omits `respondent`, which would be the clerk, and `closed`, which does not apply to paper. */
+function toPaperForm(form: PublicForm): PublicForm {
   return {
     ...form,
-    definition: onPaper(form.definition),
+    definition: toPaperDefinition(form.definition),
     respondent: undefined,
     closed: undefined,
   };
@@ -180,7 +181,7 @@ export function FillScreen({
       pass
         ? apiWith(pass)('GET /public/forms/{id}', { params: { id: params.formId } })
         : openForm(apiWith(), services, owner, params.formId),
-    select: params.receivedOn ? forClerk : undefined,
+    select: params.receivedOn ? toPaperForm : undefined,
     networkMode: 'always',
   });
   const onBack = (): void => navigation.goBack();
@@ -193,7 +194,7 @@ export function FillScreen({
     <Loaded query={query} frame={frame}>
       {(form) => {
         const language = formLanguage(form.definition, [
-          params.filledIn,
+          params.respondentLanguage,
           ownLanguage,
           ...services.languages,
           form.organisation.defaultLanguage,
@@ -201,7 +202,7 @@ export function FillScreen({
         if (form.signIn) return frame(<Door form={form} language={language} onPass={setPass} />);
         return (
           <Filling
-            key={`${form.id} ${form.version} ${params.entryId} ${params.receivedOn} ${params.filledIn}`}
+            key={`${form.id} ${form.version} ${params.entryId} ${params.receivedOn} ${params.respondentLanguage}`}
             {...{ form, language, pass, params, onBack }}
           />
         );

@@ -43,7 +43,7 @@ export function FillView({
   const [controls] = useState(() => new Map<string, Control | null>());
 
   const surroundings = useMemo(
-    () => ({ voice, editing: session, session, controls, isNarrow: isCompact }),
+    () => ({ voice, editor: session, session, controls, isNarrow: isCompact }),
     [voice, session, controls, isCompact],
   );
   return (

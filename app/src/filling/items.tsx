@@ -24,7 +24,7 @@ const RepeatRow = memo(function RepeatRow({
   row,
   canRemove,
 }: RowProps): ReactNode {
-  const { voice, editing } = useSurroundings();
+  const { voice, editor } = useSurroundings();
   const { removeRow } = voice.texts;
   return (
     <Card gap={2} role="group" aria-label={label}>
@@ -37,7 +37,7 @@ const RepeatRow = memo(function RepeatRow({
             variant="link"
             label={removeRow}
             aria-label={`${removeRow} ${label}`}
-            onPress={() => editing?.removeRow(sectionKey, row)}
+            onPress={() => editor?.removeRow(sectionKey, row)}
           />
         )}
       </Row>
@@ -47,7 +47,7 @@ const RepeatRow = memo(function RepeatRow({
 });
 
 function Repeat(item: RepeatItem): ReactNode {
-  const { voice, editing } = useSurroundings();
+  const { voice, editor } = useSurroundings();
   const { texts } = voice;
   const { key } = item.field;
   const ref = useControlRef(item.id);
@@ -63,7 +63,7 @@ function Repeat(item: RepeatItem): ReactNode {
             ref={ref}
             label={item.rows.length > 0 ? texts.addAnotherRow : texts.addRow}
             icon={Plus}
-            onPress={() => editing?.addRow(key)}
+            onPress={() => editor?.addRow(key)}
           />
         </Row>
       )}

@@ -1,4 +1,4 @@
-import type { Editing } from '@intray/core/filling/editing';
+import type { FormEditor } from '@intray/core/filling/editor';
 import type { Voice } from '@intray/core/filling/items';
 import type { FillingSession } from '@intray/core/filling/session';
 import { useCallback, type ReactNode } from 'react';
@@ -13,7 +13,7 @@ export interface Surroundings {
   /** Every field then takes the full width. */
   isNarrow: boolean;
   /** Absent in the designer's preview, where nothing can be entered. */
-  editing?: Editing;
+  editor?: FormEditor;
   session?: FillingSession;
   /** Each question's first control, by item id, so that a problem can lead to it. */
   controls?: Map<string, Control | null>;

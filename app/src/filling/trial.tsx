@@ -41,7 +41,7 @@ function useTrialSession({ definition, onSubmit, firstStep }: Props): FillingSes
         outbox: createOutbox(memoryStore(), () => receive as Api),
         draft: { load: () => undefined, save: () => false },
         textsIn: (tag) => respondentTexts(definition, tag),
-        checker: () =>
+        loadValidator: () =>
           Promise.resolve({
             problemsOf,
             matchesPattern: (pattern, text) =>

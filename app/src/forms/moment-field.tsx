@@ -1,10 +1,10 @@
 import { instantAt, wallClockIn } from '@intray/core/calendar/wall-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateField } from '../designer/typed-fields';
 import { useMember } from '../sign-in/queries';
 import { Row, Stack } from '../ui/layout';
 import { ParsedField } from '../ui/parsed-field';
+import { DateField } from '../ui/typed-fields';
 
 interface Props {
   label: string;

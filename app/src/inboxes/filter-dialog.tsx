@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateField } from '../designer/typed-fields';
 import { Dialog } from '../ui/dialog';
 import { Row, Stack } from '../ui/layout';
 import { asOptions, Select, type SelectOption } from '../ui/select';
+import { DateField } from '../ui/typed-fields';
 import { useColumnLabel } from './column-label';
 import { useDesk, useInboxChoices } from './desk';
 import { useItemColumns } from './item-columns';

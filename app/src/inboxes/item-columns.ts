@@ -5,13 +5,13 @@ import type { Column } from '../ui/table';
 import { useColumnLabel } from './column-label';
 
 export interface ItemColumn extends Column {
-  /** But for the assignee's, also its name in a filter's `sort`. */
+  /** Also the value of the filter's `sort`, except for `assignee`. */
   name: string;
 }
 
-const GAP = 16;
-const MARGINS = 60;
-const NARROWEST_ANSWER = 88;
+const COLUMN_GAP = 16;
+const ROW_PADDING = 60;
+const MIN_COLUMN_WIDTH = 88;
 
 export function useItemColumns(
   shown: InboxColumn[],
@@ -41,15 +41,18 @@ export function useItemColumns(
   ];
 }
 
-/** Where the answers would get too little room, lesser columns give way, but never the one that the list is sorted by. */
-export function columnsWithin(width: number, columns: ItemColumn[], sort = ''): ItemColumn[] {
-  const fit = (some: ItemColumn[]): boolean =>
-    some.reduce((total, column) => total + (column.width ?? NARROWEST_ANSWER) + GAP, MARGINS) <=
-    width;
+/** Drops optional columns until the rest fit into `width`. The `sort` column is never dropped. */
+export function fitColumns(width: number, columns: ItemColumn[], sort = ''): ItemColumn[] {
+  const fitsWidth = (candidates: ItemColumn[]): boolean =>
+    candidates.reduce(
+      (total, column) => total + (column.width ?? MIN_COLUMN_WIDTH) + COLUMN_GAP,
+      ROW_PADDING,
+    ) <= width;
   return ['form', 'received', 'due']
     .filter((name) => name !== sort.replace('-', ''))
     .reduce(
-      (kept, lesser) => (fit(kept) ? kept : kept.filter(({ name }) => name !== lesser)),
+      (remaining, optionalName) =>
+        fitsWidth(remaining) ? remaining : remaining.filter(({ name }) => name !== optionalName),
       columns,
     );
 }

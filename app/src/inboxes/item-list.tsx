@@ -10,7 +10,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EnterDialog } from '../casework/enter-dialog';
+import { PaperEntryDialog } from '../casework/paper-entry-dialog';
 import { SealedListNotice } from '../encryption/seal-notice';
 import { ExportDialog } from '../exporting/export-dialog';
 import { useForms } from '../forms/queries';
@@ -55,9 +55,9 @@ export function ItemList({ onBack }: { onBack: () => void }): ReactNode {
   const { isCompact } = useTheme();
   const { inboxId, inbox, openId, filter, narrow, show } = useDesk();
   const [dialog, setDialog] = useState<'filter' | 'shortcuts' | 'export' | 'enter'>();
-  const leadsHere = (form: FormSummary): boolean =>
+  const targetsInbox = (form: FormSummary): boolean =>
     form.inboxId === inboxId && form.status === 'published';
-  const hasForms = useForms().data?.some(leadsHere);
+  const hasForms = useForms().data?.some(targetsInbox);
   const mayExport = useMay('export');
   const isOnline = useIsOnline();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -195,7 +195,7 @@ export function ItemList({ onBack }: { onBack: () => void }): ReactNode {
           onClose={closeDialog}
         />
       )}
-      {dialog === 'enter' && <EnterDialog offers={leadsHere} onClose={closeDialog} />}
+      {dialog === 'enter' && <PaperEntryDialog filterForm={targetsInbox} onClose={closeDialog} />}
       {dialog === 'filter' && <FilterDialog onClose={closeDialog} />}
       {dialog === 'shortcuts' && <ShortcutsDialog onClose={closeDialog} />}
     </Screen>

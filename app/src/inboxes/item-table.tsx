@@ -7,7 +7,7 @@ import { Table } from '../ui/table';
 import { useTheme } from '../ui/theme';
 import { Tick } from '../ui/tick';
 import { useDesk, type ListedItem } from './desk';
-import { columnsWithin, useItemColumns, type ItemColumn } from './item-columns';
+import { fitColumns, useItemColumns, type ItemColumn } from './item-columns';
 import { ItemRow, type Opening } from './item-row';
 import type { ItemSelection } from './selection';
 
@@ -26,10 +26,10 @@ export function ItemTable({ items, selection, ...table }: Props): ReactNode {
   const shown = inbox?.columns ?? [];
   const current = filter.sort ?? '-received';
   const [width, setWidth] = useState(Infinity);
-  const wanted = useItemColumns(shown, items).filter(
+  const availableColumns = useItemColumns(shown, items).filter(
     ({ name }) => name !== 'due' || /^-?due$/.test(current) || items.some(({ dueAt }) => dueAt),
   );
-  const columns = columnsWithin(width, wanted, filter.sort).map(
+  const columns = fitColumns(width, availableColumns, filter.sort).map(
     ({ name: sort, ...column }): ItemColumn => ({
       ...column,
       name: sort,

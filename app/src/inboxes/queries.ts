@@ -20,12 +20,12 @@ import {
 import { useKeyringQuery } from '../encryption/queries';
 import { searchSealed } from '../encryption/search';
 import { useApi } from '../sign-in/session';
-import { fetchDesign } from './designs';
+import { fetchDesign } from '../submissions/designs';
 
 export const INBOXES = ['inboxes'];
 const POLL_MS = 4_000;
 
-export const submissionKey = (id: string): string[] => ['submission', id];
+export const getSubmissionKey = (id: string): string[] => ['submission', id];
 
 function inboxesQuery(api: Api): FetchQueryOptions<Inbox[]> {
   return { queryKey: INBOXES, queryFn: async () => (await api('GET /inboxes')).items };
@@ -43,8 +43,8 @@ export type ItemsQuery = UseInfiniteQueryResult<{ items: SubmissionSummary[]; is
 type ItemsPage = Reply<'GET /inboxes/{id}/submissions'>;
 type PageQuery = InboxFilter & { cursor?: string };
 
-/** Reads a page of items together with their designs, so that no row is drawn blank. */
-function usePageReader(): (
+/** Fetches a page of items and prefetches their designs, so that no row renders empty. */
+function usePageFetcher(): (
   id: string,
   query: PageQuery,
   signal: AbortSignal,
@@ -52,70 +52,70 @@ function usePageReader(): (
   const api = useApi();
   const cache = useQueryClient();
   const keyringQuery = useKeyringQuery();
-  const definitionOf = async (item: SubmissionSummary): Promise<Definition> =>
+  const fetchDefinition = async (item: SubmissionSummary): Promise<Definition> =>
     (await fetchDesign(cache, api, item)).definition;
 
-  async function searchHere(
+  async function searchOnDevice(
     id: string,
     { q = '', cursor, ...rest }: PageQuery,
     signal: AbortSignal,
   ): Promise<ItemsPage> {
     const keyring = await cache.ensureQueryData(keyringQuery);
-    const found: ItemsPage = { items: [], next: cursor ?? null, isPartial: false };
+    const results: ItemsPage = { items: [], next: cursor ?? null, isPartial: false };
     do {
-      const all = await api('GET /inboxes/{id}/submissions', {
+      const encryptedPage = await api('GET /inboxes/{id}/submissions', {
         params: { id },
-        query: { ...rest, answers: 'all', limit: 200, cursor: found.next ?? undefined },
+        query: { ...rest, answers: 'all', limit: 200, cursor: results.next ?? undefined },
       });
-      found.items.push(...(await searchSealed(all, q, keyring, definitionOf)).items);
-      found.next = all.next;
-    } while (found.next && found.items.length < 50 && !signal.aborted);
-    return found;
+      results.items.push(...(await searchSealed(encryptedPage, q, keyring, fetchDefinition)).items);
+      results.next = encryptedPage.next;
+    } while (results.next && results.items.length < 50 && !signal.aborted);
+    return results;
   }
 
   return async (id, query, signal) => {
     const inboxes = query.q ? await cache.ensureQueryData(inboxesQuery(api)) : [];
     const page = inboxes.some((inbox) => inbox.id === id && inbox.hasSealed)
-      ? await searchHere(id, query, signal)
+      ? await searchOnDevice(id, query, signal)
       : await api('GET /inboxes/{id}/submissions', { params: { id }, query });
-    await Promise.all(page.items.map(definitionOf));
+    await Promise.all(page.items.map(fetchDefinition));
     return page;
   };
 }
 
-/** Searches every inbox, until it has found at least `enough`. */
-export function useItemsEverywhere(
+/** Searches every inbox for `q`, and stops after the page that reaches `limit`. */
+export function useGlobalSearch(
   q: string,
-  enough: number,
+  limit: number,
 ): UseQueryResult<(SubmissionSummary & { inboxId: string })[]> {
   const api = useApi();
-  const readPage = usePageReader();
+  const fetchPage = usePageFetcher();
   return useQuery({
-    queryKey: ['everywhere', q],
+    queryKey: ['global search', q],
     gcTime: 0,
     async queryFn({ client, signal }) {
-      const found = [];
+      const results = [];
       for (const { id: inboxId } of await client.fetchQuery(inboxesQuery(api))) {
         for (
           let cursor: string | null | undefined;
-          cursor !== null && found.length < enough && !signal.aborted;
+          cursor !== null && results.length < limit && !signal.aborted;
         ) {
-          const page: ItemsPage = await readPage(inboxId, { q, cursor }, signal);
-          found.push(...page.items.map((item) => ({ ...item, inboxId })));
+          const page: ItemsPage = await fetchPage(inboxId, { q, cursor }, signal);
+          results.push(...page.items.map((item) => ({ ...item, inboxId })));
           cursor = page.next;
         }
       }
-      return found;
+      return results;
     },
   });
 }
 
 export function useItems(id: string, filter: InboxFilter): ItemsQuery {
-  const readPage = usePageReader();
+  const fetchPage = usePageFetcher();
   return useInfiniteQuery({
     meta: { isSearch: Boolean(filter.q) },
     queryKey: [...INBOXES, id, filter],
-    queryFn: ({ pageParam: cursor, signal }) => readPage(id, { ...filter, cursor }, signal),
+    queryFn: ({ pageParam: cursor, signal }) => fetchPage(id, { ...filter, cursor }, signal),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
     select: ({ pages }) => ({
@@ -137,7 +137,7 @@ export function useItems(id: string, filter: InboxFilter): ItemsQuery {
 
 function submissionQuery(api: Api, id: string): UseQueryOptions<Submission> {
   return {
-    queryKey: submissionKey(id),
+    queryKey: getSubmissionKey(id),
     async queryFn({ client }) {
       const submission = await api('GET /submissions/{id}', { params: { id } });
       await fetchDesign(client, api, submission);

@@ -68,7 +68,7 @@ const en = {
     to: 'Received until',
     answer: 'Answer',
   },
-  deeds: {
+  commands: {
     press: 'Press a button',
     claim: 'Claim',
     release: 'Release',
@@ -180,7 +180,7 @@ const de: typeof en = {
     to: 'Eingang bis',
     answer: 'Angabe',
   },
-  deeds: {
+  commands: {
     press: 'Schaltfläche wählen',
     claim: 'Übernehmen',
     release: 'Freigeben',

@@ -17,7 +17,7 @@ export function UserDialog({ user, onClose }: { user: User; onClose: () => void 
     toast: t('invitationsSent', { count: 1 }),
     onError: useErrorToast(),
   });
-  const unlinking = useChange(
+  const unlinkMutation = useChange(
     (api) => api('PATCH /users/{id}', { params, body: { source: 'local' } }),
     { toast: t('ui:saved'), then: onClose, onError: useErrorToast() },
   );
@@ -37,8 +37,8 @@ export function UserDialog({ user, onClose }: { user: User; onClose: () => void 
         <Banner tone="blue" message={t('fromDirectory')}>
           <Button
             label={t('unlink')}
-            isBusy={unlinking.isPending}
-            onPress={() => unlinking.mutate()}
+            isBusy={unlinkMutation.isPending}
+            onPress={() => unlinkMutation.mutate()}
           />
         </Banner>
       )}

@@ -17,7 +17,7 @@ export function EraseDialog({ items, onErased, onClose }: Props): ReactNode {
   const { t } = useTranslation('privacy');
   const cache = useQueryClient();
   const count = items.length;
-  const erasing = useChange(
+  const eraseMutation = useChange(
     async (api) => {
       for (const { id } of items) {
         await api('DELETE /submissions/{id}', { params: { id } }).catch((error: unknown) => {
@@ -37,10 +37,10 @@ export function EraseDialog({ items, onErased, onClose }: Props): ReactNode {
       action={{
         label: t('eraseForGood'),
         variant: 'danger',
-        isBusy: erasing.isPending,
-        onPress: () => erasing.mutate(),
+        isBusy: eraseMutation.isPending,
+        onPress: () => eraseMutation.mutate(),
       }}
-      error={useErrorText(erasing.error)}
+      error={useErrorText(eraseMutation.error)}
       onClose={onClose}
     >
       <Text>{t('eraseHint')}</Text>

@@ -11,14 +11,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyring } from '../encryption/queries';
 import { useUnsealed } from '../encryption/unsealed';
-import { useDesign } from '../inboxes/designs';
-import { useInboxes, useItemsEverywhere } from '../inboxes/queries';
+import { useGlobalSearch, useInboxes } from '../inboxes/queries';
 import { useDownload } from '../server/download';
 import { Loaded } from '../server/loaded';
 import { Panel } from '../settings/section';
 import { useFormats } from '../shell/formats';
 import { useLink } from '../shell/links';
 import { to } from '../shell/routes';
+import { useDesign } from '../submissions/designs';
 import { useReader } from '../submissions/reader';
 import { Banner } from '../ui/banner';
 import { Button, IconButton } from '../ui/button';
@@ -28,25 +28,25 @@ import { TextField } from '../ui/text-field';
 import { Tick } from '../ui/tick';
 import { EraseDialog } from './erase-dialog';
 
-const MOST_FOUND = 200;
+const MAX_RESULTS = 200;
 
-function FoundItem({
+function SearchResultRow({
   item,
-  isChosen,
+  isSelected,
   onPress,
 }: {
   item: SubmissionSummary & { inboxId: string };
-  isChosen: boolean;
+  isSelected: boolean;
   onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation('privacy');
   const formats = useFormats();
-  const readerOf = useReader();
+  const getReader = useReader();
   const { values } = useUnsealed(item);
   const definition = useDesign(item)?.definition;
   const link = useLink(to.inbox({ inboxId: item.inboxId, submissionId: item.id }));
   if (!definition) return null;
-  const reader = readerOf(definition);
+  const reader = getReader(definition);
   const headline = headlineFields(definition).map(({ key }) =>
     displayByKey(definition, values, key, reader),
   );
@@ -63,7 +63,7 @@ function FoundItem({
         role="checkbox"
         label={item.reference}
         remark={remark}
-        isChecked={isChosen}
+        isChecked={isSelected}
         onPress={onPress}
         style={flex.fill}
       />
@@ -72,19 +72,19 @@ function FoundItem({
   );
 }
 
-function Found({ search }: { search: string }): ReactNode {
+function SearchResults({ search }: { search: string }): ReactNode {
   const { t } = useTranslation(['privacy', 'encryption']);
-  const query = useItemsEverywhere(search, MOST_FOUND + 1);
+  const query = useGlobalSearch(search, MAX_RESULTS + 1);
   const hasSealed = useInboxes().data?.some((inbox) => inbox.hasSealed) ?? false;
   const isLocked = useKeyring(hasSealed).data?.isHolder === false && hasSealed;
   const download = useDownload();
   const [ids, setIds] = useState<string[]>([]);
   const [isErasing, setIsErasing] = useState(false);
-  const found = query.data ?? [];
-  const chosen = found.filter(({ id }) => ids.includes(id));
-  const hasAll = chosen.length === found.length;
-  if (found.length > MOST_FOUND)
-    return <Banner tone="amber" message={t('tooMany', { limit: MOST_FOUND })} />;
+  const results = query.data ?? [];
+  const selected = results.filter(({ id }) => ids.includes(id));
+  const isAllSelected = selected.length === results.length;
+  if (results.length > MAX_RESULTS)
+    return <Banner tone="amber" message={t('tooMany', { limit: MAX_RESULTS })} />;
 
   return (
     <Loaded query={query}>
@@ -92,35 +92,35 @@ function Found({ search }: { search: string }): ReactNode {
         <Stack gap={2}>
           {isLocked && <Banner tone="amber" icon={Lock} message={t('encryption:notSearched')} />}
           <Text variant="strong" role="status">
-            {t('found', { count: found.length })}
+            {t('found', { count: results.length })}
           </Text>
-          {found.length > 1 && (
+          {results.length > 1 && (
             <Tick
               role="checkbox"
               label={t('all')}
-              isChecked={hasAll}
-              onPress={() => setIds(hasAll ? [] : found.map(({ id }) => id))}
+              isChecked={isAllSelected}
+              onPress={() => setIds(isAllSelected ? [] : results.map(({ id }) => id))}
             />
           )}
-          {found.map((item) => (
-            <FoundItem
+          {results.map((item) => (
+            <SearchResultRow
               key={item.id}
               item={item}
-              isChosen={ids.includes(item.id)}
+              isSelected={ids.includes(item.id)}
               onPress={() => setIds(toggled(ids, item.id))}
             />
           ))}
-          {found.length > 0 && (
+          {results.length > 0 && (
             <Row wrap>
               <Button
                 label={t('export')}
                 icon={Download}
-                disabled={chosen.length === 0}
+                disabled={selected.length === 0}
                 isBusy={download.isPending}
                 onPress={() =>
                   download.mutate((api) =>
                     api('POST /submissions/archive', {
-                      body: { ids: chosen.map(({ id }) => id) },
+                      body: { ids: selected.map(({ id }) => id) },
                       isSlow: true,
                     }),
                   )
@@ -130,14 +130,14 @@ function Found({ search }: { search: string }): ReactNode {
                 variant="danger"
                 label={t('erase')}
                 icon={Trash}
-                disabled={chosen.length === 0}
+                disabled={selected.length === 0}
                 onPress={() => setIsErasing(true)}
               />
             </Row>
           )}
           {isErasing && (
             <EraseDialog
-              items={chosen}
+              items={selected}
               onErased={() => setIsErasing(false)}
               onClose={() => setIsErasing(false)}
             />
@@ -148,12 +148,12 @@ function Found({ search }: { search: string }): ReactNode {
   );
 }
 
-/** Finds one person's submissions in every inbox. The search is kept out of the address bar. */
+/** Searches all inboxes for one person's items. The search text is deliberately not in the URL. */
 export function PersonPanel(): ReactNode {
   const { t } = useTranslation('privacy');
-  const [typed, setTyped] = useState('');
+  const [input, setInput] = useState('');
   const [search, setSearch] = useState('');
-  const find = (): void => setSearch(typed.trim());
+  const submitSearch = (): void => setSearch(input.trim());
   return (
     <Panel title={t('person')}>
       <TextField
@@ -161,12 +161,12 @@ export function PersonPanel(): ReactNode {
         hint={t('whoHint')}
         maxLength={limits.nameLength}
         autoCapitalize="none"
-        value={typed}
-        onChange={setTyped}
-        onSubmitEditing={find}
-        after={<Button label={t('find')} onPress={find} />}
+        value={input}
+        onChange={setInput}
+        onSubmitEditing={submitSearch}
+        after={<Button label={t('find')} onPress={submitSearch} />}
       />
-      {search ? <Found key={search} search={search} /> : null}
+      {search ? <SearchResults key={search} search={search} /> : null}
     </Panel>
   );
 }

@@ -22,19 +22,19 @@ import { PersonPanel } from './person-panel';
 function ArchivePanel(): ReactNode {
   const { t } = useTranslation('privacy');
   const download = useDownload();
-  const [saved, setSaved] = useState<number[]>([]);
+  const [downloadedIndices, setDownloadedIndices] = useState<number[]>([]);
 
-  function save(body: ArchivePart, index: number): void {
+  function downloadPart(body: ArchivePart, index: number): void {
     download.mutate((api) => api('POST /organisation/archive', { body, isSlow: true }), {
-      onSuccess: () => setSaved([...saved, index]),
+      onSuccess: () => setDownloadedIndices([...downloadedIndices, index]),
     });
   }
 
-  const planning = useChange((api) => api('GET /organisation/archive'), {
-    then: ({ items: [first, second] }) => first && !second && save(first, 0),
+  const partsMutation = useChange((api) => api('GET /organisation/archive'), {
+    then: ({ items: [first, second] }) => first && !second && downloadPart(first, 0),
     onError: useErrorToast(),
   });
-  const parts = planning.data?.items ?? [];
+  const parts = partsMutation.data?.items ?? [];
   return (
     <Panel title={t('archive')}>
       <Text>{t('archiveHint')}</Text>
@@ -44,17 +44,17 @@ function ArchivePanel(): ReactNode {
             <Button
               key={index}
               label={t('part', { number: index + 1, total: parts.length })}
-              icon={saved.includes(index) ? Check : Download}
+              icon={downloadedIndices.includes(index) ? Check : Download}
               disabled={download.isPending}
-              onPress={() => save(part, index)}
+              onPress={() => downloadPart(part, index)}
             />
           ))
         ) : (
           <Button
             label={t('exportEverything')}
             icon={Download}
-            isBusy={planning.isPending || download.isPending}
-            onPress={() => planning.mutate()}
+            isBusy={partsMutation.isPending || download.isPending}
+            onPress={() => partsMutation.mutate()}
           />
         )}
       </Row>
@@ -67,38 +67,38 @@ function ClosingPanel(): ReactNode {
   const session = useSession();
   const services = useServices();
   const { name } = useMember().organisation;
-  const [typed, setTyped] = useState<string>();
-  const closing = useMutation({
+  const [input, setInput] = useState<string>();
+  const closeMutation = useMutation({
     mutationFn: () =>
-      session.api('POST /organisation/closing', { body: { name } }).then(session.forget),
+      session.api('POST /organisation/closing', { body: { name } }).then(session.clearSession),
     onSuccess: () => services.toast(t('closed')),
   });
-  const error = useErrorText(closing.error);
+  const error = useErrorText(closeMutation.error);
   return (
     <Panel title={t('closing')}>
       <Text>{t('closingHint')}</Text>
       <Row>
-        <Button variant="danger" label={t('closing')} icon={Trash} onPress={() => setTyped('')} />
+        <Button variant="danger" label={t('closing')} icon={Trash} onPress={() => setInput('')} />
       </Row>
-      {typed !== undefined && (
+      {input !== undefined && (
         <Dialog
           title={t('closingTitle', { name })}
           action={{
             label: t('closeForGood'),
             variant: 'danger',
-            disabled: typed.trim() !== name,
-            isBusy: closing.isPending,
-            onPress: () => closing.mutate(),
+            disabled: input.trim() !== name,
+            isBusy: closeMutation.isPending,
+            onPress: () => closeMutation.mutate(),
           }}
           error={error}
-          onClose={() => setTyped(undefined)}
+          onClose={() => setInput(undefined)}
         >
           <Text>{t('closingHint')}</Text>
           <TextField
             label={t('typeName')}
             hint={name}
-            value={typed}
-            onChange={setTyped}
+            value={input}
+            onChange={setInput}
             autoFocus
           />
         </Dialog>

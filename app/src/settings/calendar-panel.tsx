@@ -13,8 +13,8 @@ import { ParsedField } from '../ui/parsed-field';
 import { TickList } from '../ui/tick-list';
 import { Panel } from './section';
 
-/** The first week of 2024 starts on a Monday. */
-function weekdayName(weekday: number, language: string): string {
+/** `weekday` is 1 for Monday, as 2024-01-01 was. */
+function formatWeekday(weekday: number, language: string): string {
   return new Date(2024, 0, weekday).toLocaleDateString(language, { weekday: 'long' });
 }
 
@@ -22,15 +22,16 @@ export function CalendarPanel(): ReactNode {
   const { t, i18n } = useTranslation(['settings', 'ui']);
   const notation = notationOf(i18n.language);
   const [body, setBody] = useState(useMember().organisation.calendar);
-  const [isReadable, setIsReadable] = useState(true);
-  const change = useChange((api) => api('PUT /organisation/calendar', { body }), {
+  const [isParseable, setIsParseable] = useState(true);
+  const saveMutation = useChange((api) => api('PUT /organisation/calendar', { body }), {
     toast: t('ui:saved'),
     onError: useErrorToast(),
   });
 
-  function parse(text: string): { value: string[] } | { error: string } {
+  function parseClosedDates(text: string): { value: string[] } | { error: string } {
     const list = parseDateList(text, notation);
-    if ('unreadable' in list) return { error: t('calendar.unreadable', { line: list.unreadable }) };
+    if ('invalidLine' in list)
+      return { error: t('calendar.unreadable', { line: list.invalidLine }) };
     return list.days.length > limits.closedDates
       ? { error: t('calendar.tooMany', { limit: limits.closedDates }) }
       : { value: list.days };
@@ -44,10 +45,10 @@ export function CalendarPanel(): ReactNode {
         error={body.weekdays.length === 0 ? t('calendar.noWeekday') : undefined}
         options={[1, 2, 3, 4, 5, 6, 7].map((weekday) => ({
           id: String(weekday),
-          name: weekdayName(weekday, i18n.language),
+          name: formatWeekday(weekday, i18n.language),
         }))}
         chosen={body.weekdays.map(String)}
-        onChange={(chosen) => setBody({ ...body, weekdays: chosen.map(Number) })}
+        onChange={(selected) => setBody({ ...body, weekdays: selected.map(Number) })}
       />
       <ParsedField
         label={t('calendar.closedDates')}
@@ -58,16 +59,16 @@ export function CalendarPanel(): ReactNode {
         multiline
         value={body.closedDates}
         spell={(days) => days.map((day) => typedDate(day, notation)).join('\n')}
-        parse={parse}
+        parse={parseClosedDates}
         onChange={(closedDates) => setBody({ ...body, closedDates })}
-        onReadable={setIsReadable}
+        onReadable={setIsParseable}
       />
       <Row>
         <Button
           label={t('calendar.save')}
-          disabled={!isReadable || body.weekdays.length === 0}
-          isBusy={change.isPending}
-          onPress={() => change.mutate()}
+          disabled={!isParseable || body.weekdays.length === 0}
+          isBusy={saveMutation.isPending}
+          onPress={() => saveMutation.mutate()}
         />
       </Row>
     </Panel>

@@ -36,8 +36,8 @@ export interface Formats {
   age: (instant: string) => string;
   /** The time, with as much of the date as differs from today's. */
   moment: (instant: string) => string;
-  /** The time if it is today, else the day. */
-  deadline: (instant: string) => string;
+  /** Formats `instant` as a time if it is today, otherwise as a date. */
+  formatDeadline: (instant: string) => string;
   dateAndTime: (instant: string) => string;
   count: (count: number) => string;
 }
@@ -74,7 +74,7 @@ export function useFormats(): Formats {
       if (days === 0) return format('time', instant);
       return format(isThisYear ? 'dayAndTime' : 'dateAndTime', instant);
     },
-    deadline(instant) {
+    formatDeadline(instant) {
       const { days, isThisYear } = distanceTo(instant);
       return format(days === 0 ? 'time' : isThisYear ? 'day' : 'date', instant);
     },

@@ -7,16 +7,16 @@ import {
 } from '@react-navigation/native';
 import type { Palette } from '../ui/palette';
 
-/** With a date of receipt, a clerk enters the form for someone. `filledIn` is that person's language. */
-interface Paper {
+/** `receivedOn` switches the fill screen to paper entry. `respondentLanguage` is a BCP 47 tag. */
+interface PaperEntryParams {
   receivedOn?: string;
-  filledIn?: string;
+  respondentLanguage?: string;
 }
 
 export type FormsRoutes = {
   Forms: { q?: string } | undefined;
   Form: { formId: string; tab?: string };
-  Fill: { formId: string; entryId?: string } & Paper;
+  Fill: { formId: string; entryId?: string } & PaperEntryParams;
   Device: undefined;
 };
 
@@ -80,9 +80,9 @@ export const to = {
     screen: 'FormsTab',
     params: { ...ON_TOP, screen: 'Form', params: { formId, tab } },
   }),
-  fill: (formId: string, paper?: Paper): Destination => ({
+  fill: (formId: string, paperParams?: PaperEntryParams): Destination => ({
     screen: 'FormsTab',
-    params: { ...ON_TOP, screen: 'Fill', params: { formId, ...paper } },
+    params: { ...ON_TOP, screen: 'Fill', params: { formId, ...paperParams } },
   }),
   inboxes: (): Destination => ({ screen: 'InboxesTab', params: { screen: 'Inboxes', pop: true } }),
   inbox: (params: InboxesRoutes['Inbox']): Destination => ({

@@ -38,8 +38,8 @@ export interface Session {
   signInByOpenId: (organisation: string) => Promise<void>;
   enter: (organisationId: string) => Promise<void>;
   signOut: () => Promise<void>;
-  /** For when the server has ended the session already. */
-  forget: () => Promise<void>;
+  /** Clears local state without a request, for a session that the server has already ended. */
+  clearSession: () => Promise<void>;
 }
 
 export const [SessionProvider, useSession] = requiredContext<Session>('Session');
@@ -90,7 +90,7 @@ export function createSession({
     become({ status: 'signedIn', identity });
   }
 
-  async function forget(): Promise<void> {
+  async function clearSession(): Promise<void> {
     const known = lasting.getItem(IDENTITY);
     await keeper?.save(null);
     token = undefined;
@@ -129,14 +129,14 @@ export function createSession({
     organisationId = storage.getItem(ORGANISATION) ?? undefined,
   ): Promise<void> {
     const refreshToken = await keeper?.load();
-    if (refreshToken === null) return forget();
+    if (refreshToken === null) return clearSession();
     try {
       await adopt(
         await signedOutApi('POST /auth/refresh', { body: { refreshToken, organisationId } }),
       );
     } catch (error) {
       if (!hasCode(error, 'not_signed_in')) throw error;
-      await forget();
+      await clearSession();
     }
   }
 
@@ -197,10 +197,10 @@ export function createSession({
       if (query) await finishOpenId(query);
     },
     enter: refresh,
-    forget,
+    clearSession,
     async signOut() {
       await api('POST /auth/sign-out');
-      await forget();
+      await clearSession();
     },
   };
 }

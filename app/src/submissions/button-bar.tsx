@@ -4,9 +4,8 @@ import type { Trigger } from '@intray/core/workflow/schema';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { takesCorrections } from '../casework/case-props';
-import { useCaseTasks } from '../casework/case-tasks';
-import { useDesign } from '../inboxes/designs';
+import { canRequestCorrection } from '../casework/case-props';
+import { useCaseDialog } from '../casework/use-case-dialog';
 import { useIsOnline } from '../server/connection';
 import { useShortcuts } from '../shell/shortcuts';
 import { useMember } from '../sign-in/queries';
@@ -15,11 +14,12 @@ import { Bar } from '../ui/header';
 import { Row, Stack } from '../ui/layout';
 import { isSecondClick } from '../ui/touchable';
 import { CommentField } from './comment-field';
-import { useDeed, type OwnDeed } from './deed';
+import { useDesign } from './designs';
 import { ItemMenu } from './item-menu';
 import { Notices } from './notices';
 import { useReader } from './reader';
 import { useUnsentText } from './unsent-text';
+import { useCommand, type SingleItemCommand } from './use-command';
 
 interface Props {
   submission: Submission;
@@ -30,11 +30,11 @@ interface Props {
 /** The workflow's buttons that apply to this item and this clerk, with Claim or Release. */
 export function ButtonBar({ submission, isAtBottom, onLeave }: Props): ReactNode {
   const { t } = useTranslation(['submissions', 'casework']);
-  const tasks = useCaseTasks(submission);
+  const caseDialog = useCaseDialog(submission);
   const isOnline = useIsOnline();
   const readerOf = useReader();
   const design = useDesign(submission);
-  const { mutateAsync, isPending, error } = useDeed(submission);
+  const { mutateAsync, isPending, error } = useCommand(submission);
   const [comment, setComment] = useUnsentText(`comment ${submission.id}`);
   const mayChange = mayChangeItem(useMember(), submission.assignee?.id);
   const buttons =
@@ -42,25 +42,25 @@ export function ButtonBar({ submission, isAtBottom, onLeave }: Props): ReactNode
   const claiming = submission.assignee ? 'release' : 'claim';
   const staffText = design && readerOf(design.definition).staffText;
 
-  async function perform(deed: OwnDeed): Promise<void> {
+  async function perform(command: SingleItemCommand): Promise<void> {
     // A refusal shows among the notices.
     const after =
-      !isPending && isOnline && mayChange && (await mutateAsync(deed).catch(() => undefined));
-    if (after && deed.kind === 'press') setComment(undefined);
+      !isPending && isOnline && mayChange && (await mutateAsync(command).catch(() => undefined));
+    if (after && command.kind === 'press') setComment(undefined);
   }
 
-  const act = (deed: OwnDeed): void => void perform(deed);
+  const act = (command: SingleItemCommand): void => void perform(command);
 
-  function press(button: Trigger): void {
-    const asks = Boolean(button.asks?.length);
-    if (!asks && !submission.sendingButtons.includes(button.id))
+  function pressButton(button: Trigger): void {
+    const hasInputs = Boolean(button.asks?.length);
+    if (!hasInputs && !submission.previewButtons.includes(button.id))
       act({ kind: 'press', triggerId: button.id, comment });
-    else if (!asks || tasks.isReadable) tasks.start({ name: 'press', button });
+    else if (!hasInputs || caseDialog.isReadable) caseDialog.open({ name: 'press', button });
   }
 
   useShortcuts({
     c: () => act({ kind: claiming }),
-    ...Object.fromEntries(buttons.map((button, index) => [index + 1, () => press(button)])),
+    ...Object.fromEntries(buttons.map((button, index) => [index + 1, () => pressButton(button)])),
   });
   if (!design || !staffText) return null;
 
@@ -78,7 +78,7 @@ export function ButtonBar({ submission, isAtBottom, onLeave }: Props): ReactNode
   return (
     <Stack style={{ flexDirection: isAtBottom ? 'column-reverse' : 'column' }}>
       <Bar wrap isAtBottom={isAtBottom}>
-        {comment !== undefined && !tasks.dialog && (
+        {comment !== undefined && !caseDialog.element && (
           <Stack style={{ width: '100%' }}>
             <CommentField value={comment} onChange={setComment} />
           </Stack>
@@ -92,17 +92,17 @@ export function ButtonBar({ submission, isAtBottom, onLeave }: Props): ReactNode
               disabled={
                 !isOnline ||
                 submission.isPending ||
-                (Boolean(button.asks?.length) && !tasks.isReadable)
+                (Boolean(button.asks?.length) && !caseDialog.isReadable)
               }
-              onPress={(event) => isSecondClick(event) || press(button)}
+              onPress={(event) => isSecondClick(event) || pressButton(button)}
               style={isAtBottom && { flexGrow: 1 }}
             />
           ))}
-          {!isAtBottom && mayChange && takesCorrections(submission) && (
+          {!isAtBottom && mayChange && canRequestCorrection(submission) && (
             <Button
               label={t('casework:ask')}
               disabled={!isOnline}
-              onPress={() => tasks.start({ name: 'ask' })}
+              onPress={() => caseDialog.open({ name: 'ask' })}
             />
           )}
           {!isAtBottom && claimButton}
@@ -113,10 +113,10 @@ export function ButtonBar({ submission, isAtBottom, onLeave }: Props): ReactNode
           onComment={() => setComment(comment ?? '')}
         />
       </Bar>
-      {tasks.dialog}
+      {caseDialog.element}
       <Notices
         {...{ submission, design, error }}
-        onDeed={mayChange && isOnline ? act : undefined}
+        onCommand={mayChange && isOnline ? act : undefined}
       />
     </Stack>
   );

@@ -3,30 +3,30 @@ import type { HistoryEntry, Submission } from '@intray/core/api/routes/submissio
 import type { Design } from '@intray/core/forms/form-file';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useDesign } from '../inboxes/designs';
 import { useFormats } from '../shell/formats';
 import { Icon } from '../ui/icon';
 import { Hint } from '../ui/labelled';
 import { flex, Row, Stack } from '../ui/layout';
 import { Text } from '../ui/text';
-import { ChangedAnswers } from './changed-answers';
+import { AnswerDiffView } from './answer-diff-view';
+import { useDesign } from './designs';
 import { useWording } from './wording';
 
 interface Props {
   submission: Submission;
   design: Design;
-  drawFile: (file: Attachment) => ReactNode;
+  renderFile: (file: Attachment) => ReactNode;
 }
 
-function Entry({
+function HistoryRow({
   entry,
   workflowVersion,
   submission,
   design,
-  drawFile,
+  renderFile,
 }: Props & { entry: HistoryEntry; workflowVersion: number }): ReactNode {
-  const then = useDesign({ ...submission, workflowVersion }) ?? design;
-  const { icon, text, detail, cause, isTrouble } = useWording(then)(entry);
+  const entryDesign = useDesign({ ...submission, workflowVersion }) ?? design;
+  const { icon, text, detail, cause, isTrouble } = useWording(entryDesign)(entry);
   return (
     <Row role="listitem" align="flex-start">
       <View style={{ paddingTop: 2 }}>
@@ -43,7 +43,11 @@ function Entry({
           </Text>
         ) : null}
         {'before' in entry && (
-          <ChangedAnswers definition={then.definition} changes={entry} drawFile={drawFile} />
+          <AnswerDiffView
+            definition={entryDesign.definition}
+            changes={entry}
+            renderFile={renderFile}
+          />
         )}
         <Hint>{cause}</Hint>
       </Stack>
@@ -51,21 +55,21 @@ function Entry({
   );
 }
 
-/** Each entry is worded by the workflow that the item followed then. */
+/** Each entry uses the labels of the workflow version that applied when it was recorded. */
 export function History(props: Props): ReactNode {
   const { history, workflowVersion } = props.submission;
-  const moves = history.flatMap((entry, index) =>
+  const upgrades = history.flatMap((entry, index) =>
     entry.event === 'upgraded' ? { ...entry, index } : [],
   );
   return (
     <Stack gap={3} role="list">
       {history.map((entry, index) => (
-        <Entry
+        <HistoryRow
           key={index}
           {...props}
           entry={entry}
           workflowVersion={
-            moves.find((move) => move.index > index)?.formerVersion ?? workflowVersion
+            upgrades.find((upgrade) => upgrade.index > index)?.previousVersion ?? workflowVersion
           }
         />
       ))}

@@ -13,8 +13,8 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { takesCorrections, type CaseTask } from '../casework/case-props';
-import { useCaseTasks } from '../casework/case-tasks';
+import { canRequestCorrection, type CaseDialogTarget } from '../casework/case-props';
+import { useCaseDialog } from '../casework/use-case-dialog';
 import { useForms } from '../forms/queries';
 import { BulkDialog, type BulkKind } from '../inboxes/bulk/bulk-dialog';
 import { EraseDialog } from '../privacy/erase-dialog';
@@ -36,7 +36,7 @@ interface Props {
 
 export function ItemMenu({ submission, mayChange, onComment, onLeave }: Props): ReactNode {
   const { t } = useTranslation(['inboxes', 'submissions', 'casework', 'privacy', 'ui']);
-  const tasks = useCaseTasks(submission);
+  const caseDialog = useCaseDialog(submission);
   const member = useMember();
   const isAdministrator = useMay('administer');
   const newestVersion =
@@ -46,18 +46,21 @@ export function ItemMenu({ submission, mayChange, onComment, onLeave }: Props): 
   const { id, inboxId, reference, buttons } = submission;
   const marking = useChange(
     (api) =>
-      api('POST /submissions/bulk', { body: { items: [{ id }], deed: { kind: 'unread' } } }).then(
-        onLeave,
-      ),
+      api('POST /submissions/bulk', {
+        body: { items: [{ id }], command: { kind: 'unread' } },
+      }).then(onLeave),
     { onError: useErrorToast() },
   );
   useShortcuts({ u: () => marking.mutate() });
 
   const { isSplit } = useTheme();
-  const task = (name: Exclude<CaseTask['name'], 'press'>, icon: Glyph): MenuItem => ({
+  const createDialogItem = (
+    name: Exclude<CaseDialogTarget['name'], 'press'>,
+    icon: Glyph,
+  ): MenuItem => ({
     label: t(`casework:${name}`),
     icon,
-    onPress: () => tasks.start({ name }),
+    onPress: () => caseDialog.open({ name }),
   });
 
   function close(hasActed: boolean): void {
@@ -78,28 +81,31 @@ export function ItemMenu({ submission, mayChange, onComment, onLeave }: Props): 
               icon: MessageSquare,
               onPress: onComment,
             },
-          mayChange && !isSplit && takesCorrections(submission) && task('ask', Undo2),
-          mayChange && !submission.ciphertext && task('message', Send),
           mayChange &&
-            tasks.isReadable &&
+            !isSplit &&
+            canRequestCorrection(submission) &&
+            createDialogItem('ask', Undo2),
+          mayChange && !submission.ciphertext && createDialogItem('message', Send),
+          mayChange &&
+            caseDialog.isReadable &&
             mayCorrect(member, submission) &&
-            task('correct', Pencil),
-          mayChange && task('link', Link),
+            createDialogItem('correct', Pencil),
+          mayChange && createDialogItem('link', Link),
           mayChange && {
-            label: t('deeds.assign'),
+            label: t('commands.assign'),
             icon: UserCheck,
             onPress: () => setKind('assign'),
           },
           mayChange && {
-            label: t('deeds.move'),
+            label: t('commands.move'),
             icon: FolderInput,
             onPress: () => setKind('move'),
           },
-          { label: t('deeds.unread'), icon: Mail, onPress: () => marking.mutate() },
-          isAdministrator && task('status', Flag),
+          { label: t('commands.unread'), icon: Mail, onPress: () => marking.mutate() },
+          isAdministrator && createDialogItem('status', Flag),
           isAdministrator &&
             submission.workflowVersion < newestVersion && {
-              label: t('deeds.upgrade'),
+              label: t('commands.upgrade'),
               icon: GitBranch,
               onPress: () => setKind('upgrade'),
             },
@@ -111,7 +117,7 @@ export function ItemMenu({ submission, mayChange, onComment, onLeave }: Props): 
           },
         ]}
       />
-      {tasks.dialog}
+      {caseDialog.element}
       {isErasing && (
         <EraseDialog items={[submission]} onErased={onLeave} onClose={() => setIsErasing(false)} />
       )}

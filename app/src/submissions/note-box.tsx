@@ -11,15 +11,15 @@ import { IconButton } from '../ui/button';
 import { Stack } from '../ui/layout';
 import { TextField } from '../ui/text-field';
 import { useTheme } from '../ui/theme';
-import { useDeed } from './deed';
 import { useUnsentText } from './unsent-text';
+import { useCommand } from './use-command';
 
 export function NoteBox({ submission }: { submission: Submission }): ReactNode {
   const { t } = useTranslation('submissions');
   const { colours } = useTheme();
   const input = useRef<TextInput>(null);
   const [text = '', setText] = useUnsentText(`note ${submission.id}`);
-  const { mutateAsync, isPending, error } = useDeed(submission);
+  const { mutateAsync, isPending, error } = useCommand(submission);
   const canSend = useIsOnline() && text.trim() !== '' && !isPending;
   useShortcuts({ n: () => input.current?.focus() });
 

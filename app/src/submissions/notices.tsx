@@ -14,46 +14,46 @@ import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Row } from '../ui/layout';
 import { useTheme } from '../ui/theme';
-import type { OwnDeed } from './deed';
+import { useCommandErrorText } from './command-error';
 import { useReader } from './reader';
-import { useRefusalText } from './refusal';
+import type { SingleItemCommand } from './use-command';
 
 interface Props {
   submission: Submission;
   design: Design;
-  /** Why the last deed was refused. */
+  /** Why the last command was refused. */
   error: Error | null;
   /** Absent for someone who may not change the item now. */
-  onDeed: ((deed: OwnDeed) => void) | undefined;
+  onCommand: ((command: SingleItemCommand) => void) | undefined;
 }
 
 /** What a clerk must know before deciding an item. */
-export function Notices({ submission, design, error, onDeed }: Props): ReactNode {
+export function Notices({ submission, design, error, onCommand }: Props): ReactNode {
   const { t } = useTranslation('submissions');
   const { assignee, actionFailed, isPending, isRetrying, overdue, history, seal } =
     useUnsealed(submission);
-  const { request, needsRecheck, barredButtons } = submission;
-  const refusal = useRefusalText(error, design);
+  const { request, needsRecheck, blockedButtons } = submission;
+  const errorText = useCommandErrorText(error, design);
   const { staffText } = useReader()(design.definition);
-  const barred = design.workflow.triggers.find(({ id }) => barredButtons.includes(id));
+  const blockedButton = design.workflow.triggers.find(({ id }) => blockedButtons.includes(id));
   const member = useMember();
   const { isSplit } = useTheme();
   const note = history.filter((entry) => entry.event === 'noted').at(-1);
   return (
     <>
-      {refusal ? <Banner isFlush tone="amber" message={refusal} /> : null}
+      {errorText ? <Banner isFlush tone="amber" message={errorText} /> : null}
       {assignee && assignee.id !== member.id && (
         <Banner isFlush tone="blue" icon={UserCheck} message={t('claimed', assignee)} />
       )}
       {actionFailed && (
         <Banner isFlush tone="red" message={t('actionFailedHint')}>
-          {onDeed && (
+          {onCommand && (
             <Row>
-              <Button label={t('commands.retried')} onPress={() => onDeed({ kind: 'retry' })} />
+              <Button label={t('commands.retried')} onPress={() => onCommand({ kind: 'retry' })} />
               <Button
                 variant="quiet"
                 label={t('commands.dismissed')}
-                onPress={() => onDeed({ kind: 'dismiss' })}
+                onPress={() => onCommand({ kind: 'dismiss' })}
               />
             </Row>
           )}
@@ -61,28 +61,30 @@ export function Notices({ submission, design, error, onDeed }: Props): ReactNode
       )}
       {needsRecheck && (
         <Banner isFlush tone="red" message={t('recheckHint')}>
-          {onDeed && (
+          {onCommand && (
             <Button
               label={t('commands.acknowledged')}
-              onPress={() => onDeed({ kind: 'acknowledge' })}
+              onPress={() => onCommand({ kind: 'acknowledge' })}
             />
           )}
         </Banner>
       )}
       {request && (
         <Banner isFlush tone="blue" icon={Clock} message={t('awaitsCorrection')}>
-          {onDeed && <Button label={t('withdraw')} onPress={() => onDeed({ kind: 'withdraw' })} />}
+          {onCommand && (
+            <Button label={t('withdraw')} onPress={() => onCommand({ kind: 'withdraw' })} />
+          )}
         </Banner>
       )}
-      {barred && (
+      {blockedButton && (
         <Banner
           isFlush
           tone="blue"
           icon={Users}
           message={t('needsSecondPerson', {
-            button: staffText(barred.label),
+            button: staffText(blockedButton.label),
             first: staffText(
-              design.workflow.triggers.find(({ id }) => id === barred.otherThan)?.label,
+              design.workflow.triggers.find(({ id }) => id === blockedButton.otherThan)?.label,
             ),
           })}
         />
@@ -100,8 +102,8 @@ export function Notices({ submission, design, error, onDeed }: Props): ReactNode
       {overdue && isSplit && <Banner isFlush tone="red" icon={Clock} message={t('overdue')} />}
       {isPending && (
         <Banner isFlush tone="blue" icon={Clock} message={t('pending')}>
-          {onDeed && (
-            <Button label={t('commands.cancelled')} onPress={() => onDeed({ kind: 'cancel' })} />
+          {onCommand && (
+            <Button label={t('commands.cancelled')} onPress={() => onCommand({ kind: 'cancel' })} />
           )}
         </Banner>
       )}

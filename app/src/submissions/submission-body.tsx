@@ -1,28 +1,28 @@
 import { mayChangeItem } from '@intray/core/access/claims';
-import { changedKeys, type Differences } from '@intray/core/amending/differences';
-import { officeEntry } from '@intray/core/amending/openings';
+import { getChangedKeys, type AnswerDiff } from '@intray/core/amending/diff';
+import { createOfficeScope } from '@intray/core/amending/scopes';
 import type { Attachment } from '@intray/core/answers/answers';
 import { decide } from '@intray/core/answers/decide';
 import { describePages, type Line } from '@intray/core/answers/describe';
 import type { HistoryEntry, Submission } from '@intray/core/api/routes/submissions';
 import { readablePart } from '@intray/core/encryption/readable';
-import { OFFICE } from '@intray/core/forms/fields';
-import { withOfficePage } from '@intray/core/forms/office';
+import { OFFICE_PAGE_KEY } from '@intray/core/forms/fields';
+import { appendOfficePage } from '@intray/core/forms/office';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCaseTasks } from '../casework/case-tasks';
+import { useCaseDialog } from '../casework/use-case-dialog';
 import { useUnsealed } from '../encryption/unsealed';
 import { AnswerLines } from '../filling/answer-lines';
-import { useDesign } from '../inboxes/designs';
 import { useMarkRead } from '../inboxes/queries';
 import { useFormats } from '../shell/formats';
 import { useMember } from '../sign-in/queries';
 import { Button } from '../ui/button';
 import { Row, Scroll, Stack } from '../ui/layout';
 import { Text } from '../ui/text';
+import { AnswerDiffView } from './answer-diff-view';
 import { AttachedFile } from './attachment';
-import { ChangedAnswers } from './changed-answers';
+import { useDesign } from './designs';
 import { Documents } from './documents';
 import { History } from './history';
 import { useReader } from './reader';
@@ -49,12 +49,12 @@ function Part({
   );
 }
 
-/** The respondent's latest correction, until someone has pressed a button since. */
-function undecidedCorrection(history: HistoryEntry[]): Differences | undefined {
+/** Returns the respondent's last correction, unless a button was pressed after it. */
+function findPendingCorrection(history: HistoryEntry[]): AnswerDiff | undefined {
   const last = history
     .filter(({ event, actor }) => event === 'buttonPressed' || (event === 'corrected' && !actor))
     .at(-1);
-  return last?.event === 'corrected' && changedKeys(last).length > 0 ? last : undefined;
+  return last?.event === 'corrected' && getChangedKeys(last).length > 0 ? last : undefined;
 }
 
 interface Props {
@@ -67,7 +67,7 @@ export function SubmissionBody({ submission: stored, before, after }: Props): Re
   const submission = useUnsealed(stored);
   const { t } = useTranslation(['submissions', 'casework']);
   const formats = useFormats();
-  const tasks = useCaseTasks(stored);
+  const caseDialog = useCaseDialog(stored);
   const mayChange = mayChangeItem(useMember(), stored.assignee?.id);
   const readerOf = useReader();
   const design = useDesign(submission);
@@ -84,12 +84,18 @@ export function SubmissionBody({ submission: stored, before, after }: Props): Re
   }));
 
   const { definition } = design;
-  const known = withOfficePage(tasks.isReadable ? definition : readablePart(definition));
-  const pages = describePages(decide(known, submission.values).pages, readerOf(definition));
-  const office = pages.find(({ key }) => key === OFFICE);
-  const mayFillIn = mayChange && tasks.isReadable && officeEntry(design).keys.length > 0;
-  const correction = undecidedCorrection(submission.history);
-  const drawFile = (file: Attachment): ReactNode => (
+  const readableDefinition = appendOfficePage(
+    caseDialog.isReadable ? definition : readablePart(definition),
+  );
+  const pages = describePages(
+    decide(readableDefinition, submission.values).pages,
+    readerOf(definition),
+  );
+  const officePage = pages.find(({ key }) => key === OFFICE_PAGE_KEY);
+  const mayEditOffice =
+    mayChange && caseDialog.isReadable && createOfficeScope(design).keys.length > 0;
+  const correction = findPendingCorrection(submission.history);
+  const renderFile = (file: Attachment): ReactNode => (
     <AttachedFile key={file.id} itemId={id} isSealed={Boolean(stored.ciphertext)} file={file} />
   );
 
@@ -111,25 +117,25 @@ export function SubmissionBody({ submission: stored, before, after }: Props): Re
       )}
       {correction && (
         <Part title={t('correctedByRespondent')}>
-          <ChangedAnswers {...{ definition, drawFile }} changes={correction} />
+          <AnswerDiffView {...{ definition, renderFile }} changes={correction} />
         </Part>
       )}
-      {office && (
+      {officePage && (
         <Part
           title={t('casework:office')}
           action={
-            mayFillIn && (
+            mayEditOffice && (
               <Button
                 variant="link"
                 label={t('casework:edit')}
                 icon={Pencil}
-                onPress={() => tasks.start({ name: 'office' })}
+                onPress={() => caseDialog.open({ name: 'office' })}
               />
             )
           }
         >
-          <AnswerLines lines={office.lines} notAnswered="–" drawFile={drawFile} />
-          {tasks.dialog}
+          <AnswerLines lines={officePage.lines} notAnswered="–" drawFile={renderFile} />
+          {caseDialog.element}
         </Part>
       )}
       {submission.respondent && (
@@ -147,17 +153,17 @@ export function SubmissionBody({ submission: stored, before, after }: Props): Re
         </Part>
       )}
       {pages
-        .filter((page) => page !== office)
+        .filter((page) => page !== officePage)
         .map(({ key, label, lines }) => (
           <Part key={key} title={label || t('answers')}>
-            <AnswerLines lines={lines} notAnswered="–" drawFile={drawFile} />
+            <AnswerLines lines={lines} notAnswered="–" drawFile={renderFile} />
           </Part>
         ))}
       <Part title={t('documents')}>
         <Documents submission={submission} />
       </Part>
       <Part title={t('history')}>
-        <History {...{ submission, design, drawFile }} />
+        <History {...{ submission, design, renderFile }} />
       </Part>
       {after}
     </Scroll>

@@ -2,7 +2,7 @@ import { remembered } from '@intray/core/remembered';
 import { QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-const storeOf = remembered<
+const getStore = remembered<
   QueryClient,
   { texts: Map<string, string | undefined>; listeners: Set<() => void> }
 >(() => ({ texts: new Map(), listeners: new Set() }));
@@ -11,17 +11,17 @@ const storeOf = remembered<
 export function useUnsentText(
   key: string,
 ): [string | undefined, (text: string | undefined) => void] {
-  const { texts, listeners } = storeOf(useQueryClient());
+  const { texts, listeners } = getStore(useQueryClient());
 
   function subscribe(listener: () => void): () => void {
     listeners.add(listener);
     return () => listeners.delete(listener);
   }
 
-  function keep(typed: string | undefined): void {
+  function setText(typed: string | undefined): void {
     texts.set(key, typed);
     for (const listener of listeners) listener();
   }
 
-  return [useSyncExternalStore(subscribe, () => texts.get(key)), keep];
+  return [useSyncExternalStore(subscribe, () => texts.get(key)), setText];
 }

@@ -1,4 +1,4 @@
-import { changedKeys } from '@intray/core/amending/differences';
+import { getChangedKeys } from '@intray/core/amending/diff';
 import type { HistoryEntry } from '@intray/core/api/routes/submissions';
 import { findField } from '@intray/core/forms/fields';
 import type { Design } from '@intray/core/forms/form-file';
@@ -82,9 +82,9 @@ export function useWording(design: Design): (entry: HistoryEntry) => Wording {
           text: t(entry.actor ? 'entered' : 'submitted', { ...actor, version: entry.version }),
         };
       case 'corrected': {
-        const byRespondent =
-          changedKeys(entry).length > 0 ? 'correctedByRespondent' : 'confirmedByRespondent';
-        return { icon: Pencil, text: entry.actor ? t('corrected', actor) : t(byRespondent) };
+        const respondentTextKey =
+          getChangedKeys(entry).length > 0 ? 'correctedByRespondent' : 'confirmedByRespondent';
+        return { icon: Pencil, text: entry.actor ? t('corrected', actor) : t(respondentTextKey) };
       }
       case 'officeFilled':
         return {

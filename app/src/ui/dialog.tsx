@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from './banner';
 import { Button, type ButtonProps } from './button';
+import { DirtyContext } from './dirty-context';
 import { Row, Stack } from './layout';
 import { Overlay } from './overlay';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { TypingContext } from './typing-context';
 
 interface Props {
   title: string;
@@ -34,22 +34,23 @@ export function Dialog({
   const { t } = useTranslation();
   const { isCompact, gutter } = useTheme();
   const stretch = isCompact && styles.stretch;
-  const [work, setWork] = useState<'none' | 'typed' | 'warnedOf'>('none');
-  const noteTyping = useCallback(() => setWork('typed'), []);
-  const escape = (): void => (work === 'typed' && action ? setWork('warnedOf') : onClose());
+  const [dirtyState, setDirtyState] = useState<'clean' | 'dirty' | 'warned'>('clean');
+  const markDirty = useCallback(() => setDirtyState('dirty'), []);
+  const handleCloseRequest = (): void =>
+    dirtyState === 'dirty' && action ? setDirtyState('warned') : onClose();
   return (
-    <Overlay dims label={title} onClose={escape} placement={{ width }}>
+    <Overlay dims label={title} onClose={handleCloseRequest} placement={{ width }}>
       <Text variant="subtitle" level={2} style={{ padding: gutter, paddingBottom: 12 }}>
         {title}
       </Text>
       <ScrollView keyboardShouldPersistTaps="handled">
         <Stack gap={4} style={{ paddingHorizontal: gutter, paddingVertical: 4 }}>
-          <TypingContext value={noteTyping}>{children}</TypingContext>
+          <DirtyContext value={markDirty}>{children}</DirtyContext>
         </Stack>
       </ScrollView>
       <Stack gap={3} style={{ padding: gutter }}>
         {error ? <Banner tone="red" message={error} /> : null}
-        {work === 'warnedOf' && <Banner tone="amber" message={t('discardsTyping')} />}
+        {dirtyState === 'warned' && <Banner tone="amber" message={t('discardsTyping')} />}
         <Row wrap justify="flex-end">
           {aside && <Button {...aside} style={styles.aside} />}
           <Button label={action ? t('cancel') : t('close')} onPress={onClose} style={stretch} />

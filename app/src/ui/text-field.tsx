@@ -1,8 +1,8 @@
 import { use, useId, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { DirtyContext } from './dirty-context';
 import { Labelled, useControlStyles, type Labelling } from './labelled';
 import { flex, Row } from './layout';
-import { TypingContext } from './typing-context';
 
 export interface TextFieldProps extends Labelling, Omit<TextInputProps, 'onChange' | 'style'> {
   value: string;
@@ -16,7 +16,7 @@ export interface TextFieldProps extends Labelling, Omit<TextInputProps, 'onChang
 export function TextField(props: TextFieldProps): ReactNode {
   const { label, remark, isLabelHidden, hint, error, onChange, before, after, ...input } = props;
   const control = useControlStyles();
-  const noteTyping = use(TypingContext);
+  const markDirty = use(DirtyContext);
   const descriptionId = useId();
   return (
     <Labelled {...{ label, remark, isLabelHidden, hint, error, descriptionId }}>
@@ -29,7 +29,7 @@ export function TextField(props: TextFieldProps): ReactNode {
           accessibilityHint={error}
           autoComplete="off"
           onChangeText={(text) => {
-            noteTyping?.();
+            markDirty?.();
             onChange(text);
           }}
           style={[

@@ -38,16 +38,18 @@ export function Diagram(): ReactNode {
     ...state,
     label: names.text(state.label) || '…',
   }));
-  const [room, setRoom] = useState(Infinity);
-  const ways = useArrows(draft);
-  const preferred = layOut(states, ways, isCompact);
+  const [availableWidth, setAvailableWidth] = useState(Infinity);
+  const edges = useArrows(draft);
+  const preferredLayout = layOut(states, edges, isCompact);
   const { width, height, nodes, arrows } =
-    preferred.width > room && !isCompact ? layOut(states, ways, true) : preferred;
+    preferredLayout.width > availableWidth && !isCompact
+      ? layOut(states, edges, true)
+      : preferredLayout;
 
   return (
     <ScrollView
       horizontal
-      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+      onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}
       contentContainerStyle={styles.centring}
     >
       <View style={{ width, height }}>

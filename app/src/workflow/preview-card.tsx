@@ -6,7 +6,7 @@ import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';
 import { DocumentPreview } from './document-preview';
 
-/** What an action would send. */
+/** Renders the preview of one action. */
 export function PreviewCard({
   preview,
   caption,

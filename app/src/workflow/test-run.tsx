@@ -1,6 +1,6 @@
 import type { Input } from '@intray/core/api/routes';
 import type { NewSubmission } from '@intray/core/api/routes/respondents';
-import { withOfficePage } from '@intray/core/forms/office';
+import { appendOfficePage } from '@intray/core/forms/office';
 import type { CallResult } from '@intray/core/workflow/history';
 import type { Action } from '@intray/core/workflow/schema';
 import { useMutation } from '@tanstack/react-query';
@@ -113,7 +113,7 @@ export function TestRun({ action, sample, onSample }: Props): ReactNode {
       {isFilling && (
         <Trial
           title={t('title')}
-          definition={withOfficePage(definition)}
+          definition={appendOfficePage(definition)}
           onSubmit={take}
           onClose={() => setIsFilling(false)}
         />

@@ -11,13 +11,14 @@ export const CLOCK_UNITS = ['days', 'hours', 'minutes'] as const;
 export const timeUnits = ['workingDays', ...CLOCK_UNITS] as const;
 export type TimeUnit = (typeof timeUnits)[number];
 
-/** A timer's delay in the largest unit that it fills. */
-export function delayOf({ workingDays, delayMinutes = 0 }: Trigger): {
+/** Returns a timer's delay in the largest unit that divides it evenly. */
+export function getDelay({ workingDays, delayMinutes = 0 }: Trigger): {
   unit: TimeUnit;
   count: number;
 } {
   if (workingDays) return { unit: 'workingDays', count: workingDays };
-  const unit = CLOCK_UNITS.find((one) => delayMinutes % MINUTES_IN[one] === 0) ?? 'minutes';
+  const unit =
+    CLOCK_UNITS.find((candidate) => delayMinutes % MINUTES_IN[candidate] === 0) ?? 'minutes';
   return { unit, count: delayMinutes / MINUTES_IN[unit] };
 }
 
@@ -39,8 +40,8 @@ export function useTriggerWords(): TriggerWords {
   const readerOf = useReader();
   const conditionWords = useSentence();
 
-  function delay(timer: Trigger): string {
-    const { unit, count } = delayOf(timer);
+  function formatDelay(timer: Trigger): string {
+    const { unit, count } = getDelay(timer);
     return t(`delays.${unit}`, { count });
   }
 
@@ -55,23 +56,26 @@ export function useTriggerWords(): TriggerWords {
     const allowed = roles
       .filter(({ id }) => trigger.allowedRoleIds?.includes(id))
       .map(({ name }) => stress(name));
-    const where = trigger.fromState ? t('when.in', { from }) : '';
-    const someone =
+    const statusPhrase = trigger.fromState ? t('when.in', { from }) : '';
+    const actorPhrase =
       allowed.length > 0
         ? t('when.role', { roles: allowed.join(' / '), context: trigger.otherThan && 'second' })
         : t('when.someone', { context: trigger.otherThan && 'second' });
     switch (trigger.kind) {
       case 'correction':
       case 'correctionRequest':
-        return t(`when.${trigger.kind}`, { correction: stress(t('when.aCorrection')), where });
+        return t(`when.${trigger.kind}`, {
+          correction: stress(t('when.aCorrection')),
+          where: statusPhrase,
+        });
       case 'submit':
         return t('when.submit', { submitted: stress(t('when.submitted')) });
       case 'timer':
         return (
           t(trigger.fromReceipt ? 'when.sinceReceipt' : 'when.timer', {
-            delay: stress(delay(trigger)),
+            delay: stress(formatDelay(trigger)),
             from,
-            where,
+            where: statusPhrase,
           }) + (trigger.isReminder ? ` ${t('when.reminder')}` : '')
         );
       case 'statusChange':
@@ -81,9 +85,9 @@ export function useTriggerWords(): TriggerWords {
         });
       case 'manual':
         return t('when.manual', {
-          who: someone,
+          who: actorPhrase,
           button: stress(staffText(trigger.label) || '…'),
-          where,
+          where: statusPhrase,
         });
     }
   }
@@ -98,7 +102,7 @@ export function useTriggerWords(): TriggerWords {
     },
     short(trigger, { definition }) {
       if (trigger.kind === 'manual') return readerOf(definition).staffText(trigger.label);
-      if (trigger.kind === 'timer') return t('when.after', { delay: delay(trigger) });
+      if (trigger.kind === 'timer') return t('when.after', { delay: formatDelay(trigger) });
       if (trigger.kind === 'correction' || trigger.kind === 'correctionRequest')
         return t(`when.short.${trigger.kind}`);
       return trigger.condition ? conditionWords(trigger.condition, definition) : t('when.atOnce');

@@ -8,7 +8,7 @@ export function mayChangeItem(
   return !assigneeId || assigneeId === member.id || may(member, 'administer');
 }
 
-/** The answers that a decision rests on are changed afterwards only by an Administrator. */
+/** Only an Administrator may correct an item that is in a final status. */
 export function mayCorrect(
   member: { permissions: readonly Permission[] },
   item: { closedAt: unknown },

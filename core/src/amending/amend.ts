@@ -1,4 +1,4 @@
-/** Changes some of an item's values, by the same pass that decided them at first. */
+/** Applies changes to an item's values with `decide`, restricted to an `EditScope`. */
 import { rowsAt, type Answer, type Answers, type Given, type Slot } from '../answers/answers';
 import { problemsIn, problemsOf, type Circumstances } from '../answers/check';
 import {
@@ -12,57 +12,62 @@ import type { AnswerProblem } from '../answers/faults';
 import { answersTo } from '../conditions/scope';
 import { slotId } from '../filling/items';
 import { findField } from '../forms/fields';
-import { replacingAnswers } from '../forms/office';
+import { replaceValues } from '../forms/office';
 import type { Definition } from '../forms/schema';
 import type { Notation } from '../notation/notation';
 import { remembered } from '../remembered';
-import { isSameAnswer } from './differences';
-import type { Opening } from './openings';
+import { isSameAnswer } from './diff';
+import type { EditScope } from './scopes';
 
-export interface Amended extends Decision {
-  /** The fields that were changed though they are not open. */
-  trespassed: string[];
-  /** The values with their blank rows, so that each row keeps its place for whoever checks them next. */
-  entered: Answers;
+export interface AmendmentResult extends Decision {
+  /** Keys of changed fields that are not editable. */
+  forbiddenKeys: string[];
+  /**
+   * `values` with blank rows retained, so that row indices match when the server re-applies them.
+   */
+  valuesWithBlankRows: Answers;
 }
 
-/** What a pass showed, by slot. */
-function slotsIn(fields: Shown[], row?: number): [string, Shown][] {
+/** Flattens visible fields to pairs of slot id and field. */
+function listSlots(fields: Shown[], row?: number): [string, Shown][] {
   return fields.flatMap((shown): [string, Shown][] => {
-    if (shown.kind === 'section') return slotsIn(shown.fields, row);
+    if (shown.kind === 'section') return listSlots(shown.fields, row);
     const rows = shown.kind === 'repeat' ? shown.rows : [];
     return [
       [slotId({ key: shown.field.key, row }), shown],
-      ...rows.flatMap((one, index) => slotsIn(one.fields, index)),
+      ...rows.flatMap((repeatRow, index) => listSlots(repeatRow.fields, index)),
     ];
   });
 }
 
-function enteredIn(fields: Shown[]): Answers {
-  const entered: Answers = {};
+function collectValues(fields: Shown[]): Answers {
+  const collectedValues: Answers = {};
   for (const shown of fields) {
     const { key } = shown.field;
-    if (shown.kind === 'section') Object.assign(entered, enteredIn(shown.fields));
+    if (shown.kind === 'section') Object.assign(collectedValues, collectValues(shown.fields));
     if (shown.kind === 'repeat' && shown.rows.length > 0)
-      entered[key] = shown.rows.map((row) => enteredIn(row.fields));
-    if (shown.kind === 'question' && shown.value !== undefined) entered[key] = shown.value;
+      collectedValues[key] = shown.rows.map((row) => collectValues(row.fields));
+    if (shown.kind === 'question' && shown.value !== undefined) collectedValues[key] = shown.value;
   }
-  return entered;
+  return collectedValues;
 }
 
-const shownFor = remembered((definition: Definition) =>
+const getVisibleSlots = remembered((definition: Definition) =>
   remembered(
     (values: Answers) =>
-      new Map(slotsIn(decide(definition, values).pages.flatMap(({ fields }) => fields))),
+      new Map(listSlots(decide(definition, values).pages.flatMap(({ fields }) => fields))),
   ),
 );
 
-export function wasShown(definition: Definition, values: Answers, slot: Slot): boolean {
-  return shownFor(definition)(values).has(slotId(slot));
+export function wasVisible(definition: Definition, values: Answers, slot: Slot): boolean {
+  return getVisibleSlots(definition)(values).has(slotId(slot));
 }
 
-/** Whether a change to another date has put this one past its limit. "Today" has no say in that. */
-function isPushedPastLimit(shown: ShownQuestion, value: Answer | undefined): boolean {
+/**
+ * Whether the date `value` now violates a limit set by another field. Limits of `today` are
+ * ignored.
+ */
+function violatesDateLimit(shown: ShownQuestion, value: Answer | undefined): boolean {
   if (shown.field.type !== 'date' || typeof value !== 'string') return false;
   return (
     problemsIn([{ ...shown, value, fault: undefined }], {
@@ -72,91 +77,94 @@ function isPushedPastLimit(shown: ShownQuestion, value: Answer | undefined): boo
   );
 }
 
-/** `given` holds all answers, changed or not. The pages that come back hold only what is open to change. */
-export function amend(
-  { definition, keys, lockedKeys = [] }: Opening,
+/** `given` holds all values, changed or not. The returned `pages` hold only editable fields. */
+export function applyAmendment(
+  { definition, keys, lockedKeys = [] }: EditScope,
   before: Answers,
   given: Given,
   notation?: Notation,
-): Amended {
-  const earlier = shownFor(definition)(before);
-  const asked = new Set(keys);
-  const trespassed: string[] = [];
+): AmendmentResult {
+  const previousSlots = getVisibleSlots(definition)(before);
+  const editableKeys = new Set(keys);
+  const forbiddenKeys: string[] = [];
 
-  /** Its rows stay as they are, but for what is revealed in them. */
-  function openRows(shown: ShownRepeat): Shown[] {
-    const count = rowsAt(before, shown.field.key).length;
+  /**
+   * For a repeat that is not in `keys`: the row count is fixed, and only newly visible fields are
+   * editable.
+   */
+  function filterEditableRows(shown: ShownRepeat): Shown[] {
+    const rowCount = rowsAt(before, shown.field.key).length;
     if (
       shown.fault ||
-      shown.rows.length < count ||
-      shown.rows.slice(count).some(({ isBlank }) => !isBlank)
+      shown.rows.length < rowCount ||
+      shown.rows.slice(rowCount).some(({ isBlank }) => !isBlank)
     )
-      trespassed.push(shown.field.key);
+      forbiddenKeys.push(shown.field.key);
     const rows = shown.rows
-      .slice(0, count)
-      .map((row, index) => ({ ...row, fields: openAmong(row.fields, index) }));
-    const field = { ...shown.field, repeat: { min: count, max: count } };
+      .slice(0, rowCount)
+      .map((row, index) => ({ ...row, fields: filterEditableFields(row.fields, index) }));
+    const field = { ...shown.field, repeat: { min: rowCount, max: rowCount } };
     return rows.some(({ fields }) => fields.length > 0) ? [{ ...shown, field, rows }] : [];
   }
 
-  function openAmong(fields: Shown[], row?: number): Shown[] {
+  function filterEditableFields(fields: Shown[], row?: number): Shown[] {
     return fields.flatMap((shown): Shown | Shown[] => {
       const { key, type } = shown.field;
       if (shown.kind === 'section') {
-        const inner = openAmong(shown.fields, row);
+        const inner = filterEditableFields(shown.fields, row);
         return inner.length > 0 ? { ...shown, fields: inner } : [];
       }
-      const former = earlier.get(slotId({ key, row }));
-      if (asked.has(key) || (!former && !lockedKeys.includes(key))) return shown;
+      const previous = previousSlots.get(slotId({ key, row }));
+      if (editableKeys.has(key) || (!previous && !lockedKeys.includes(key))) return shown;
       if (shown.kind === 'note') return [];
-      if (shown.kind === 'repeat') return openRows(shown);
+      if (shown.kind === 'repeat') return filterEditableRows(shown);
 
-      const old = former?.kind === 'question' ? former.value : undefined;
-      const hasChanged = shown.fault || !isSameAnswer(old, shown.value);
+      const oldValue = previous?.kind === 'question' ? previous.value : undefined;
+      const hasChanged = shown.fault || !isSameAnswer(oldValue, shown.value);
       if (type === 'calculated') return hasChanged ? shown : [];
-      if (!lockedKeys.includes(key) && isPushedPastLimit(shown, old)) return shown;
-      if (hasChanged) trespassed.push(key);
+      if (!lockedKeys.includes(key) && violatesDateLimit(shown, oldValue)) return shown;
+      if (hasChanged) forbiddenKeys.push(key);
       return [];
     });
   }
 
   const decision = decide(definition, given, notation);
   const pages = decision.pages
-    .map(({ page, fields }) => ({ page, fields: openAmong(fields) }))
+    .map(({ page, fields }) => ({ page, fields: filterEditableFields(fields) }))
     .filter(({ fields }) => fields.length > 0);
-  const entered = replacingAnswers(
+  const collectedValues = replaceValues(
     definition,
     before,
-    enteredIn(decision.pages.flatMap(({ fields }) => fields)),
+    collectValues(decision.pages.flatMap(({ fields }) => fields)),
   );
   return {
-    values: replacingAnswers(definition, before, decision.values),
-    entered,
+    values: replaceValues(definition, before, decision.values),
+    valuesWithBlankRows: collectedValues,
     pages,
-    trespassed,
+    forbiddenKeys,
   };
 }
 
-/** What is wrong with the open fields. A date that was right on its day does not go wrong as time passes. */
-export function amendmentProblems(
-  { definition, allowsGaps }: Opening,
+/** Validates the editable fields. An unchanged date is exempt from limits of `today`. */
+export function validateAmendment(
+  { definition, allowsEmptyRequired }: EditScope,
   before: Answers,
-  amended: Amended,
+  amended: AmendmentResult,
   circumstances: Circumstances,
 ): AnswerProblem[] {
-  function unfilledRepeatOf(key: string): string | undefined {
+  function findEmptyRepeatKey(key: string): string | undefined {
     const repeat = findField(definition, key)?.repeat?.key;
     return repeat && rowsAt(amended.values, repeat).length === 0 ? repeat : undefined;
   }
 
   return problemsOf(definition, amended, circumstances).filter(({ code, limit, key, row }) => {
-    const [old, now] = [before, amended.values].map(
+    const [oldValue, newValue] = [before, amended.values].map(
       (values) => answersTo(key, { definition, values })[row ?? 0],
     );
-    const isOldGap =
+    const wasAlreadyEmpty =
       ['required', 'too_few_rows'].includes(code) &&
-      wasShown(definition, before, { key: unfilledRepeatOf(key) ?? key });
-    const isExcusable = limit === circumstances.today || (allowsGaps && isOldGap);
-    return !(isExcusable && isSameAnswer(old, now));
+      wasVisible(definition, before, { key: findEmptyRepeatKey(key) ?? key });
+    const isExempt = limit === circumstances.today || (allowsEmptyRequired && wasAlreadyEmpty);
+    return !(isExempt && isSameAnswer(oldValue, newValue));
   });
 }

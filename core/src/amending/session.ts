@@ -1,117 +1,128 @@
-/** One person changing some of an item's values. The app's dialog and the case page draw `view()`. */
+/** Form state for an amendment, shared by the app's dialogs and the case page. */
 import type { Answers, Given } from '../answers/answers';
 import { attachmentsIn } from '../answers/attachments';
 import type { Circumstances } from '../answers/check';
 import type { AnswerProblem } from '../answers/faults';
-import { createEditing, type Editable, type Editing } from '../filling/editing';
+import { createFormEditor, type EditorState, type FormEditor } from '../filling/editor';
 import { defaults, entriesFrom, spelt, type Entries } from '../filling/entries';
 import type { Item, Voice } from '../filling/items';
 import { sharedWith } from '../filling/shared';
-import { wordFields, type Summary } from '../filling/step-view';
-import { findField, isOffice } from '../forms/fields';
+import { buildFieldViews, type Summary } from '../filling/step-view';
+import { findField, isOnOfficePage } from '../forms/fields';
 import type { Bytes } from '../outbox/entries';
 import { memoryStore } from '../outbox/memory-store';
-import { amend, amendmentProblems, wasShown } from './amend';
-import { asChanges, differences } from './differences';
-import type { Opening } from './openings';
+import { applyAmendment, validateAmendment, wasVisible } from './amend';
+import { diffAnswers, toPatch } from './diff';
+import type { EditScope } from './scopes';
 
 export interface AmendingView {
   items: Item[];
   summary: Summary | undefined;
 }
 
-export interface AmendingSession extends Editing {
-  view: () => AmendingView;
+export interface AmendingSession extends FormEditor {
+  getView: () => AmendingView;
   subscribe: (listener: () => void) => () => void;
-  /** As the API takes them. */
-  changes: () => Given;
-  isSound: () => boolean;
-  /** Shows what is wrong, and gives whether nothing is. */
-  check: () => boolean;
-  /** Sends the files that were added and are still there. */
-  upload: (send: (id: string, bytes: Bytes) => Promise<unknown>) => Promise<string[]>;
+  /** Returns the changes in the API's patch format. */
+  getPatch: () => Given;
+  isValid: () => boolean;
+  /** Adds validation errors to the view, and returns true if there are none. */
+  validate: () => boolean;
+  /** Calls `send` for each newly attached file, and returns their ids. */
+  uploadFiles: (send: (id: string, bytes: Bytes) => Promise<unknown>) => Promise<string[]>;
 }
 
-interface Means extends Circumstances {
+interface Dependencies extends Circumstances {
   voice: Voice;
   newId: () => string;
 }
 
-/** A default is for a field that nobody has had before them yet. */
-function startingEntries(
-  { definition, keys }: Opening,
+/** Defaults apply only to fields that were hidden, and to empty office fields in `keys`. */
+function createInitialEntries(
+  { definition, keys }: EditScope,
   before: Answers,
-  { voice: { notation }, today }: Means,
+  { voice: { notation }, today }: Dependencies,
 ): Entries {
-  return entriesFrom(definition, before, (field, held) => {
+  return entriesFrom(definition, before, (field, storedValue) => {
     const placed = findField(definition, field.key);
     const isNew =
       placed &&
       !placed.repeat &&
-      (!wasShown(definition, before, field) || (isOffice(placed) && keys.includes(field.key)));
-    return (held === undefined && isNew ? defaults(notation, today) : spelt(notation))(field, held);
+      (!wasVisible(definition, before, field) ||
+        (isOnOfficePage(placed) && keys.includes(field.key)));
+    return (storedValue === undefined && isNew ? defaults(notation, today) : spelt(notation))(
+      field,
+      storedValue,
+    );
   });
 }
 
 export function createAmendingSession(
-  opening: Opening,
+  scope: EditScope,
   before: Answers,
-  means: Means,
+  dependencies: Dependencies,
 ): AmendingSession {
-  const { definition } = opening;
-  const { voice } = means;
+  const { definition } = scope;
+  const { voice } = dependencies;
   const { files } = memoryStore();
   const listeners = new Set<() => void>();
-  let state: Editable = { entries: startingEntries(opening, before, means), problems: [] };
-  let amended = amend(opening, before, state.entries, voice.notation);
-  let view = viewNow();
+  let state: EditorState = {
+    entries: createInitialEntries(scope, before, dependencies),
+    problems: [],
+  };
+  let amended = applyAmendment(scope, before, state.entries, voice.notation);
+  let view = buildView();
 
-  function viewNow(): AmendingView {
+  function buildView(): AmendingView {
     const shown = amended.pages.flatMap(({ fields }) => fields);
-    return wordFields(definition, shown, state, voice);
+    return buildFieldViews(definition, shown, state, voice);
   }
 
-  function edit(next: Editable): void {
+  function setState(next: EditorState): void {
     state = next;
-    amended = amend(opening, before, state.entries, voice.notation);
-    view = sharedWith(view, viewNow());
+    amended = applyAmendment(scope, before, state.entries, voice.notation);
+    view = sharedWith(view, buildView());
     for (const listener of listeners) listener();
   }
 
-  const problemsNow = (): AnswerProblem[] => amendmentProblems(opening, before, amended, means);
-  const editing = createEditing({
+  const findProblems = (): AnswerProblem[] =>
+    validateAmendment(scope, before, amended, dependencies);
+  const editor = createFormEditor({
     definition,
-    state: () => state,
-    edit,
-    defaults: () => defaults(voice.notation, means.today),
-    newId: means.newId,
-    files: { ...files, add: (id, bytes, report) => files.write(id, bytes).then(() => report()) },
-    showUploads: (uploads) => edit({ ...state, uploads }),
+    getState: () => state,
+    setState,
+    getDefaults: () => defaults(voice.notation, dependencies.today),
+    newId: dependencies.newId,
+    files: {
+      ...files,
+      addFile: (id, bytes, onProgress) => files.write(id, bytes).then(() => onProgress()),
+    },
+    showUploads: (uploads) => setState({ ...state, uploads }),
   });
 
   return {
-    ...editing,
-    view: () => view,
+    ...editor,
+    getView: () => view,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    changes: () => asChanges(differences(before, amended.entered)),
-    isSound: () => problemsNow().length === 0,
-    check() {
-      edit({ ...state, problems: problemsNow() });
+    getPatch: () => toPatch(diffAnswers(before, amended.valuesWithBlankRows)),
+    isValid: () => findProblems().length === 0,
+    validate() {
+      setState({ ...state, problems: findProblems() });
       return state.problems.length === 0;
     },
-    async upload(send) {
-      await editing.untilUploaded();
-      const sent = [];
+    async uploadFiles(send) {
+      await editor.untilUploaded();
+      const uploadedIds = [];
       for (const { id } of attachmentsIn(definition, amended.values)) {
         const bytes = await files.read(id);
         if (!bytes) continue;
         await send(id, bytes);
-        sent.push(id);
+        uploadedIds.push(id);
       }
-      return sent;
+      return uploadedIds;
     },
   };
 }

@@ -22,8 +22,8 @@ import type { AnswerProblem, Fault } from './faults';
 
 export type Circumstances = Omit<RuleContext, 'answerTo'>;
 
-/** What checks a form that is being filled in. */
-export interface Checker extends Pick<Circumstances, 'matchesPattern'> {
+/** The validation functions that a filling session needs. The form page loads them lazily. */
+export interface Validator extends Pick<Circumstances, 'matchesPattern'> {
   problemsOf: typeof problemsOf;
 }
 

@@ -30,7 +30,7 @@ export function dayAfter(day: string, days = 1): string {
   return new Date(midnightUtc(day).getTime() + days * DAY_MS).toISOString().slice(0, 10);
 }
 
-/** From 1 for Monday to 7 for Sunday. */
-export function weekdayOf(day: string): number {
+/** Returns 1 for Monday through 7 for Sunday. */
+export function getIsoWeekday(day: string): number {
   return midnightUtc(day).getUTCDay() || 7;
 }

@@ -1,22 +1,22 @@
-import { dayAfter, weekdayOf } from './days';
+import { dayAfter, getIsoWeekday } from './days';
 
-/** When an organisation works. */
+/** An organisation's working days. */
 export interface WorkCalendar {
-  /** From 1 for Monday to 7 for Sunday. At least one. */
+  /** ISO weekday numbers (1 is Monday). Never empty. */
   weekdays: number[];
   closedDates: string[];
 }
 
-/** The last of `count` working days. The day that they count from is not one of them. */
-export function workingDayAfter(
+/** Returns the date `count` working days after `start`, which itself is not counted. */
+export function addWorkingDays(
   start: string,
   count: number,
   { weekdays, closedDates }: WorkCalendar,
 ): string {
   let day = start;
-  for (let left = count; left > 0;) {
+  for (let remaining = count; remaining > 0;) {
     day = dayAfter(day);
-    if (weekdays.includes(weekdayOf(day)) && !closedDates.includes(day)) left--;
+    if (weekdays.includes(getIsoWeekday(day)) && !closedDates.includes(day)) remaining--;
   }
   return day;
 }

@@ -1,32 +1,39 @@
 import { answerAt, type Answers } from '../answers/answers';
 import type { Respondent } from '../api/routes/respondents';
-import { withoutOffice } from '../forms/office';
+import { omitOfficeFields } from '../forms/office';
 import type { Definition } from '../forms/schema';
 import { listableFields } from '../inboxes/headline';
 import type { Text } from '../languages/text';
 import { newestOfEach } from '../newest-of-each';
 
-export interface KnownAddress {
+export interface ItemAddress {
   address: string;
-  /** The placeholder that stands for it. */
+  /** A Liquid template that renders `address`. */
   template: string;
-  /** Of the question that it answers. The address that was signed in has none. */
+  /** The field's label. Undefined for the sign-in address. */
   label?: Text;
 }
 
-/** Where a respondent might be reached. An answer may as well be a witness's address, so a clerk picks. */
-export function addressesOf(
+/**
+ * Lists the item's e-mail addresses. A field may hold a third party's, so the clerk must choose.
+ */
+export function listEmailAddresses(
   definition: Definition,
   { values, respondent }: { values: Answers; respondent: Respondent | null },
-): KnownAddress[] {
-  const answered = listableFields(withoutOffice(definition)).flatMap(({ key, type, label }) => {
-    const address = answerAt(values, key);
-    return type === 'email' && typeof address === 'string'
-      ? { address, label, template: `{{ values.${key} }}` }
-      : [];
-  });
-  const signedIn = respondent?.email
+): ItemAddress[] {
+  const fieldAddresses = listableFields(omitOfficeFields(definition)).flatMap(
+    ({ key, type, label }) => {
+      const address = answerAt(values, key);
+      return type === 'email' && typeof address === 'string'
+        ? { address, label, template: `{{ values.${key} }}` }
+        : [];
+    },
+  );
+  const signInAddresses = respondent?.email
     ? [{ address: respondent.email, template: '{{ signedInAs }}' }]
     : [];
-  return newestOfEach<KnownAddress>([...signedIn, ...answered], ({ address }) => address);
+  return newestOfEach<ItemAddress>(
+    [...signInAddresses, ...fieldAddresses],
+    ({ address }) => address,
+  );
 }

@@ -3,8 +3,8 @@ import { formLocaliser } from '../forms/form-language';
 import { respondentTexts } from '../respondent-texts/catalogue';
 import { findState } from '../workflow/states';
 
-/** A status's own name is internal. Without a public wording, respondents are only told how far their case is. */
-export function publicStatus(
+/** Returns the state's `publicLabel`, or a generic text. `label` is internal and is never used. */
+export function getPublicStatus(
   { definition, workflow }: Design,
   { status, language }: { status: string; language: string },
 ): string {

@@ -1,4 +1,4 @@
-import { allPages, findField } from '../forms/fields';
+import { findField, listAllPages } from '../forms/fields';
 import type { Definition, Field, Page } from '../forms/schema';
 import type { Subject } from '../publishing/problems';
 import { insertField, isWellNested, placeOf, type Place } from './tree';
@@ -6,7 +6,7 @@ import { insertField, isWellNested, placeOf, type Place } from './tree';
 /** The page that a subject is, or is on. */
 export function pageOf(definition: Definition, subject: Subject | undefined): Page | undefined {
   if (subject?.at === 'field') return findField(definition, subject.key)?.page;
-  return allPages(definition).find(({ key }) => subject?.at === 'page' && key === subject.key);
+  return listAllPages(definition).find(({ key }) => subject?.at === 'page' && key === subject.key);
 }
 
 /** Where a new field may go, best first: into the selected section, after the selection, or last. */
@@ -36,6 +36,6 @@ export function addField(definition: Definition, field: Field, selection?: Subje
 export function addPage(definition: Definition, page: Page, selection?: Subject): Definition {
   const pages = [...definition.pages];
   const current = pageOf(definition, selection);
-  pages.splice(pages.findIndex((one) => one === current) + 1 || pages.length, 0, page);
+  pages.splice(pages.findIndex((candidate) => candidate === current) + 1 || pages.length, 0, page);
   return { ...definition, pages };
 }

@@ -1,6 +1,6 @@
 import type { Placed } from '../forms/fields';
 import type { Design } from '../forms/form-file';
-import { withoutOffice } from '../forms/office';
+import { omitOfficeFields } from '../forms/office';
 import type { Definition, Field } from '../forms/schema';
 import { freeKey } from './keys';
 import { followKey, keysWithin } from './references';
@@ -15,7 +15,7 @@ export function duplicateField(
 ): { definition: Definition; copy: Field } {
   const taken = takenKeys(design, published);
   let apart: Definition = {
-    ...withoutOffice(design.definition),
+    ...omitOfficeFields(design.definition),
     pages: [{ key: 'apart', fields: [placed.field] }],
   };
   for (const from of keysWithin(placed.field)) {

@@ -1,4 +1,4 @@
-import { allFields, allPages, findField, type Placed } from '../forms/fields';
+import { allFields, findField, listAllPages, type Placed } from '../forms/fields';
 import type { Definition, Field, Page } from '../forms/schema';
 import { insertField, isWellNested, placeOf, removeField, type Place } from './tree';
 
@@ -26,7 +26,7 @@ function nextPlaces(definition: Definition, placed: Placed, step: Step): Place[]
   const section = allFields(definition).find(({ field }) => field === parent);
   if (section) return [placeOf(section, step > 0 ? 1 : 0)];
 
-  const pages = allPages(definition);
+  const pages = listAllPages(definition);
   const nextPage = pages[pages.indexOf(page) + step];
   return nextPage ? [{ page: nextPage.key, index: nearEnd(nextPage) }] : [];
 }

@@ -4,7 +4,7 @@ import type { Clause, Condition } from '../conditions/schema';
 import type { Design } from '../forms/form-file';
 import type { DateLimit, Field } from '../forms/schema';
 import { FIELD_NAME, keysInFormula } from '../formulas/formula';
-import { keysFilledBy, templatesOf } from '../workflow/action-types';
+import { getFilledKeys, templatesOf } from '../workflow/action-types';
 import type { Action } from '../workflow/schema';
 import { mapFields, mapKeepingIdentity, mapPages } from './tree';
 
@@ -14,8 +14,8 @@ const NAMED_KEY = /\b(values\.|row\.)(\w+)/g;
 
 export function keysQuotedBy(actions: Action[]): string[] {
   const tags = actions.flatMap(templatesOf).join().match(TAG) ?? [];
-  const quoted = [...tags.join().matchAll(NAMED_KEY)].map(([, , key = '']) => key);
-  return [...quoted, ...actions.flatMap(keysFilledBy)];
+  const templateKeys = [...tags.join().matchAll(NAMED_KEY)].map(([, , key = '']) => key);
+  return [...templateKeys, ...actions.flatMap(getFilledKeys)];
 }
 
 function mapAllClauses(design: Design, change: (clause: Clause) => Clause): Design {
@@ -49,7 +49,7 @@ export function followKey(design: Design, from: string, to: string): Design {
   });
   const triggers = mapKeepingIdentity(design.workflow.triggers, (trigger) => {
     if (![...keysQuotedBy(trigger.actions), ...(trigger.asks ?? [])].includes(from)) return trigger;
-    const followed = JSON.stringify(trigger.actions, (name, value: unknown) =>
+    const renamedJson = JSON.stringify(trigger.actions, (name, value: unknown) =>
       name === 'fieldKey' && value === from ? to : value,
     ).replace(TAG, (tag) =>
       tag.replace(NAMED_KEY, (whole, owner: string, key) => (key === from ? owner + to : whole)),
@@ -57,7 +57,7 @@ export function followKey(design: Design, from: string, to: string): Design {
     return {
       ...trigger,
       asks: trigger.asks?.map((key) => (key === from ? to : key)),
-      actions: JSON.parse(followed) as Action[],
+      actions: JSON.parse(renamedJson) as Action[],
     };
   });
   return mapAllClauses({ definition, workflow: { ...design.workflow, triggers } }, (clause) =>

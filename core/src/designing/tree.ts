@@ -1,5 +1,5 @@
 /** Changes to a definition's tree. What a change leaves alone keeps its identity, so views skip it. */
-import { allFields, allPages, isRepeat, type Placed } from '../forms/fields';
+import { allFields, isRepeat, listAllPages, type Placed } from '../forms/fields';
 import type { Definition, Field, Page, Section } from '../forms/schema';
 import { limits } from '../limits';
 
@@ -16,7 +16,7 @@ export function mapKeepingIdentity<Item>(items: Item[], change: (item: Item) => 
 }
 
 export function mapPages(definition: Definition, change: (page: Page) => Page): Definition {
-  const before = allPages(definition);
+  const before = listAllPages(definition);
   const after = mapKeepingIdentity(before, change);
   if (after === before) return definition;
   const office = after[after.length - 1]?.fields;

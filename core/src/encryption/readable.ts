@@ -2,7 +2,7 @@
 import type { Answers } from '../answers/answers';
 import { decide } from '../answers/decide';
 import { allQuestions, isQuestion, type Placed } from '../forms/fields';
-import { withoutOffice } from '../forms/office';
+import { omitOfficeFields } from '../forms/office';
 import type { Definition, Field, Question } from '../forms/schema';
 import { remembered } from '../remembered';
 
@@ -16,7 +16,7 @@ export const readableFields = remembered((definition: Definition): Question[] =>
   ),
 );
 
-function standingAlone(field: Question): Field {
+function removeDependencies(field: Question): Field {
   const { key, label } = field;
   if (field.type === 'calculated') return { key, label, type: 'number' };
   return field.type === 'date'
@@ -26,8 +26,8 @@ function standingAlone(field: Question): Field {
 
 /** A form of only those fields, without anything that depends on the others. */
 export const readablePart = remembered((definition: Definition): Definition => {
-  const all = readableFields(definition).map(standingAlone);
-  const fields = all.slice(0, readableFields(withoutOffice(definition)).length);
+  const all = readableFields(definition).map(removeDependencies);
+  const fields = all.slice(0, readableFields(omitOfficeFields(definition)).length);
   return {
     ...definition,
     pages: [{ key: 'readable', fields }],

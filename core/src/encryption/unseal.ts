@@ -4,7 +4,7 @@ import { checkAnswers, type Circumstances } from '../answers/check';
 import { respondentsToday } from '../answers/today';
 import type { NewSubmission } from '../api/routes/respondents';
 import { findField } from '../forms/fields';
-import { settleOffice, withoutOffice } from '../forms/office';
+import { omitOfficeFields, recomputeOfficeValues } from '../forms/office';
 import type { Definition } from '../forms/schema';
 import { readableAnswers } from './readable';
 
@@ -16,7 +16,7 @@ export interface Unsealed {
   seal: Seal;
 }
 
-/** What is encrypted when staff change an item's values. */
+/** The plaintext of an encrypted item's `amendment`. */
 export interface SealedAmendment {
   id: string;
   values: Answers;
@@ -28,7 +28,7 @@ export function checkDecrypted(
   json: string,
   item: { id: string; values: Answers; submittedAt: string },
   matchesPattern: Circumstances['matchesPattern'],
-  /** What staff have made of it since. */
+  /** The decrypted `amendment`, if the item has one. */
   amendmentJson?: string,
 ): Unsealed {
   const { id, values: given, filledOn } = JSON.parse(json) as NewSubmission;
@@ -40,12 +40,12 @@ export function checkDecrypted(
     latest.id === id &&
     problems.length === 0 &&
     dequal(readableAnswers(definition, latest.values), readableAnswers(definition, item.values));
-  // A web service's reply fills its readable office fields without touching the ciphertext.
+  // A web service response updates readable office fields without updating the ciphertext.
   const office = Object.entries(item.values).filter(
-    ([key]) => !findField(withoutOffice(definition), key),
+    ([key]) => !findField(omitOfficeFields(definition), key),
   );
   return {
-    values: settleOffice(definition, { ...latest.values, ...Object.fromEntries(office) }),
+    values: recomputeOfficeValues(definition, { ...latest.values, ...Object.fromEntries(office) }),
     seal: isSound ? 'open' : 'invalid',
   };
 }

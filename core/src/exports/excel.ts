@@ -16,7 +16,7 @@ const LONGEST_NAME = 31;
 
 const DATE_FORMATS: Record<InterfaceLanguage, string> = { en: 'd mmm yyyy', de: 'dd.mm.yyyy' };
 
-function cellOf(cell: SheetCell, language: InterfaceLanguage): Cell {
+function toExcelCell(cell: SheetCell, language: InterfaceLanguage): Cell {
   if (typeof cell === 'string') return cell || null;
   // Spreadsheets have no dates before 1900, and disagree about its first two months.
   if ('day' in cell && cell.day < '1900-03') return cell.day;
@@ -41,7 +41,7 @@ function widthsOf({ heads, rows }: ExportSheet): { width: number }[] {
 }
 
 /** What write-excel-file takes, in Node and in a browser alike. */
-export function workbookOf<Content>(
+export function buildWorkbook<Content>(
   plan: ExportPlan,
   items: ExportRow[],
 ): [Sheet<Content>[], Options<Content>] {
@@ -75,7 +75,7 @@ export function workbookOf<Content>(
     sheet: nameOf(sheet, index),
     data: [
       sheet.heads.map((value): Cell => ({ value, type: String, fontWeight: 'bold' })),
-      ...sheet.rows.map((row) => row.map((cell) => cellOf(cell, plan.language))),
+      ...sheet.rows.map((row) => row.map((cell) => toExcelCell(cell, plan.language))),
     ],
     columns: widthsOf(sheet),
     stickyRowsCount: 1,

@@ -7,7 +7,7 @@ import { wallClockIn } from '../calendar/wall-clock';
 import { allQuestions, findField, isQuestion } from '../forms/fields';
 import type { Design } from '../forms/form-file';
 import { formLocaliser } from '../forms/form-language';
-import { itemDesign, type Versioned } from '../forms/item-design';
+import { buildItemDesign, type ItemVersions } from '../forms/item-design';
 import type { Definition, Field } from '../forms/schema';
 import { headlineFields } from '../inboxes/headline';
 import type { InterfaceLanguage } from '../languages/interface-languages';
@@ -28,7 +28,7 @@ export interface ExportSheet {
   rows: SheetCell[][];
 }
 
-export interface ExportRow extends ExportedItem, Versioned {
+export interface ExportRow extends ExportedItem, ItemVersions {
   assignee: string | null;
 }
 
@@ -74,17 +74,17 @@ const WORDS = {
   },
 };
 
-function versionIn({ versions }: ExportPlan, formId: string, version: number): Design {
+function getPlanVersion({ versions }: ExportPlan, formId: string, version: number): Design {
   const found = versions.find((one) => one.version === version && one.formId === formId);
   if (!found) throw new Error(`The export lacks version ${version} of ${formId}`);
   return found;
 }
 
-export function designIn(plan: ExportPlan, item: Versioned): Design {
-  return itemDesign(
+export function getExportDesign(plan: ExportPlan, item: ItemVersions): Design {
+  return buildItemDesign(
     item,
-    versionIn(plan, item.formId, item.version),
-    versionIn(plan, item.formId, item.workflowVersion),
+    getPlanVersion(plan, item.formId, item.version),
+    getPlanVersion(plan, item.formId, item.workflowVersion),
   );
 }
 
@@ -144,7 +144,7 @@ export function sheetsOf(
   }));
 
   function cellsOf(item: ExportRow, values: Answers, own: AnswerColumn[]): SheetCell[] {
-    const { definition } = designIn(plan, item);
+    const { definition } = getExportDesign(plan, item);
     const reader = readerOf(definition);
     const cellIn = (row: Answers, key: string): SheetCell =>
       cellOf(findField(definition, key)?.field, answerAt(row, key) as Answer | undefined, reader);
@@ -160,7 +160,7 @@ export function sheetsOf(
   }
 
   function mainRow(item: ExportRow): SheetCell[] {
-    const { definition, workflow } = versionIn(plan, item.formId, item.workflowVersion);
+    const { definition, workflow } = getPlanVersion(plan, item.formId, item.workflowVersion);
     const { localise } = readerOf(definition);
     const status = findState(workflow, item.status)?.label;
     return [
@@ -214,6 +214,6 @@ export function sheetsOf(
 
 export function* xmlPartsOf(plan: ExportPlan, items: ExportRow[]): Generator<string> {
   yield `${XML_DECLARATION}<submissions>\n`;
-  for (const item of items) yield submissionXml(designIn(plan, item).definition, item);
+  for (const item of items) yield submissionXml(getExportDesign(plan, item).definition, item);
   yield '</submissions>\n';
 }

@@ -2,7 +2,7 @@
 import type { Answers, Attachment, Signature } from '../answers/answers';
 import { decide, type Shown, type ShownQuestion } from '../answers/decide';
 import { formLocaliser } from '../forms/form-language';
-import { withOfficePage } from '../forms/office';
+import { appendOfficePage } from '../forms/office';
 import type { Definition } from '../forms/schema';
 import type { Localise } from '../languages/text';
 import { typedNumber } from '../notation/numbers';
@@ -92,7 +92,7 @@ function fieldsXml(fields: Shown[], localise: Localise): string {
 export function submissionXml(definition: Definition, item: ExportedItem): string {
   const { id, reference, formId, version, language, status, submittedAt } = item;
   const localise = formLocaliser(definition, language);
-  const fields = decide(withOfficePage(definition), item.values).pages.flatMap(
+  const fields = decide(appendOfficePage(definition), item.values).pages.flatMap(
     (page) => page.fields,
   );
   const attributes = {

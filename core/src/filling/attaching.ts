@@ -27,8 +27,8 @@ export interface Attachments extends Attaching {
 
 export interface FileHost {
   files: Outbox['files'] & {
-    /** Resolves once the file is safe. The last share that it reports is undefined. */
-    add(id: string, bytes: Bytes, report: (share?: number) => void): Promise<void>;
+    /** Resolves once the file is stored. `onProgress` receives undefined when the upload ends. */
+    addFile(id: string, bytes: Bytes, report: (share?: number) => void): Promise<void>;
   };
   newId(): string;
   showUploads(uploads: Uploads): void;
@@ -58,7 +58,7 @@ export function createAttaching(host: Host): Attachments {
     attached.push(id);
     report(id, 0);
     lastUpload = lastUpload
-      .then(async () => host.files.add(id, await file.bytes(), (share) => report(id, share)))
+      .then(async () => host.files.addFile(id, await file.bytes(), (share) => report(id, share)))
       // The server then misses this file on Submit, and the respondent is asked for it again.
       .catch(() => report(id, undefined));
   }

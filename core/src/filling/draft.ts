@@ -8,7 +8,7 @@ export interface Draft {
   /** On an encrypted form, the entries under the device's key. */
   sealed?: string;
   fileIds?: string[];
-  /** The id that these answers go out under, so that a draft which two tabs have opened is stored once. */
+  /** The submission id, which deduplicates a draft that is submitted from two tabs. */
   id?: string;
   step?: string;
   title?: string;

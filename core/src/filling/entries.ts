@@ -56,7 +56,7 @@ export function toggled(entry: Entry | undefined, value: string): string[] {
   return chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value];
 }
 
-export type Conversion = (field: Question, held: Answer | undefined) => Entry | undefined;
+export type Conversion = (field: Question, storedValue: Answer | undefined) => Entry | undefined;
 
 /** Entries for these fields from `source`, with as many rows as each repeating section needs. */
 function convert(fields: Field[], source: Answers, conversion: Conversion): Entries {

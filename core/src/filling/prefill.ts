@@ -1,6 +1,6 @@
 import { answerAt } from '../answers/answers';
 import type { Respondent } from '../api/routes/respondents';
-import { allQuestions, isOffice, type Placed } from '../forms/fields';
+import { allQuestions, isOnOfficePage, type Placed } from '../forms/fields';
 import type { Definition } from '../forms/schema';
 import type { Notation } from '../notation/notation';
 import { typeOf } from '../questions/question-types';
@@ -10,7 +10,7 @@ export function takesPrefill(placed: Placed): boolean {
   const { field, repeat } = placed;
   return (
     !repeat &&
-    !isOffice(placed) &&
+    !isOnOfficePage(placed) &&
     ['text', 'email', 'number', 'date', 'choice'].includes(field.type)
   );
 }

@@ -1,7 +1,7 @@
 /** One person filling in one form. Both fill views draw `view()` and call the rest. */
 import type { Answers } from '../answers/answers';
 import { attachmentsIn } from '../answers/attachments';
-import type { Checker } from '../answers/check';
+import type { Validator } from '../answers/check';
 import type { AnswerProblem } from '../answers/faults';
 import type { PublicForm } from '../api/routes/respondents';
 import { readableAnswers } from '../encryption/readable';
@@ -11,7 +11,7 @@ import type { OutboxEntry, Parcel } from '../outbox/entries';
 import type { Outbox } from '../outbox/outbox';
 import type { RespondentTexts } from '../respondent-texts/en';
 import type { Draft, DraftStore } from './draft';
-import { createEditing, type Editing } from './editing';
+import { createFormEditor, type FormEditor } from './editor';
 import { defaults, entriesFrom, spelt } from './entries';
 import { withPrefill, withRespondent } from './prefill';
 import { sharedWith } from './shared';
@@ -28,15 +28,15 @@ export interface FillingServices {
   /** A refused entry to start from. */
   entryId?: string;
   textsIn(language: string): RespondentTexts;
-  /** A clerk types it in for someone. `today` is then the date of receipt. */
+  /** Paper entry by a clerk. `today` then returns the date of receipt. */
   onBehalf?: boolean;
-  /** Asked for on Continue and Submit, which lets it arrive after the page. */
-  checker(): Promise<Checker>;
+  /** Called on Continue and Submit only, so that the validator can load lazily. */
+  loadValidator(): Promise<Validator>;
   today(): string;
   newId(): string;
 }
 
-export interface FillingSession extends Editing {
+export interface FillingSession extends FormEditor {
   view: () => FillingView;
   subscribe: (listener: () => void) => () => void;
   /** Takes up the draft or unsent submission on this device, and follows the outbox until stopped. */
@@ -79,15 +79,15 @@ export function createFillingSession(
   let view = viewOf(definition, voice, now.state, now);
 
   const destination = { formId: form.id, recipient: form.recipient, pass: services.pass };
-  const { untilUploaded, keepOnly, ...editing } = createEditing({
+  const { untilUploaded, keepOnly, ...editor } = createFormEditor({
     definition,
-    state: () => now.state,
-    edit: (next) => now.isSending || keep({ ...now.state, ...next }),
-    defaults: () => defaults(voice.notation, services.today()),
+    getState: () => now.state,
+    setState: (next) => now.isSending || keep({ ...now.state, ...next }),
+    getDefaults: () => defaults(voice.notation, services.today()),
     newId: () => services.newId(),
     files: {
       ...outbox.files,
-      add: (id, bytes, report) => outbox.attach(destination, id, bytes, report),
+      addFile: (id, bytes, onProgress) => outbox.attach(destination, id, bytes, onProgress),
     },
     showUploads: (uploads) => show({ state: { ...now.state, uploads } }),
   });
@@ -276,7 +276,7 @@ export function createFillingSession(
   }
 
   return {
-    ...editing,
+    ...editor,
     view: () => view,
     subscribe(listener) {
       listeners.add(listener);
@@ -292,7 +292,7 @@ export function createFillingSession(
     back: () => move(filling.stepBack(definition, now.state)),
     async proceed() {
       const { turn } = now;
-      const circumstances = { ...(await services.checker()), today: services.today() };
+      const circumstances = { ...(await services.loadValidator()), today: services.today() };
       const wasPressedTwice = now.turn !== turn || now.isSending;
       if (wasPressedTwice) return;
       const problems = filling.blockingProblems(definition, now.state, circumstances);

@@ -1,5 +1,5 @@
 /** The whole state of filling in a form, and its pure transitions. */
-import type { Checker, Circumstances } from '../answers/check';
+import type { Circumstances, Validator } from '../answers/check';
 import { decide, type Decision, type ShownPage } from '../answers/decide';
 import type { AnswerProblem } from '../answers/faults';
 import { findField } from '../forms/fields';
@@ -90,12 +90,12 @@ export function withProblems(
 export function blockingProblems(
   definition: Definition,
   state: FillingState,
-  { problemsOf, ...circumstances }: Checker & Circumstances,
+  { problemsOf, ...circumstances }: Validator & Circumstances,
 ): AnswerProblem[] {
   const { values, pages } = decideEntries(definition, state);
   const index = stepIndex(pages, state);
-  const checked = isLastStep(definition, state) ? pages : pages.slice(index, index + 1);
-  return problemsOf(definition, { values, pages: checked }, circumstances);
+  const pagesToValidate = isLastStep(definition, state) ? pages : pages.slice(index, index + 1);
+  return problemsOf(definition, { values, pages: pagesToValidate }, circumstances);
 }
 
 /** After a change made from "Check your answers", only pages that the change revealed are visited. */

@@ -38,7 +38,11 @@ interface Message {
   message: string;
 }
 
-function messagesOf(definition: Definition, problems: AnswerProblem[], voice: Voice): Message[] {
+function formatProblems(
+  definition: Definition,
+  problems: AnswerProblem[],
+  voice: Voice,
+): Message[] {
   return problems.flatMap((problem) => {
     const field = findField(definition, problem.key)?.field;
     if (!field) return [];
@@ -61,14 +65,14 @@ function summaryOf(messages: Message[], items: Item[], { texts }: Voice): Summar
   return count > 0 ? { title, links } : undefined;
 }
 
-/** Some fields with their problems, in words. */
-export function wordFields(
+/** Builds the localised items and the error summary for the `shown` fields. */
+export function buildFieldViews(
   definition: Definition,
   shown: Shown[],
   { problems, uploads }: Pick<FillingState, 'problems' | 'uploads'>,
   voice: Voice,
 ): Pick<StepView, 'items' | 'summary'> {
-  const messages = messagesOf(definition, problems, voice);
+  const messages = formatProblems(definition, problems, voice);
   const items = itemsOf(
     shown,
     voice,
@@ -100,7 +104,7 @@ export function stepView(definition: Definition, state: FillingState, voice: Voi
   const stepOf = (at: number): string => fillIn(texts.step, { step: at + 1, steps: pages.length });
   const count = hasSteps && !isReview && stepOf(index);
 
-  const { items, summary } = wordFields(definition, current?.fields ?? [], state, voice);
+  const { items, summary } = buildFieldViews(definition, current?.fields ?? [], state, voice);
 
   return {
     step: current?.page.key ?? REVIEW,

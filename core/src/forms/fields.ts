@@ -20,20 +20,25 @@ interface FieldIndex {
   byKey: Map<string, Placed>;
 }
 
-/** The key of the page that the office fields count as. No designer's page can have it. */
-export const OFFICE = '-office';
+/**
+ * Key of the virtual page that holds `officeFields`. It does not match `KEY_PATTERN`, so it cannot
+ * collide.
+ */
+export const OFFICE_PAGE_KEY = '-office';
 
 const NO_FIELDS: Field[] = [];
-const officePageOf = remembered((fields: Field[]): Page => ({ key: OFFICE, fields }));
+const getOfficePage = remembered((fields: Field[]): Page => ({ key: OFFICE_PAGE_KEY, fields }));
 
-/** The respondent's pages, followed by that of the office fields. */
-export const allPages = remembered(({ pages, officeFields = NO_FIELDS }: Definition): Page[] => [
-  ...pages,
-  officePageOf(officeFields),
-]);
+/** Returns `pages` followed by the virtual office page. */
+export const listAllPages = remembered(
+  ({ pages, officeFields = NO_FIELDS }: Definition): Page[] => [
+    ...pages,
+    getOfficePage(officeFields),
+  ],
+);
 
-export function isOffice({ page }: Pick<Placed, 'page'>): boolean {
-  return page.key === OFFICE;
+export function isOnOfficePage({ page }: Pick<Placed, 'page'>): boolean {
+  return page.key === OFFICE_PAGE_KEY;
 }
 
 const indexOf = remembered((definition: Definition): FieldIndex => {
@@ -44,7 +49,7 @@ const indexOf = remembered((definition: Definition): FieldIndex => {
       if (field.type === 'section') visit(page, field, level + 1, field.repeat ? field : repeat);
     }
   };
-  for (const page of allPages(definition)) visit(page, page, 1);
+  for (const page of listAllPages(definition)) visit(page, page, 1);
   return { inOrder, byKey: new Map(inOrder.map((placed) => [placed.field.key, placed])) };
 });
 

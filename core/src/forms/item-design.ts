@@ -2,36 +2,47 @@ import { keysWithin } from '../designing/references';
 import { remembered } from '../remembered';
 import { findField } from './fields';
 import type { Design } from './form-file';
-import { onPaper } from './on-paper';
+import { toPaperDefinition } from './paper-definition';
 import type { Definition } from './schema';
 
-/** What says by which design an item is read. */
-export interface Versioned {
+/** The item properties that determine its design. */
+export interface ItemVersions {
   formId: string;
   version: number;
   workflowVersion: number;
   onBehalf: boolean;
 }
 
-/** An office field that the later version has dropped stays, since the item may have a value in it. */
-const withOfficeOf = remembered((later: Definition) =>
+/**
+ * Keeps office fields that the later version removed, because the item may have values for them.
+ */
+const mergeOfficeFields = remembered((laterDefinition: Definition) =>
   remembered((definition: Definition): Definition => {
-    const dropped = (definition.officeFields ?? []).filter(
-      (field) => !keysWithin(field).some((key) => findField(later, key)),
+    const removedFields = (definition.officeFields ?? []).filter(
+      (field) => !keysWithin(field).some((key) => findField(laterDefinition, key)),
     );
-    return { ...definition, officeFields: [...(later.officeFields ?? []), ...dropped] };
+    return {
+      ...definition,
+      officeFields: [...(laterDefinition.officeFields ?? []), ...removedFields],
+    };
   }),
 );
 
-/** An item keeps the questions that it was filled in on. Its workflow may be a later version's, and brings its office fields. */
-export function itemDesign(
-  { onBehalf }: Pick<Versioned, 'onBehalf'>,
-  filledOn: Design,
-  follows: Design,
+/**
+ * Combines the pages of the submitted version with the workflow and office fields of the workflow
+ * version.
+ */
+export function buildItemDesign(
+  { onBehalf }: Pick<ItemVersions, 'onBehalf'>,
+  submittedDesign: Design,
+  workflowDesign: Design,
 ): Design {
   const definition =
-    filledOn.definition === follows.definition
-      ? filledOn.definition
-      : withOfficeOf(follows.definition)(filledOn.definition);
-  return { definition: onBehalf ? onPaper(definition) : definition, workflow: follows.workflow };
+    submittedDesign.definition === workflowDesign.definition
+      ? submittedDesign.definition
+      : mergeOfficeFields(workflowDesign.definition)(submittedDesign.definition);
+  return {
+    definition: onBehalf ? toPaperDefinition(definition) : definition,
+    workflow: workflowDesign.workflow,
+  };
 }

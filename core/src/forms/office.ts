@@ -1,36 +1,38 @@
-/** Office fields are designed and stored like any other. Only staff see them. */
+/** Office field values are stored in the same map as answers, and are visible to staff only. */
 import type { Answers } from '../answers/answers';
 import { decide } from '../answers/decide';
 import { remembered } from '../remembered';
-import { allPages, findField } from './fields';
+import { findField, listAllPages } from './fields';
 import type { Definition } from './schema';
 
-/** All of a definition that may reach a respondent. */
-export const withoutOffice = remembered((definition: Definition): Definition =>
+/** Returns the definition that may be sent to respondents. */
+export const omitOfficeFields = remembered((definition: Definition): Definition =>
   definition.officeFields ? { ...definition, officeFields: undefined } : definition,
 );
 
-/** The office fields as a last page, for deciding and showing them with the rest. */
-export const withOfficePage = remembered((definition: Definition): Definition =>
+/** Moves `officeFields` into a last page, so that `decide` evaluates them. */
+export const appendOfficePage = remembered((definition: Definition): Definition =>
   definition.officeFields?.length
-    ? { ...withoutOffice(definition), pages: allPages(definition) }
+    ? { ...omitOfficeFields(definition), pages: listAllPages(definition) }
     : definition,
 );
 
-/** Puts what a pass has decided in the place of all answers to the same fields. Any others stay. */
-export function replacingAnswers(
+/**
+ * Replaces the values of all fields in `definition` with `replacements`, and keeps unknown keys.
+ */
+export function replaceValues(
   definition: Definition,
   values: Answers,
-  decided: Answers,
+  replacements: Answers,
 ): Answers {
-  const others = Object.entries(values).filter(([key]) => !findField(definition, key));
-  return { ...Object.fromEntries(others), ...decided };
+  const unknownEntries = Object.entries(values).filter(([key]) => !findField(definition, key));
+  return { ...Object.fromEntries(unknownEntries), ...replacements };
 }
 
-/** Works out the calculated office fields again, and drops those that the answers now hide. */
-export function settleOffice(definition: Definition, values: Answers): Answers {
-  const whole = withOfficePage(definition);
-  return whole === definition
+/** Recomputes calculated office fields, and removes the values of hidden ones. */
+export function recomputeOfficeValues(definition: Definition, values: Answers): Answers {
+  const staffDefinition = appendOfficePage(definition);
+  return staffDefinition === definition
     ? values
-    : replacingAnswers(whole, values, decide(whole, values).values);
+    : replaceValues(staffDefinition, values, decide(staffDefinition, values).values);
 }

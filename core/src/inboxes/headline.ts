@@ -1,5 +1,5 @@
 import { allQuestions } from '../forms/fields';
-import { withoutOffice } from '../forms/office';
+import { omitOfficeFields } from '../forms/office';
 import type { Definition, Question } from '../forms/schema';
 import { remembered } from '../remembered';
 
@@ -17,7 +17,7 @@ export function listableFields(definition: Definition): Question[] {
 
 /** The answers that tell items apart in a list until someone picks columns: who, and how much. */
 export const headlineFields = remembered((definition: Definition): Question[] => {
-  const fields = listableFields(withoutOffice(definition));
+  const fields = listableFields(omitOfficeFields(definition));
   const amount = fields.find((field) => field.type === 'number' && field.unit);
   const who =
     fields.find(namesSomeone) ??

@@ -12,7 +12,7 @@ export function interfaceLanguageFor(
   return chooseLanguage(interfaceLanguages, wishes) ?? 'en';
 }
 
-/** A built-in text for staff, as part of a form. A form needs every text in its default language too. */
-export function staffText(defaultLanguage: string, en: string, de: string): Text {
+/** Creates a `Text` in English and German, plus `defaultLanguage`, which publishing requires. */
+export function createStaffText(defaultLanguage: string, en: string, de: string): Text {
   return { en, de, [defaultLanguage]: { en, de }[interfaceLanguageFor([defaultLanguage])] };
 }

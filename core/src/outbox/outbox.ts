@@ -60,7 +60,7 @@ export function createOutbox(
   const listeners = new Set<(entries: OutboxEntry[]) => void>();
   /** The entries whose sender is still waiting at the Submit button. */
   const awaited = new Set<string>();
-  /** A private link opens the answers, and the device may be shared. So it is never stored. */
+  /** In memory only: a case link grants access to the answers, and the device may be shared. */
   const caseLinks = new Map<string, string | undefined>();
   let lastFlush = Promise.resolve();
   let lastUpload: Promise<unknown> = Promise.resolve();
@@ -71,7 +71,7 @@ export function createOutbox(
       .map((entry) =>
         entry.state === 'sent' ? { ...entry, caseLink: caseLinks.get(entry.id) } : entry,
       )
-      .sort((one, other) => one.sequence - other.sequence);
+      .sort((candidate, other) => candidate.sequence - other.sequence);
   }
 
   async function announce(): Promise<void> {
@@ -87,8 +87,11 @@ export function createOutbox(
     return send(apiWith(entry.pass), fileToSend, entry);
   }
 
-  /** The form may have become encrypted since it was opened, so nothing leaves in the clear without asking. */
-  async function presentRecipient({
+  /**
+   * Fetches the form's encryption key, because encryption may have been enabled after the form was
+   * loaded.
+   */
+  async function fetchRecipient({
     formId: id,
     pass,
     recipient,
@@ -97,15 +100,15 @@ export function createOutbox(
     try {
       return (await apiWith(pass)('GET /public/forms/{id}/key', { params: { id } })).recipient;
     } catch (error) {
-      // Sending finds out why a form is gone.
+      // The send request that follows reports the same error.
       if (isRefusal(error)) return undefined;
       throw error;
     }
   }
 
-  /** While there is no telling whether it must be sealed, this rejects, and the entry stays queued. */
-  async function sealIfNeeded(entry: Queued): Promise<Queued> {
-    const recipient = await presentRecipient(entry);
+  /** Rejects if the key request fails, which leaves the entry queued. */
+  async function sealEntryIfRequired(entry: Queued): Promise<Queued> {
+    const recipient = await fetchRecipient(entry);
     return recipient === entry.recipient ? entry : sealEntry({ ...entry, recipient }, cipher);
   }
 
@@ -113,9 +116,9 @@ export function createOutbox(
     isFlushDue = false;
     for (const entry of await entries()) {
       if (entry.state !== 'queued') continue;
-      const ready = await sealIfNeeded(entry);
-      if (ready !== entry) await store.put(ready);
-      const outcome = await attempt(ready);
+      const sendable = await sealEntryIfRequired(entry);
+      if (sendable !== entry) await store.put(sendable);
+      const outcome = await attempt(sendable);
       if (outcome.state === 'queued') return outcome.serverFaults ? store.put(outcome) : undefined;
       if (outcome.state === 'sent') {
         caseLinks.set(entry.id, outcome.caseLink);
@@ -151,7 +154,7 @@ export function createOutbox(
         entry.sequence = ((await entries()).pop()?.sequence ?? 0) + 1;
         await store.put(entry);
       } catch (storageError) {
-        const outcome = await attempt(await sealIfNeeded(entry));
+        const outcome = await attempt(await sealEntryIfRequired(entry));
         if (outcome.state === 'queued') throw storageError;
         return outcome;
       }
@@ -170,7 +173,7 @@ export function createOutbox(
       const sending = lastUpload.then(async () =>
         apiWith(to.pass)('PUT /public/forms/{id}/files/{fileId}', {
           params: { id: to.formId, fileId },
-          body: to.recipient ? body : await sealFile(content, await presentRecipient(to), cipher),
+          body: to.recipient ? body : await sealFile(content, await fetchRecipient(to), cipher),
           onProgress,
         }),
       );

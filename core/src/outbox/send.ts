@@ -14,10 +14,10 @@ async function deliver(
   fileToSend: OutboxStore['files']['read'],
   { formId: id, submission }: Parcel,
 ): Promise<Receipt> {
-  const post = (): Promise<Receipt> =>
+  const postSubmission = (): Promise<Receipt> =>
     api('POST /public/forms/{id}/submissions', { params: { id }, body: submission });
   try {
-    return await post();
+    return await postSubmission();
   } catch (error) {
     if (!hasCode(error, 'missing_files')) throw error;
     for (const { key: fileId } of (error as ApiError).document.problems ?? []) {
@@ -26,7 +26,7 @@ async function deliver(
       if (body)
         await api('PUT /public/forms/{id}/files/{fileId}', { params: { id, fileId }, body });
     }
-    return post();
+    return postSubmission();
   }
 }
 

@@ -1,5 +1,5 @@
 import type { DesignChoices, PublishedKey } from '../api/routes/forms';
-import { allFields, allQuestions, isOffice, positionOfPage } from '../forms/fields';
+import { allFields, allQuestions, isOnOfficePage, positionOfPage } from '../forms/fields';
 import type { Design } from '../forms/form-file';
 import type { Definition } from '../forms/schema';
 import { isWritten } from '../languages/text';
@@ -50,7 +50,7 @@ export function checkDefinition(
   return [
     ...problemsAt('form', '', [
       !isWritten(definition.title, definition.defaultLanguage) && 'missing_title',
-      allQuestions(definition).every(isOffice) && 'no_questions',
+      allQuestions(definition).every(isOnOfficePage) && 'no_questions',
     ]),
     ...checkFields(definition, published),
     ...checkPages(definition),

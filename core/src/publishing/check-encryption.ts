@@ -26,19 +26,21 @@ function takesAllAnswers(action: Action): boolean {
 export function checkEncryption({ definition, workflow }: Design): PublishProblem[] {
   if (!definition.encrypted) return [];
   const localise = formLocaliser(definition, definition.defaultLanguage);
-  const needing = (at: Subject['at'], key: string, keys: string[]): PublishProblem[] => {
-    const sealed = [...new Set(keys)].filter((one) => !findField(readablePart(definition), one));
-    const message = sealed
-      .map((one) => localise(findField(definition, one)?.field.label) || one)
+  const checkKeysReadable = (at: Subject['at'], key: string, keys: string[]): PublishProblem[] => {
+    const encryptedKeys = [...new Set(keys)].filter(
+      (fieldKey) => !findField(readablePart(definition), fieldKey),
+    );
+    const message = encryptedKeys
+      .map((fieldKey) => localise(findField(definition, fieldKey)?.field.label) || fieldKey)
       .join(', ');
     return message ? [{ at, key, code: 'reads_encrypted', message }] : [];
   };
   return workflow.triggers.flatMap(({ id, condition, actions }) => [
-    ...needing('trigger', id, keysIn(condition)),
+    ...checkKeysReadable('trigger', id, keysIn(condition)),
     ...actions.flatMap((action, index) =>
       takesAllAnswers(action)
         ? problemsAt('action', actionKey(id, index), ['needs_encrypted'])
-        : needing('action', actionKey(id, index), keysQuotedBy([action])),
+        : checkKeysReadable('action', actionKey(id, index), keysQuotedBy([action])),
     ),
   ]);
 }

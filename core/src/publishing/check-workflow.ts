@@ -1,4 +1,4 @@
-import { fillableOfficeFields, replyFields } from '../amending/openings';
+import { listEditableOfficeFields, listScalarOfficeFields } from '../amending/scopes';
 import type { DesignChoices } from '../api/routes/forms';
 import { clausesOf } from '../conditions/clauses';
 import { unknownInWord } from '../documents/word-template';
@@ -7,9 +7,9 @@ import type { Field } from '../forms/schema';
 import { isWritten } from '../languages/text';
 import {
   faultsOf,
+  getFilledKeys,
   integrationKindFor,
   isComplete,
-  keysFilledBy,
   referencesOfAction,
   templatesOf,
 } from '../workflow/action-types';
@@ -39,7 +39,7 @@ function checkButton(
   const others = workflow.triggers.filter((other) => other.kind === 'manual' && other.id !== id);
   return [
     !isWritten(label, definition.defaultLanguage) && 'missing_label',
-    checkOfficeKeys(asks, fillableOfficeFields(definition)),
+    checkOfficeKeys(asks, listEditableOfficeFields(definition)),
     otherThan !== undefined && !others.some((other) => other.id === otherThan) && 'unknown_button',
   ];
 }
@@ -104,7 +104,7 @@ function checkAction(
         !integration.plugin?.actions.some(({ name }) => name === params.action) &&
         'incomplete',
       ...faultsOf(action),
-      checkOfficeKeys(keysFilledBy(action), replyFields(design.definition)),
+      checkOfficeKeys(getFilledKeys(action), listScalarOfficeFields(design.definition)),
       JSON.stringify({ ...params, body: undefined, letter: undefined }).includes('answersTable') &&
         'table_misplaced',
       !isComplete(action, design.definition.defaultLanguage) && 'incomplete',

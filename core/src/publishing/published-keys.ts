@@ -1,12 +1,12 @@
 /** Once published, a key keeps its type and is never reused, so one question stays one column. */
 import type { PublishedKey } from '../api/routes/forms';
-import { allFields, isOffice, isRepeat, type Placed } from '../forms/fields';
+import { allFields, isOnOfficePage, isRepeat, type Placed } from '../forms/fields';
 import type { Definition } from '../forms/schema';
 
-/** All that decides how a field's answers are stored, and who sees them. */
+/** Identifies a field's storage format and whether it is an office field. */
 export function shapeOf({ field, repeat, page }: Placed): string {
   const isList = isRepeat(field) || (field.type === 'choice' && field.multiple);
-  return `${isOffice({ page }) ? 'office ' : ''}${field.type}${isList ? '[]' : ''}${repeat ? ` in ${repeat.key}` : ''}`;
+  return `${isOnOfficePage({ page }) ? 'office ' : ''}${field.type}${isList ? '[]' : ''}${repeat ? ` in ${repeat.key}` : ''}`;
 }
 
 export function withKeysOf(definition: Definition, earlier: PublishedKey[]): PublishedKey[] {

@@ -39,7 +39,9 @@ export interface QuestionType<Field extends Question = Question, Value extends A
   };
   /** For a type whose answer follows from earlier ones, whatever was given. */
   compute?(field: Field, scope: Scope): Value | undefined;
-  /** The checks on an answer that was given. yup is handed in, so that the form page can fetch it late. */
+  /**
+   * The schema for a non-empty answer. `yup` is injected so that the form page can load it lazily.
+   */
   rules?(field: Field, yup: { string: typeof string; number: typeof number }): Schema;
   display(value: Value, field: Field, reader: Reader): string;
 

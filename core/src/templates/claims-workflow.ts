@@ -1,16 +1,16 @@
-/** A small claim is approved in full by one clerk. Any other amount takes two. */
+/** One clerk can approve a claim of up to 1,000 in full. Any other amount needs two approvals. */
 import type { Condition } from '../conditions/schema';
 import { statusButton } from '../workflow/default-workflow';
 import type { Action, Trigger, Workflow } from '../workflow/schema';
 import { receipt, received, text } from './parts';
 
-const beingAssessed = text('We are assessing your claim', 'Wir prüfen Ihren Schaden');
+const assessmentLabel = text('We are assessing your claim', 'Wir prüfen Ihren Schaden');
 const isLarge: Condition = { fieldKey: 'amount', operator: 'gt', value: '1000' };
 const toReview: Action[] = [{ type: 'setStatus', params: { state: 'review' } }];
-const AMOUNT =
+const AMOUNT_TEMPLATE =
   '{% if values.approvedAmount %}{{ values.approvedAmount }}{% else %}{{ values.amount }}{% endif %}';
 
-function decision(id: string, toState: string, en: string, de: string): Trigger {
+function createDecisionTrigger(id: string, toState: string, en: string, de: string): Trigger {
   const letter = text(
     `Dear {{ values.firstName }} {{ values.lastName }},\n\n${en}\n\n{{ values.reason }}\n\n{{ comment }}\n\nYours sincerely,\n{{ organisation }}`,
     `Guten Tag {{ values.firstName }} {{ values.lastName }},\n\n${de}\n\n{{ values.reason }}\n\n{{ comment }}\n\nMit freundlichen Grüßen\n{{ organisation }}`,
@@ -45,7 +45,7 @@ function decision(id: string, toState: string, en: string, de: string): Trigger 
   };
 }
 
-const nudge: Action = {
+const reminderEmail: Action = {
   type: 'email',
   params: {
     to: '',
@@ -64,13 +64,13 @@ export const claimsWorkflow: Workflow = {
     {
       key: 'review',
       label: text('Review', 'Prüfung'),
-      publicLabel: beingAssessed,
+      publicLabel: assessmentLabel,
       colour: 'amber',
     },
     {
       key: 'secondApproval',
       label: text('2nd approval', 'Zweitprüfung'),
-      publicLabel: beingAssessed,
+      publicLabel: assessmentLabel,
       colour: 'purple',
     },
     {
@@ -121,13 +121,13 @@ export const claimsWorkflow: Workflow = {
     },
     statusButton('sendBack', text('Send back', 'Zurückgeben'), 'review', 'secondApproval'),
     { ...statusButton('reject', text('Reject', 'Ablehnen'), 'rejected'), asks: ['reason'] },
-    decision(
+    createDecisionTrigger(
       'decisionLetter',
       'approved',
-      `We have approved your claim of {{ submittedOn }} for ${AMOUNT}.`,
-      `wir haben Ihren Schaden vom {{ submittedOn }} über ${AMOUNT} anerkannt.`,
+      `We have approved your claim of {{ submittedOn }} for ${AMOUNT_TEMPLATE}.`,
+      `wir haben Ihren Schaden vom {{ submittedOn }} über ${AMOUNT_TEMPLATE} anerkannt.`,
     ),
-    decision(
+    createDecisionTrigger(
       'rejectionLetter',
       'rejected',
       'We cannot approve your claim of {{ submittedOn }}.',
@@ -139,8 +139,8 @@ export const claimsWorkflow: Workflow = {
       fromState: 'review',
       workingDays: 2,
       isReminder: true,
-      actions: [nudge],
+      actions: [reminderEmail],
     },
-    { id: 'deadline', kind: 'timer', workingDays: 10, fromReceipt: true, actions: [nudge] },
+    { id: 'deadline', kind: 'timer', workingDays: 10, fromReceipt: true, actions: [reminderEmail] },
   ],
 };

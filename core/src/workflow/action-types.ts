@@ -104,8 +104,8 @@ export function templatesOf(action: Action): string[] {
   return (typeOf(action)?.templates?.(action.params) ?? []).flatMap((template) => template || []);
 }
 
-/** The office fields that an action fills from its reply. */
-export function keysFilledBy({ type, params }: Action): string[] {
+/** Returns the keys of the office fields that the action sets from its response. */
+export function getFilledKeys({ type, params }: Action): string[] {
   return type === 'webService' ? (params.fills ?? []).map(({ fieldKey }) => fieldKey) : [];
 }
 

@@ -2,29 +2,29 @@
 import type { Design } from '../forms/form-file';
 import { pendingRuns } from './buttons';
 import {
-  takeCorrection,
-  takeOfficeValues,
-  takeReplyValues,
-  takeRequest,
-  takeStatus,
-  takeUpgrade,
+  handleCorrection,
+  handleCorrectionRequest,
+  handleOfficeValues,
+  handleResponseValues,
+  handleStatusOverride,
+  handleUpgrade,
 } from './casework';
-import { timersOf } from './deadlines';
-import { hasFailed, type EventOf, type Item, type Outcome, type WorkflowEvent } from './item';
+import { listMatchingTimers } from './deadlines';
+import { hasFailed, type EventOfKind, type Item, type Outcome, type WorkflowEvent } from './item';
 import { Turn } from './turn';
 
 const RETRY_MINUTES = [1, 5, 15];
 
 /** An attempt can be reported twice, as after a crash. Only the first report counts. */
-function takeOutcome(
+function handleOutcome(
   turn: Turn,
-  { result: { filled, ...result }, ...attempt }: EventOf<'outcome'>,
+  { result: { filled, ...result }, ...attempt }: EventOfKind<'outcome'>,
 ): void {
   const run = turn.progress.runs.find(({ id }) => id === attempt.run);
   const call = run?.calls.find(
     (open) => open.action === attempt.action && open.attempt === attempt.attempt && !open.hasFailed,
   );
-  const action = run && turn.actionsOf(run)[attempt.action];
+  const action = run && turn.getActions(run)[attempt.action];
   if (!run || !call || !action) return;
 
   const ok = result.failure === undefined;
@@ -42,7 +42,7 @@ function takeOutcome(
     retryInMinutes,
   });
   Object.assign(turn.progress.kept, result.kept);
-  if (filled) takeReplyValues(turn, filled);
+  if (filled) handleResponseValues(turn, filled);
   if (ok) run.calls = run.calls.filter((open) => open !== call);
   else if (retryInMinutes) turn.attempt(run, call, retryInMinutes);
   else call.hasFailed = true;
@@ -51,14 +51,16 @@ function takeOutcome(
   if (run.waitingFor !== call.action) return;
   turn.changes = run.changes;
   if (ok || !action.stopOnError) turn.proceed(run);
-  else if (call.hasFailed && run.next < turn.actionsOf(run).length)
+  else if (call.hasFailed && run.next < turn.getActions(run).length)
     turn.record({ event: 'restSkipped', triggerId });
 }
 
-function takeTimer(turn: Turn, { triggerId, visit }: EventOf<'timer'>): void {
+function handleTimer(turn: Turn, { triggerId, visit }: EventOfKind<'timer'>): void {
   const { progress } = turn;
   if (visit !== progress.visit || progress.firedTimers.includes(triggerId)) return;
-  for (const timer of timersOf(turn.design, turn.item).filter(({ id }) => id === triggerId)) {
+  for (const timer of listMatchingTimers(turn.design, turn.item).filter(
+    ({ id }) => id === triggerId,
+  )) {
     progress.firedTimers.push(triggerId);
     turn.record({ event: 'timerFired', triggerId });
     turn.fire(timer);
@@ -78,15 +80,18 @@ function clearFailures(turn: Turn, retries: boolean, actorId: string): void {
   }
 }
 
-function takePress(turn: Turn, { triggerId, actorId, comment, change }: EventOf<'press'>): void {
+function handlePress(
+  turn: Turn,
+  { triggerId, actorId, comment, change }: EventOfKind<'press'>,
+): void {
   turn.record({ event: 'buttonPressed', triggerId, comment }, actorId);
-  turn.notePress(triggerId, actorId);
-  if (change) takeOfficeValues(turn, change, actorId);
+  turn.recordPress(triggerId, actorId);
+  if (change) handleOfficeValues(turn, change, actorId);
   const button = turn.design.workflow.triggers.find(({ id }) => id === triggerId);
   if (button) turn.fire(button, { actorId, comment });
 }
 
-function take(turn: Turn, event: WorkflowEvent): void {
+function handleEvent(turn: Turn, event: WorkflowEvent): void {
   switch (event.kind) {
     case 'submit':
       turn.record({ event: 'submitted', version: event.version }, event.actorId);
@@ -94,13 +99,13 @@ function take(turn: Turn, event: WorkflowEvent): void {
         .matching(({ kind }) => kind === 'submit')
         .forEach((trigger) => turn.fire(trigger));
     case 'press':
-      return takePress(turn, event);
+      return handlePress(turn, event);
     case 'office':
-      return takeOfficeValues(turn, event.change, event.actorId);
+      return handleOfficeValues(turn, event.change, event.actorId);
     case 'correct':
-      return takeCorrection(turn, event);
+      return handleCorrection(turn, event);
     case 'ask':
-      return takeRequest(turn, event);
+      return handleCorrectionRequest(turn, event);
     case 'withdraw':
       return turn.withdrawRequest(event.actorId);
     case 'acknowledge':
@@ -108,21 +113,21 @@ function take(turn: Turn, event: WorkflowEvent): void {
       turn.progress.needsRecheck = undefined;
       return;
     case 'status':
-      return takeStatus(turn, event);
+      return handleStatusOverride(turn, event);
     case 'upgrade':
-      return takeUpgrade(turn, event);
+      return handleUpgrade(turn, event);
     case 'reschedule':
       turn.needsTimers = true;
       return;
     case 'timer':
-      return takeTimer(turn, event);
+      return handleTimer(turn, event);
     case 'outcome':
-      return takeOutcome(turn, event);
+      return handleOutcome(turn, event);
     case 'assign':
       return turn.assign(event.assigneeId, event.actorId);
     case 'record':
       turn.record(event.event, event.actorId);
-      return turn.notify(event.notice);
+      return turn.sendNotification(event.notification);
     case 'move':
       return turn.move(event.inboxId, event.actorId);
     case 'retry':
@@ -139,6 +144,6 @@ function take(turn: Turn, event: WorkflowEvent): void {
 
 export function advance(design: Design, item: Item, event: WorkflowEvent): Outcome {
   const turn = new Turn(design, item, event.kind === 'submit');
-  take(turn, event);
+  handleEvent(turn, event);
   return turn.finish();
 }

@@ -3,15 +3,15 @@ import { holds } from '../conditions/holds';
 import type { Design } from '../forms/form-file';
 import type { Item, Progress, Run } from './item';
 import type { Trigger, Workflow } from './schema';
-import { appliesIn } from './states';
+import { matchesStatus } from './states';
 
-/** The buttons that a second person's must follow. */
-export function firstApprovals({ triggers }: Workflow): Trigger[] {
+/** Returns the triggers that another trigger references in `otherThan`. */
+export function listFirstApprovals({ triggers }: Workflow): Trigger[] {
   return triggers.filter(({ id }) => triggers.some(({ otherThan }) => otherThan === id));
 }
 
-/** Whether a button waits for someone other than this person to have pressed the one that it names. */
-export function lacksSecondPerson(
+/** True if the `otherThan` button has not been pressed, or was last pressed by `actorId`. */
+export function violatesFourEyes(
   { otherThan }: Trigger,
   { pressedBy = {} }: Progress,
   actorId: string,
@@ -19,7 +19,7 @@ export function lacksSecondPerson(
   return otherThan !== undefined && (answerAt(pressedBy, otherThan) ?? actorId) === actorId;
 }
 
-/** The manual triggers that are open to someone with these roles, on an item that they may process. */
+/** The manual triggers that match the item's status and values, and `roleIds`. */
 export function buttonsFor(
   { definition, workflow }: Design,
   { status, values }: Pick<Item, 'status' | 'values'>,
@@ -31,7 +31,7 @@ export function buttonsFor(
       allowedRoleIds.length === 0 || allowedRoleIds.some((id) => roleIds.includes(id));
     return (
       kind === 'manual' &&
-      appliesIn(workflow, trigger, status) &&
+      matchesStatus(workflow, trigger, status) &&
       fitsRole &&
       holds(condition, { definition, values })
     );

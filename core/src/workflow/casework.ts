@@ -1,60 +1,60 @@
-/** The events by which people step in: changed values, requests to the respondent, and repairs. */
-import { changedKeys, differences } from '../amending/differences';
+/** Event handlers for amendments, correction requests, status overrides and workflow upgrades. */
+import { diffAnswers, getChangedKeys } from '../amending/diff';
 import type { Answers } from '../answers/answers';
-import { settleOffice } from '../forms/office';
-import { firstApprovals } from './buttons';
-import { actionsOf, type Amendment, type EventOf } from './item';
+import { recomputeOfficeValues } from '../forms/office';
+import { listFirstApprovals } from './buttons';
+import { getRunActions, type Amendment, type EventOfKind } from './item';
 import type { Trigger } from './schema';
 import { findState } from './states';
 import { statusesSetBy } from './transitions';
 import { Turn } from './turn';
 
-function givenApprovals({ design, progress: { pressedBy = {} } }: Turn): Trigger[] {
-  return firstApprovals(design.workflow).filter(({ id }) => Object.hasOwn(pressedBy, id));
+function listGrantedApprovals({ design, progress: { pressedBy = {} } }: Turn): Trigger[] {
+  return listFirstApprovals(design.workflow).filter(({ id }) => Object.hasOwn(pressedBy, id));
 }
 
-/** Whoever changes a value that has had its first approval takes that approval over. */
-export function takeOfficeValues(
+/** If a value changes after its first approval, `actorId` becomes the first approver. */
+export function handleOfficeValues(
   turn: Turn,
   { values, ciphertext }: Amendment,
   actorId: string | null,
 ): void {
-  const changes = differences(turn.item.values, values);
-  if (!ciphertext && changedKeys(changes).length === 0) return;
+  const diff = diffAnswers(turn.item.values, values);
+  if (!ciphertext && getChangedKeys(diff).length === 0) return;
   turn.setValues(values);
-  turn.record({ event: 'officeFilled', ...changes, ciphertext }, actorId);
-  for (const { id, asks } of givenApprovals(turn)) {
-    if (actorId && changedKeys(changes).some((key) => asks?.includes(key)))
-      turn.notePress(id, actorId);
+  turn.record({ event: 'officeFilled', ...diff, ciphertext }, actorId);
+  for (const { id, asks } of listGrantedApprovals(turn)) {
+    if (actorId && getChangedKeys(diff).some((key) => asks?.includes(key)))
+      turn.recordPress(id, actorId);
   }
 }
 
-/** A reply may come late, and must not overwrite what someone has approved since. */
-export function takeReplyValues(turn: Turn, filled: Answers): void {
+/** Ignores approved fields, so that a delayed response cannot overwrite them. */
+export function handleResponseValues(turn: Turn, filled: Answers): void {
   const { definition } = turn.design;
-  const approved = givenApprovals(turn).flatMap(({ asks = [] }) => asks);
-  const taken = Object.entries(filled).filter(([key]) => !approved.includes(key));
-  const values = { ...turn.item.values, ...Object.fromEntries(taken) };
-  takeOfficeValues(
+  const approvedKeys = listGrantedApprovals(turn).flatMap(({ asks = [] }) => asks);
+  const acceptedEntries = Object.entries(filled).filter(([key]) => !approvedKeys.includes(key));
+  const values = { ...turn.item.values, ...Object.fromEntries(acceptedEntries) };
+  handleOfficeValues(
     turn,
-    { values: definition.encrypted ? values : settleOffice(definition, values) },
+    { values: definition.encrypted ? values : recomputeOfficeValues(definition, values) },
     null,
   );
 }
 
-/** Without an actor, it is the respondent's answer to a request. That counts even if nothing changed. */
-export function takeCorrection(
+/** A null `actorId` means the respondent, whose correction is recorded even if no value changed. */
+export function handleCorrection(
   turn: Turn,
-  { change: { values, ciphertext }, actorId }: EventOf<'correct'>,
+  { change: { values, ciphertext }, actorId }: EventOfKind<'correct'>,
 ): void {
-  const changes = differences(turn.item.values, values);
-  if (actorId && !ciphertext && changedKeys(changes).length === 0) return;
+  const diff = diffAnswers(turn.item.values, values);
+  if (actorId && !ciphertext && getChangedKeys(diff).length === 0) return;
 
-  const submitRules = (): Trigger[] => turn.matching(({ kind }) => kind === 'submit');
-  const before = submitRules();
+  const matchSubmitTriggers = (): Trigger[] => turn.matching(({ kind }) => kind === 'submit');
+  const before = matchSubmitTriggers();
   turn.setValues(values);
-  const after = submitRules();
-  turn.record({ event: 'corrected', ...changes, ciphertext }, actorId);
+  const after = matchSubmitTriggers();
+  turn.record({ event: 'corrected', ...diff, ciphertext }, actorId);
   for (const rule of [...before, ...after]) {
     if (before.includes(rule) && after.includes(rule)) continue;
     turn.progress.needsRecheck = true;
@@ -62,44 +62,47 @@ export function takeCorrection(
   }
 
   if (!actorId) turn.progress.request = undefined;
-  turn.fireAll('correction');
+  turn.fireTriggers('correction');
 }
 
-export function takeRequest(turn: Turn, { request, actorId, notice }: EventOf<'ask'>): void {
+export function handleCorrectionRequest(
+  turn: Turn,
+  { request, actorId, notification }: EventOfKind<'ask'>,
+): void {
   turn.progress.request = request;
   turn.record({ event: 'correctionAsked', ...request }, actorId);
-  turn.notify(notice);
-  turn.fireAll('correctionRequest', request.text);
+  turn.sendNotification(notification);
+  turn.fireTriggers('correctionRequest', request.text);
 }
 
-export function takeStatus(
+export function handleStatusOverride(
   turn: Turn,
-  { status: to, reason, runsRules, actorId }: EventOf<'status'>,
+  { status: to, reason, runsRules, actorId }: EventOfKind<'status'>,
 ): void {
   const from = turn.item.status;
   if (from === to) return;
   turn.record({ event: 'statusChanged', from, to, reason }, actorId);
-  turn.enter(to);
-  if (runsRules) turn.followChange(from);
+  turn.enterStatus(to);
+  if (runsRules) turn.queueStatusTriggers(from);
 }
 
-/** No rule of the new workflow fires, and calls that are under way end as they were set up. */
-export function takeUpgrade(
+/** Fires no trigger of the new workflow. Active runs keep a copy of their original actions. */
+export function handleUpgrade(
   turn: Turn,
-  { former, status, values, passedTimers, versions, actorId }: EventOf<'upgrade'>,
+  { previousWorkflow, status, values, expiredTimers, versions, actorId }: EventOfKind<'upgrade'>,
 ): void {
   const { item, progress } = turn;
   const { visit } = progress;
-  const fired = new Set([...progress.firedTimers, ...passedTimers]);
+  const firedTimers = new Set([...progress.firedTimers, ...expiredTimers]);
   turn.record({ event: 'upgraded', ...versions, from: item.status, to: status }, actorId);
-  takeOfficeValues(turn, { values }, null);
-  turn.enter(status);
-  progress.firedTimers = [...fired];
+  handleOfficeValues(turn, { values }, null);
+  turn.enterStatus(status);
+  progress.firedTimers = [...firedTimers];
   for (const run of progress.runs) {
-    run.actions = actionsOf(former, run);
-    const stillFits = statusesSetBy(run.actions.slice(run.next)).every((key) =>
+    run.actions = getRunActions(previousWorkflow, run);
+    const targetsExist = statusesSetBy(run.actions.slice(run.next)).every((key) =>
       findState(turn.design.workflow, key),
     );
-    if (run.visit === visit && stillFits) run.visit = progress.visit;
+    if (run.visit === visit && targetsExist) run.visit = progress.visit;
   }
 }

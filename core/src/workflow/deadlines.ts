@@ -1,35 +1,35 @@
-/** When an item's timers fall due. */
+/** Computes timer due times and an item's deadline. */
 import { dayIn } from '../calendar/time-zones';
 import { instantAt } from '../calendar/wall-clock';
-import { workingDayAfter, type WorkCalendar } from '../calendar/working-days';
+import { addWorkingDays, type WorkCalendar } from '../calendar/working-days';
 import { holds } from '../conditions/holds';
 import type { Design } from '../forms/form-file';
 import type { Item } from './item';
 import type { Trigger } from './schema';
-import { appliesIn } from './states';
+import { matchesStatus } from './states';
 
 export interface Timing {
   submittedAt: Date;
-  /** When the item entered its status. */
+  /** When the item entered its current status. */
   enteredAt: Date;
   organisation: { timeZone: string; calendar: WorkCalendar };
 }
 
-/** The timers that apply to an item as it is, whether or not they have fired. */
-export function timersOf(
+/** Returns the timers that match `status` and `values`, including those that have fired. */
+export function listMatchingTimers(
   { definition, workflow }: Design,
   { status, values }: Pick<Item, 'status' | 'values'>,
 ): Trigger[] {
   return workflow.triggers.filter(
     (trigger) =>
       trigger.kind === 'timer' &&
-      appliesIn(workflow, trigger, status) &&
+      matchesStatus(workflow, trigger, status) &&
       holds(trigger.condition, { definition, values }),
   );
 }
 
-/** A period in working days lasts to the end of its last day. */
-export function dueOf(
+/** A timer with `workingDays` is due at 23:59 on its last day, in the organisation's time zone. */
+export function computeDueTime(
   { fromReceipt, workingDays, delayMinutes = 0 }: Trigger,
   timing: Timing,
 ): Date {
@@ -38,19 +38,19 @@ export function dueOf(
   const { timeZone, calendar } = timing.organisation;
   return instantAt(
     timeZone,
-    workingDayAfter(dayIn(timeZone, start), workingDays, calendar),
+    addWorkingDays(dayIn(timeZone, start), workingDays, calendar),
     '23:59',
   );
 }
 
-/** From when an item is overdue: the first of its timers that is more than a reminder. */
-export function deadlineOf(
+/** Returns the earliest due time among the timers without `isReminder`. */
+export function computeDeadline(
   design: Design,
   item: Pick<Item, 'status' | 'values'>,
   timing: Timing,
 ): Date | undefined {
-  const dues = timersOf(design, item).flatMap((timer) =>
-    timer.isReminder ? [] : dueOf(timer, timing).getTime(),
+  const dueTimes = listMatchingTimers(design, item).flatMap((timer) =>
+    timer.isReminder ? [] : computeDueTime(timer, timing).getTime(),
   );
-  return dues.length > 0 ? new Date(Math.min(...dues)) : undefined;
+  return dueTimes.length > 0 ? new Date(Math.min(...dueTimes)) : undefined;
 }

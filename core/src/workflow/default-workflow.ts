@@ -1,12 +1,17 @@
-import { staffText } from '../languages/interface-languages';
+import { createStaffText } from '../languages/interface-languages';
 import type { Text } from '../languages/text';
 import type { Trigger, Workflow } from './schema';
 
-export function statusButton(id: string, label: Text, state: string, fromState?: string): Trigger {
+export function statusButton(
+  id: string,
+  createLabel: Text,
+  state: string,
+  fromState?: string,
+): Trigger {
   return {
     id,
     kind: 'manual',
-    label,
+    label: createLabel,
     fromState,
     actions: [{ type: 'setStatus', params: { state } }],
   };
@@ -14,17 +19,22 @@ export function statusButton(id: string, label: Text, state: string, fromState?:
 
 /** For a form that brings no workflow of its own. */
 export function defaultWorkflow(defaultLanguage: string): Workflow {
-  const label = (en: string, de: string): Text => staffText(defaultLanguage, en, de);
+  const createLabel = (en: string, de: string): Text => createStaffText(defaultLanguage, en, de);
   return {
     states: [
-      { key: 'received', label: label('Received', 'Eingegangen'), colour: 'blue', isInitial: true },
-      { key: 'inProgress', label: label('In progress', 'In Bearbeitung'), colour: 'amber' },
-      { key: 'done', label: label('Done', 'Erledigt'), colour: 'green', isFinal: true },
+      {
+        key: 'received',
+        label: createLabel('Received', 'Eingegangen'),
+        colour: 'blue',
+        isInitial: true,
+      },
+      { key: 'inProgress', label: createLabel('In progress', 'In Bearbeitung'), colour: 'amber' },
+      { key: 'done', label: createLabel('Done', 'Erledigt'), colour: 'green', isFinal: true },
     ],
     triggers: [
-      statusButton('start', label('Start', 'Beginnen'), 'inProgress', 'received'),
-      statusButton('finish', label('Mark as done', 'Erledigen'), 'done'),
-      statusButton('reopen', label('Reopen', 'Wieder öffnen'), 'inProgress', 'done'),
+      statusButton('start', createLabel('Start', 'Beginnen'), 'inProgress', 'received'),
+      statusButton('finish', createLabel('Mark as done', 'Erledigen'), 'done'),
+      statusButton('reopen', createLabel('Reopen', 'Wieder öffnen'), 'inProgress', 'done'),
     ],
   };
 }

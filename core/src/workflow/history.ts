@@ -27,7 +27,7 @@ export const callResult = z.object({
   /** The other side's own words, a plug-in's log, or whom a mail went to. */
   detail: z.string().optional(),
   kept: z.record(z.string(), z.string()).optional(),
-  /** The office fields that the reply fills. */
+  /** Office field values extracted from the response. */
   filled: storedAnswers.optional(),
 });
 
@@ -62,7 +62,7 @@ export const historyEvent = z.discriminatedUnion('event', [
   z.object({ event: z.literal(['requestWithdrawn', 'linkRevoked', 'linkRenewed']) }),
   z.object({
     event: z.literal('upgraded'),
-    formerVersion: z.int(),
+    previousVersion: z.int(),
     version: z.int(),
     from: z.string(),
     to: z.string(),
@@ -72,7 +72,7 @@ export const historyEvent = z.discriminatedUnion('event', [
     ...byRule,
     from: z.string(),
     to: z.string(),
-    /** Why an Administrator set it. */
+    /** Set for a status override by an Administrator. */
     reason: z.string().optional(),
   }),
   callResult.omit({ filled: true }).extend({

@@ -19,7 +19,7 @@ export interface Run {
   triggerId: string;
   actorId: string | null;
   comment?: string;
-  /** Its own, where the item's workflow does not have its trigger. */
+  /** Set if `triggerId` is not in the item's workflow: for notifications, and after an upgrade. */
   actions?: Action[];
   /** The stay in a status that it belongs to. */
   visit: number;
@@ -43,10 +43,10 @@ export interface Progress {
   wasLooping?: boolean;
   /** Values from replies, by name. */
   kept: Record<string, string>;
-  /** Who last pressed each button. */
+  /** The id of the last user to press each button, by trigger id. */
   pressedBy?: Record<string, string>;
   request?: CorrectionRequest;
-  /** A correction would have changed what a submit rule did. */
+  /** A correction changed which submit triggers match. */
   needsRecheck?: true;
 }
 
@@ -64,7 +64,7 @@ export interface Attempt {
   attempt: number;
 }
 
-/** All of an item's values after a change. Of an encrypted item, those that the server can read. */
+/** The item's complete values after a change. For an encrypted item, only the readable ones. */
 export interface Amendment {
   values: Answers;
   ciphertext?: string;
@@ -77,24 +77,24 @@ export type WorkflowEvent =
   | { kind: 'press'; actorId: string; triggerId: string; comment?: string; change?: Amendment }
   | { kind: 'office'; actorId: string; change: Amendment }
   | { kind: 'correct'; actorId: string | null; change: Amendment }
-  | { kind: 'ask'; actorId: string; request: CorrectionRequest; notice?: Action }
+  | { kind: 'ask'; actorId: string; request: CorrectionRequest; notification?: Action }
   | { kind: 'status'; actorId: string; status: string; reason: string; runsRules?: boolean }
   | {
       kind: 'upgrade';
       actorId: string;
       status: string;
       values: Answers;
-      former: Workflow;
-      versions: { formerVersion: number; version: number };
-      passedTimers: string[];
+      previousWorkflow: Workflow;
+      versions: { previousVersion: number; version: number };
+      expiredTimers: string[];
     }
   | { kind: 'reschedule' }
   | { kind: 'assign'; actorId: string | null; assigneeId: string | null }
-  | { kind: 'record'; actorId: string; event: HistoryEvent; notice?: Action }
+  | { kind: 'record'; actorId: string; event: HistoryEvent; notification?: Action }
   | { kind: 'move'; actorId: string; inboxId: string }
   | { kind: 'retry' | 'dismiss' | 'cancel' | 'withdraw' | 'acknowledge'; actorId: string };
 
-export type EventOf<Kind> = Extract<WorkflowEvent, { kind: Kind }>;
+export type EventOfKind<Kind> = Extract<WorkflowEvent, { kind: Kind }>;
 
 export type Effect =
   | { kind: 'record'; event: HistoryEvent; actorId: string | null }
@@ -116,6 +116,6 @@ export function hasFailed({ runs, wasLooping = false }: Progress): boolean {
   return wasLooping || runs.some(({ calls }) => calls.some((call) => call.hasFailed));
 }
 
-export function actionsOf({ triggers }: Workflow, { actions, triggerId }: Run): Action[] {
+export function getRunActions({ triggers }: Workflow, { actions, triggerId }: Run): Action[] {
   return actions ?? triggers.find(({ id }) => id === triggerId)?.actions ?? [];
 }

@@ -13,7 +13,7 @@ export function isFinal(workflow: Workflow, key: string): boolean {
   return findState(workflow, key)?.isFinal ?? false;
 }
 
-/** A rule that names no status applies in every one that is not final. */
-export function appliesIn(workflow: Workflow, { fromState }: Trigger, status: string): boolean {
+/** A trigger without `fromState` matches every status that is not final. */
+export function matchesStatus(workflow: Workflow, { fromState }: Trigger, status: string): boolean {
   return fromState ? fromState === status : !isFinal(workflow, status);
 }

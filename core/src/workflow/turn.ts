@@ -3,10 +3,10 @@ import type { Answers } from '../answers/answers';
 import { holds } from '../conditions/holds';
 import type { Design } from '../forms/form-file';
 import { limits } from '../limits';
-import { timersOf } from './deadlines';
+import { listMatchingTimers } from './deadlines';
 import type { HistoryEvent } from './history';
 import {
-  actionsOf,
+  getRunActions,
   type Effect,
   type Item,
   type OpenCall,
@@ -15,7 +15,7 @@ import {
   type Run,
 } from './item';
 import type { Action, Trigger } from './schema';
-import { appliesIn, isFinal } from './states';
+import { isFinal, matchesStatus } from './states';
 
 type Cause = Pick<Run, 'actorId' | 'comment' | 'actions'> & { visit?: number };
 
@@ -24,7 +24,7 @@ export class Turn {
   readonly progress: Progress;
   readonly effects: Effect[] = [];
   changes = 0;
-  /** The timers that have not fired are set anew at the end. */
+  /** If true, `finish` schedules every matching timer that has not fired. */
   needsTimers: boolean;
   readonly design: Design;
   private readonly isSubmit: boolean;
@@ -50,20 +50,20 @@ export class Turn {
     );
   }
 
-  actionsOf(run: Run): Action[] {
-    return actionsOf(this.design.workflow, run);
+  getActions(run: Run): Action[] {
+    return getRunActions(this.design.workflow, run);
   }
 
-  /** Starts the rules of a kind that apply in the item's status. */
-  fireAll(kind: Trigger['kind'], comment?: string): void {
+  /** Fires the triggers of `kind` that match the item's status. */
+  fireTriggers(kind: Trigger['kind'], comment?: string): void {
     const cause = { actorId: null, comment, visit: this.progress.visit };
-    const applies = (trigger: Trigger): boolean =>
-      trigger.kind === kind && appliesIn(this.design.workflow, trigger, this.item.status);
-    for (const trigger of this.matching(applies)) this.fire(trigger, cause);
+    const matchesTrigger = (trigger: Trigger): boolean =>
+      trigger.kind === kind && matchesStatus(this.design.workflow, trigger, this.item.status);
+    for (const trigger of this.matching(matchesTrigger)) this.fire(trigger, cause);
   }
 
-  /** Sends a mail that belongs to no rule, with the retries of any other. */
-  notify(mail: Action | undefined): void {
+  /** Runs `mail` without a trigger, with the usual retries. */
+  sendNotification(mail: Action | undefined): void {
     if (mail) this.fire({ id: '', actions: [mail] }, { actorId: null, actions: [mail] });
   }
 
@@ -92,7 +92,7 @@ export class Turn {
   /** Carries out a run's actions up to its next call. */
   proceed(run: Run): void {
     run.waitingFor = undefined;
-    const actions = this.actionsOf(run);
+    const actions = this.getActions(run);
     for (
       let action = actions[run.next];
       action && run.waitingFor === undefined;
@@ -142,7 +142,7 @@ export class Turn {
     this.record({ event: 'moved', inboxId, triggerId }, actorId);
   }
 
-  notePress(triggerId: string, actorId: string): void {
+  recordPress(triggerId: string, actorId: string): void {
     this.progress.pressedBy = { ...this.progress.pressedBy, [triggerId]: actorId };
   }
 
@@ -151,28 +151,31 @@ export class Turn {
     this.needsTimers = true;
   }
 
-  /** Begins a stay in a status. A timer that counts from receipt fires once per item, any other once per stay. */
-  enter(status: string): void {
+  /**
+   * Sets the status and resets fired timers, except those with `fromReceipt`, which fire once per
+   * item.
+   */
+  enterStatus(status: string): void {
     const { progress } = this;
     const { workflow } = this.design;
     this.item.status = status;
     this.needsTimers = true;
     progress.visit++;
-    progress.firedTimers = progress.firedTimers.filter((fired) =>
-      workflow.triggers.some(({ id, fromReceipt }) => id === fired && fromReceipt),
+    progress.firedTimers = progress.firedTimers.filter((timerId) =>
+      workflow.triggers.some(({ id, fromReceipt }) => id === timerId && fromReceipt),
     );
     if (isFinal(workflow, status)) this.withdrawRequest(null);
   }
 
-  /** Lines up the rules for the change that has just been made. */
-  followChange(from: string, comment?: string): void {
+  /** Queues the `statusChange` triggers for the transition from `from` to the current status. */
+  queueStatusTriggers(from: string, comment?: string): void {
     const to = this.item.status;
     const cause = { actorId: null, comment, visit: this.progress.visit };
-    const following = this.matching(
+    const triggers = this.matching(
       ({ kind, fromState = from, toState = to }) =>
         kind === 'statusChange' && fromState === from && toState === to,
     );
-    this.followers.push(...following.map((trigger) => () => this.fire(trigger, cause)));
+    this.followers.push(...triggers.map((trigger) => () => this.fire(trigger, cause)));
   }
 
   withdrawRequest(actorId: string | null): void {
@@ -188,7 +191,7 @@ export class Turn {
     progress.runs = progress.runs.filter(({ calls }) => calls.length > 0);
     if (this.isSubmit) progress.lastRunOfSubmit = progress.lastRun;
 
-    for (const { id } of this.needsTimers ? timersOf(this.design, item) : []) {
+    for (const { id } of this.needsTimers ? listMatchingTimers(this.design, item) : []) {
       if (!progress.firedTimers.includes(id))
         effects.push({ kind: 'timer', triggerId: id, visit: progress.visit });
     }
@@ -220,8 +223,8 @@ export class Turn {
     }
 
     this.record({ event: 'statusChanged', triggerId, from, to }, run.actorId);
-    this.enter(to);
+    this.enterStatus(to);
     run.visit = progress.visit;
-    this.followChange(from, comment);
+    this.queueStatusTriggers(from, comment);
   }
 }

@@ -1,5 +1,5 @@
-/** The case page's script: brings to life what the frame's loader has fetched. */
-import { correctionOf } from '@intray/core/amending/openings';
+/** Entry point of the case page. Hydrates the HTML that `CASE_LOADER_SCRIPT` fetched. */
+import { createCorrectionScope } from '@intray/core/amending/scopes';
 import { createApi } from '@intray/core/api/client';
 import { hasCode } from '@intray/core/api/problems';
 import { dayIn } from '@intray/core/calendar/time-zones';
@@ -11,14 +11,14 @@ import { v4 as uuid } from 'uuid';
 import type { CaseData, CaseServices } from '../case/case-data';
 import { CasePage } from '../case/case-page';
 import { DATA_ID, ROOT_ID } from '../page-data';
-import { loadPatternEngine } from './checker';
+import { loadPatternEngine } from './validator';
 
 declare const caseLoaded: Promise<unknown>;
 
 const api = createApi(httpTransport(), location.hash.slice(1));
 
-/** The request was withdrawn, or an earlier try got through. The page then shows how the case stands. */
-function reloadIfOutdated(error: unknown): never {
+/** On `nothing_asked` the request was withdrawn or already answered, so the page is stale. */
+function reloadIfStale(error: unknown): never {
   if (hasCode(error, 'nothing_asked')) {
     window.onbeforeunload = null;
     location.reload();
@@ -26,9 +26,9 @@ function reloadIfOutdated(error: unknown): never {
   throw error;
 }
 
-function caseServices({ form: { id, definition, organisation } }: CaseData): CaseServices {
+function createCaseServices({ form: { id, definition, organisation } }: CaseData): CaseServices {
   return {
-    download: (key) =>
+    downloadDocument: (key) =>
       api('GET /public/forms/{id}/case/documents/{key}', { params: { id, key } }).then(saveFile),
     async startCorrection({ request, values = {} }, voice) {
       const [{ createAmendingSession }, matchesPattern] = await Promise.all([
@@ -36,39 +36,43 @@ function caseServices({ form: { id, definition, organisation } }: CaseData): Cas
         loadPatternEngine(definition),
       ]);
       const today = dayIn(organisation.timeZone, new Date());
-      const session = createAmendingSession(correctionOf(definition, request?.keys), values, {
-        voice,
-        today,
-        matchesPattern,
-        newId: uuid,
-      });
+      const session = createAmendingSession(
+        createCorrectionScope(definition, request?.keys),
+        values,
+        {
+          voice,
+          today,
+          matchesPattern,
+          newId: uuid,
+        },
+      );
       session.subscribe(() => (window.onbeforeunload = (event) => event.preventDefault()));
       return session;
     },
     async sendCorrection(session) {
-      await session.upload((fileId, body) =>
+      await session.uploadFiles((fileId, body) =>
         api('PUT /public/forms/{id}/files/{fileId}', { params: { id, fileId }, body }),
       );
-      const body = { values: session.changes() };
-      const corrected = await api('POST /public/forms/{id}/case/correction', {
+      const body = { values: session.getPatch() };
+      const updatedCase = await api('POST /public/forms/{id}/case/correction', {
         params: { id },
         body,
-      }).catch(reloadIfOutdated);
+      }).catch(reloadIfStale);
       window.onbeforeunload = null;
-      return corrected;
+      return updatedCase;
     },
   };
 }
 
-function start(): void {
+function hydratePage(): void {
   const json = document.getElementById(DATA_ID)?.textContent;
   if (!json) return;
   const data = JSON.parse(json) as CaseData;
   Object.assign(document.documentElement, { lang: data.language, dir: directionOf(data.language) });
   const root = document.getElementById(ROOT_ID) as HTMLElement;
   hydrate(<CasePage data={data} />, root);
-  render(<CasePage data={data} services={caseServices(data)} />, root);
+  render(<CasePage data={data} services={createCaseServices(data)} />, root);
 }
 
 addEventListener('hashchange', () => location.reload());
-void caseLoaded.then(start);
+void caseLoaded.then(hydratePage);

@@ -7,9 +7,9 @@ import { patience } from '@intray/device/transport';
 import { lastingStorage, tabStorage } from '@intray/device/web-storage';
 import { v4 as uuid } from 'uuid';
 import { textsIn, type PageData } from '../page-data';
-import { loadChecker } from './checker';
 import { apiWith, passTo } from './door';
 import { pageDraft } from './draft';
+import { loadValidator } from './validator';
 
 export const cipher: LoadCipher = async () => (await import('./cipher')).cipher;
 const outbox = createOutbox(browserOutboxStore('intray form page'), apiWith, { patience, cipher });
@@ -25,14 +25,14 @@ outbox.watch((entries) => {
 flush();
 
 export function browserServices(data: PageData): FillingServices {
-  const checker = loadChecker(data.form.definition);
+  const validator = loadValidator(data.form.definition);
   return {
     outbox,
     pass: passTo(data.form.id),
     prefill: Object.fromEntries(new URLSearchParams(location.search)),
     draft: pageDraft(`intray draft ${data.form.id} ${data.form.respondent?.email ?? ''}`),
     textsIn: (language) => textsIn(data, language),
-    checker: () => checker,
+    loadValidator: () => validator,
     today: () => localDay(new Date()),
     // Browsers offer `crypto.randomUUID` over HTTPS only, and intranets still use plain HTTP.
     newId: uuid,

@@ -7,10 +7,10 @@ export interface CaseData extends PageData {
   publicCase: PublicCase;
 }
 
-/** What the case page does besides drawing. Absent on the server. */
+/** The case page's side effects. Undefined during server rendering. */
 export interface CaseServices {
-  download(key: string): Promise<void>;
-  /** The rules that check answers are fetched only when a correction is asked for. */
+  downloadDocument(key: string): Promise<void>;
+  /** Asynchronous because the validation code is loaded lazily. */
   startCorrection(publicCase: PublicCase, voice: Voice): Promise<AmendingSession>;
   sendCorrection(session: AmendingSession): Promise<PublicCase>;
 }

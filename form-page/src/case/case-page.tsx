@@ -9,14 +9,20 @@ import type { VNode } from 'preact';
 import { useMemo, useState } from 'preact/hooks';
 import { textsIn } from '../page-data';
 import { Icon } from '../page/icon';
-import { Masthead } from '../page/masthead';
+import { PageHeader } from '../page/page-header';
 import { Lines } from '../page/review';
 import { SurroundingsContext, useSurroundings } from '../page/surroundings';
 import type { CaseData, CaseServices } from './case-data';
-import { Correction } from './correction';
+import { CorrectionForm } from './correction';
 import { Documents, Messages } from './shared';
 
-function SentAnswers({ definition, values }: { definition: Definition; values: Answers }): VNode {
+function SubmittedAnswers({
+  definition,
+  values,
+}: {
+  definition: Definition;
+  values: Answers;
+}): VNode {
   const { voice } = useSurroundings();
   const pages = describePages(decide(definition, values).pages, { ...voice.texts, ...voice });
   return (
@@ -47,7 +53,7 @@ export function CasePage({ data, services }: { data: CaseData; services?: CaseSe
 
   return (
     <SurroundingsContext.Provider value={surroundings}>
-      <Masthead organisation={organisation} />
+      <PageHeader organisation={organisation} />
       <main>
         <p class="caption">
           {localise(definition.title)} ·{' '}
@@ -60,14 +66,14 @@ export function CasePage({ data, services }: { data: CaseData; services?: CaseSe
           {texts.status} <strong>{status}</strong>
         </p>
         {publicCase !== data.publicCase && (
-          <p class="thanks" role="status" tabindex={-1} ref={(notice) => notice?.focus()}>
+          <p class="thanks" role="status" tabindex={-1} ref={(element) => element?.focus()}>
             <Icon name="tick" /> {texts.corrected}
           </p>
         )}
-        {request && <Correction {...{ publicCase, services }} onSent={setPublicCase} />}
+        {request && <CorrectionForm {...{ publicCase, services }} onSent={setPublicCase} />}
         <Documents documents={publicCase.documents} services={services} />
         <Messages messages={messages.filter(({ text }) => text !== request?.text)} />
-        {values && <SentAnswers {...{ definition, values }} />}
+        {values && <SubmittedAnswers {...{ definition, values }} />}
       </main>
     </SurroundingsContext.Provider>
   );

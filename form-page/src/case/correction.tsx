@@ -10,41 +10,44 @@ import type { CaseServices } from './case-data';
 interface Props {
   publicCase: PublicCase;
   services: CaseServices | undefined;
-  onSent: (corrected: PublicCase) => void;
+  onSent: (updatedCase: PublicCase) => void;
 }
 
-export function Correction({ publicCase, services, onSent }: Props): VNode {
-  const outer = useSurroundings();
-  const { voice } = outer;
+export function CorrectionForm({ publicCase, services, onSent }: Props): VNode {
+  const parentContext = useSurroundings();
+  const { voice } = parentContext;
   const { texts } = voice;
   const [session, setSession] = useState<AmendingSession>();
   const [view, setView] = useState<AmendingView>();
   const [attempt, setAttempt] = useState<{ isSending?: boolean; hasFailed?: boolean }>();
-  const surroundings = useMemo(() => ({ ...outer, editing: session }), [outer, session]);
+  const surroundings = useMemo(
+    () => ({ ...parentContext, editor: session }),
+    [parentContext, session],
+  );
 
   useEffect(() => {
     services?.startCorrection(publicCase, voice).then(
-      (started) => {
-        started.subscribe(() => setView(started.view()));
-        setView(started.view());
-        setSession(started);
+      (newSession) => {
+        newSession.subscribe(() => setView(newSession.getView()));
+        setView(newSession.getView());
+        setSession(newSession);
       },
       () => setAttempt({ hasFailed: true }),
     );
   }, [services, publicCase, voice]);
   useEffect(() => document.querySelector<HTMLElement>('.summary')?.focus(), [attempt]);
 
-  function send(event: Event): void {
+  function handleSubmit(event: Event): void {
     event.preventDefault();
     if (!services || !session || attempt?.isSending) return;
-    const isSound = session.check();
-    setAttempt({ isSending: isSound });
-    if (isSound)
+    const isValid = session.validate();
+    setAttempt({ isSending: isValid });
+    if (isValid)
       services.sendCorrection(session).then(onSent, () => setAttempt({ hasFailed: true }));
   }
 
   return (
-    <form class="request" novalidate onSubmit={send}>
+    <form class="request" novalidate onSubmit={handleSubmit}>
       <h2>{texts.correctionAsked}</h2>
       <p class="prose" dir="auto">
         {publicCase.request?.text}

@@ -1,4 +1,4 @@
-/** What the office has shared with the respondent. */
+/** The documents and messages that are shared with the respondent. */
 import type { PublicCase } from '@intray/core/api/routes/cases';
 import { formatDate } from '@intray/core/notation/dates';
 import type { VNode } from 'preact';
@@ -15,9 +15,9 @@ export function Documents({
   const [hasFailed, setHasFailed] = useState(false);
   if (documents.length === 0) return null;
 
-  function download(key: string): void {
+  function downloadDocument(key: string): void {
     setHasFailed(false);
-    services?.download(key).catch(() => setHasFailed(true));
+    services?.downloadDocument(key).catch(() => setHasFailed(true));
   }
 
   return (
@@ -29,7 +29,7 @@ export function Documents({
           type="button"
           class="file"
           disabled={!services}
-          onClick={() => download(key)}
+          onClick={() => downloadDocument(key)}
         >
           <Icon name="file" />
           <bdi>{name}</bdi>

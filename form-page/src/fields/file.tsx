@@ -9,19 +9,19 @@ import { controlAttributes, controlId, type QuestionProps } from './controls';
 import { Labelled } from './typed';
 
 function Thumbnail({ id, type }: Attachment): VNode {
-  const { editing } = useSurroundings();
+  const { editor } = useSurroundings();
   const [url, setUrl] = useState('');
   useEffect(() => {
-    void editing
+    void editor
       ?.readFile(id)
       .then((bytes) => bytes && setUrl(URL.createObjectURL(new Blob([bytes], { type }))));
-  }, [editing, id, type]);
+  }, [editor, id, type]);
   useEffect(() => () => URL.revokeObjectURL(url), [url]);
   return url ? <img src={url} alt="" /> : <Icon name="file" />;
 }
 
 export function FileQuestion({ item }: QuestionProps<'file'>): VNode {
-  const { voice, editing } = useSurroundings();
+  const { voice, editor } = useSurroundings();
   const { texts } = voice;
   const { field, uploads } = item;
   const slot = { key: field.key, row: item.row };
@@ -34,12 +34,12 @@ export function FileQuestion({ item }: QuestionProps<'file'>): VNode {
       type: file.type,
       bytes: async () => new Uint8Array(await file.arrayBuffer()),
     }));
-    editing?.attach(slot, field, picked);
+    editor?.attach(slot, field, picked);
     input.value = '';
   }
 
   function remove(id: string): void {
-    editing?.detach(slot, id);
+    editor?.detach(slot, id);
     document.getElementById(controlId(item.id))?.focus();
   }
 

@@ -20,7 +20,7 @@ function Section({ item }: { item: SectionItem }): VNode {
 }
 
 function Repeat({ item }: { item: RepeatItem }): VNode {
-  const { voice, editing } = useSurroundings();
+  const { voice, editor } = useSurroundings();
   const { texts } = voice;
   const { key } = item.field;
 
@@ -33,12 +33,12 @@ function Repeat({ item }: { item: RepeatItem }): VNode {
 
   function add(): void {
     nextFocus.current = slotId({ key, row: item.rows.length });
-    editing?.addRow(key);
+    editor?.addRow(key);
   }
 
   function remove(row: number): void {
     nextFocus.current = row > 0 ? slotId({ key, row: row - 1 }) : item.id;
-    editing?.removeRow(key, row);
+    editor?.removeRow(key, row);
   }
 
   return (

@@ -29,8 +29,8 @@ const views: { [Type in QuestionField['type']]: FunctionComponent<QuestionProps<
 };
 
 export const Question = memo(function Question(item: QuestionItem): VNode {
-  const { editing } = useSurroundings();
+  const { editor } = useSurroundings();
   const View = views[item.field.type] as FunctionComponent<QuestionProps>;
   const slot = { key: item.field.key, row: item.row };
-  return <View item={item} onEnter={(entry) => editing?.enter(slot, entry)} />;
+  return <View item={item} onEnter={(entry) => editor?.enter(slot, entry)} />;
 });

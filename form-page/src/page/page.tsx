@@ -7,8 +7,8 @@ import { CarryOver } from './carry-over';
 import { Confirmation } from './confirmation';
 import { DirectorySignIn } from './directory-sign-in';
 import { LanguagePicker } from './language-picker';
-import { Masthead } from './masthead';
 import { OnThisDevice } from './on-this-device';
+import { PageHeader } from './page-header';
 import { SignIn } from './sign-in';
 import { Step } from './step';
 import { SurroundingsContext, type Surroundings } from './surroundings';
@@ -52,14 +52,14 @@ export function Page({ data, view, session, door }: Props): VNode {
   const { voice } = view;
   const { organisation, respondent } = data.form;
   const surroundings = useMemo(
-    () => ({ voice, editing: session, session, door, markdown: new Map(data.markdown) }),
+    () => ({ voice, editor: session, session, door, markdown: new Map(data.markdown) }),
     [voice, session, door, data],
   );
   return (
     <SurroundingsContext.Provider value={surroundings}>
-      <Masthead organisation={organisation}>
+      <PageHeader organisation={organisation}>
         {data.languages.length > 1 && <LanguagePicker languages={data.languages} />}
-      </Masthead>
+      </PageHeader>
       <main>
         <Content data={data} view={view} />
         <OnThisDevice earlier={view.earlier} />

@@ -1,5 +1,5 @@
 import type { Credentials } from '@intray/core/api/routes/directory';
-import type { Editing } from '@intray/core/filling/editing';
+import type { FormEditor } from '@intray/core/filling/editor';
 import type { Voice } from '@intray/core/filling/items';
 import type { FillingSession } from '@intray/core/filling/session';
 import type { MarkdownNode } from '@intray/core/markdown/markdown';
@@ -17,8 +17,8 @@ export interface Door {
 export interface Surroundings {
   voice: Voice;
   markdown: ReadonlyMap<string, MarkdownNode[]>;
-  /** These are absent on the server, where nothing can be pressed. */
-  editing?: Editing;
+  /** These three are undefined during server rendering. */
+  editor?: FormEditor;
   session?: FillingSession;
   door?: Door;
 }

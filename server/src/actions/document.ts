@@ -17,7 +17,7 @@ export const documentAction: Performer<Params<'document'>, null> = {
     const letter = (paper?.blocks ?? [])
       .flatMap((block) => (block.kind === 'paragraph' ? block.text : []))
       .join('\n\n');
-    // A designer looks at the layout, and a clerk reads the words.
+    // A test run gets a page image. A clerk gets the letter's text, which is legible on a phone.
     const picture =
       paper && (context.isSample || !letter)
         ? await context.services.threads.run('picturePaper', paper, context)

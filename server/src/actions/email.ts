@@ -1,13 +1,13 @@
 import { isEmailAddress } from '@intray/core/answers/email-address';
 import { hasCode } from '@intray/core/api/problems';
-import { withoutOffice } from '@intray/core/forms/office';
+import { omitOfficeFields } from '@intray/core/forms/office';
 import { partsOfAddressList } from '@intray/core/workflow/action-syntax';
 import type { Params } from '@intray/core/workflow/schema';
 import { ownMailServer } from '../integrations/mail-server';
 import { spendMailAllowance } from '../platform/mail/allowance';
 import type { Mail, Mailer } from '../platform/mail/mailer';
 import { CallFailure } from '../platform/outbound/failure';
-import { addressIn } from '../platform/settings';
+import { extractAddress } from '../platform/settings';
 import { contentOf, documentsFor, uploadsOf, type Enclosure } from './enclosures';
 import { mailBody } from './mail-body';
 import type { CallContext, Performer } from './performer';
@@ -64,7 +64,7 @@ async function operatorsMailServer(
       await spendMailAllowance(context, -recipients);
       throw error;
     });
-  return { mailer: { ...mailer, send }, address: addressIn(settings.MAIL_FROM) };
+  return { mailer: { ...mailer, send }, address: extractAddress(settings.MAIL_FROM) };
 }
 
 export const email: Performer<Params<'email'>, Prepared> = {
@@ -83,7 +83,7 @@ export const email: Performer<Params<'email'>, Prepared> = {
       enclosures: [
         ...(await documentsFor(context, params.documents)),
         ...(params.attachFiles
-          ? uploadsOf(context, withoutOffice(context.item.design.definition))
+          ? uploadsOf(context, omitOfficeFields(context.item.design.definition))
           : []),
       ],
     };
@@ -100,7 +100,7 @@ export const email: Performer<Params<'email'>, Prepared> = {
       body: text,
     }),
 
-  isPointless: ({ to }) => to.length === 0,
+  willSkip: ({ to }) => to.length === 0,
 
   async perform(context, { enclosures, ...mail }) {
     if (mail.to.length === 0) return { isSkipped: true };

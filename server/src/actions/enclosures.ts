@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { attachmentsIn } from '@intray/core/answers/attachments';
-import { actionsOf } from '@intray/core/workflow/item';
+import { getRunActions } from '@intray/core/workflow/item';
 import type { Params } from '@intray/core/workflow/schema';
 import { documentsOf } from '../documents/stored';
 import { uploadPath } from '../filling/uploads';
@@ -49,7 +49,7 @@ export async function documentsFor(
   );
   const { progress, design } = context.item;
   const own = progress.runs.find(({ id }) => String(id) === run);
-  const actions = own && actionsOf(design.workflow, own);
+  const actions = own && getRunActions(design.workflow, own);
   const isOneUnmade = own?.calls.some(({ action }) => actions?.[action]?.type === 'document');
   if (found.length === 0 || isOneUnmade) throw new CallFailure('no_document');
   return found.map((stored) => ({ ...stored, key: 'documents' }));

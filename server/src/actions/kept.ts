@@ -1,11 +1,11 @@
-import { officeEntry } from '@intray/core/amending/openings';
+import { createOfficeScope } from '@intray/core/amending/scopes';
 import type { Answers } from '@intray/core/answers/answers';
 import { cleanText } from '@intray/core/answers/clean-text';
 import { ApiError } from '@intray/core/api/problems';
 import { findField } from '@intray/core/forms/fields';
 import type { Field } from '@intray/core/forms/schema';
 import type { Params } from '@intray/core/workflow/schema';
-import { amendedValues, readableOpening } from '../casework/amendments';
+import { applyPatch, createReadableScope } from '../casework/amendments';
 import { CallFailure } from '../platform/outbound/failure';
 import type { CallContext } from './performer';
 
@@ -41,15 +41,18 @@ export async function keptFrom(text: string, path: string): Promise<string> {
   throw new CallFailure('bad_reply', path);
 }
 
-/** XML has only text, and JSON no dates. */
-function asSent({ type }: Field, text: string): unknown {
+/**
+ * Converts `text` to the JSON type of the field. Invalid text is returned unchanged and fails
+ * validation.
+ */
+function parseFieldValue({ type }: Field, text: string): unknown {
   if (type === 'number') return /^-?\d+(\.\d+)?$/.test(text) ? Number(text) : text;
   if (type === 'checkbox') return /^(true|1|false|0)$/.test(text) ? /^[t1]/.test(text) : text;
   return type === 'date' ? text.replace(/T.*/, '') : text;
 }
 
-/** The office fields' values in a reply. Each must be one that a clerk could have entered. */
-export async function filledFrom(
+/** Extracts the values of `fills` from the response body `text`, and validates them. */
+export async function extractOfficeValues(
   context: CallContext,
   text: string,
   fills: Params<'webService'>['fills'] = [],
@@ -59,17 +62,15 @@ export async function filledFrom(
   const changes: Record<string, unknown> = {};
   for (const { fieldKey, from } of fills) {
     const field = findField(item.design.definition, fieldKey)?.field;
-    if (field) changes[fieldKey] = asSent(field, await keptFrom(text, from));
+    if (field) changes[fieldKey] = parseFieldValue(field, await keptFrom(text, from));
   }
   try {
-    const opening = { ...officeEntry(item.design, Object.keys(changes)), allowsGaps: true };
+    const scope = {
+      ...createOfficeScope(item.design, Object.keys(changes)),
+      allowsEmptyRequired: true,
+    };
     const values = Object.entries(
-      amendedValues(
-        context,
-        item,
-        item.isSealed ? readableOpening(item, opening) : opening,
-        changes,
-      ),
+      applyPatch(context, item, item.isSealed ? createReadableScope(item, scope) : scope, changes),
     );
     return Object.fromEntries(values.filter(([key]) => Object.hasOwn(changes, key)));
   } catch (error) {

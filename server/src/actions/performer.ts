@@ -16,8 +16,8 @@ export interface CallContext extends OrganisationContext {
 export interface Performer<Params, Prepared> {
   prepare(context: CallContext, params: Params): Promise<Prepared>;
   preview(context: CallContext, prepared: Prepared, params: Params): Promise<Preview>;
-  /** Whether it is certain beforehand that the call will be skipped. */
-  isPointless?(prepared: Prepared): boolean;
+  /** Whether `perform` would skip the call. */
+  willSkip?(prepared: Prepared): boolean;
   /** Throws if the call did not work. */
   perform(context: CallContext, prepared: Prepared, params: Params): Promise<CallResult>;
 }

@@ -2,7 +2,7 @@
 import { rowsAt, type Answer, type Answers } from '@intray/core/answers/answers';
 import { displayAnswer } from '@intray/core/answers/describe';
 import { dayIn } from '@intray/core/calendar/time-zones';
-import { publicStatus } from '@intray/core/cases/public-status';
+import { getPublicStatus } from '@intray/core/cases/public-status';
 import { escapeXml } from '@intray/core/exports/xml';
 import { findField, isQuestion } from '@intray/core/forms/fields';
 import { localiser } from '@intray/core/languages/text';
@@ -13,7 +13,7 @@ import { respondentTexts } from '@intray/core/respondent-texts/catalogue';
 import { templateEngine, type PlaceholderName } from '@intray/core/workflow/placeholders';
 import { findState } from '@intray/core/workflow/states';
 import { Drop, toValue, type Liquid } from 'liquidjs';
-import { caseLinkOf } from '../cases/link';
+import { getCaseLink } from '../cases/link';
 import { pluginFunctions } from '../integrations/plugins';
 import { CallFailure } from '../platform/outbound/failure';
 import { linkTo } from '../submissions/design';
@@ -105,12 +105,12 @@ const scopeOf = remembered(
       kept: item.progress.kept,
       answersTable: TABLE_MARK,
       link: linkTo(context, item),
-      caseLink: caseLinkOf(context, item) ?? '',
+      caseLink: getCaseLink(context, item) ?? '',
       signedInAs: item.respondent?.email ?? '',
       status: new Worded(item.status, () =>
         reader.localise(findState(design.workflow, item.status)?.label),
       ),
-      publicStatus: publicStatus(design, item),
+      publicStatus: getPublicStatus(design, item),
       submittedOn: day(new Date(item.submittedAt)),
       today: day(now),
       form: reader.localise(design.definition.title),

@@ -6,7 +6,7 @@ import { openIntegration } from '../integrations/open';
 import { callEndpoint, urlOf } from '../integrations/web-endpoint';
 import { CallFailure } from '../platform/outbound/failure';
 import { contentOf, documentsFor, uploadsOf, type Enclosure } from './enclosures';
-import { filledFrom, keptFrom } from './kept';
+import { extractOfficeValues, keptFrom } from './kept';
 import type { CallContext, Performer } from './performer';
 import { render } from './templates';
 
@@ -140,7 +140,7 @@ export const webService: Performer<Given, Prepared> = {
     return {
       detail: `${new URL(endpoint.config.url).host}: HTTP ${status}`,
       kept: keep && { [keep.name]: await keptFrom(text, keep.from) },
-      filled: await filledFrom(context, text, fills),
+      filled: await extractOfficeValues(context, text, fills),
     };
   },
 };

@@ -1,45 +1,48 @@
-/** Checks changes to an item's values, whoever makes them. */
-import { amend, amendmentProblems } from '@intray/core/amending/amend';
-import type { Opening } from '@intray/core/amending/openings';
+/** Validates amendments from clerks, respondents and web services. */
+import { applyAmendment, validateAmendment } from '@intray/core/amending/amend';
+import type { EditScope } from '@intray/core/amending/scopes';
 import type { Answers, Given } from '@intray/core/answers/answers';
 import { attachmentsIn } from '@intray/core/answers/attachments';
-import type { SentAmendment } from '@intray/core/api/deeds';
+import type { AmendmentBody } from '@intray/core/api/commands';
 import { ApiError } from '@intray/core/api/problems';
 import { dayIn } from '@intray/core/calendar/time-zones';
 import { readableFields, readablePart } from '@intray/core/encryption/readable';
 import { findField } from '@intray/core/forms/fields';
-import { settleOffice, withOfficePage } from '@intray/core/forms/office';
+import { appendOfficePage, recomputeOfficeValues } from '@intray/core/forms/office';
 import { limits, MEGABYTE } from '@intray/core/limits';
 import type { Amendment } from '@intray/core/workflow/item';
-import { withinPatternBudget } from '../filling/pattern-budget';
+import { runWithPatternLimit } from '../filling/pattern-limit';
 import { claimUploads } from '../filling/uploads';
 import type { Context, OrganisationContext } from '../platform/http/context';
 import type { StoredItem } from '../workflow/items';
 
 type Amendable = Pick<StoredItem, 'values' | 'organisation'>;
 
-/** All of the item's values after these changes. Throws if one is not valid, or not open to change. */
-export function amendedValues(
+/**
+ * Returns the item's values with `changes` applied. Throws if a change is invalid or outside
+ * `scope`.
+ */
+export function applyPatch(
   { now }: Context,
   { values: before, organisation }: Amendable,
-  opening: Opening,
+  scope: EditScope,
   changes: Given = {},
 ): Answers {
-  const amended = amend(opening, before, { ...before, ...changes });
-  const strangers = Object.keys(changes).filter((key) => {
-    const placed = findField(opening.definition, key);
+  const amended = applyAmendment(scope, before, { ...before, ...changes });
+  const unknownKeys = Object.keys(changes).filter((key) => {
+    const placed = findField(scope.definition, key);
     return !placed || placed.repeat;
   });
-  const faults = withinPatternBudget((matchesPattern) =>
-    amendmentProblems(opening, before, amended, {
+  const validationProblems = runWithPatternLimit((matchesPattern) =>
+    validateAmendment(scope, before, amended, {
       matchesPattern,
       today: dayIn(organisation.timeZone, now),
     }),
   );
-  if (faults instanceof ApiError) throw faults;
+  if (validationProblems instanceof ApiError) throw validationProblems;
   const problems = [
-    ...[...strangers, ...amended.trespassed].map((key) => ({ code: 'not_asked', key })),
-    ...faults,
+    ...[...unknownKeys, ...amended.forbiddenKeys].map((key) => ({ code: 'not_asked', key })),
+    ...validationProblems,
   ];
   if (problems.length > 0) throw new ApiError('invalid_answers', { problems });
   if (Buffer.byteLength(JSON.stringify(amended.values)) > limits.answersBytes) {
@@ -50,27 +53,30 @@ export function amendedValues(
   return amended.values;
 }
 
-/** Of an encrypted item the server checks the readable values, and cannot tell which of them a change has revealed. */
-export function readableOpening(
+/**
+ * For encrypted items visibility cannot be evaluated, so every unlocked readable field is
+ * editable.
+ */
+export function createReadableScope(
   { design }: Pick<StoredItem, 'design'>,
-  { lockedKeys = [] }: Opening,
-): Opening {
+  { lockedKeys = [] }: EditScope,
+): EditScope {
   const keys = readableFields(design.definition).flatMap(({ key }) =>
     lockedKeys.includes(key) ? [] : key,
   );
-  return { definition: withOfficePage(readablePart(design.definition)), keys };
+  return { definition: appendOfficePage(readablePart(design.definition)), keys };
 }
 
-/** Checks an amendment of a locked item, and claims the files that it adds. */
-export async function takeAmendment(
+/** Validates an amendment and claims its uploads. The caller must hold the item's row lock. */
+export async function acceptAmendment(
   context: OrganisationContext,
   item: StoredItem,
-  opening: Opening,
-  { values: changes, ciphertext, fileIds = [] }: SentAmendment,
+  scope: EditScope,
+  { values: changes, ciphertext, fileIds = [] }: AmendmentBody,
 ): Promise<Amendment> {
   if (item.isSealed) {
     if (!ciphertext) throw new ApiError('encryption_required');
-    const values = amendedValues(context, item, readableOpening(item, opening), changes);
+    const values = applyPatch(context, item, createReadableScope(item, scope), changes);
     await claimUploads(
       context,
       item,
@@ -80,12 +86,12 @@ export async function takeAmendment(
   }
 
   const { definition } = item.design;
-  const values = settleOffice(definition, amendedValues(context, item, opening, changes));
-  const own = new Set(attachmentsIn(opening.definition, item.values).map(({ id }) => id));
+  const values = recomputeOfficeValues(definition, applyPatch(context, item, scope, changes));
+  const existingFileIds = new Set(attachmentsIn(scope.definition, item.values).map(({ id }) => id));
   await claimUploads(
     context,
     item,
-    attachmentsIn(opening.definition, values).filter(({ id }) => !own.has(id)),
+    attachmentsIn(scope.definition, values).filter(({ id }) => !existingFileIds.has(id)),
   );
   return { values };
 }

@@ -1,11 +1,11 @@
-import { officeEntry } from '@intray/core/amending/openings';
+import { createOfficeScope } from '@intray/core/amending/scopes';
 import type { Parsed, Reply } from '@intray/core/api/routes';
 import type { Preview } from '@intray/core/api/routes/workflows';
-import { settleOffice } from '@intray/core/forms/office';
+import { recomputeOfficeValues } from '@intray/core/forms/office';
 import type { CallResult } from '@intray/core/workflow/history';
 import type { WorkflowEvent } from '@intray/core/workflow/item';
-import { lettersOf } from '@intray/core/workflow/rehearse';
 import type { Call, Params } from '@intray/core/workflow/schema';
+import { listCorrespondence } from '@intray/core/workflow/simulate';
 import type { CallContext } from '../actions/performer';
 import { performerOf } from '../actions/performers';
 import { documentsOf } from '../documents/stored';
@@ -13,8 +13,8 @@ import type { MemberContext } from '../platform/http/context';
 import { resultOfError } from '../platform/outbound/failure';
 import { readableItem } from '../submissions/files';
 import type { StoredItem } from '../workflow/items';
-import { amendedValues, readableOpening } from './amendments';
-import { requireButton } from './pressing';
+import { applyPatch, createReadableScope } from './amendments';
+import { requireButton } from './press';
 
 async function previewCall(
   context: CallContext,
@@ -24,54 +24,66 @@ async function previewCall(
   const performer = performerOf(action);
   try {
     const prepared = await performer.prepare(context, params);
-    const result = performer.isPointless?.(prepared) ? { isSkipped: true } : undefined;
+    const result = performer.willSkip?.(prepared) ? { isSkipped: true } : undefined;
     return { ...(await performer.preview(context, prepared, params)), result };
   } catch (error) {
     return { heading: '', lines: [], body: '', result: resultOfError(error) };
   }
 }
 
-type Occasion = Parsed<'POST /submissions/{id}/preview'>['body'];
+type PreviewRequest = Parsed<'POST /submissions/{id}/preview'>['body'];
 
-function eventOf(context: MemberContext, item: StoredItem, occasion: Occasion): WorkflowEvent {
+function createPreviewEvent(
+  context: MemberContext,
+  item: StoredItem,
+  request: PreviewRequest,
+): WorkflowEvent {
   const actorId = context.member.id;
-  if ('status' in occasion)
-    return { ...occasion, kind: 'status', actorId, reason: '', runsRules: true };
-  const { asks = [] } = requireButton(context, item, occasion);
-  const opening = officeEntry(item.design, asks);
+  if ('status' in request)
+    return { ...request, kind: 'status', actorId, reason: '', runsRules: true };
+  const { asks = [] } = requireButton(context, item, request);
+  const scope = createOfficeScope(item.design, asks);
   const values = item.isSealed
-    ? amendedValues(context, item, readableOpening(item, opening), occasion.values)
-    : settleOffice(item.design.definition, amendedValues(context, item, opening, occasion.values));
-  return { ...occasion, kind: 'press', actorId, change: { values } };
+    ? applyPatch(context, item, createReadableScope(item, scope), request.values)
+    : recomputeOfficeValues(
+        item.design.definition,
+        applyPatch(context, item, scope, request.values),
+      );
+  return { ...request, kind: 'press', actorId, change: { values } };
 }
 
-/** The letters and mails that a deed would send, if every action before them works. */
-export async function previewLetters(
+/** Previews the documents and e-mails of a command, assuming that every action succeeds. */
+export async function previewCorrespondence(
   context: MemberContext,
   id: string,
-  occasion: Occasion,
+  request: PreviewRequest,
 ): Promise<Reply<'POST /submissions/{id}/preview'>> {
   const stored = await readableItem(context, id);
-  const letters = lettersOf(stored.design, stored, eventOf(context, stored, occasion));
+  const calls = listCorrespondence(
+    stored.design,
+    stored,
+    createPreviewEvent(context, stored, request),
+  );
   const documents = (await documentsOf(context, id)).map(({ name }) => ({ name, runId: 0 }));
   const items = [];
-  for (const { action, run, item } of letters) {
+  for (const { action, run, item } of calls) {
     const call = { ...context, item: { ...stored, ...item }, callId: id, comment: run.comment };
-    // The documents to attach do not exist yet, so they are only named.
+    // The attachments do not exist yet, so `documents` is removed and their names are appended
+    // below.
     const {
-      documents: attached,
+      documents: attachmentMode,
       isShared,
       ...params
     } = action.params as Params<'email'> & Params<'document'>;
     const preview = await previewCall(call, action, params);
     if (preview.file) documents.push({ name: preview.heading, runId: run.id });
-    const enclosed = documents.filter(
-      ({ runId }) => attached === 'all' || (attached && runId === run.id),
+    const attachments = documents.filter(
+      ({ runId }) => attachmentMode === 'all' || (attachmentMode && runId === run.id),
     );
     items.push({
       ...preview,
       isShared,
-      lines: [...preview.lines, ...enclosed.map(({ name }) => `+ ${name}`)],
+      lines: [...preview.lines, ...attachments.map(({ name }) => `+ ${name}`)],
     });
   }
   return { items };

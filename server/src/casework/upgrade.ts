@@ -1,35 +1,42 @@
-/** Moves items to their form's current workflow. */
+/** Upgrades items to the workflow of their form's current version. */
 import { may } from '@intray/core/access/permissions';
 import type { Answers } from '@intray/core/answers/answers';
-import type { DeedOf, StatusMapping } from '@intray/core/api/deeds';
+import type { CommandOfKind, StatusMapping } from '@intray/core/api/commands';
 import { ApiError } from '@intray/core/api/problems';
 import type { UpgradePlan } from '@intray/core/api/routes/casework';
 import { keysIn, keysQuotedBy } from '@intray/core/designing/references';
 import { readablePart } from '@intray/core/encryption/readable';
 import { findField } from '@intray/core/forms/fields';
 import type { Design } from '@intray/core/forms/form-file';
-import { settleOffice } from '@intray/core/forms/office';
+import { recomputeOfficeValues } from '@intray/core/forms/office';
 import type { Definition } from '@intray/core/forms/schema';
-import { deadlineOf, dueOf, timersOf } from '@intray/core/workflow/deadlines';
+import {
+  computeDeadline,
+  computeDueTime,
+  listMatchingTimers,
+} from '@intray/core/workflow/deadlines';
 import type { Workflow } from '@intray/core/workflow/schema';
 import { findState } from '@intray/core/workflow/states';
 import { sql } from 'kysely';
 import { designOf } from '../forms/versions';
 import { isAmong } from '../platform/database/expressions';
 import type { MemberContext, OrganisationContext } from '../platform/http/context';
-import { designFor } from '../submissions/design';
+import { loadItemDesign } from '../submissions/design';
 import { apply } from '../workflow/apply';
-import { itemsAmong, timingOf, type StoredItem } from '../workflow/items';
+import { findItemsByIds, getTiming, type StoredItem } from '../workflow/items';
 
-const AT_ONCE = 200;
+const BATCH_SIZE = 200;
 
-interface Current {
+interface CurrentVersion {
   name: string;
   version: number;
   design: Design;
 }
 
-async function currentOf(context: OrganisationContext, formId: string): Promise<Current> {
+async function loadCurrentVersion(
+  context: OrganisationContext,
+  formId: string,
+): Promise<CurrentVersion> {
   const form = await context.db
     .selectFrom('forms')
     .select(['name', 'version'])
@@ -38,46 +45,52 @@ async function currentOf(context: OrganisationContext, formId: string): Promise<
   return { ...form, design: await designOf(context, formId, form.version) };
 }
 
-/** A mapping that was made for another version does not count. */
-function mappedStatus(
+/** Ignores mapping entries for any version other than the current one. */
+function findMappedStatus(
   item: StoredItem,
-  { version }: Current,
+  { version }: CurrentVersion,
   mapping: StatusMapping,
 ): string | undefined {
   return mapping.find(
-    (one) => one.formId === item.formId && one.version === version && one.from === item.status,
+    (candidate) =>
+      candidate.formId === item.formId &&
+      candidate.version === version &&
+      candidate.from === item.status,
   )?.to;
 }
 
-/** What an item would be in the current workflow, with the timers that have run out without firing. */
-async function prospectOf(
+/** Computes the item's design, values and expired unfired timers under the current workflow. */
+async function simulateUpgrade(
   context: MemberContext,
   item: StoredItem,
-  { version }: Current,
+  { version }: CurrentVersion,
   status: string,
-): Promise<{ design: Design; values: Answers; passedTimers: string[] }> {
-  const design = await designFor(context, { ...item, workflowVersion: version });
-  const values = item.isSealed ? item.values : settleOffice(design.definition, item.values);
-  const passed = timersOf(design, { status, values }).filter(
+): Promise<{ design: Design; values: Answers; expiredTimers: string[] }> {
+  const design = await loadItemDesign(context, { ...item, workflowVersion: version });
+  const values = item.isSealed
+    ? item.values
+    : recomputeOfficeValues(design.definition, item.values);
+  const timers = listMatchingTimers(design, { status, values }).filter(
     (timer) =>
-      !item.progress.firedTimers.includes(timer.id) && dueOf(timer, timingOf(item)) <= context.now,
+      !item.progress.firedTimers.includes(timer.id) &&
+      computeDueTime(timer, getTiming(item)) <= context.now,
   );
-  return { design, values, passedTimers: passed.map(({ id }) => id) };
+  return { design, values, expiredTimers: timers.map(({ id }) => id) };
 }
 
-export async function upgrade(
+export async function upgradeItem(
   context: MemberContext,
   item: StoredItem,
-  { mapping, runsPassedTimers }: DeedOf<'upgrade'>,
+  { mapping, runsExpiredTimers }: CommandOfKind<'upgrade'>,
 ): Promise<void> {
   if (!may(context.member, 'administer')) throw new ApiError('forbidden');
-  const current = await currentOf(context, item.formId);
+  const current = await loadCurrentVersion(context, item.formId);
   if (item.workflowVersion === current.version) return;
-  const status = mappedStatus(item, current, mapping);
+  const status = findMappedStatus(item, current, mapping);
   if (!status || !findState(current.design.workflow, status))
     throw new ApiError('status_not_mapped');
 
-  const { design, values, passedTimers } = await prospectOf(context, item, current, status);
+  const { design, values, expiredTimers } = await simulateUpgrade(context, item, current, status);
   await apply(
     context,
     { ...item, workflowVersion: current.version, design },
@@ -86,42 +99,47 @@ export async function upgrade(
       actorId: context.member.id,
       status,
       values,
-      former: item.design.workflow,
-      versions: { formerVersion: item.workflowVersion, version: current.version },
-      passedTimers: runsPassedTimers ? [] : passedTimers,
+      previousWorkflow: item.design.workflow,
+      versions: { previousVersion: item.workflowVersion, version: current.version },
+      expiredTimers: runsExpiredTimers ? [] : expiredTimers,
     },
   );
 }
 
-/** The fields that the rules read, and that an item with this definition lacks or has encrypted. */
-function missingKeys(workflow: Workflow, own: Definition): string[] {
-  const readable = own.encrypted ? readablePart(own) : own;
+/** Returns the keys that `workflow` reads and that are absent or encrypted in `definition`. */
+function findMissingKeys(workflow: Workflow, definition: Definition): string[] {
+  const readable = definition.encrypted ? readablePart(definition) : definition;
   return workflow.triggers
     .flatMap(({ condition, actions }) => [...keysIn(condition), ...keysQuotedBy(actions)])
     .filter((key) => !findField(readable, key));
 }
 
-async function planFor(
+async function planFormUpgrade(
   context: MemberContext,
   formId: string,
   ids: string[],
   mapping: StatusMapping,
 ): Promise<UpgradePlan> {
-  const current = await currentOf(context, formId);
+  const current = await loadCurrentVersion(context, formId);
   const { workflow } = current.design;
   const groups = new Map<string, UpgradePlan['groups'][number]>();
   const definitions = new Set<Definition>();
   const emptied = new Set<string>();
-  let [upToDate, withPassedTimers] = [0, 0];
+  let [upToDate, expiredTimerCount] = [0, 0];
 
-  async function count(item: StoredItem): Promise<void> {
+  async function addItemToPlan(item: StoredItem): Promise<void> {
     const from = item.status;
-    const to = findState(workflow, mappedStatus(item, current, mapping) ?? from)?.key;
-    const { design, values, passedTimers } = await prospectOf(context, item, current, to ?? from);
-    if (to && passedTimers.length > 0) withPassedTimers++;
+    const to = findState(workflow, findMappedStatus(item, current, mapping) ?? from)?.key;
+    const { design, values, expiredTimers } = await simulateUpgrade(
+      context,
+      item,
+      current,
+      to ?? from,
+    );
+    if (to && expiredTimers.length > 0) expiredTimerCount++;
     for (const key of Object.keys(item.values)) if (!Object.hasOwn(values, key)) emptied.add(key);
     const label = findState(item.design.workflow, from)?.label ?? {};
-    const deadline = to && deadlineOf(design, { status: to, values }, timingOf(item));
+    const deadline = to && computeDeadline(design, { status: to, values }, getTiming(item));
     const group = groups.get(from) ?? { from, to, label, count: 0, overdue: 0 };
     group.count++;
     if (deadline && deadline <= context.now) group.overdue++;
@@ -129,16 +147,16 @@ async function planFor(
     definitions.add(design.definition);
   }
 
-  for (let start = 0; start < ids.length; start += AT_ONCE) {
-    for (const item of await itemsAmong(context, ids.slice(start, start + AT_ONCE))) {
+  for (let start = 0; start < ids.length; start += BATCH_SIZE) {
+    for (const item of await findItemsByIds(context, ids.slice(start, start + BATCH_SIZE))) {
       if (item.workflowVersion === current.version) upToDate++;
-      else await count(item);
+      else await addItemToPlan(item);
     }
   }
   const missing = new Set(
-    [...definitions].flatMap((definition) => missingKeys(workflow, definition)),
+    [...definitions].flatMap((definition) => findMissingKeys(workflow, definition)),
   );
-  const labelled = (keys: Set<string>): UpgradePlan['missing'] =>
+  const labelKeys = (keys: Set<string>): UpgradePlan['missing'] =>
     [...keys].map((key) => ({
       key,
       label: findField(current.design.definition, key)?.field.label ?? {},
@@ -149,9 +167,9 @@ async function planFor(
     upToDate,
     states: workflow.states,
     groups: [...groups.values()],
-    missing: labelled(missing),
-    emptied: labelled(emptied),
-    withPassedTimers,
+    missing: labelKeys(missing),
+    emptied: labelKeys(emptied),
+    expiredTimerCount,
   };
 }
 
@@ -168,6 +186,7 @@ export async function planUpgrade(
     .orderBy('formId')
     .execute();
   const plans = [];
-  for (const form of forms) plans.push(await planFor(context, form.formId, form.ids, mapping));
+  for (const form of forms)
+    plans.push(await planFormUpgrade(context, form.formId, form.ids, mapping));
   return plans;
 }

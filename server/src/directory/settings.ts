@@ -4,7 +4,7 @@ import type { DirectorySettings, DirectoryStep } from '@intray/core/api/routes/d
 import { sql } from 'kysely';
 import { audit } from '../audit/log';
 import { changeAccess } from '../people/change-access';
-import { LOCAL_USER } from '../people/users';
+import { LOCAL_USER_COLUMNS } from '../people/users';
 import type { MemberContext } from '../platform/http/context';
 import { resultOfError } from '../platform/outbound/failure';
 import { seal } from '../platform/secret';
@@ -70,7 +70,7 @@ export function removeDirectory(outer: MemberContext): Promise<void> {
     await db
       .updateTable('users')
       .set({
-        ...LOCAL_USER,
+        ...LOCAL_USER_COLUMNS,
         active: false,
         isSuspended: sql`active or is_suspended`,
       })

@@ -8,12 +8,12 @@ import { refuseFile } from '../integrations/settings';
 import type { Handlers } from '../platform/http/context';
 import { readableItem } from '../submissions/files';
 import { makeDocument, starterTemplate } from './make';
-import { documentsOf, downloadAmong } from './stored';
+import { documentsOf, downloadDocument } from './stored';
 
 export const documentHandlers: Handlers<typeof documentRoutes> = {
   async 'GET /submissions/{id}/documents/{key}'({ params: { id, key } }, context) {
     await readableItem(context, id);
-    return downloadAmong(context, await documentsOf(context, id), key);
+    return downloadDocument(context, await documentsOf(context, id), key);
   },
   async 'GET /submissions/{id}/download'({ params: { id }, query }, context) {
     const item = await readableItem(context, id);

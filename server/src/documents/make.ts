@@ -3,7 +3,7 @@ import { dayIn } from '@intray/core/calendar/time-zones';
 import { answerBlocks, type Block, type Paper } from '@intray/core/documents/paper';
 import { answerFillers, starterBlocks, type Fillers } from '@intray/core/documents/word-template';
 import { submissionXml, XML_DECLARATION } from '@intray/core/exports/xml';
-import { withOfficePage } from '@intray/core/forms/office';
+import { appendOfficePage } from '@intray/core/forms/office';
 import { formatDate } from '@intray/core/notation/dates';
 import { layoutKindFor } from '@intray/core/workflow/action-types';
 import { placeholderNames } from '@intray/core/workflow/placeholders';
@@ -70,7 +70,7 @@ export async function paperOf(context: CallContext, { title, letter }: Given): P
 async function fillersOf(context: CallContext): Promise<Fillers> {
   const { design, values, progress } = context.item;
   const fillers = answerFillers(
-    decide(withOfficePage(design.definition), values).pages.flatMap(({ fields }) => fields),
+    decide(appendOfficePage(design.definition), values).pages.flatMap(({ fields }) => fields),
     readerFor(context.item),
   );
   const add = (name: string, text: string): unknown =>

@@ -14,7 +14,7 @@ export interface StoredDocument {
   format: string;
 }
 
-export function documentPath(orgId: string, submissionId: string, key: string): string {
+export function getDocumentPath(orgId: string, submissionId: string, key: string): string {
   return `orgs/${orgId}/docs/${submissionId}-${key}`;
 }
 
@@ -29,15 +29,15 @@ export async function documentsOf(
     .where('submissionId', '=', submissionId)
     .orderBy('createdAt')
     .execute();
-  return rows.map((row) => ({ ...row, path: documentPath(orgId, submissionId, row.key) }));
+  return rows.map((row) => ({ ...row, path: getDocumentPath(orgId, submissionId, row.key) }));
 }
 
-export async function downloadAmong(
+export async function downloadDocument(
   { services }: Context,
   documents: StoredDocument[],
   key: string,
 ): Promise<Download> {
-  const stored = documents.find((one) => one.key === key);
+  const stored = documents.find((candidate) => candidate.key === key);
   if (!stored) throw new ApiError('not_found');
   return { ...stored, content: await services.files.read(stored.path) };
 }
@@ -48,7 +48,7 @@ export async function storeDocument(
   { name, type, content }: Pick<Download, 'name' | 'type'> & { content: Uint8Array },
 ): Promise<void> {
   const key = callId.slice(item.id.length + 1);
-  const path = documentPath(orgId, item.id, key);
+  const path = getDocumentPath(orgId, item.id, key);
   await services.files.write(path, content);
   await db
     .insertInto('documents')
@@ -56,8 +56,8 @@ export async function storeDocument(
     .onConflict((conflict) => conflict.doNothing())
     .execute()
     .catch(async (error: unknown) => {
-      const wasErasedMeanwhile = isForeignKeyViolation(error);
-      if (wasErasedMeanwhile) await services.files.remove(path);
+      const wasItemErased = isForeignKeyViolation(error);
+      if (wasItemErased) await services.files.remove(path);
       throw error;
     });
 }

@@ -1,42 +1,42 @@
 import type { Attachment } from '@intray/core/answers/answers';
 import { attachmentsIn } from '@intray/core/answers/attachments';
 import { ApiError } from '@intray/core/api/problems';
-import { designIn, type ExportPlan } from '@intray/core/exports/sheets';
+import { getExportDesign, type ExportPlan } from '@intray/core/exports/sheets';
 import { limits } from '@intray/core/limits';
 import { uploadPath } from '../filling/uploads';
 import { isAmong } from '../platform/database/expressions';
 import type { ZipEntry } from '../platform/files/zip';
 import type { OrganisationContext } from '../platform/http/context';
 import { fileName } from '../platform/http/downloads';
-import { VERSIONED } from '../submissions/design';
+import { VERSION_COLUMNS } from '../submissions/design';
 
-/** Uploads in one folder of a ZIP. Two of one name are numbered. */
-export function uploadEntries(
+/** Creates ZIP entries under `directory`. Duplicate file names get a numeric suffix. */
+export function createUploadEntries(
   { services, orgId }: OrganisationContext,
-  folder: string,
+  directory: string,
   files: Pick<Attachment, 'id' | 'name'>[],
 ): ZipEntry[] {
-  const taken = new Set<string>();
+  const usedNames = new Set<string>();
   return files.map((file) => {
     let name = fileName(file.name);
-    for (let count = 2; taken.has(name.toLowerCase()); count++)
+    for (let count = 2; usedNames.has(name.toLowerCase()); count++)
       name = fileName(file.name).replace(/(\.[^.]*)?$/, ` (${count})$&`);
-    taken.add(name.toLowerCase());
+    usedNames.add(name.toLowerCase());
     return {
-      path: `${folder}/${name}`,
+      path: `${directory}/${name}`,
       isUpload: true,
       open: () => services.files.read(uploadPath(orgId, file.id)),
     };
   });
 }
 
-export function refuseIfTooLarge(files: { size: number }[]): void {
+export function assertExportSize(files: { size: number }[]): void {
   if (files.reduce((total, { size }) => total + size, 0) > limits.exportedFilesBytes)
     throw new ApiError('export_too_large');
 }
 
-/** Each item's files in a folder named by its reference. */
-export async function attachmentsOf(
+/** Returns ZIP entries for the items' uploads, in one directory per reference. */
+export async function listAttachmentEntries(
   context: OrganisationContext,
   plan: ExportPlan,
   ids: string[],
@@ -44,17 +44,17 @@ export async function attachmentsOf(
   const { db } = context;
   const items = await db
     .selectFrom('submissions')
-    .select([...VERSIONED, 'reference', 'answers'])
+    .select([...VERSION_COLUMNS, 'reference', 'answers'])
     .where(
       'id',
       'in',
       db.selectFrom('uploads').select('submissionId').where(isAmong('submissionId', ids)),
     )
     .execute();
-  const folders = items.map((item) => ({
+  const directories = items.map((item) => ({
     name: item.reference,
-    files: attachmentsIn(designIn(plan, item).definition, item.answers),
+    files: attachmentsIn(getExportDesign(plan, item).definition, item.answers),
   }));
-  refuseIfTooLarge(folders.flatMap(({ files }) => files));
-  return folders.flatMap(({ name, files }) => uploadEntries(context, name, files));
+  assertExportSize(directories.flatMap(({ files }) => files));
+  return directories.flatMap(({ name, files }) => createUploadEntries(context, name, files));
 }

@@ -14,11 +14,11 @@ import { openIntegration } from '../integrations/open';
 import { refuseFile } from '../integrations/settings';
 import { describeOrganisation } from '../organisations/describe';
 import { isAmong } from '../platform/database/expressions';
-import { entryOf, zipOf } from '../platform/files/zip';
+import { createZipEntry, createZipStream } from '../platform/files/zip';
 import type { MemberContext } from '../platform/http/context';
 import { fileName, type Download } from '../platform/http/downloads';
 import { DeadlineError } from '../platform/threads/threads';
-import { attachmentsOf } from './attachments';
+import { listAttachmentEntries } from './attachments';
 import type { ExportJob } from './write';
 
 const CHUNK = 1_000;
@@ -154,7 +154,7 @@ export function exportInbox(
       versions,
       columns: request.columns === 'all' ? 'all' : inbox.columns,
     };
-    const attachments = request.attachments && (await attachmentsOf(context, plan, ids));
+    const attachments = request.attachments && (await listAttachmentEntries(context, plan, ids));
 
     const output = await services.threads
       .run(
@@ -177,7 +177,7 @@ export function exportInbox(
       ? {
           name: `${name}.zip`,
           type: 'application/zip',
-          content: zipOf([entryOf(file.name, () => file.content), ...attachments]),
+          content: createZipStream([createZipEntry(file.name, () => file.content), ...attachments]),
         }
       : file;
   });

@@ -1,7 +1,7 @@
 /** The thread's half of an export. */
 import type { ExportRequest } from '@intray/core/api/routes/documents';
 import { csvOf } from '@intray/core/exports/csv';
-import { workbookOf } from '@intray/core/exports/excel';
+import { buildWorkbook } from '@intray/core/exports/excel';
 import { xmlPartsOf, type ExportPlan, type ExportRow } from '@intray/core/exports/sheets';
 import type { FileContent } from 'write-excel-file/node';
 import type { Output } from '../documents/xslt';
@@ -38,7 +38,7 @@ export async function writeExport({
     return {
       extension: 'xlsx',
       type: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-      content: await writeExcelFile(...workbookOf<FileContent>(plan, items)).toBuffer(),
+      content: await writeExcelFile(...buildWorkbook<FileContent>(plan, items)).toBuffer(),
     };
   }
   const content = Buffer.concat(Array.from(xmlPartsOf(plan, items), (part) => Buffer.from(part)));

@@ -7,18 +7,18 @@ import type { NewSubmission, Respondent } from '@intray/core/api/routes/responde
 import { dayIn } from '@intray/core/calendar/time-zones';
 import { readablePart } from '@intray/core/encryption/readable';
 import { formLanguage } from '@intray/core/forms/form-language';
-import { itemDesign } from '@intray/core/forms/item-design';
-import { settleOffice } from '@intray/core/forms/office';
+import { buildItemDesign } from '@intray/core/forms/item-design';
+import { recomputeOfficeValues } from '@intray/core/forms/office';
 import { searchWords } from '@intray/core/inboxes/search-words';
 import { advance } from '@intray/core/workflow/advance';
 import { newItem } from '@intray/core/workflow/item';
 import { allDesignsOf, designOf } from '../forms/versions';
 import type { OrganisationContext } from '../platform/http/context';
 import { withReadingAssignee } from '../workflow/apply';
-import { consequencesOf } from '../workflow/effects';
+import { buildItemUpdate } from '../workflow/effects';
 import { recipientOf, type LiveForm } from './live-form';
-import { admitClerk } from './on-behalf';
-import { withinPatternBudget } from './pattern-budget';
+import { authoriseClerk } from './on-behalf';
+import { runWithPatternLimit } from './pattern-limit';
 import { admitRespondent } from './respondents';
 import type { Examined } from './store';
 import { missingUploads } from './uploads';
@@ -29,19 +29,19 @@ export interface Received extends NewSubmission {
 
 interface Sender {
   respondent?: Respondent;
-  /** The clerk who enters it for someone. */
+  /** The clerk's user id, for paper entry. */
   actorId?: string;
-  /** For date limits. */
+  /** The date against which limits of `today` are validated. */
   today: string;
   submittedAt: Date;
 }
 
-async function admitSender(
+async function authoriseSender(
   context: OrganisationContext,
   form: LiveForm,
   received: Received,
 ): Promise<Sender | ApiError> {
-  if (received.onBehalf) return admitClerk(context, form, received);
+  if (received.onBehalf) return authoriseClerk(context, form, received);
   const respondent = await admitRespondent(context, form, received.authorization);
   if (respondent instanceof ApiError) return respondent;
   const today = respondentsToday(received.filledOn, dayIn(form.organisation.timeZone, context.now));
@@ -59,12 +59,12 @@ export async function examine(
     return new ApiError('not_found', { detail: `The form has no version ${version}.` });
   }
   if (version < form.oldestVersion) return new ApiError('version_retired');
-  const sender = await admitSender(context, form, received);
+  const sender = await authoriseSender(context, form, received);
   if (sender instanceof ApiError) return sender;
   const { respondent, actorId, today, submittedAt } = sender;
 
   const published = await designOf(context, form.id, version);
-  const design = itemDesign({ onBehalf }, published, published);
+  const design = buildItemDesign({ onBehalf }, published, published);
   const { definition } = design;
   if (!ciphertext && (definition.encrypted || (await recipientOf(context, form))))
     return new ApiError('encryption_required');
@@ -80,7 +80,7 @@ export async function examine(
       problems: [{ code: 'not_encrypted', key: 'ciphertext' }],
     });
   }
-  const checked = withinPatternBudget((matchesPattern) =>
+  const checked = runWithPatternLimit((matchesPattern) =>
     checkAnswers(ciphertext ? readablePart(definition) : definition, received.values, {
       today,
       matchesPattern,
@@ -89,7 +89,7 @@ export async function examine(
   if (checked instanceof ApiError) return checked;
   if (checked.problems.length > 0)
     return new ApiError('invalid_answers', { problems: checked.problems });
-  const values = ciphertext ? checked.values : settleOffice(definition, checked.values);
+  const values = ciphertext ? checked.values : recomputeOfficeValues(definition, checked.values);
   const files = ciphertext
     ? fileIds.map((fileId) => ({ id: fileId }))
     : attachmentsIn(definition, values);
@@ -113,7 +113,7 @@ export async function examine(
     submittedAt,
     caseKey: randomUUID(),
     searchText: searchWords({ definition, values }, respondent).join(' '),
-    ...consequencesOf(context, design, id, outcome, {
+    ...buildItemUpdate(context, design, id, outcome, {
       submittedAt,
       enteredAt: context.now,
       organisation: form.organisation,

@@ -2,29 +2,29 @@ import { may } from '@intray/core/access/permissions';
 import { ApiError } from '@intray/core/api/problems';
 import type { respondentRoutes } from '@intray/core/api/routes/respondents';
 import { isSealed } from '@intray/core/encryption/cipher';
-import { findCase } from '../cases/open';
+import { findCase } from '../cases/authorise';
 import { allDesignsOf } from '../forms/versions';
 import { within, type Handlers, type OrganisationContext } from '../platform/http/context';
 import { liveForm, recipientOf, type LiveForm } from './live-form';
-import { memberWith } from './on-behalf';
+import { authenticateMember } from './on-behalf';
 import { publicFormOf } from './public-form';
 import { receive } from './receive';
 import { admitRespondent, signInByCode } from './respondents';
 import { requireFileField, storeUpload } from './uploads';
 
-/** A clerk's file, or one for a correction, may be for an item of any version, and may come after the form has closed. */
-async function admitUpload(
+/** Clerks and correcting respondents may upload for any version, also after the form has closed. */
+async function authoriseUpload(
   context: OrganisationContext,
   form: LiveForm,
   content: Uint8Array,
   authorization: string | undefined,
 ): Promise<void> {
   if ((await findCase(context, form, authorization))?.item.progress.request) return;
-  const member = await memberWith(context, form, authorization);
+  const member = await authenticateMember(context, form, authorization);
   if (member && may(member, 'processItems')) {
-    const wasEverPlain = async (): Promise<boolean> =>
+    const hasUnencryptedVersion = async (): Promise<boolean> =>
       (await allDesignsOf(context, form.id)).some(({ definition }) => !definition.encrypted);
-    if (isSealed(content) || (await wasEverPlain())) return;
+    if (isSealed(content) || (await hasUnencryptedVersion())) return;
     throw new ApiError('encryption_required');
   }
   const respondent = await admitRespondent(context, form, authorization);
@@ -47,7 +47,7 @@ export const respondentHandlers: Handlers<typeof respondentRoutes> = {
 
   'PUT /public/forms/{id}/files/{fileId}': async ({ params, body }, context, { request }) => {
     const form = await liveForm(context, params.id);
-    await admitUpload(within(context, form.orgId), form, body, request.headers.authorization);
+    await authoriseUpload(within(context, form.orgId), form, body, request.headers.authorization);
     await storeUpload(within(context, form.orgId), form, params.fileId, body);
   },
 

@@ -1,4 +1,4 @@
-/** A clerk types in a paper form. */
+/** Authorisation of submissions with `onBehalf`. */
 import { ApiError } from '@intray/core/api/problems';
 import { dayIn } from '@intray/core/calendar/time-zones';
 import { instantAt } from '@intray/core/calendar/wall-clock';
@@ -7,7 +7,7 @@ import type { Context, Member } from '../platform/http/context';
 import { callerWith } from '../sign-in/admit';
 import { whyClosed, type LiveForm } from './live-form';
 
-export async function memberWith(
+export async function authenticateMember(
   context: Context,
   form: LiveForm,
   authorization = '',
@@ -17,20 +17,20 @@ export async function memberWith(
   return caller?.member && caller.orgId === form.orgId ? caller.member : undefined;
 }
 
-/** Paper may have come in while the form was open, so its opening times do not count. */
-export async function admitClerk(
+/** Ignores `opensAt` and `closesAt`, because the paper form may have been received earlier. */
+export async function authoriseClerk(
   context: Context,
   form: LiveForm,
   { authorization, filledOn = '' }: { authorization?: string; filledOn?: string },
 ): Promise<{ actorId: string; today: string; submittedAt: Date } | ApiError> {
-  const clerk = await memberWith(context, form, authorization);
+  const clerk = await authenticateMember(context, form, authorization);
   if (!clerk) return new ApiError('not_signed_in');
   if (!mayRead(clerk, form.inboxId)) return new ApiError('forbidden');
-  const closed = whyClosed(context, {
+  const closedReason = whyClosed(context, {
     ...form,
     settings: { maxSubmissions: form.settings.maxSubmissions },
   });
-  if (closed) return new ApiError(closed);
+  if (closedReason) return new ApiError(closedReason);
 
   const { timeZone } = form.organisation;
   const officeToday = dayIn(timeZone, context.now);

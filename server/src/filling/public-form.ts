@@ -1,12 +1,12 @@
 import type { PublicForm } from '@intray/core/api/routes/respondents';
-import { withoutOffice } from '@intray/core/forms/office';
+import { omitOfficeFields } from '@intray/core/forms/office';
 import { designOf } from '../forms/versions';
 import { brandingOf } from '../organisations/branding';
 import { within, type Context } from '../platform/http/context';
 import { recipientOf, whyClosed, type LiveForm } from './live-form';
 import { identify, needsSignIn, windowsDomainOf } from './respondents';
 
-export function publicOrganisation({ organisation }: LiveForm): PublicForm['organisation'] {
+export function toPublicOrganisation({ organisation }: LiveForm): PublicForm['organisation'] {
   const { name, defaultLanguage, timeZone } = organisation;
   return { name, defaultLanguage, timeZone, ...brandingOf(organisation) };
 }
@@ -18,7 +18,7 @@ export async function publicFormOf(
 ): Promise<PublicForm> {
   const { id, version, settings } = form;
   const design = await designOf(within(context, form.orgId), id, version);
-  const definition = withoutOffice(design.definition);
+  const definition = omitOfficeFields(design.definition);
   const respondent = await identify(context, form, authorization);
   const signIn = respondent ? undefined : needsSignIn(form);
   return {
@@ -34,6 +34,6 @@ export async function publicFormOf(
     directory: form.directory,
     hasWindowsSignIn: Boolean(windowsDomainOf(context, form)),
     respondent,
-    organisation: publicOrganisation(form),
+    organisation: toPublicOrganisation(form),
   };
 }

@@ -6,7 +6,7 @@ import { ApiError } from '@intray/core/api/problems';
 import type { Reply } from '@intray/core/api/routes';
 import { remembered } from '@intray/core/remembered';
 import { stringify } from 'safe-stable-stringify';
-import { caseToken, caseUrl } from '../cases/link';
+import { buildCaseUrl, encodeCaseToken } from '../cases/link';
 import { inBatches } from '../platform/batches';
 import { isConstraintViolation } from '../platform/database/database';
 import { within } from '../platform/http/context';
@@ -98,5 +98,5 @@ export async function receive(
   submission: Received,
 ): Promise<Reply<'POST /public/forms/{id}/submissions'>> {
   const { id, reference, caseKey } = await receiverOf(services)(formId, submission);
-  return { reference, caseLink: caseUrl(services, formId, caseToken(id, caseKey)) };
+  return { reference, caseLink: buildCaseUrl(services, formId, encodeCaseToken(id, caseKey)) };
 }

@@ -3,10 +3,10 @@ import type { Respondent } from '@intray/core/api/routes/respondents';
 import { dayIn } from '@intray/core/calendar/time-zones';
 import { prepared, type Statement } from '../platform/database/database';
 import type { Context } from '../platform/http/context';
-import type { Consequences } from '../workflow/effects';
+import type { ItemUpdate } from '../workflow/effects';
 import type { LiveForm, Receipt } from './live-form';
 
-export interface Examined extends Consequences {
+export interface Examined extends ItemUpdate {
   version: number;
   language: string;
   answers: Answers;

@@ -40,7 +40,7 @@ export async function requireFileField(
   if (!takesFiles) throw new ApiError('not_found', { detail: 'The form takes no files.' });
 }
 
-async function requireRoom(context: OrganisationContext, form: LiveForm): Promise<void> {
+async function assertUploadQuota(context: OrganisationContext, form: LiveForm): Promise<void> {
   const { waiting } = await context.db
     .selectFrom('uploads')
     .select((eb) => eb.fn.sum('size').as('waiting'))
@@ -68,7 +68,7 @@ export async function storeUpload(
   if (!file.isSealed && file.size > limits.fileBytes)
     throw new ApiError('too_large', { detail: `The limit is ${limits.fileBytes / MEGABYTE} MB.` });
 
-  await requireRoom(outer, form);
+  await assertUploadQuota(outer, form);
   async function store(context: OrganisationContext): Promise<void> {
     const { db, orgId, now, services } = context;
     const isNew = await db
@@ -119,7 +119,7 @@ export async function missingUploads(
   return problems.length > 0 ? new ApiError('missing_files', { problems }) : undefined;
 }
 
-/** Gives waiting files to an item that exists already. */
+/** Assigns unclaimed uploads to an existing item. */
 export async function claimUploads(
   context: OrganisationContext,
   item: { id: string; formId: string },
@@ -127,13 +127,13 @@ export async function claimUploads(
 ): Promise<void> {
   if (files.length === 0) return;
   const { db } = context;
-  const these = isAmong(
+  const idFilter = isAmong(
     'id',
     files.map(({ id }) => id),
   );
-  // Neither the sweep nor another item may take them between the check and the claim.
-  await db.selectFrom('uploads').select('id').where(these).forUpdate().execute();
-  const missing = await missingUploads(context, item.formId, files);
-  if (missing) throw missing;
-  await db.updateTable('uploads').set({ submissionId: item.id }).where(these).execute();
+  // The row locks keep the sweep task and other items out between the check and the update.
+  await db.selectFrom('uploads').select('id').where(idFilter).forUpdate().execute();
+  const missingError = await missingUploads(context, item.formId, files);
+  if (missingError) throw missingError;
+  await db.updateTable('uploads').set({ submissionId: item.id }).where(idFilter).execute();
 }

@@ -6,7 +6,7 @@ import { sql, type AliasedRawBuilder } from 'kysely';
 import { BY_NAME } from '../platform/database/expressions';
 import { linkedIds } from '../platform/database/links';
 import type { MemberContext } from '../platform/http/context';
-import { DUE } from '../submissions/read';
+import { DUE_SORT_KEY } from '../submissions/read';
 import { readableBy } from './access';
 import { VIEWS } from './filter';
 
@@ -21,7 +21,7 @@ function countOf<View extends InboxView>(
     .select('inboxId')
     .where('inboxId', '=', sql<string>`inboxes.id`)
     .where(VIEWS[view](context))
-    .orderBy(view === 'overdue' ? DUE : 'submittedAt');
+    .orderBy(view === 'overdue' ? DUE_SORT_KEY : 'submittedAt');
   return sql<number>`(select count(*)::integer from ${items.limit(limits.counted + 1)} capped)`.as(
     view,
   );

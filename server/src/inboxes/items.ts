@@ -5,8 +5,8 @@ import { headlineFields } from '@intray/core/inboxes/headline';
 import { isAmong } from '../platform/database/expressions';
 import { pageFrom } from '../platform/database/pages';
 import type { MemberContext } from '../platform/http/context';
-import { designFor } from '../submissions/design';
-import { ASSIGNEE, instantsOf, isOverdue, SUMMARY } from '../submissions/read';
+import { loadItemDesign } from '../submissions/design';
+import { ASSIGNEE, formatTimestamps, isOverdue, SUMMARY } from '../submissions/read';
 import { findAll, findItems, inOrderOf } from './find';
 import { requireInbox } from './inboxes';
 
@@ -29,14 +29,14 @@ export async function listItems(
 
   const items: SubmissionSummary[] = [];
   for (const row of inOrderOf(ids, rows)) {
-    const { definition } = await designFor(context, row);
+    const { definition } = await loadItemDesign(context, row);
     const shown = [...inbox.columns, ...headlineFields(definition)].map(({ key }) => key);
     const values = Object.entries(row.values).filter(
       ([key]) => query.answers ?? row.ciphertext ?? shown.includes(key),
     );
     items.push({
       ...row,
-      ...instantsOf(row),
+      ...formatTimestamps(row),
       values: Object.fromEntries(values),
     });
   }

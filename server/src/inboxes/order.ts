@@ -4,7 +4,7 @@ import { storableString } from '@intray/core/languages/schema';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { positionIn } from '../platform/database/pages';
-import { DUE } from '../submissions/read';
+import { DUE_SORT_KEY } from '../submissions/read';
 
 interface Part {
   column: RawBuilder<unknown>;
@@ -18,7 +18,7 @@ const RECEIVED: Part[] = [{ column: sql`submitted_at`, shape: instant }, SERIAL]
 
 const OWN_COLUMNS: Record<string, Part[]> = {
   received: RECEIVED,
-  due: [{ column: DUE, shape: instant.or(z.literal('infinity')) }, SERIAL],
+  due: [{ column: DUE_SORT_KEY, shape: instant.or(z.literal('infinity')) }, SERIAL],
   reference: [
     { column: sql`length(reference)`, shape: z.int32() },
     { column: sql`reference collate "C"`, shape: storableString },

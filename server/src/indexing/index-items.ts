@@ -4,10 +4,13 @@ import { sql } from 'kysely';
 import { prepared, type Statement } from '../platform/database/database';
 import { isAmong, takeTurns } from '../platform/database/expressions';
 import type { OrganisationContext } from '../platform/http/context';
-import { designFor, VERSIONED } from '../submissions/design';
-import { forgetWords } from './words';
+import { loadItemDesign, VERSION_COLUMNS } from '../submissions/design';
+import { deleteUnusedWords } from './words';
 
-/** Takes back what these items added to the totals before, and adds what they amount to now. Gives the words that they lost. */
+/**
+ * Replaces the items' contributions to `totals`, and returns the words that they no longer
+ * contain.
+ */
 const replaceTallies: Statement = {
   name: 'replace tallies',
   text: /* sql */ `
@@ -56,7 +59,7 @@ async function departuresOf(
     .execute();
 }
 
-/** One transaction at a time writes an organisation's index. */
+/** Serialises index writes per organisation until the transaction ends. */
 export async function lockIndex({ db, orgId }: OrganisationContext): Promise<void> {
   await takeTurns(`index ${orgId}`).execute(db);
   // These tables grow faster than their statistics, which would have the planner scan them.
@@ -74,7 +77,7 @@ export async function indexItems(context: OrganisationContext, ids: string[]): P
     .selectFrom('submissions')
     .select([
       'id',
-      ...VERSIONED,
+      ...VERSION_COLUMNS,
       'inboxId',
       'respondent',
       'reference',
@@ -88,7 +91,7 @@ export async function indexItems(context: OrganisationContext, ids: string[]): P
 
   const derived = [];
   for (const { id, formId, inboxId, ...item } of items) {
-    const { definition } = await designFor(context, { ...item, formId });
+    const { definition } = await loadItemDesign(context, { ...item, formId });
     const columns =
       inboxes.find((inbox) => inbox.id === inboxId)?.columns.map(({ key }) => key) ?? [];
     derived.push({
@@ -103,10 +106,10 @@ export async function indexItems(context: OrganisationContext, ids: string[]): P
     });
   }
   const json = JSON.stringify(derived);
-  const lost = await prepared<{ word: string }>(db, replaceTallies, [orgId, ids, json]);
+  const removedWords = await prepared<{ word: string }>(db, replaceTallies, [orgId, ids, json]);
   await prepared(db, insertDerived, [orgId, json]);
-  await forgetWords(
+  await deleteUnusedWords(
     context,
-    lost.map(({ word }) => word),
+    removedWords.map(({ word }) => word),
   );
 }

@@ -28,10 +28,10 @@ export function changeOrganisation(
 }
 
 export function changeCalendar(
-  outer: MemberContext,
+  parentContext: MemberContext,
   { weekdays, closedDates }: WorkCalendar,
 ): Promise<void> {
-  return inTransaction(outer, async (context) => {
+  return inTransaction(parentContext, async (context) => {
     const calendar = {
       weekdays: [...new Set(weekdays)].sort(),
       closedDates: [...new Set(closedDates)].sort(),

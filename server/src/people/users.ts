@@ -69,8 +69,12 @@ export async function withoutAllStaff(
   return groupIds.filter((id) => id !== allStaff.id);
 }
 
-/** What makes a user one who signs in by code. */
-export const LOCAL_USER = { source: 'local', directoryId: null, sealedRefreshToken: null } as const;
+/** Column values that unlink a user from the directory. */
+export const LOCAL_USER_COLUMNS = {
+  source: 'local',
+  directoryId: null,
+  sealedRefreshToken: null,
+} as const;
 
 export function changeUser(
   outer: MemberContext,
@@ -87,7 +91,7 @@ export function changeUser(
         name,
         sortName,
         active,
-        ...(change.source && LOCAL_USER),
+        ...(change.source && LOCAL_USER_COLUMNS),
         ...(change.active !== undefined && { isSuspended: false }),
       })
       .where('id', '=', id)

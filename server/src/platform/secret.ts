@@ -57,7 +57,7 @@ export function seal({ SECRET }: Secrets, orgId: string, content: object): Buffe
   return Buffer.concat([nonce, cipher.getAuthTag(), sealed]);
 }
 
-/** Gives nothing if the secret that it was sealed under is lost. */
+/** Returns undefined if neither `SECRET` nor any of `FORMER_SECRETS` decrypts `sealed`. */
 export function unseal<Content>(
   { SECRET, FORMER_SECRETS }: Secrets,
   orgId: string,

@@ -8,8 +8,8 @@ import { StartupError } from './startup-error';
 const isAddressOrRange = (entry: string): boolean =>
   ipaddr.isValid(entry) || ipaddr.isValidCIDR(entry);
 
-/** The address in "Town hall <forms@example.org>". */
-export function addressIn(sender: string): string {
+/** Returns `forms@example.org` for "Town hall <forms@example.org>". */
+export function extractAddress(sender: string): string {
   return sender.replace(/^.*<|>$/g, '');
 }
 
@@ -42,7 +42,7 @@ const settings = z.object({
   MAIL_FROM: z
     .string()
     .refine(
-      (sender) => isEmailAddress(addressIn(sender)),
+      (sender) => isEmailAddress(extractAddress(sender)),
       'an address, as Town hall <forms@example.org>',
     )
     .optional(),

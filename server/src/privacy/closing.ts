@@ -1,4 +1,4 @@
-/** Closing an organisation's account. Everyone is locked out at once, and the data is erased in the background. */
+/** Deletes an organisation. Access is revoked in the request, and a job erases the data. */
 import { ApiError } from '@intray/core/api/problems';
 import { sql } from 'kysely';
 import { uploadPath } from '../filling/uploads';
@@ -13,7 +13,7 @@ import {
 import { enqueue, removeJobs, type Task } from '../platform/jobs/tasks';
 import { eraseItems, removeFiles } from './erase';
 
-/** What deleting the organisation does not take along by itself, in an order that the foreign keys allow. */
+/** Tables without a cascading delete from `organisations`, in foreign key order. */
 const TABLES = [
   'receipts',
   'uploads',
@@ -29,7 +29,7 @@ const TABLES = [
   'organisations',
 ] as const;
 
-async function eraseTheRest(context: OrganisationContext): Promise<void> {
+async function deleteOrganisationData(context: OrganisationContext): Promise<void> {
   const { db, orgId } = context;
   const unclaimed = await db.selectFrom('uploads').select('id').execute();
   await removeFiles(
@@ -51,27 +51,27 @@ async function eraseTheRest(context: OrganisationContext): Promise<void> {
 export const closingTask: Task<object> = {
   name: 'close organisation',
   async run(context) {
-    const count = await eraseItems(context, (all) => all);
+    const count = await eraseItems(context, (query) => query);
     if (count > 0) await enqueue(context, closingTask, [{ payload: {} }]);
-    else await inTransaction(context, eraseTheRest);
+    else await inTransaction(context, deleteOrganisationData);
   },
 };
 
 export function closeOrganisation(
-  outer: MemberContext & Partial<AccountContext>,
-  typedName: string,
+  parentContext: MemberContext & Partial<AccountContext>,
+  confirmationName: string,
 ): Promise<void> {
-  return inTransaction(outer, async (context) => {
+  return inTransaction(parentContext, async (context) => {
     const { db, session } = context;
     if (!session)
       throw new ApiError('forbidden', { detail: 'Only a person can close the account.' });
-    if (typedName !== (await describeOrganisation(context)).name) {
+    if (confirmationName !== (await describeOrganisation(context)).name) {
       throw new ApiError('invalid_request', { problems: [{ code: 'wrong_name', key: 'name' }] });
     }
     await db.deleteFrom('sessions').where('id', '=', session.id).execute();
     await db.deleteFrom('directories').execute();
     await db.updateTable('users').set({ active: false, tokenHash: null }).execute();
-    // A form without a version has no public page, and none of its cases has one.
+    // Version 0 makes every public route of the form return 404.
     await db.updateTable('forms').set({ version: 0 }).execute();
     await enqueue(context, closingTask, [{ payload: {} }]);
   });

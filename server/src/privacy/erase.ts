@@ -2,7 +2,7 @@ import { ApiError } from '@intray/core/api/problems';
 import type { SelectQueryBuilder } from 'kysely';
 import pLimit from 'p-limit';
 import { audit } from '../audit/log';
-import { documentPath } from '../documents/stored';
+import { getDocumentPath } from '../documents/stored';
 import { uploadPath } from '../filling/uploads';
 import { designOf } from '../forms/versions';
 import { indexItems, lockIndex } from '../indexing/index-items';
@@ -15,33 +15,33 @@ import {
   type OrganisationContext,
 } from '../platform/http/context';
 import { removeJobs } from '../platform/jobs/tasks';
-import { openCallKeys } from '../workflow/apply';
-import { waitingJobKeys } from '../workflow/effects';
+import { listOpenCallKeys } from '../workflow/apply';
+import { listPendingJobKeys } from '../workflow/effects';
 
-/** As many items as are erased in one transaction, where there are many. */
-export const ERASED_AT_ONCE = 200;
+/** The maximum number of items erased in one transaction. */
+export const ERASE_BATCH_SIZE = 200;
 
-export type Items = SelectQueryBuilder<Tables, 'submissions', object>;
+export type ItemQuery = SelectQueryBuilder<Tables, 'submissions', object>;
 
 export async function removeFiles({ services }: Context, paths: string[]): Promise<void> {
-  const inTurn = pLimit(8);
-  await Promise.all(paths.map((path) => inTurn(() => services.files.remove(path))));
+  const limitConcurrency = pLimit(8);
+  await Promise.all(paths.map((path) => limitConcurrency(() => services.files.remove(path))));
 }
 
 /**
- * Erases the items that `which` selects, with all that derives from them, and gives their number. Files
- * go before the commit, so that a failure leaves an item to erase again and never a file without one.
+ * Erases one batch of the items that `filter` selects, and returns their count. Files are deleted
+ * before the commit, so that a failure can be retried and leaves no orphaned file.
  */
 export function eraseItems(
-  outer: OrganisationContext,
-  which: (all: Items) => Items,
-  logAs?: 'itemErased' | 'itemExpired',
+  parentContext: OrganisationContext,
+  filter: (query: ItemQuery) => ItemQuery,
+  auditAction?: 'itemErased' | 'itemExpired',
 ): Promise<number> {
-  return inTransaction(outer, async (context) => {
+  return inTransaction(parentContext, async (context) => {
     const { db, orgId } = context;
-    const items = await which(db.selectFrom('submissions'))
+    const items = await filter(db.selectFrom('submissions'))
       .select(['id', 'reference', 'formId', 'version', 'workflowVersion', 'progress'])
-      .limit(ERASED_AT_ONCE)
+      .limit(ERASE_BATCH_SIZE)
       .forUpdate()
       .execute();
     const ids = items.map(({ id }) => id);
@@ -59,10 +59,10 @@ export function eraseItems(
       .execute();
     await removeFiles(context, [
       ...uploads.map(({ id }) => uploadPath(orgId, id)),
-      ...documents.map(({ submissionId, key }) => documentPath(orgId, submissionId, key)),
-      // A call that crashed may have stored its document without recording it.
+      ...documents.map(({ submissionId, key }) => getDocumentPath(orgId, submissionId, key)),
+      // A crashed call may have written its file without inserting the `documents` row.
       ...items.flatMap(({ id, progress }) =>
-        openCallKeys(progress).map((key) => documentPath(orgId, id, key)),
+        listOpenCallKeys(progress).map((key) => getDocumentPath(orgId, id, key)),
       ),
     ]);
 
@@ -70,7 +70,11 @@ export function eraseItems(
     for (const item of items) {
       for (let { version } = item; version <= item.workflowVersion; version++) {
         jobKeys.push(
-          ...waitingJobKeys(orgId, item, (await designOf(context, item.formId, version)).workflow),
+          ...listPendingJobKeys(
+            orgId,
+            item,
+            (await designOf(context, item.formId, version)).workflow,
+          ),
         );
       }
     }
@@ -78,10 +82,10 @@ export function eraseItems(
     await db.deleteFrom('submissions').where(isAmong('id', ids)).execute();
     await lockIndex(context);
     await indexItems(context, ids);
-    if (logAs)
+    if (auditAction)
       await audit(
         context,
-        logAs,
+        auditAction,
         items.map(({ reference }) => reference),
       );
     return ids.length;
@@ -89,6 +93,6 @@ export function eraseItems(
 }
 
 export async function eraseItem(context: MemberContext, id: string): Promise<void> {
-  const count = await eraseItems(context, (all) => all.where('id', '=', id), 'itemErased');
+  const count = await eraseItems(context, (query) => query.where('id', '=', id), 'itemErased');
   if (count === 0) throw new ApiError('not_found');
 }

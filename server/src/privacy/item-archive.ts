@@ -1,28 +1,28 @@
-/** All that is stored of some items, as entries of a ZIP: a folder for each, named by its reference. */
+/** ZIP entries with all stored data of items, in one directory per reference. */
 import { ApiError } from '@intray/core/api/problems';
 import { printableHtml } from '@intray/core/documents/html';
 import { answerBlocks } from '@intray/core/documents/paper';
-import { withOfficePage } from '@intray/core/forms/office';
+import { appendOfficePage } from '@intray/core/forms/office';
 import { readerFor } from '../actions/templates';
 import { audit } from '../audit/log';
-import { documentPath } from '../documents/stored';
-import { refuseIfTooLarge, uploadEntries } from '../exports/attachments';
+import { getDocumentPath } from '../documents/stored';
+import { assertExportSize, createUploadEntries } from '../exports/attachments';
 import { isAmong } from '../platform/database/expressions';
-import { entryOf, zipOf, type ZipEntry } from '../platform/files/zip';
+import { createZipEntry, createZipStream, type ZipEntry } from '../platform/files/zip';
 import type { MemberContext } from '../platform/http/context';
 import type { Download } from '../platform/http/downloads';
-import { fileNamesOf } from '../submissions/files';
+import { loadFileNames } from '../submissions/files';
 import { historyOf } from '../submissions/history';
 import { ASSIGNEE, SUMMARY } from '../submissions/read';
-import { findItem, itemsAmong, type StoredItem } from '../workflow/items';
+import { findItem, findItemsByIds, type StoredItem } from '../workflow/items';
 
-const AT_ONCE = 200;
+const BATCH_SIZE = 200;
 
-export function jsonEntry(path: string, read: () => unknown): ZipEntry {
-  return entryOf(path, async () => JSON.stringify(await read(), null, 2));
+export function createJsonEntry(path: string, getValue: () => unknown): ZipEntry {
+  return createZipEntry(path, async () => JSON.stringify(await getValue(), null, 2));
 }
 
-async function recordOf(context: MemberContext, id: string): Promise<object> {
+async function loadItemRecord(context: MemberContext, id: string): Promise<object> {
   const [item, history] = await Promise.all([
     context.db
       .selectFrom('submissions')
@@ -34,18 +34,18 @@ async function recordOf(context: MemberContext, id: string): Promise<object> {
   return { ...item, history };
 }
 
-async function answersPage(context: MemberContext, id: string): Promise<string> {
+async function renderAnswersHtml(context: MemberContext, id: string): Promise<string> {
   const item = await findItem(context, id);
   if (!item) return '';
   const { definition } = item.design;
   const reader = readerFor(item);
   return printableHtml(
     `${reader.localise(definition.title)} ${item.reference}`,
-    answerBlocks(withOfficePage(definition), item.values, reader),
+    answerBlocks(appendOfficePage(definition), item.values, reader),
   );
 }
 
-export async function itemEntries(
+export async function listItemEntries(
   context: MemberContext,
   ids: string[],
 ): Promise<{ entries: ZipEntry[]; references: string[] }> {
@@ -60,34 +60,36 @@ export async function itemEntries(
     .select(['submissionId', 'key', 'name'])
     .where(isAmong('submissionId', ids))
     .execute();
-  refuseIfTooLarge(uploads);
+  assertExportSize(uploads);
 
-  async function entriesOf(item: StoredItem): Promise<ZipEntry[]> {
+  async function createEntries(item: StoredItem): Promise<ZipEntry[]> {
     const { id, isSealed } = item;
-    const folder = `items/${item.reference}`;
-    const own = uploads.filter(({ submissionId }) => submissionId === id);
-    const names = own.length > 0 ? await fileNamesOf(context, item) : undefined;
+    const directory = `items/${item.reference}`;
+    const itemUploads = uploads.filter(({ submissionId }) => submissionId === id);
+    const names = itemUploads.length > 0 ? await loadFileNames(context, item) : undefined;
     return [
-      jsonEntry(`${folder}/item.json`, () => recordOf(context, id)),
-      ...(isSealed ? [] : [entryOf(`${folder}/answers.html`, () => answersPage(context, id))]),
-      ...uploadEntries(
+      createJsonEntry(`${directory}/item.json`, () => loadItemRecord(context, id)),
+      ...(isSealed
+        ? []
+        : [createZipEntry(`${directory}/answers.html`, () => renderAnswersHtml(context, id))]),
+      ...createUploadEntries(
         context,
-        `${folder}/files`,
-        own.map((file) => ({ id: file.id, name: names?.get(file.id) ?? file.id })),
+        `${directory}/files`,
+        itemUploads.map((file) => ({ id: file.id, name: names?.get(file.id) ?? file.id })),
       ),
       ...documents
         .filter(({ submissionId }) => submissionId === id)
         .map(({ key, name }) => ({
-          path: `${folder}/documents/${key} ${name}`,
-          open: () => services.files.read(documentPath(orgId, id, key)),
+          path: `${directory}/documents/${key} ${name}`,
+          open: () => services.files.read(getDocumentPath(orgId, id, key)),
         })),
     ];
   }
 
   const [entries, references] = [[] as ZipEntry[], [] as string[]];
-  for (let start = 0; start < ids.length; start += AT_ONCE) {
-    for (const item of await itemsAmong(context, ids.slice(start, start + AT_ONCE))) {
-      entries.push(...(await entriesOf(item)));
+  for (let start = 0; start < ids.length; start += BATCH_SIZE) {
+    for (const item of await findItemsByIds(context, ids.slice(start, start + BATCH_SIZE))) {
+      entries.push(...(await createEntries(item)));
       references.push(item.reference);
     }
   }
@@ -95,8 +97,12 @@ export async function itemEntries(
 }
 
 export async function archiveItems(context: MemberContext, ids: string[]): Promise<Download> {
-  const { entries, references } = await itemEntries(context, [...new Set(ids)]);
+  const { entries, references } = await listItemEntries(context, [...new Set(ids)]);
   if (references.length === 0) throw new ApiError('not_found');
   await audit(context, 'exported', references, ['zip']);
-  return { name: `${references[0]}.zip`, type: 'application/zip', content: zipOf(entries) };
+  return {
+    name: `${references[0]}.zip`,
+    type: 'application/zip',
+    content: createZipStream(entries),
+  };
 }

@@ -1,4 +1,4 @@
-/** All of an organisation's data, in parts that a browser can hold. The parts are ranges of the items' ids. */
+/** Exports an organisation in parts that a client can buffer. Each part is a range of item ids. */
 import { Readable } from 'node:stream';
 import { ApiError } from '@intray/core/api/problems';
 import type { ArchivePart } from '@intray/core/api/routes/privacy';
@@ -16,17 +16,17 @@ import { describeOrganisation } from '../organisations/describe';
 import { listGroups } from '../people/groups';
 import { listRoles } from '../people/roles';
 import { listUsers } from '../people/users';
-import { entryOf, zipOf, type ZipEntry } from '../platform/files/zip';
+import { createZipEntry, createZipStream, type ZipEntry } from '../platform/files/zip';
 import type { MemberContext } from '../platform/http/context';
 import { fileName, type Download } from '../platform/http/downloads';
-import { itemEntries, jsonEntry } from './item-archive';
+import { createJsonEntry, listItemEntries } from './item-archive';
 
-const PART_BYTES = 200 * MEGABYTE;
+const PART_BYTES = 100 * MEGABYTE;
 
-/** Counted for each item besides its size, which keeps a part to 4,000 of them. */
+/** Added to each item's size, which limits a part to 2,048 items. */
 const BYTES_PER_ITEM = 50 * 1024;
 
-export async function archiveParts({ db, orgId }: MemberContext): Promise<ArchivePart[]> {
+export async function listArchiveParts({ db, orgId }: MemberContext): Promise<ArchivePart[]> {
   const { rows } = await sql<{ id: string }>`
     select distinct on (part) id from (
       select id, floor(sum(
@@ -35,19 +35,19 @@ export async function archiveParts({ db, orgId }: MemberContext): Promise<Archiv
       ) over (order by id) / ${PART_BYTES}::integer) as part
       from submissions s where org_id = ${orgId}
     ) sized order by part, id desc`.execute(db);
-  const borders = rows.slice(0, -1).map(({ id }) => id);
-  return [...borders, undefined].map((upTo, index) => ({ after: borders[index - 1], upTo }));
+  const boundaries = rows.slice(0, -1).map(({ id }) => id);
+  return [...boundaries, undefined].map((upTo, index) => ({ after: boundaries[index - 1], upTo }));
 }
 
-/** A line of JSON for each thing in a paged list. */
-function linesEntry(
+/** Creates a JSON Lines entry from a paginated list. */
+function createJsonLinesEntry(
   path: string,
   readPage: (paging: {
     cursor?: string;
     limit: number;
   }) => Promise<{ items: unknown[]; next: string | null }>,
 ): ZipEntry {
-  async function* lines(): AsyncGenerator<Buffer> {
+  async function* generateLines(): AsyncGenerator<Buffer> {
     for (let cursor: string | null | undefined; cursor !== null;) {
       const { items, next }: Awaited<ReturnType<typeof readPage>> = await readPage({
         cursor,
@@ -57,29 +57,29 @@ function linesEntry(
       cursor = next;
     }
   }
-  return { path, open: () => Promise.resolve(Readable.from(lines())) };
+  return { path, open: () => Promise.resolve(Readable.from(generateLines())) };
 }
 
-/** Each is a form file that can be imported. */
-async function formEntries(context: MemberContext): Promise<ZipEntry[]> {
+/** Each entry is an importable form file. */
+async function listFormEntries(context: MemberContext): Promise<ZipEntry[]> {
   const choices = await designChoices(context);
-  async function fileOf(id: string, version: number): Promise<FormFile> {
+  async function loadFormFile(id: string, version: number): Promise<FormFile> {
     const { name, prefix, inboxId, settings, ...draft } = await readForm(context, id);
     const { definition, workflow } = version > 0 ? await designOf(context, id, version) : draft;
     return withNames({ format: 1, name, prefix, inboxId, settings, definition, workflow }, choices);
   }
-  return (await listForms(context)).flatMap(({ id, name, version: newest }) =>
-    Array.from({ length: newest + 1 }, (_, version) =>
-      jsonEntry(
+  return (await listForms(context)).flatMap(({ id, name, version: currentVersion }) =>
+    Array.from({ length: currentVersion + 1 }, (_, version) =>
+      createJsonEntry(
         `forms/${fileName(`${name} ${id}`)}/${version > 0 ? `version ${version}` : 'draft'}.json`,
-        () => fileOf(id, version),
+        () => loadFormFile(id, version),
       ),
     ),
   );
 }
 
-/** Integrations come without their secrets. */
-async function settingsEntries(context: MemberContext): Promise<ZipEntry[]> {
+/** Integration secrets are omitted. */
+async function listSettingsEntries(context: MemberContext): Promise<ZipEntry[]> {
   const { db } = context;
   const integrations = await db
     .selectFrom('integrations')
@@ -90,20 +90,20 @@ async function settingsEntries(context: MemberContext): Promise<ZipEntry[]> {
     .select(['logo', 'logoType'])
     .executeTakeFirstOrThrow();
   return [
-    jsonEntry('organisation.json', async () => ({
+    createJsonEntry('organisation.json', async () => ({
       ...(await describeOrganisation(context)),
       groups: await listGroups(context),
       roles: await listRoles(context),
       inboxes: await listInboxes(context),
       integrations: integrations.map((integration) => ({ ...integration, file: undefined })),
     })),
-    linesEntry('users.jsonl', (paging) => listUsers(context, paging)),
-    linesEntry('audit-log.jsonl', (paging) => readAuditLog(context, paging)),
-    ...(logo ? [entryOf(`logo.${logoType?.replace('image/', '')}`, () => logo)] : []),
+    createJsonLinesEntry('users.jsonl', (paging) => listUsers(context, paging)),
+    createJsonLinesEntry('audit-log.jsonl', (paging) => readAuditLog(context, paging)),
+    ...(logo ? [createZipEntry(`logo.${logoType?.replace('image/', '')}`, () => logo)] : []),
     ...integrations.flatMap(({ id, name, file }) =>
-      file ? entryOf(`integrations/${fileName(`${name} ${id}`)}`, () => file) : [],
+      file ? createZipEntry(`integrations/${fileName(`${name} ${id}`)}`, () => file) : [],
     ),
-    ...(await formEntries(context)),
+    ...(await listFormEntries(context)),
   ];
 }
 
@@ -120,16 +120,16 @@ export async function archiveOrganisation(
     .limit(limits.counted + 1)
     .execute();
   if (items.length > limits.counted) throw new ApiError('too_many_items');
-  const { entries } = await itemEntries(
+  const { entries } = await listItemEntries(
     context,
     items.map(({ id }) => id),
   );
-  const settings = after ? [] : await settingsEntries(context);
+  const settings = after ? [] : await listSettingsEntries(context);
   const { name, timeZone } = await describeOrganisation(context);
   await audit(context, 'exported', name, ['zip', String(items.length)]);
   return {
     name: `${fileName(`${name} ${dayIn(timeZone, context.now)} ${after?.slice(0, 8) ?? ''}`)}.zip`,
     type: 'application/zip',
-    content: zipOf([...settings, ...entries]),
+    content: createZipStream([...settings, ...entries]),
   };
 }

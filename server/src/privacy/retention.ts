@@ -7,22 +7,26 @@ import {
   type OrganisationContext,
 } from '../platform/http/context';
 import { enqueue, type Task } from '../platform/jobs/tasks';
-import { ERASED_AT_ONCE, eraseItems, type Items } from './erase';
+import { ERASE_BATCH_SIZE, eraseItems, type ItemQuery } from './erase';
 
-const CHECKED_EVERY_MINUTES = 60;
+const INTERVAL_MINUTES = 60;
 
-function expired(all: Items, now: Date, formId: string, days: number): Items {
-  return all.where('formId', '=', formId).where('closedAt', '<=', daysAfter(now, -days));
+function filterExpired(query: ItemQuery, now: Date, formId: string, days: number): ItemQuery {
+  return query.where('formId', '=', formId).where('closedAt', '<=', daysAfter(now, -days));
 }
 
-function checkAgain(context: OrganisationContext, formId: string, minutes = 0): Promise<void> {
-  const dueAt = minutes > 0 ? minutesAfter(context.now, minutes) : undefined;
+function scheduleRetention(
+  context: OrganisationContext,
+  formId: string,
+  delayMinutes = 0,
+): Promise<void> {
+  const dueAt = delayMinutes > 0 ? minutesAfter(context.now, delayMinutes) : undefined;
   return enqueue(context, retentionTask, [
     { payload: { formId }, dueAt, key: `retention ${formId}` },
   ]);
 }
 
-/** Erases one batch at a time, and keeps coming back for as long as the form has a retention period. */
+/** Erases one batch, and reschedules itself while the form has `retentionDays`. */
 export const retentionTask: Task<{ formId: string }> = {
   name: 'retention',
   async run(context, { formId }) {
@@ -35,38 +39,38 @@ export const retentionTask: Task<{ formId: string }> = {
     if (!days) return;
     const count = await eraseItems(
       context,
-      (all) => expired(all, context.now, formId, days).orderBy('closedAt'),
+      (query) => filterExpired(query, context.now, formId, days).orderBy('closedAt'),
       'itemExpired',
     );
-    await checkAgain(context, formId, count === ERASED_AT_ONCE ? 0 : CHECKED_EVERY_MINUTES);
+    await scheduleRetention(context, formId, count === ERASE_BATCH_SIZE ? 0 : INTERVAL_MINUTES);
   },
 };
 
 export async function readRetention(
   context: MemberContext,
   formId: string,
-  asked: number | undefined,
+  proposedDays: number | undefined,
 ): Promise<Reply<'GET /forms/{id}/retention'>> {
   const form = await context.db
     .selectFrom('forms')
     .select('retentionDays')
     .where('id', '=', formId)
     .executeTakeFirstOrThrow();
-  const days = asked ?? form.retentionDays;
-  const found = days
-    ? await expired(context.db.selectFrom('submissions'), context.now, formId, days)
+  const days = proposedDays ?? form.retentionDays;
+  const result = days
+    ? await filterExpired(context.db.selectFrom('submissions'), context.now, formId, days)
         .select((eb) => eb.fn.countAll().as('count'))
         .executeTakeFirst()
     : undefined;
-  return { days: form.retentionDays, count: Number(found?.count ?? 0) };
+  return { days: form.retentionDays, count: Number(result?.count ?? 0) };
 }
 
 export function setRetention(
-  outer: MemberContext,
+  parentContext: MemberContext,
   formId: string,
   days: number | null,
 ): Promise<void> {
-  return inTransaction(outer, async (context) => {
+  return inTransaction(parentContext, async (context) => {
     const { name } = await context.db
       .updateTable('forms')
       .set({ retentionDays: days })
@@ -75,6 +79,6 @@ export function setRetention(
       .executeTakeFirstOrThrow();
     if (days === null) return audit(context, 'retentionRemoved', name);
     await audit(context, 'retentionSet', name, [String(days)]);
-    await checkAgain(context, formId);
+    await scheduleRetention(context, formId);
   });
 }

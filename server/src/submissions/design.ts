@@ -1,12 +1,15 @@
 import type { Design } from '@intray/core/forms/form-file';
-import { itemDesign, type Versioned } from '@intray/core/forms/item-design';
+import { buildItemDesign, type ItemVersions } from '@intray/core/forms/item-design';
 import { designOf } from '../forms/versions';
 import type { OrganisationContext } from '../platform/http/context';
 
-export const VERSIONED = ['formId', 'version', 'workflowVersion', 'onBehalf'] as const;
+export const VERSION_COLUMNS = ['formId', 'version', 'workflowVersion', 'onBehalf'] as const;
 
-export async function designFor(context: OrganisationContext, item: Versioned): Promise<Design> {
-  return itemDesign(
+export async function loadItemDesign(
+  context: OrganisationContext,
+  item: ItemVersions,
+): Promise<Design> {
+  return buildItemDesign(
     item,
     await designOf(context, item.formId, item.version),
     await designOf(context, item.formId, item.workflowVersion),

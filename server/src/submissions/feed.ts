@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { readableBy } from '../inboxes/access';
 import { cursorAt, positionIn } from '../platform/database/pages';
 import type { MemberContext } from '../platform/http/context';
-import { ASSIGNEE, instantsOf, isOverdue, SUMMARY } from './read';
+import { ASSIGNEE, formatTimestamps, isOverdue, SUMMARY } from './read';
 
 const position = z.tuple([z.string().regex(/^\d{1,18}$/), z.string().regex(/^\d{1,18}$/)]);
 
@@ -30,7 +30,7 @@ export async function changesSince(
     .execute();
   const last = rows.at(-1) ?? { changedIn, serial };
   return {
-    items: rows.map((row) => ({ ...row, ...instantsOf(row) })),
+    items: rows.map((row) => ({ ...row, ...formatTimestamps(row) })),
     next: cursorAt([last.changedIn, last.serial]),
   };
 }

@@ -15,15 +15,15 @@ export async function readableItem(context: MemberContext, id: string): Promise<
   return item;
 }
 
-/** By id, with the files that a correction has replaced. The server knows no name of an encrypted item's. */
-export async function fileNamesOf(
+/** Maps file ids to names, including replaced files. Empty for an encrypted item. */
+export async function loadFileNames(
   context: MemberContext,
   { id, design, values }: StoredItem,
 ): Promise<Map<string, string>> {
-  const replaced = (await historyOf(context, id)).flatMap((entry) =>
+  const previousValues = (await historyOf(context, id)).flatMap((entry) =>
     'before' in entry ? [entry.before] : [],
   );
-  const files = [...replaced, values].flatMap((answers) =>
+  const files = [...previousValues, values].flatMap((answers) =>
     attachmentsIn(design.definition, answers),
   );
   return new Map(files.map((file) => [file.id, file.name]));
@@ -41,7 +41,7 @@ export async function downloadAttachment(
     .where((eb) => eb.and({ id: fileId, submissionId: id }))
     .executeTakeFirstOrThrow();
   return {
-    name: (await fileNamesOf(context, item)).get(fileId) ?? fileId,
+    name: (await loadFileNames(context, item)).get(fileId) ?? fileId,
     type: 'application/octet-stream',
     content: await context.services.files.read(uploadPath(context.orgId, fileId)),
   };

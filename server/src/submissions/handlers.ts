@@ -3,18 +3,18 @@ import type { Parsed, Reply } from '@intray/core/api/routes';
 import type { submissionRoutes } from '@intray/core/api/routes/submissions';
 import { NoResultError } from 'kysely';
 import type { Handlers, MemberContext } from '../platform/http/context';
-import { act, doing } from './act';
+import { act, createCommandHandler } from './act';
 import { changesSince } from './feed';
 import { downloadAttachment } from './files';
 import { readSubmission, setUnread } from './read';
 
 async function actOnEach(
   context: MemberContext,
-  { items, deed }: Parsed<'POST /submissions/bulk'>['body'],
+  { items, command }: Parsed<'POST /submissions/bulk'>['body'],
 ): Promise<Reply<'POST /submissions/bulk'>> {
   const results = [];
   for (const { id, revision } of items) {
-    const refusal = await act(context, id, deed, revision).then(
+    const refusal = await act(context, id, command, revision).then(
       () => null,
       (error: unknown) => {
         if (error instanceof NoResultError) return 'not_found';
@@ -33,12 +33,12 @@ export const submissionHandlers: Handlers<typeof submissionRoutes> = {
   'GET /submissions/{id}/files/{fileId}': ({ params }, context) =>
     downloadAttachment(context, params.id, params.fileId),
   'POST /submissions/{id}/read': ({ params }, context) => setUnread(context, params.id, false),
-  'POST /submissions/{id}/claim': doing('claim'),
-  'POST /submissions/{id}/release': doing('release'),
-  'POST /submissions/{id}/retry': doing('retry'),
-  'POST /submissions/{id}/dismiss': doing('dismiss'),
-  'POST /submissions/{id}/cancel': doing('cancel'),
-  'POST /submissions/{id}/press': doing('press'),
-  'POST /submissions/{id}/note': doing('note'),
+  'POST /submissions/{id}/claim': createCommandHandler('claim'),
+  'POST /submissions/{id}/release': createCommandHandler('release'),
+  'POST /submissions/{id}/retry': createCommandHandler('retry'),
+  'POST /submissions/{id}/dismiss': createCommandHandler('dismiss'),
+  'POST /submissions/{id}/cancel': createCommandHandler('cancel'),
+  'POST /submissions/{id}/press': createCommandHandler('press'),
+  'POST /submissions/{id}/note': createCommandHandler('note'),
   'POST /submissions/bulk': ({ body }, context) => actOnEach(context, body),
 };

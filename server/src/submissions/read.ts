@@ -2,25 +2,25 @@ import { mayChangeItem } from '@intray/core/access/claims';
 import { API_ROOT } from '@intray/core/api/client';
 import type { Submission } from '@intray/core/api/routes/submissions';
 import type { Named } from '@intray/core/api/shapes';
-import { buttonsFor, lacksSecondPerson, pendingRuns } from '@intray/core/workflow/buttons';
-import { lettersOf } from '@intray/core/workflow/rehearse';
+import { buttonsFor, pendingRuns, violatesFourEyes } from '@intray/core/workflow/buttons';
+import { listCorrespondence } from '@intray/core/workflow/simulate';
 import { sql, type RawBuilder } from 'kysely';
 import { auditOpening } from '../audit/log';
-import { caseLinkOf } from '../cases/link';
+import { getCaseLink } from '../cases/link';
 import { documentsOf } from '../documents/stored';
 import { mayRead, readableBy } from '../inboxes/access';
 import type { MemberContext } from '../platform/http/context';
-import { designFor, VERSIONED } from './design';
+import { loadItemDesign, VERSION_COLUMNS } from './design';
 import { historyOf } from './history';
 
-/** As its index has it. An item without a deadline comes last. */
-export const DUE = sql`coalesce(due_at, 'infinity')`;
+/** Must match the index expression. Items without a deadline sort last. */
+export const DUE_SORT_KEY = sql`coalesce(due_at, 'infinity')`;
 export const NEEDS_RECHECK = sql<boolean>`progress ? 'needsRecheck'`;
 
 export const SUMMARY = [
   'id',
   'reference',
-  ...VERSIONED,
+  ...VERSION_COLUMNS,
   'status',
   'actionFailed',
   'unread',
@@ -34,7 +34,7 @@ export const SUMMARY = [
   NEEDS_RECHECK.as('needsRecheck'),
 ] as const;
 
-export function instantsOf({
+export function formatTimestamps({
   submittedAt,
   dueAt,
 }: {
@@ -49,7 +49,7 @@ export const ASSIGNEE = sql<Named | null>`(
   where org_id = submissions.org_id and id = submissions.assignee_id)`.as('assignee');
 
 export function isOverdue(now: Date): RawBuilder<boolean> {
-  return sql`(${DUE} <= ${now})`;
+  return sql`(${DUE_SORT_KEY} <= ${now})`;
 }
 
 export function readSubmission(context: MemberContext, id: string): Promise<Submission> {
@@ -80,7 +80,7 @@ export async function describeSubmission(
     .where(mayBeRead)
     .executeTakeFirstOrThrow();
   const [design, history, documents] = await Promise.all([
-    designFor(context, item),
+    loadItemDesign(context, item),
     historyOf(context, id),
     documentsOf(context, id),
     auditOpening(context, item.reference),
@@ -89,19 +89,19 @@ export async function describeSubmission(
     mayRead(member, item.inboxId) && mayChangeItem(member, item.assigneeId)
       ? buttonsFor(design, item, member.roleIds)
       : [];
-  const barred = buttons.filter((button) => lacksSecondPerson(button, item.progress, member.id));
-  const own = buttons.flatMap((button) => (barred.includes(button) ? [] : button.id));
-  const sends = (triggerId: string): boolean =>
-    lettersOf(design, item, { kind: 'press', triggerId, actorId: member.id }).length > 0;
+  const blocked = buttons.filter((button) => violatesFourEyes(button, item.progress, member.id));
+  const allowedIds = buttons.flatMap((button) => (blocked.includes(button) ? [] : button.id));
+  const hasCorrespondence = (triggerId: string): boolean =>
+    listCorrespondence(design, item, { kind: 'press', triggerId, actorId: member.id }).length > 0;
   return {
     ...item,
-    ...instantsOf(item),
+    ...formatTimestamps(item),
     closedAt: item.closedAt?.toISOString() ?? null,
-    buttons: own,
-    sendingButtons: own.filter(sends),
-    barredButtons: barred.map((button) => button.id),
+    buttons: allowedIds,
+    previewButtons: allowedIds.filter(hasCorrespondence),
+    blockedButtons: blocked.map((button) => button.id),
     request: item.progress.request,
-    caseLink: caseLinkOf(context, item),
+    caseLink: getCaseLink(context, item),
     isPending: pendingRuns(design.workflow, item.progress).length > 0,
     isRetrying: item.progress.runs.some(({ calls }) =>
       calls.some((call) => call.attempt > 1 && !call.hasFailed),

@@ -6,8 +6,8 @@ import type { Item, Outcome, Progress, WorkflowEvent } from '@intray/core/workfl
 import { userCanRead } from '../inboxes/access';
 import { prepared, type Statement } from '../platform/database/database';
 import { inTransaction, type OrganisationContext } from '../platform/http/context';
-import { consequencesOf } from './effects';
-import { findItem, lockItem, timingOf, type StoredItem } from './items';
+import { buildItemUpdate } from './effects';
+import { findItem, getTiming, lockItem, type StoredItem } from './items';
 
 /** One statement, which does nothing if the item was written since it was read. */
 const saveItem: Statement = {
@@ -47,7 +47,7 @@ export function callKey(run: number, action: number): string {
   return `${run}-${action}`;
 }
 
-export function openCallKeys({ runs }: Progress): string[] {
+export function listOpenCallKeys({ runs }: Progress): string[] {
   return runs.flatMap(({ id, calls }) => calls.map(({ action }) => callKey(id, action)));
 }
 
@@ -84,10 +84,10 @@ export async function apply(
 
   const { design, workflowVersion } = before;
   const hasNewValues = item.values !== before.values;
-  const hasMoved = item.progress.visit !== before.progress.visit;
-  const enteredAt = hasMoved && event.kind !== 'upgrade' ? context.now : before.enteredAt;
+  const hasEnteredStatus = item.progress.visit !== before.progress.visit;
+  const enteredAt = hasEnteredStatus && event.kind !== 'upgrade' ? context.now : before.enteredAt;
   const changes = {
-    ...consequencesOf(context, design, before.id, outcome, { ...timingOf(before), enteredAt }),
+    ...buildItemUpdate(context, design, before.id, outcome, { ...getTiming(before), enteredAt }),
     workflowVersion,
     isCorrected: event.kind === 'correct' && !event.actorId,
     ...(hasNewValues && {
@@ -103,7 +103,7 @@ export async function apply(
   const isNews =
     event.kind === 'press' ||
     hasNewValues ||
-    hasMoved ||
+    hasEnteredStatus ||
     item.inboxId !== before.inboxId ||
     item.assigneeId !== before.assigneeId;
   const rows = await prepared(context.db, saveItem, [
@@ -113,8 +113,8 @@ export async function apply(
     before.revision + Number(isNews),
     context.now,
     JSON.stringify(changes),
-    openCallKeys(item.progress),
-    hasNewValues || hasMoved || item.inboxId !== before.inboxId,
+    listOpenCallKeys(item.progress),
+    hasNewValues || hasEnteredStatus || item.inboxId !== before.inboxId,
   ]);
   return rows.length > 0;
 }

@@ -1,6 +1,6 @@
 /** What an outcome of the workflow function means for the database. */
 import type { Design } from '@intray/core/forms/form-file';
-import { deadlineOf, dueOf, type Timing } from '@intray/core/workflow/deadlines';
+import { computeDeadline, computeDueTime, type Timing } from '@intray/core/workflow/deadlines';
 import type { HistoryEvent } from '@intray/core/workflow/history';
 import { hasFailed, type Effect, type Outcome, type Progress } from '@intray/core/workflow/item';
 import type { Workflow } from '@intray/core/workflow/schema';
@@ -14,7 +14,7 @@ export type JobOf<Kind extends Effect['kind']> = Extract<Effect, { kind: Kind }>
   itemId: string;
 };
 
-export interface Consequences {
+export interface ItemUpdate {
   status: string;
   inboxId: string;
   assigneeId: string | null;
@@ -27,47 +27,47 @@ export interface Consequences {
   jobs: object[];
 }
 
-type Later = Exclude<Effect, { kind: 'record' }>;
+type JobEffect = Exclude<Effect, { kind: 'record' }>;
 
-/** By its key, a timer's job replaces an earlier one, and an erased item's jobs are found. */
-function jobKey(orgId: string, itemId: string, effect: Later): string | undefined {
+/** The key deduplicates timer jobs, and identifies an item's jobs on erasure. */
+function getJobKey(orgId: string, itemId: string, effect: JobEffect): string | undefined {
   if (effect.kind === 'alert') return undefined;
-  const own =
+  const suffix =
     effect.kind === 'timer' ? effect.triggerId : [effect.run, effect.action, effect.attempt].join();
-  return `${itemId} ${orgId} ${effect.kind} ${own}`;
+  return `${itemId} ${orgId} ${effect.kind} ${suffix}`;
 }
 
-/** The keys that an item's waiting jobs can have. */
-export function waitingJobKeys(
+/** Returns every key that a pending job of the item can have. */
+export function listPendingJobKeys(
   orgId: string,
   { id, progress }: { id: string; progress: Progress },
   { triggers }: Workflow,
 ): string[] {
   const timers = triggers
     .filter(({ kind }) => kind === 'timer')
-    .map((timer): Later => ({ kind: 'timer', triggerId: timer.id, visit: progress.visit }));
+    .map((timer): JobEffect => ({ kind: 'timer', triggerId: timer.id, visit: progress.visit }));
   const calls = progress.runs.flatMap((run) =>
-    run.calls.map((call): Later => ({ ...call, kind: 'call', run: run.id, delayMinutes: 0 })),
+    run.calls.map((call): JobEffect => ({ ...call, kind: 'call', run: run.id, delayMinutes: 0 })),
   );
-  return [...timers, ...calls].flatMap((effect) => jobKey(orgId, id, effect) ?? []);
+  return [...timers, ...calls].flatMap((effect) => getJobKey(orgId, id, effect) ?? []);
 }
 
-export function consequencesOf(
+export function buildItemUpdate(
   context: OrganisationContext,
   design: Design,
   itemId: string,
   { item, effects }: Outcome,
   timing: Timing,
-): Consequences {
+): ItemUpdate {
   const { status, inboxId, assigneeId, progress } = item;
   const { workflow } = design;
 
-  function dueAtOf(effect: Later): Date | undefined {
+  function getDueTime(effect: JobEffect): Date | undefined {
     if (effect.kind === 'call' && effect.delayMinutes > 0)
       return minutesAfter(context.now, effect.delayMinutes);
     const timer =
       effect.kind === 'timer' && workflow.triggers.find(({ id }) => id === effect.triggerId);
-    return timer ? dueOf(timer, timing) : undefined;
+    return timer ? computeDueTime(timer, timing) : undefined;
   }
 
   return {
@@ -75,15 +75,15 @@ export function consequencesOf(
     isClosed: isFinal(workflow, status),
     actionFailed: hasFailed(progress),
     enteredAt: timing.enteredAt,
-    dueAt: deadlineOf(design, item, timing),
+    dueAt: computeDeadline(design, item, timing),
     entries: effects.filter((effect) => effect.kind === 'record'),
     jobs: effects
       .filter((effect) => effect.kind !== 'record')
       .map((effect) => {
         const job = {
           payload: { ...effect, itemId },
-          dueAt: dueAtOf(effect),
-          key: jobKey(context.orgId, itemId, effect),
+          dueAt: getDueTime(effect),
+          key: getJobKey(context.orgId, itemId, effect),
         };
         return jobSpec(context, { name: effect.kind }, job);
       }),

@@ -1,19 +1,19 @@
-/** Reads items as the workflow needs them. */
+/** Loads items with their design, for the workflow engine. */
 import { ApiError } from '@intray/core/api/problems';
 import type { Respondent } from '@intray/core/api/routes/respondents';
 import type { ExportedItem } from '@intray/core/exports/xml';
 import type { Design } from '@intray/core/forms/form-file';
-import type { Versioned } from '@intray/core/forms/item-design';
+import type { ItemVersions } from '@intray/core/forms/item-design';
 import type { Timing } from '@intray/core/workflow/deadlines';
 import type { Item } from '@intray/core/workflow/item';
 import { prepared } from '../platform/database/database';
 import type { OrganisationContext } from '../platform/http/context';
-import { designFor } from '../submissions/design';
+import { loadItemDesign } from '../submissions/design';
 
-export interface StoredItem extends Item, ExportedItem, Versioned {
+export interface StoredItem extends Item, ExportedItem, ItemVersions {
   revision: number;
   isSealed?: boolean;
-  /** Counts every write, where `revision` counts those that a clerk must have seen. */
+  /** Incremented on every write. `revision` is incremented only on changes relevant to clerks. */
   writes: number;
   respondent: Respondent | null;
   caseKey: string | null;
@@ -31,7 +31,7 @@ const SELECT_ITEMS = /* sql */ `
       from organisations where id = $1) as organisation
   from submissions s where org_id = $1`;
 
-async function select(
+async function selectItems(
   context: OrganisationContext,
   name: string,
   condition: string,
@@ -47,29 +47,29 @@ async function select(
     items.push({
       ...row,
       submittedAt: row.submittedAt.toISOString(),
-      design: await designFor(context, row),
+      design: await loadItemDesign(context, row),
     });
   return items;
 }
 
-export function itemsAmong(context: OrganisationContext, ids: string[]): Promise<StoredItem[]> {
-  return select(context, 'items among', 's.id = any($2) order by serial', ids);
+export function findItemsByIds(context: OrganisationContext, ids: string[]): Promise<StoredItem[]> {
+  return selectItems(context, 'items among', 's.id = any($2) order by serial', ids);
 }
 
 export async function findItem(
   context: OrganisationContext,
   id: string,
 ): Promise<StoredItem | undefined> {
-  return (await select(context, 'find item', 's.id = $2', id))[0];
+  return (await selectItems(context, 'find item', 's.id = $2', id))[0];
 }
 
-/** Holds an item until the transaction ends. */
+/** Locks the item's row until the transaction ends. */
 export async function lockItem(context: OrganisationContext, id: string): Promise<StoredItem> {
-  const [item] = await select(context, 'lock item', 's.id = $2 for no key update', id);
+  const [item] = await selectItems(context, 'lock item', 's.id = $2 for no key update', id);
   if (!item) throw new ApiError('not_found');
   return item;
 }
 
-export function timingOf({ submittedAt, enteredAt, organisation }: StoredItem): Timing {
+export function getTiming({ submittedAt, enteredAt, organisation }: StoredItem): Timing {
   return { submittedAt: new Date(submittedAt), enteredAt, organisation };
 }

@@ -1,5 +1,5 @@
 import type { CallResult } from '@intray/core/workflow/history';
-import { actionsOf } from '@intray/core/workflow/item';
+import { getRunActions } from '@intray/core/workflow/item';
 import type { Call } from '@intray/core/workflow/schema';
 import type { CallContext } from '../actions/performer';
 import { performerOf } from '../actions/performers';
@@ -60,7 +60,7 @@ export const callTask: Task<JobOf<'call'>> = {
     );
     if (!item || !run || !isAwaited) return;
 
-    const action = actionsOf(item.design.workflow, run)[index] as Call;
+    const action = getRunActions(item.design.workflow, run)[index] as Call;
     const key = callKey(runId, index);
     const call = { ...context, item, callId: `${item.id}-${key}`, comment: run.comment };
     const result = await perform(call, action, key, attempt === 1).catch(resultOfError);

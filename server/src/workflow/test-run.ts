@@ -3,7 +3,7 @@ import { decide } from '@intray/core/answers/decide';
 import { ApiError } from '@intray/core/api/problems';
 import type { Parsed, Reply } from '@intray/core/api/routes';
 import { formLanguage } from '@intray/core/forms/form-language';
-import { withOfficePage } from '@intray/core/forms/office';
+import { appendOfficePage } from '@intray/core/forms/office';
 import { isCall } from '@intray/core/workflow/action-types';
 import { newItem } from '@intray/core/workflow/item';
 import type { CallContext } from '../actions/performer';
@@ -27,7 +27,7 @@ export async function sampleCall(
   ]);
   const id = randomUUID();
   const item = {
-    ...newItem(form, decide(withOfficePage(form.definition), sample.values).values, form.inboxId),
+    ...newItem(form, decide(appendOfficePage(form.definition), sample.values).values, form.inboxId),
     ...{
       id,
       formId,

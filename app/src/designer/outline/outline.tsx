@@ -1,5 +1,5 @@
 import { dropField } from '@intray/core/designing/move';
-import { allFields, allPages, type Placed } from '@intray/core/forms/fields';
+import { allFields, listAllPages, type Placed } from '@intray/core/forms/fields';
 import type { Definition } from '@intray/core/forms/schema';
 import type { PublishProblem } from '@intray/core/publishing/problems';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
@@ -12,7 +12,7 @@ import { useDrag } from './drag';
 import { OutlineRow, type Entry } from './outline-row';
 
 function entriesOf(definition: Definition): Entry[] {
-  const byPage = new Map(allPages(definition).map((page) => [page, [] as Placed[]]));
+  const byPage = new Map(listAllPages(definition).map((page) => [page, [] as Placed[]]));
   for (const placed of allFields(definition)) byPage.get(placed.page)?.push(placed);
   const pages = [...byPage].flatMap(([page, fields], index): Entry[] => [
     { at: 'page', id: page.key, page, index },

@@ -1,6 +1,6 @@
 import { previewItems } from '@intray/core/designing/preview';
 import type { Item } from '@intray/core/filling/items';
-import { isOffice } from '@intray/core/forms/fields';
+import { isOnOfficePage } from '@intray/core/forms/fields';
 import type { Definition, Page } from '@intray/core/forms/schema';
 import { fillIn } from '@intray/core/respondent-texts/wording';
 import ListPlus from 'lucide-react-native/icons/list-plus';
@@ -79,19 +79,19 @@ export function PreviewPage({
   const { texts, localise } = voice;
   const { pages } = definition;
   const index = pages.indexOf(page);
-  const hasSteps = pages.length > 1 && !isOffice({ page });
+  const hasSteps = pages.length > 1 && !isOnOfficePage({ page });
   const [previous, next] = [pages[index - 1], pages[index + 1]];
 
   return (
     <>
       <Stack>
         <Hint>
-          {isOffice({ page })
+          {isOnOfficePage({ page })
             ? t('staffOnly')
             : hasSteps && fillIn(texts.step, { step: index + 1, steps: pages.length })}
         </Hint>
         <Text variant="title" level={2}>
-          {isOffice({ page })
+          {isOnOfficePage({ page })
             ? t('officeFields')
             : localise(page.label) || localise(definition.title) || t('untitled')}
         </Text>

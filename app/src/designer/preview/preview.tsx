@@ -1,8 +1,8 @@
 import { pageOf } from '@intray/core/designing/add';
 import { voiceOf } from '@intray/core/filling/voice';
-import { isOffice } from '@intray/core/forms/fields';
+import { isOnOfficePage } from '@intray/core/forms/fields';
 import { formLanguage } from '@intray/core/forms/form-language';
-import { withOfficePage, withoutOffice } from '@intray/core/forms/office';
+import { appendOfficePage, omitOfficeFields } from '@intray/core/forms/office';
 import { respondentTexts } from '@intray/core/respondent-texts/catalogue';
 import Play from 'lucide-react-native/icons/play';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -78,7 +78,9 @@ export function Preview(): ReactNode {
         <Trial
           title={t('tryIt')}
           definition={
-            page && isOffice({ page }) ? withOfficePage(definition) : withoutOffice(definition)
+            page && isOnOfficePage({ page })
+              ? appendOfficePage(definition)
+              : omitOfficeFields(definition)
           }
           firstStep={page?.key}
           onClose={() => setIsTrying(false)}

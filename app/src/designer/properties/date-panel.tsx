@@ -8,8 +8,8 @@ import { useDefinition } from '../../drafting/editor-context';
 import { Disclosure } from '../../ui/disclosure';
 import { Stack } from '../../ui/layout';
 import { Select, type SelectOption } from '../../ui/select';
+import { DateField } from '../../ui/typed-fields';
 import { useNames } from '../names';
-import { DateField } from '../typed-fields';
 import { useSetter, type PanelProps } from './field-edit';
 
 function Limit({ placed, end }: PanelProps<'date'> & { end: 'min' | 'max' }): ReactNode {

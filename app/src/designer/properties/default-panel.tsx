@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Select } from '../../ui/select';
 import { Switch } from '../../ui/switch';
 import { TextField } from '../../ui/text-field';
+import { DateField, NumberField } from '../../ui/typed-fields';
 import { useNames } from '../names';
-import { DateField, NumberField } from '../typed-fields';
 import { useSetter } from './field-edit';
 
 export function takesDefault({ type }: Field): boolean {

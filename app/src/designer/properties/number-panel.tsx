@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Disclosure } from '../../ui/disclosure';
 import { Row, Stack } from '../../ui/layout';
 import { TextField } from '../../ui/text-field';
-import { NumberField } from '../typed-fields';
+import { NumberField } from '../../ui/typed-fields';
 import { useSetter, type PanelProps } from './field-edit';
 import { RangeFields } from './range-fields';
 

@@ -1,5 +1,5 @@
 import { mapPages } from '@intray/core/designing/tree';
-import { isOffice, positionOfPage } from '@intray/core/forms/fields';
+import { isOnOfficePage, positionOfPage } from '@intray/core/forms/fields';
 import type { Page } from '@intray/core/forms/schema';
 import File from 'lucide-react-native/icons/file';
 import Lock from 'lucide-react-native/icons/lock';
@@ -27,7 +27,7 @@ export function PageProperties({ page }: { page: Page }): ReactNode {
     editor.change({ definition: changed }, { topic: Object.keys(change).join() });
   }
 
-  if (isOffice({ page })) {
+  if (isOnOfficePage({ page })) {
     return (
       <>
         <PanelHeading title={t('officeFields')} icon={Lock} />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Row, Stack } from '../../ui/layout';
-import { NumberField } from '../typed-fields';
+import { NumberField } from '../../ui/typed-fields';
 
 interface Range {
   min?: number;

@@ -22,8 +22,8 @@ function Added({
   share?: number;
   onRemove: () => void;
 }): ReactNode {
-  const { voice, editing } = useSurroundings();
-  const picture = usePicture(file, share === undefined ? editing?.readFile : undefined);
+  const { voice, editor } = useSurroundings();
+  const picture = usePicture(file, share === undefined ? editor?.readFile : undefined);
   return (
     <FileCard name={file.name} {...{ picture, share }}>
       <IconButton label={`${voice.texts.removeRow} ${file.name}`} icon={X} onPress={onRemove} />
@@ -32,14 +32,14 @@ function Added({
 }
 
 export function FileQuestion({ item, labelling, controlRef }: QuestionProps<'file'>): ReactNode {
-  const { voice, editing } = useSurroundings();
+  const { voice, editor } = useSurroundings();
   const services = useServices();
   const descriptionId = useId();
   const { field, row, uploads } = item;
   const slot = { key: field.key, row };
   const files = (item.entry ?? []) as Attachment[];
   const add = (picking: Promise<PickedFile[]>): void =>
-    void picking.then((picked) => editing?.attach(slot, field, picked));
+    void picking.then((picked) => editor?.attach(slot, field, picked));
   const { takePhoto } = services;
   const takesPhotos =
     !field.accept?.length || field.accept.some((kind) => /image\/(\*|jpeg)|\.jpe?g/.test(kind));
@@ -52,7 +52,7 @@ export function FileQuestion({ item, labelling, controlRef }: QuestionProps<'fil
             key={file.id}
             file={file}
             share={uploads?.[file.id]}
-            onRemove={() => editing?.detach(slot, file.id)}
+            onRemove={() => editor?.detach(slot, file.id)}
           />
         ))}
         {files.length < mostFiles(field) && (

@@ -31,7 +31,7 @@ const views: { [Type in QuestionField['type']]: ComponentType<QuestionProps<Type
 };
 
 export function Question(item: QuestionItem): ReactNode {
-  const { editing, session } = useSurroundings();
+  const { editor, session } = useSurroundings();
   const controlRef = useControlRef(item.id);
   const { field, row, label, help, message } = item;
   const View = views[field.type] as ComponentType<QuestionProps>;
@@ -51,9 +51,9 @@ export function Question(item: QuestionItem): ReactNode {
         remark: item.remark,
       }}
       controlRef={controlRef}
-      // A phone's return key only puts the keyboard away.
+      // On iOS and Android the return key dismisses the keyboard and must not submit.
       onReturn={Platform.OS === 'web' ? () => void session?.proceed() : undefined}
-      onEnter={(entry) => editing?.enter({ key: field.key, row }, entry)}
+      onEnter={(entry) => editor?.enter({ key: field.key, row }, entry)}
     />
   );
 }

@@ -29,7 +29,7 @@ export function BulkBar({
   const { inboxId, filter } = useDesk();
   const kinds: BulkKind[] = useMay('administer') ? [...KINDS, 'upgrade'] : KINDS;
   const isOnline = useIsOnline();
-  // The rows as they were when the deed was chosen, so that one changed since is refused.
+  // The rows as they were when the command was chosen, so that one changed since is refused.
   const [asked, setAsked] = useState<{ kind: BulkKind; items: Match[] }>();
   const { items, isEverything } = selection;
   const scope = isEverything ? t('allMatching') : t('selected', { count: items.length });
@@ -56,7 +56,7 @@ export function BulkBar({
         label={t('actions')}
         disabled={items.length === 0 || !isOnline}
         items={kinds.map((kind) => ({
-          label: t(`deeds.${kind}`),
+          label: t(`commands.${kind}`),
           onPress: () => setAsked({ kind, items }),
         }))}
       />

@@ -1,5 +1,5 @@
 import type { Api } from '@intray/core/api/client';
-import type { BulkDeed } from '@intray/core/api/deeds';
+import type { BulkCommand } from '@intray/core/api/commands';
 import type { ErrorCode } from '@intray/core/api/problems';
 import type { Match } from '@intray/core/api/routes/desk';
 import { useState, type ReactNode } from 'react';
@@ -22,17 +22,17 @@ const MOST_LISTED = 200;
 export type BulkKind =
   'claim' | 'release' | 'assign' | 'move' | 'unread' | 'press' | 'retry' | 'upgrade';
 
-/** The deeds of a kind to choose from; none if the kind says it all. */
+/** The commands of a kind to choose from; none if the kind says it all. */
 function useVariants(
   kind: BulkKind,
   inboxId: string,
-): { label: string; deed: BulkDeed }[] | undefined {
+): { label: string; command: BulkCommand }[] | undefined {
   const { users, inboxes, buttons, forms } = useInboxChoices(inboxId);
   const labelOf = useColumnLabel();
   if (kind === 'assign')
-    return users.map(({ id, name }) => ({ label: name, deed: { kind, userId: id } }));
+    return users.map(({ id, name }) => ({ label: name, command: { kind, userId: id } }));
   if (kind === 'move')
-    return inboxes.map(({ id, name }) => ({ label: name, deed: { kind, inboxId: id } }));
+    return inboxes.map(({ id, name }) => ({ label: name, command: { kind, inboxId: id } }));
   if (kind !== 'press') return undefined;
   return buttons.map(({ formId, triggerId, label }) => ({
     label: [
@@ -41,13 +41,13 @@ function useVariants(
     ]
       .filter(Boolean)
       .join(' · '),
-    deed: { kind, formId, triggerId },
+    command: { kind, formId, triggerId },
   }));
 }
 
 function Results({ results, total }: { results: BulkResult[]; total: number }): ReactNode {
   const { t } = useTranslation(['inboxes', 'server']);
-  const wordRefusal = (code: ErrorCode): string =>
+  const formatErrorCode = (code: ErrorCode): string =>
     code === 'invalid_answers' ? t('bulk.needsValues') : t(`server:errors.${code}`);
   const refused = results.filter(({ refusal }) => refusal);
   const listed = [...refused, ...results.filter(({ refusal }) => !refusal)].slice(0, MOST_LISTED);
@@ -66,7 +66,7 @@ function Results({ results, total }: { results: BulkResult[]; total: number }): 
           <Row key={id} role="listitem" gap={4} align="flex-start">
             <Text>{reference}</Text>
             <Text ink={refusal ? 'danger' : 'muted'} style={flex.fill}>
-              {refusal ? wordRefusal(refusal as ErrorCode) : t('bulk.done')}
+              {refusal ? formatErrorCode(refusal as ErrorCode) : t('bulk.done')}
             </Text>
           </Row>
         ))}
@@ -96,8 +96,12 @@ export function BulkDialog({ kind, inboxId, scope, itemsOf, onClose }: Props): R
   });
   const total = run.items?.length;
   const upgrade = useUpgradePlan(kind === 'upgrade' ? run.items : undefined);
-  const deed =
-    kind === 'upgrade' ? upgrade.deed : variants ? variants[chosen]?.deed : ({ kind } as BulkDeed);
+  const command =
+    kind === 'upgrade'
+      ? upgrade.command
+      : variants
+        ? variants[chosen]?.command
+        : ({ kind } as BulkCommand);
   const hasResults = run.results.length > 0;
 
   function close(): void {
@@ -107,13 +111,14 @@ export function BulkDialog({ kind, inboxId, scope, itemsOf, onClose }: Props): R
 
   const start = {
     label: t('apply'),
-    disabled: !deed || !total,
+    disabled: !command || !total,
     isBusy: run.isRunning,
-    onPress: () => deed && run.start(deed.kind === 'press' ? { ...deed, comment } : deed),
+    onPress: () =>
+      command && run.start(command.kind === 'press' ? { ...command, comment } : command),
   };
   return (
     <Dialog
-      title={`${t(`deeds.${kind}`)} · ${scope}`}
+      title={`${t(`commands.${kind}`)} · ${scope}`}
       width={540}
       action={hasResults && run.results.length === total ? undefined : start}
       error={useErrorText(run.error)}

@@ -1,5 +1,5 @@
 import type { Api } from '@intray/core/api/client';
-import type { BulkDeed } from '@intray/core/api/deeds';
+import type { BulkCommand } from '@intray/core/api/commands';
 import type { Match } from '@intray/core/api/routes/desk';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useId, useRef, useState } from 'react';
@@ -16,12 +16,12 @@ interface BulkRun {
   results: BulkResult[];
   isRunning: boolean;
   error: Error | null;
-  start: (deed: BulkDeed) => void;
+  start: (command: BulkCommand) => void;
   stop: () => void;
 }
 
 /**
- * Does one deed to many items, a few at a time, so that it shows progress and can be stopped. The items
+ * Does one command to many items, a few at a time, so that it shows progress and can be stopped. The items
  * are named once, with their revisions, so that starting again after a lost reply does nothing twice.
  */
 export function useBulkRun(
@@ -39,13 +39,13 @@ export function useBulkRun(
   const [results, setResults] = useState<BulkResult[]>([]);
   const isStopped = useRef(false);
   const { mutate, isPending, error } = useMutation({
-    async mutationFn(deed: BulkDeed) {
+    async mutationFn(command: BulkCommand) {
       const [all = [], done] = [naming.data, [...results]];
       isStopped.current = false;
       while (done.length < all.length && !isStopped.current) {
         const some = all.slice(done.length, done.length + AT_ONCE);
         const reply = await api('POST /submissions/bulk', {
-          body: { deed, items: some.map(({ id, revision }) => ({ id, revision })) },
+          body: { command, items: some.map(({ id, revision }) => ({ id, revision })) },
         });
         done.push(
           ...some.map((item, index) => ({ ...item, refusal: reply.items[index]?.refusal ?? null })),

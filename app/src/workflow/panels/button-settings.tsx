@@ -1,4 +1,4 @@
-import { fillableOfficeFields } from '@intray/core/amending/openings';
+import { listEditableOfficeFields } from '@intray/core/amending/scopes';
 import type { Named } from '@intray/core/api/shapes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ export function ButtonSettings({ trigger, set }: TriggerProps): ReactNode {
   const { t } = useTranslation('workflow');
   const names = useNames();
   const { roles } = useChoices();
-  const fields = fillableOfficeFields(useDefinition()).map((field) => ({
+  const fields = listEditableOfficeFields(useDefinition()).map((field) => ({
     id: field.key,
     name: names.field(field),
   }));
@@ -27,8 +27,8 @@ export function ButtonSettings({ trigger, set }: TriggerProps): ReactNode {
       ? { value: id, label: t('otherThan', { button: names.text(label) }) }
       : [],
   );
-  const stillThere = (ids: string[], things: Named[]): string[] =>
-    ids.filter((id) => things.some((thing) => thing.id === id));
+  const filterExistingIds = (ids: string[], options: Named[]): string[] =>
+    ids.filter((id) => options.some((option) => option.id === id));
   return (
     <>
       <TextFields
@@ -47,7 +47,7 @@ export function ButtonSettings({ trigger, set }: TriggerProps): ReactNode {
         label={t('asks')}
         options={fields}
         chosen={trigger.asks ?? []}
-        onChange={(keys) => set({ asks: stillThere(keys, fields) })}
+        onChange={(keys) => set({ asks: filterExistingIds(keys, fields) })}
       />
       {fields.length === 0 && <Hint>{t('noOfficeFields')}</Hint>}
       {fields.length === 0 && trigger.asks?.length ? (
@@ -65,7 +65,7 @@ export function ButtonSettings({ trigger, set }: TriggerProps): ReactNode {
         hint={t('rolesHint')}
         options={roles}
         chosen={trigger.allowedRoleIds ?? []}
-        onChange={(ids) => set({ allowedRoleIds: stillThere(ids, roles) })}
+        onChange={(ids) => set({ allowedRoleIds: filterExistingIds(ids, roles) })}
       />
     </>
   );

@@ -33,13 +33,15 @@ function useInsertions(use: Props['use']): Insertion[] {
   const answers = listableFields(useDefinition())
     .filter(({ type }) => use !== 'addresses' || type === 'email')
     .map((field) => ({ label: names.field(field), text: placeholder(`values.${field.key}`) }));
-  const builtIn = (name: PlaceholderName): Insertion => ({
+  const createInsertion = (name: PlaceholderName): Insertion => ({
     label: t(`placeholders.${name}`),
     text: placeholder(name),
   });
-  if (use === 'addresses') return [...answers, builtIn('signedInAs')];
+  if (use === 'addresses') return [...answers, createInsertion('signedInAs')];
   return [
-    ...placeholderNames.filter((name) => use === 'prose' || name !== 'answersTable').map(builtIn),
+    ...placeholderNames
+      .filter((name) => use === 'prose' || name !== 'answersTable')
+      .map(createInsertion),
     ...keptNames(workflow).map((name) => ({
       label: name,
       text: placeholder(`kept[${JSON.stringify(name)}]`),

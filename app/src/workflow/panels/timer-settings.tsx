@@ -1,30 +1,33 @@
 import { limits } from '@intray/core/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NumberField } from '../../designer/typed-fields';
 import { Hint } from '../../ui/labelled';
 import { Row, Stack } from '../../ui/layout';
 import { Select } from '../../ui/select';
 import { Switch } from '../../ui/switch';
-import { delayOf, MINUTES_IN, timeUnits, type TimeUnit } from '../trigger-words';
+import { NumberField } from '../../ui/typed-fields';
+import { getDelay, MINUTES_IN, timeUnits, type TimeUnit } from '../trigger-words';
 import type { TriggerProps } from './action-props';
 import { StatusSelect } from './status-select';
 
 export function TimerSettings({ trigger, set }: TriggerProps): ReactNode {
   const { t } = useTranslation('workflow');
   const { fromState, fromReceipt, isReminder, workingDays, delayMinutes } = trigger;
-  const [unit, setUnit] = useState(delayOf(trigger).unit);
+  const [unit, setUnit] = useState(getDelay(trigger).unit);
   const count =
     unit === 'workingDays' ? workingDays : delayMinutes && delayMinutes / MINUTES_IN[unit];
 
-  function wait(typed: number | undefined, chosen: TimeUnit): void {
-    const whole = (factor: number, most: number): number | undefined =>
-      typed && Math.min(most, Math.round(Math.max(0, typed) * factor));
-    setUnit(chosen);
+  function setDelay(input: number | undefined, selected: TimeUnit): void {
+    const scaleAndClamp = (factor: number, max: number): number | undefined =>
+      input && Math.min(max, Math.round(Math.max(0, input) * factor));
+    setUnit(selected);
     set(
-      chosen === 'workingDays'
-        ? { delayMinutes: undefined, workingDays: whole(1, limits.workingDays) }
-        : { delayMinutes: whole(MINUTES_IN[chosen], limits.delayMinutes), workingDays: undefined },
+      selected === 'workingDays'
+        ? { delayMinutes: undefined, workingDays: scaleAndClamp(1, limits.workingDays) }
+        : {
+            delayMinutes: scaleAndClamp(MINUTES_IN[selected], limits.delayMinutes),
+            workingDays: undefined,
+          },
     );
   }
 
@@ -38,7 +41,11 @@ export function TimerSettings({ trigger, set }: TriggerProps): ReactNode {
       />
       <Row align="flex-end">
         <Stack fill>
-          <NumberField label={t('after')} value={count} onChange={(typed) => wait(typed, unit)} />
+          <NumberField
+            label={t('after')}
+            value={count}
+            onChange={(input) => setDelay(input, unit)}
+          />
         </Stack>
         <Stack fill>
           <Select
@@ -46,7 +53,7 @@ export function TimerSettings({ trigger, set }: TriggerProps): ReactNode {
             isLabelHidden
             options={timeUnits.map((value) => ({ value, label: t(`units.${value}`) }))}
             value={unit}
-            onChange={(chosen) => wait(count, chosen)}
+            onChange={(selected) => setDelay(count, selected)}
           />
         </Stack>
       </Row>

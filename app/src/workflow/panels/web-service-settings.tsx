@@ -4,7 +4,7 @@ import { Select } from '../../ui/select';
 import type { ActionProps } from './action-props';
 import { DocumentsSelect } from './document-settings';
 import { IntegrationSelect } from './integration-select';
-import { ReplySettings } from './reply-settings';
+import { ResponseSettings } from './response-settings';
 import { TemplateField } from './template-field';
 
 const METHODS = ['POST', 'PUT', 'PATCH', 'GET', 'DELETE'] as const;
@@ -78,7 +78,7 @@ export function WebServiceSettings({ params, set }: Props): ReactNode {
         value={params.headers ?? ''}
         onChange={(headers) => set({ headers })}
       />
-      <ReplySettings params={params} set={set} />
+      <ResponseSettings params={params} set={set} />
     </>
   );
 }

@@ -1,8 +1,8 @@
-/** A respondent's own case. The bearer token is the part of the private link after the #. */
+/** Routes for a respondent's case. The bearer token is the URL fragment of the case link. */
 import { z } from 'zod';
 import { limits } from '../../limits';
 import { correctionRequest } from '../../workflow/history';
-import { changedValues } from '../deeds';
+import { changedValues } from '../commands';
 import type { RouteGroup } from '../route';
 import { byId, download, id, storedAnswers } from '../shapes';
 

@@ -3,10 +3,10 @@ import { key } from '../../forms/schema';
 import { text } from '../../languages/schema';
 import { limits } from '../../limits';
 import { callResult } from '../../workflow/history';
-import { amendment, deeds, statusMapping } from '../deeds';
+import { amendment, commandBodies, statusMapping } from '../commands';
 import type { RouteGroup } from '../route';
 import { id, listOf } from '../shapes';
-import { itemDeed } from './submissions';
+import { commandRoute } from './submissions';
 import { preview } from './workflows';
 
 const fields = z.array(z.object({ key: z.string(), label: text }));
@@ -19,7 +19,7 @@ const upgradePlan = z.object({
   upToDate: z.int().describe('How many follow it already'),
   missing: fields.describe('Fields that its rules read, and some items lack'),
   emptied: fields.describe('Office fields whose values do not fit it'),
-  withPassedTimers: z
+  expiredTimerCount: z
     .int()
     .describe('How many have a timer in it that has run out, and has not fired'),
   groups: z.array(
@@ -35,25 +35,25 @@ const upgradePlan = z.object({
 
 export type UpgradePlan = z.infer<typeof upgradePlan>;
 
-const amending = {
-  ...itemDeed,
-  body: itemDeed.body.extend(amendment.shape),
+const amendmentRoute = {
+  ...commandRoute,
+  body: commandRoute.body.extend(amendment.shape),
   bodyLimit: limits.answersBytes,
 };
 
 export const caseworkRoutes = {
-  'POST /submissions/{id}/office': { ...amending, summary: 'Fill in office fields' },
+  'POST /submissions/{id}/office': { ...amendmentRoute, summary: 'Fill in office fields' },
   'POST /submissions/{id}/correct': {
-    ...amending,
+    ...amendmentRoute,
     summary: 'Correct answers. The history keeps the originals',
   },
   'POST /submissions/{id}/preview': {
-    ...amending,
+    ...amendmentRoute,
     summary:
       'Show the letters and mails that a button, or the rules for a change of status, would send',
-    body: deeds.press
+    body: commandBodies.press
       .pick({ triggerId: true, comment: true, values: true })
-      .or(deeds.status.pick({ status: true })),
+      .or(commandBodies.status.pick({ status: true })),
     reply: listOf(
       preview.extend({
         isShared: z.boolean().optional(),
@@ -62,45 +62,45 @@ export const caseworkRoutes = {
     ),
   },
   'POST /submissions/{id}/ask': {
-    ...itemDeed,
+    ...commandRoute,
     summary: 'Ask the respondent to correct some answers',
-    body: itemDeed.body.extend(deeds.ask.shape),
+    body: commandRoute.body.extend(commandBodies.ask.shape),
   },
   'POST /submissions/{id}/withdraw': {
-    ...itemDeed,
+    ...commandRoute,
     summary: 'Withdraw the request for a correction',
   },
   'POST /submissions/{id}/acknowledge': {
-    ...itemDeed,
+    ...commandRoute,
     summary: 'Clear the flag that a correction has set',
   },
   'POST /submissions/{id}/message': {
-    ...itemDeed,
+    ...commandRoute,
     summary: 'Put a message on the case page',
-    body: deeds.message,
+    body: commandBodies.message,
   },
   'POST /submissions/{id}/share': {
-    ...itemDeed,
+    ...commandRoute,
     summary: 'Put a document on the case page, or take it off',
-    body: deeds.share,
+    body: commandBodies.share,
   },
   'POST /submissions/{id}/revoke-link': {
-    ...itemDeed,
+    ...commandRoute,
     summary: 'Revoke the link to the case page',
   },
   'POST /submissions/{id}/renew-link': {
-    ...itemDeed,
+    ...commandRoute,
     summary: 'Replace the link to the case page',
   },
   'POST /submissions/{id}/status': {
-    ...itemDeed,
+    ...commandRoute,
     summary: 'Set any status, with a reason',
     access: 'administer',
-    body: itemDeed.body.extend(deeds.status.shape),
+    body: commandRoute.body.extend(commandBodies.status.shape),
   },
   'POST /submissions/upgrade-plan': {
     summary:
-      'Say what moving items to their forms’ current workflows would do. The bulk deed `upgrade` moves them',
+      'Say what moving items to their forms’ current workflows would do. The bulk command `upgrade` moves them',
     access: 'administer',
     body: z.object({ ids: z.array(id).max(limits.counted), mapping: statusMapping.default([]) }),
     bodyLimit: limits.answersBytes,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { limits } from '../../limits';
 import { correctionRequest, historyEvent } from '../../workflow/history';
 import { triggerId } from '../../workflow/schema';
-import { bulkDeed, deeds } from '../deeds';
+import { bulkCommand, commandBodies } from '../commands';
 import type { RouteGroup } from '../route';
 import {
   byId,
@@ -60,8 +60,8 @@ const submission = submissionSummary.extend({
   closedAt: instant.nullable().describe('When it reached the final status that it is in'),
 
   buttons: z.array(triggerId).describe('The manual triggers that the caller may press now'),
-  sendingButtons: z.array(triggerId).describe('Those of them that send a letter or a mail'),
-  barredButtons: z.array(triggerId).describe('Those that need someone other than the caller'),
+  previewButtons: z.array(triggerId).describe('Those of them that send a letter or a mail'),
+  blockedButtons: z.array(triggerId).describe('Those that need someone other than the caller'),
   request: correctionRequest.optional().describe('The correction that the respondent is asked for'),
   caseLink: z.string().optional().describe('Absent once it is revoked or has expired'),
   isPending: z
@@ -85,7 +85,7 @@ export type SubmissionSummary = z.infer<typeof submissionSummary>;
 export type Submission = z.infer<typeof submission>;
 export type HistoryEntry = z.infer<typeof historyEntry>;
 
-export const itemDeed = {
+export const commandRoute = {
   access: 'processItems',
   params: byId,
   body: z.object({ revision: serial.optional().describe('Refuses if the item has changed since') }),
@@ -110,29 +110,35 @@ export const submissionRoutes = {
     access: 'processItems',
     params: byId,
   },
-  'POST /submissions/{id}/claim': { ...itemDeed, summary: 'Claim an item that nobody else has' },
-  'POST /submissions/{id}/retry': { ...itemDeed, summary: 'Try the failed actions again' },
-  'POST /submissions/{id}/dismiss': { ...itemDeed, summary: 'Give the failed actions up' },
+  'POST /submissions/{id}/claim': {
+    ...commandRoute,
+    summary: 'Claim an item that nobody else has',
+  },
+  'POST /submissions/{id}/retry': { ...commandRoute, summary: 'Try the failed actions again' },
+  'POST /submissions/{id}/dismiss': { ...commandRoute, summary: 'Give the failed actions up' },
   'POST /submissions/{id}/cancel': {
-    ...itemDeed,
+    ...commandRoute,
     summary: 'Cancel a button whose status change is still waiting',
   },
-  'POST /submissions/{id}/release': { ...itemDeed, summary: 'Release a claimed item' },
+  'POST /submissions/{id}/release': { ...commandRoute, summary: 'Release a claimed item' },
   'POST /submissions/{id}/press': {
-    ...itemDeed,
+    ...commandRoute,
     summary: 'Press a manual button',
-    body: itemDeed.body.extend(deeds.press.shape),
+    body: commandRoute.body.extend(commandBodies.press.shape),
     bodyLimit: limits.answersBytes,
   },
   'POST /submissions/{id}/note': {
-    ...itemDeed,
+    ...commandRoute,
     summary: 'Add a note for colleagues',
-    body: deeds.note,
+    body: commandBodies.note,
   },
   'POST /submissions/bulk': {
     summary: 'Do one thing to up to 100 items, each by itself',
     access: 'processItems',
-    body: z.object({ items: z.array(itemDeed.body.extend({ id })).max(100), deed: bulkDeed }),
+    body: z.object({
+      items: z.array(commandRoute.body.extend({ id })).max(100),
+      command: bulkCommand,
+    }),
     reply: listOf(z.object({ id, refusal: z.string().nullable().describe('An error code') })),
   },
   'GET /changes': {

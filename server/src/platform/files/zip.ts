@@ -1,32 +1,35 @@
 import { Readable } from 'node:stream';
 import { ZipFile } from 'yazl';
 
-/** A file that is read only when its turn has come. */
+/** `open` is called lazily, when the entry is written. */
 export interface ZipEntry {
   path: string;
   open(): Promise<Readable>;
-  /** Uploads are mostly compressed already. */
+  /** Disables compression, because most uploads are already compressed. */
   isUpload?: boolean;
 }
 
-export function entryOf(path: string, make: () => string | Uint8Array | Promise<string>): ZipEntry {
-  return { path, open: async () => Readable.from([Buffer.from(await make())]) };
+export function createZipEntry(
+  path: string,
+  getContent: () => string | Uint8Array | Promise<string>,
+): ZipEntry {
+  return { path, open: async () => Readable.from([Buffer.from(await getContent())]) };
 }
 
-export function zipOf(entries: ZipEntry[]): Readable {
+export function createZipStream(entries: ZipEntry[]): Readable {
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
   zip.on('error', (error: Error) => output.destroy(error));
   for (const entry of entries) {
-    zip.addReadStreamLazy(entry.path, { compress: !entry.isUpload }, (give) => {
+    zip.addReadStreamLazy(entry.path, { compress: !entry.isUpload }, (callback) => {
       entry.open().then(
         (stream) => {
-          const release = (): unknown => stream.destroy();
-          output.once('close', release);
+          const destroyStream = (): unknown => stream.destroy();
+          output.once('close', destroyStream);
           stream.once('error', (error) => output.destroy(error));
-          give(
+          callback(
             null,
-            stream.once('close', () => output.off('close', release)),
+            stream.once('close', () => output.off('close', destroyStream)),
           );
         },
         (error: Error) => output.destroy(error),

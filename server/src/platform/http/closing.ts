@@ -1,5 +1,5 @@
 import type { Socket } from 'node:net';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 
 /**
@@ -23,21 +23,25 @@ export function dropUnusedConnectionsOnClose(server: FastifyInstance): void {
   });
 }
 
-const MOST_TURNS = 1_000;
+const MAX_DRAIN_ITERATIONS = 1_000;
 
 /**
- * When a port closes, the system resets the connections that still wait to be accepted. Node accepts
- * one per turn of its event loop, so closing waits for a turn that brings none.
+ * Closing the listening socket resets the connections in its accept queue. Node accepts one per
+ * event loop iteration, so this waits for an iteration that accepts none.
  */
-export function acceptWaitingConnectionsOnClose(server: FastifyInstance): void {
-  let accepted = 0;
-  server.server.on('connection', () => accepted++);
+export function drainAcceptQueueOnClose(server: FastifyInstance): void {
+  let acceptedCount = 0;
+  server.server.on('connection', () => acceptedCount++);
 
   server.addHook('preClose', async () => {
-    await nextTurn();
-    for (let turns = 0, before = -1; accepted > before && turns < MOST_TURNS; turns++) {
-      before = accepted;
-      await nextTurn();
+    await setImmediate();
+    for (
+      let iteration = 0, previousCount = -1;
+      acceptedCount > previousCount && iteration < MAX_DRAIN_ITERATIONS;
+      iteration++
+    ) {
+      previousCount = acceptedCount;
+      await setImmediate();
     }
   });
 }

@@ -46,13 +46,16 @@ export async function enqueue<Payload>(
   );
 }
 
-/** Removes the jobs with these keys, or without any, all of the organisation's. One that is running goes on. */
+/**
+ * Removes the jobs with `keys`, or all of the organisation's if `keys` is omitted. Running jobs
+ * are unaffected.
+ */
 export async function removeJobs(
   { db, orgId }: OrganisationContext,
   keys?: string[],
 ): Promise<void> {
-  const which = keys ? sql`key = any(${keys})` : sql`flags ? ${orgId}`;
-  await sql`select from graphile_worker.complete_jobs(array(select id from graphile_worker.jobs where ${which}))`.execute(
+  const condition = keys ? sql`key = any(${keys})` : sql`flags ? ${orgId}`;
+  await sql`select from graphile_worker.complete_jobs(array(select id from graphile_worker.jobs where ${condition}))`.execute(
     db,
   );
 }

@@ -3,17 +3,17 @@ alter table organisations add calendar jsonb not null default '{"weekdays": [1, 
 alter table forms add retention_days integer;
 alter table documents add is_shared boolean not null default false;
 
--- That of the first private link, so that sending again gives the same reply.
+-- The initial case key, so that a repeated submission gets the same response.
 alter table receipts add case_key uuid not null default gen_random_uuid();
 
 alter table submissions
-  -- The secret part of the private link. Null once it is revoked.
+  -- The secret in the case link. Null if the link is revoked.
   add case_key uuid,
-  -- When it entered its status.
+  -- When the item entered its current status.
   add entered_at timestamptz not null default now(),
-  -- A clerk entered it for someone.
+  -- True for paper entry by a clerk.
   add on_behalf boolean not null default false,
-  -- All values of an encrypted item, once staff have changed any.
+  -- Ciphertext of an encrypted item's current values. Null until they are amended.
   add amendment text;
 
 create index on submissions (org_id, inbox_id, submitted_at, serial) where progress ? 'needsRecheck';

@@ -1,11 +1,11 @@
-/** What checks answers is needed only on Continue, so it follows the page. If it cannot be fetched, the server still checks them. */
-import type { Checker } from '@intray/core/answers/check';
+/** Lazy loading of validation code. If a chunk fails to load, only the server validates. */
+import type { Validator } from '@intray/core/answers/check';
 import { allQuestions } from '@intray/core/forms/fields';
 import type { Definition } from '@intray/core/forms/schema';
 
 export async function loadPatternEngine(
   definition: Definition,
-): Promise<Checker['matchesPattern']> {
+): Promise<Validator['matchesPattern']> {
   const hasPatterns = allQuestions(definition).some(
     ({ field }) => field.type === 'text' && field.pattern,
   );
@@ -15,10 +15,10 @@ export async function loadPatternEngine(
   return engine?.matchesPattern ?? (() => true);
 }
 
-export async function loadChecker(definition: Definition): Promise<Checker> {
-  const [rules, matchesPattern] = await Promise.all([
+export async function loadValidator(definition: Definition): Promise<Validator> {
+  const [checkModule, matchesPattern] = await Promise.all([
     import('@intray/core/answers/check').catch(() => undefined),
     loadPatternEngine(definition),
   ]);
-  return { matchesPattern, problemsOf: rules?.problemsOf ?? (() => []) };
+  return { matchesPattern, problemsOf: checkModule?.problemsOf ?? (() => []) };
 }

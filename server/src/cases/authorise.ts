@@ -1,5 +1,5 @@
 import { ApiError } from '@intray/core/api/problems';
-import { withoutOffice } from '@intray/core/forms/office';
+import { omitOfficeFields } from '@intray/core/forms/office';
 import type { Definition } from '@intray/core/forms/schema';
 import type { FastifyReply } from 'fastify';
 import { liveForm, type LiveForm } from '../filling/live-form';
@@ -7,42 +7,42 @@ import { designOf } from '../forms/versions';
 import { within, type Context, type OrganisationContext } from '../platform/http/context';
 import { isSameSecret } from '../platform/secret';
 import { findItem, type StoredItem } from '../workflow/items';
-import { itemIdIn, liveTokenOf } from './link';
+import { decodeItemId, getValidToken } from './link';
 
-export interface OpenCase {
+export interface AuthorisedCase {
   context: OrganisationContext;
   item: StoredItem;
-  /** The form as its respondent knows it. */
+  /** The submitted version's definition, without office fields. */
   definition: Definition;
 }
 
-/** The case that the token of a private link opens. */
+/** Finds the case for the bearer token in `authorization`. */
 export async function findCase(
-  outer: Context,
+  parentContext: Context,
   form: LiveForm,
   authorization = '',
-): Promise<OpenCase | undefined> {
-  const context = within(outer, form.orgId);
+): Promise<AuthorisedCase | undefined> {
+  const context = within(parentContext, form.orgId);
   const token = authorization.replace(/^Bearer /i, '');
-  const id = itemIdIn(token);
+  const id = decodeItemId(token);
   const item = id ? await findItem(context, id) : undefined;
-  const expected = item?.formId === form.id && liveTokenOf(context, item);
-  if (!item || !expected || !isSameSecret(Buffer.from(token), Buffer.from(expected)))
+  const expectedToken = item?.formId === form.id && getValidToken(context, item);
+  if (!item || !expectedToken || !isSameSecret(Buffer.from(token), Buffer.from(expectedToken)))
     return undefined;
   const { definition } = await designOf(context, form.id, item.version);
-  return { context, item, definition: withoutOffice(definition) };
+  return { context, item, definition: omitOfficeFields(definition) };
 }
 
-export async function openCase(
+export async function requireCase(
   context: Context,
   formId: string,
   { request }: FastifyReply,
-): Promise<OpenCase> {
-  const found = await findCase(
+): Promise<AuthorisedCase> {
+  const authorisedCase = await findCase(
     context,
     await liveForm(context, formId),
     request.headers.authorization,
   );
-  if (!found) throw new ApiError('not_found');
-  return found;
+  if (!authorisedCase) throw new ApiError('not_found');
+  return authorisedCase;
 }

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { mayChangeItem, mayCorrect } from '@intray/core/access/claims';
-import { correctableFields, correctionOf, officeEntry } from '@intray/core/amending/openings';
-import type { Deed, DeedOf } from '@intray/core/api/deeds';
+import {
+  createCorrectionScope,
+  createOfficeScope,
+  listCorrectableFields,
+} from '@intray/core/amending/scopes';
+import type { CommandOfKind, ItemCommand } from '@intray/core/api/commands';
 import { ApiError } from '@intray/core/api/problems';
 import type { Definition } from '@intray/core/forms/schema';
 import type { HistoryEvent } from '@intray/core/workflow/history';
@@ -9,37 +13,39 @@ import { hasFailed, type WorkflowEvent } from '@intray/core/workflow/item';
 import type { Action } from '@intray/core/workflow/schema';
 import { findState } from '@intray/core/workflow/states';
 import { audit } from '../audit/log';
-import { noticeFor } from '../cases/notice';
-import { takeAmendment } from '../casework/amendments';
-import { pressing } from '../casework/pressing';
+import { createNotification } from '../cases/notification';
+import { acceptAmendment } from '../casework/amendments';
+import { createPressEvent } from '../casework/press';
 import { designOf } from '../forms/versions';
 import { userCanRead } from '../inboxes/access';
 import type { MemberContext } from '../platform/http/context';
 import type { StoredItem } from '../workflow/items';
 
-function asking(
+function createRequestEvent(
   context: MemberContext,
   item: StoredItem,
-  { keys, text, notify }: DeedOf<'ask'>,
-  filledOn: Definition,
+  { keys, text, notify }: CommandOfKind<'ask'>,
+  definition: Definition,
 ): WorkflowEvent {
-  const notice = noticeFor(context, item, notify);
+  const notification = createNotification(context, item, notify);
   if (item.closedAt) throw new ApiError('item_closed');
-  const known = new Set(correctableFields(filledOn).map(({ key }) => key));
-  const problems = keys.flatMap((key) => (known.has(key) ? [] : { code: 'unknown_field', key }));
+  const correctableKeys = new Set(listCorrectableFields(definition).map(({ key }) => key));
+  const problems = keys.flatMap((key) =>
+    correctableKeys.has(key) ? [] : { code: 'unknown_field', key },
+  );
   if (problems.length > 0) throw new ApiError('invalid_request', { problems });
   return {
     kind: 'ask',
     actorId: context.member.id,
     request: { keys: [...new Set(keys)], text },
-    notice,
+    notification,
   };
 }
 
-async function sharing(
+async function setDocumentShared(
   { db }: MemberContext,
   { id }: StoredItem,
-  { key, isShared }: DeedOf<'share'>,
+  { key, isShared }: CommandOfKind<'share'>,
 ): Promise<HistoryEvent> {
   const { name } = await db
     .updateTable('documents')
@@ -50,7 +56,7 @@ async function sharing(
   return { event: isShared ? 'shared' : 'unshared', document: name };
 }
 
-async function relinking(
+async function setCaseKey(
   { db }: MemberContext,
   { id }: StoredItem,
   caseKey: string | null,
@@ -59,27 +65,28 @@ async function relinking(
   return { event: caseKey ? 'linkRenewed' : 'linkRevoked' };
 }
 
-/** The event that a clerk's deed is to the workflow. Throws the reason if there is none. */
-export async function eventFor(
+/** The event that a clerk's command is to the workflow. Throws the reason if there is none. */
+export async function createWorkflowEvent(
   context: MemberContext,
-  deed: Exclude<Deed, { kind: 'unread' | 'upgrade' }>,
+  command: Exclude<ItemCommand, { kind: 'unread' | 'upgrade' }>,
   item: StoredItem,
 ): Promise<WorkflowEvent> {
   const { db, orgId, member } = context;
   const actorId = member.id;
-  const recording = (event: HistoryEvent, notice?: Action): WorkflowEvent => ({
+  const createRecordEvent = (event: HistoryEvent, notification?: Action): WorkflowEvent => ({
     kind: 'record',
     actorId,
     event,
-    notice,
+    notification,
   });
-  if (deed.kind !== 'note' && !mayChangeItem(member, item.assigneeId))
+  if (command.kind !== 'note' && !mayChangeItem(member, item.assigneeId))
     throw new ApiError('claimed');
-  const words = deed.kind === 'note' ? deed.text : deed.kind === 'press' && deed.comment;
+  const words =
+    command.kind === 'note' ? command.text : command.kind === 'press' && command.comment;
   if (item.isSealed && words) throw new ApiError('encryption_required');
-  if (deed.kind === 'note' && !(item.isSealed ? deed.ciphertext : words))
+  if (command.kind === 'note' && !(item.isSealed ? command.ciphertext : words))
     throw new ApiError('invalid_request', { problems: [{ code: 'required', key: 'text' }] });
-  switch (deed.kind) {
+  switch (command.kind) {
     case 'claim':
       // Even an Administrator releases first, so that a claim never takes an item away unseen.
       if (item.assigneeId && item.assigneeId !== actorId) throw new ApiError('claimed');
@@ -90,68 +97,73 @@ export async function eventFor(
       await db
         .selectFrom('users')
         .select('id')
-        .where('id', '=', deed.userId)
-        .where(userCanRead(orgId, deed.userId, item.inboxId))
+        .where('id', '=', command.userId)
+        .where(userCanRead(orgId, command.userId, item.inboxId))
         .executeTakeFirstOrThrow(() => new ApiError('cannot_read'));
-      return { kind: 'assign', assigneeId: deed.userId, actorId };
+      return { kind: 'assign', assigneeId: command.userId, actorId };
     case 'move':
       await db
         .selectFrom('inboxes')
         .select('id')
-        .where('id', '=', deed.inboxId)
+        .where('id', '=', command.inboxId)
         .executeTakeFirstOrThrow();
-      return { ...deed, actorId };
+      return { ...command, actorId };
     case 'press':
-      return pressing(context, item, deed);
+      return createPressEvent(context, item, command);
     case 'note':
-      return recording({ event: 'noted', text: deed.text, ciphertext: deed.ciphertext });
+      return createRecordEvent({
+        event: 'noted',
+        text: command.text,
+        ciphertext: command.ciphertext,
+      });
     case 'office':
     case 'correct': {
-      if (deed.kind === 'correct' && !mayCorrect(member, item)) throw new ApiError('item_closed');
-      const opening =
-        deed.kind === 'office'
-          ? officeEntry(item.design)
+      if (command.kind === 'correct' && !mayCorrect(member, item))
+        throw new ApiError('item_closed');
+      const scope =
+        command.kind === 'office'
+          ? createOfficeScope(item.design)
           : {
-              ...correctionOf(item.design.definition),
-              lockedKeys: officeEntry(item.design).lockedKeys,
+              ...createCorrectionScope(item.design.definition),
+              lockedKeys: createOfficeScope(item.design).lockedKeys,
             };
       return {
-        kind: deed.kind,
+        kind: command.kind,
         actorId,
-        change: await takeAmendment(context, item, opening, deed),
+        change: await acceptAmendment(context, item, scope, command),
       };
     }
     case 'ask':
-      return asking(
+      return createRequestEvent(
         context,
         item,
-        deed,
+        command,
         (await designOf(context, item.formId, item.version)).definition,
       );
     case 'message':
-      return recording(
-        { event: 'messaged', text: deed.text },
-        noticeFor(context, item, deed.notify),
+      return createRecordEvent(
+        { event: 'messaged', text: command.text },
+        createNotification(context, item, command.notify),
       );
     case 'share':
       if (item.isSealed) throw new ApiError('sealed');
-      return recording(await sharing(context, item, deed));
+      return createRecordEvent(await setDocumentShared(context, item, command));
     case 'revoke-link':
     case 'renew-link':
-      return recording(
-        await relinking(context, item, deed.kind === 'renew-link' ? randomUUID() : null),
+      return createRecordEvent(
+        await setCaseKey(context, item, command.kind === 'renew-link' ? randomUUID() : null),
       );
     case 'status':
-      if (!findState(item.design.workflow, deed.status))
+      if (!findState(item.design.workflow, command.status))
         throw new ApiError('invalid_request', {
           problems: [{ code: 'unknown_state', key: 'status' }],
         });
       await audit(context, 'statusSet', item.reference);
-      return { ...deed, actorId };
+      return { ...command, actorId };
     case 'retry':
       if (!hasFailed(item.progress)) throw new ApiError('nothing_failed');
-      return { ...deed, actorId };
+      return { ...command, actorId };
     default:
-      return { ...deed, actorId };
+      return { ...command, actorId };
   }
 }

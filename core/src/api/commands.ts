@@ -6,9 +6,9 @@ import { limits } from '../limits';
 import { triggerId } from '../workflow/schema';
 import { id, ids, sealedText, serial } from './shapes';
 
-const remark = z.string().max(limits.textLength).overwrite(cleanText);
+const freeText = z.string().max(limits.textLength).overwrite(cleanText);
 const message = {
-  text: remark.min(1),
+  text: freeText.min(1),
   notify: z.string().optional().describe('One of the item’s addresses, which is mailed the link'),
 };
 
@@ -24,11 +24,11 @@ export const amendment = z.object({
   fileIds: ids.optional().describe('With a ciphertext, the files that it adds'),
 });
 
-/** What a clerk can do to an item, with what each takes. */
-export const deeds = {
-  press: amendment.extend({ triggerId, comment: remark.optional() }),
+/** Request body schemas by command kind. */
+export const commandBodies = {
+  press: amendment.extend({ triggerId, comment: freeText.optional() }),
   note: z.object({
-    text: remark,
+    text: freeText,
     ciphertext: sealedText
       .max(40_000)
       .optional()
@@ -39,7 +39,7 @@ export const deeds = {
   share: z.object({ key: storableString.max(64), isShared: z.boolean() }),
   status: z.object({
     status: key,
-    reason: remark.min(1),
+    reason: freeText.min(1),
     runsRules: z.boolean().optional().describe('Starts the rules for this status change'),
   }),
 };
@@ -48,7 +48,7 @@ export const statusMapping = z
   .array(z.object({ formId: id, version: serial.describe('The current one'), from: key, to: key }))
   .max(1_000);
 
-export const bulkDeed = z.discriminatedUnion('kind', [
+export const bulkCommand = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('claim') }),
   z.object({ kind: z.literal('release') }),
   z.object({ kind: z.literal('unread') }),
@@ -58,23 +58,25 @@ export const bulkDeed = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('upgrade'),
     mapping: statusMapping,
-    runsPassedTimers: z.boolean().optional(),
+    runsExpiredTimers: z.boolean().optional(),
   }),
-  deeds.note.extend({ kind: z.literal('note') }),
-  deeds.press.pick({ triggerId: true, comment: true, values: true }).extend({
+  commandBodies.note.extend({ kind: z.literal('note') }),
+  commandBodies.press.pick({ triggerId: true, comment: true, values: true }).extend({
     kind: z.literal('press'),
     formId: id.optional().describe("Refuses other forms' items"),
   }),
 ]);
 
-export type SentAmendment = z.infer<typeof amendment>;
+export type AmendmentBody = z.infer<typeof amendment>;
 export type StatusMapping = z.infer<typeof statusMapping>;
-export type BulkDeed = z.infer<typeof bulkDeed>;
-export type Deed =
-  | Exclude<BulkDeed, { kind: 'press' | 'note' }>
+export type BulkCommand = z.infer<typeof bulkCommand>;
+export type ItemCommand =
+  | Exclude<BulkCommand, { kind: 'press' | 'note' }>
   | {
-      [Kind in keyof typeof deeds]: { kind: Kind; formId?: string } & z.infer<(typeof deeds)[Kind]>;
-    }[keyof typeof deeds]
-  | ({ kind: 'correct' | 'office' } & SentAmendment)
+      [Kind in keyof typeof commandBodies]: { kind: Kind; formId?: string } & z.infer<
+        (typeof commandBodies)[Kind]
+      >;
+    }[keyof typeof commandBodies]
+  | ({ kind: 'correct' | 'office' } & AmendmentBody)
   | { kind: 'renew-link' | 'revoke-link' };
-export type DeedOf<Kind> = Extract<Deed, { kind: Kind }>;
+export type CommandOfKind<Kind> = Extract<ItemCommand, { kind: Kind }>;

@@ -1,27 +1,32 @@
 import { ApiError } from '@intray/core/api/problems';
-import { addressesOf } from '@intray/core/cases/addresses';
+import { listEmailAddresses } from '@intray/core/cases/addresses';
 import { respondentTexts } from '@intray/core/respondent-texts/catalogue';
 import type { Action } from '@intray/core/workflow/schema';
 import type { Context } from '../platform/http/context';
 import type { StoredItem } from '../workflow/items';
-import { caseLinkOf } from './link';
+import { getCaseLink } from './link';
 
-/** Refuses unless the respondent can read what a clerk writes, and gives the mail that tells them of it, if one is wanted. */
-export function noticeFor(
+/**
+ * Returns the notification e-mail action for `address`, if one is given. Throws if the item is
+ * encrypted or has no valid case link.
+ */
+export function createNotification(
   context: Context,
   item: StoredItem,
   address: string | undefined,
 ): Action | undefined {
   if (item.isSealed) throw new ApiError('sealed');
-  if (!caseLinkOf(context, item)) throw new ApiError('no_case_link');
+  if (!getCaseLink(context, item)) throw new ApiError('no_case_link');
   if (address === undefined) return undefined;
 
   const {
     language,
     design: { definition },
   } = item;
-  const known = addressesOf(definition, item).find((one) => one.address === address);
-  if (!known)
+  const recipient = listEmailAddresses(definition, item).find(
+    (candidate) => candidate.address === address,
+  );
+  if (!recipient)
     throw new ApiError('invalid_request', {
       problems: [{ code: 'unknown_address', key: 'notify' }],
     });
@@ -30,7 +35,7 @@ export function noticeFor(
   return {
     type: 'email',
     params: {
-      to: known.template,
+      to: recipient.template,
       subject: { [language]: texts.newsSubject },
       body: { [language]: body },
     },

@@ -1,4 +1,4 @@
-import { replyFields } from '@intray/core/amending/openings';
+import { listScalarOfficeFields } from '@intray/core/amending/scopes';
 import { findField } from '@intray/core/forms/fields';
 import { limits } from '@intray/core/limits';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,15 +13,15 @@ import { Switch } from '../../ui/switch';
 import { TextField } from '../../ui/text-field';
 import type { ActionProps } from './action-props';
 
-/** What is taken from a web service's reply. */
-export function ReplySettings({
+/** Edits `fills` and `keep`: the values extracted from a web service response. */
+export function ResponseSettings({
   params: { keep, fills = [] },
   set,
 }: ActionProps<'webService'>): ReactNode {
   const { t } = useTranslation(['workflow', 'ui']);
   const names = useNames();
   const definition = useDefinition();
-  const unfilled = replyFields(definition).filter(
+  const unmappedFields = listScalarOfficeFields(definition).filter(
     ({ key }) => !fills.some(({ fieldKey }) => fieldKey === key),
   );
   return (
@@ -38,13 +38,17 @@ export function ReplySettings({
             autoFocus={!fill.from}
             value={fill.from}
             onChange={(from) =>
-              set({ fills: fills.map((one) => (one === fill ? { ...fill, from } : one)) })
+              set({
+                fills: fills.map((candidate) =>
+                  candidate === fill ? { ...fill, from } : candidate,
+                ),
+              })
             }
             after={
               <IconButton
                 label={t('ui:remove', { name })}
                 icon={X}
-                onPress={() => set({ fills: fills.filter((one) => one !== fill) })}
+                onPress={() => set({ fills: fills.filter((candidate) => candidate !== fill) })}
               />
             }
           />
@@ -55,7 +59,7 @@ export function ReplySettings({
         label={t('web.fill')}
         icon={Plus}
         disabled={fills.length >= limits.actions}
-        items={unfilled.map((field) => ({
+        items={unmappedFields.map((field) => ({
           label: names.field(field),
           onPress: () => set({ fills: [...fills, { fieldKey: field.key, from: '' }] }),
         }))}

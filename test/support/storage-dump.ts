@@ -2,8 +2,8 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { TestServer } from './server';
 
-/** Every row of the database and every stored file with its name, as one text. */
-export async function everythingStored({
+/** Serialises all database rows, and the paths and contents of all stored files. */
+export async function dumpStorage({
   services: { database, settings },
 }: TestServer): Promise<string> {
   const dump = await database.pool.query(

@@ -1,14 +1,14 @@
-import { officeEntry } from '@intray/core/amending/openings';
-import type { DeedOf } from '@intray/core/api/deeds';
+import { createOfficeScope } from '@intray/core/amending/scopes';
+import type { CommandOfKind } from '@intray/core/api/commands';
 import { ApiError } from '@intray/core/api/problems';
-import { buttonsFor, lacksSecondPerson, pendingRuns } from '@intray/core/workflow/buttons';
+import { buttonsFor, pendingRuns, violatesFourEyes } from '@intray/core/workflow/buttons';
 import type { WorkflowEvent } from '@intray/core/workflow/item';
 import type { Trigger } from '@intray/core/workflow/schema';
 import type { MemberContext } from '../platform/http/context';
 import type { StoredItem } from '../workflow/items';
-import { takeAmendment } from './amendments';
+import { acceptAmendment } from './amendments';
 
-type Press = Omit<DeedOf<'press'>, 'kind'>;
+type Press = Omit<CommandOfKind<'press'>, 'kind'>;
 
 export function requireButton(
   { member }: MemberContext,
@@ -18,12 +18,11 @@ export function requireButton(
   const button = buttonsFor(item.design, item, member.roleIds).find(({ id }) => id === triggerId);
   const isPending = pendingRuns(item.design.workflow, item.progress).length > 0;
   if (!button || isPending || formId !== item.formId) throw new ApiError('button_unavailable');
-  if (lacksSecondPerson(button, item.progress, member.id))
-    throw new ApiError('needs_second_person');
+  if (violatesFourEyes(button, item.progress, member.id)) throw new ApiError('needs_second_person');
   return button;
 }
 
-export async function pressing(
+export async function createPressEvent(
   context: MemberContext,
   item: StoredItem,
   press: Press,
@@ -31,7 +30,7 @@ export async function pressing(
   const { id: triggerId, asks = [] } = requireButton(context, item, press);
   const change =
     asks.length > 0 || (press.values && !item.isSealed)
-      ? await takeAmendment(context, item, officeEntry(item.design, asks), press)
+      ? await acceptAmendment(context, item, createOfficeScope(item.design, asks), press)
       : undefined;
   return {
     kind: 'press',

@@ -1,7 +1,7 @@
 import type { PublicForm } from '@intray/core/api/routes/respondents';
 import type { ComponentChildren, VNode } from 'preact';
 
-export function Masthead({
+export function PageHeader({
   organisation,
   children,
 }: Partial<Pick<PublicForm, 'organisation'>> & { children?: ComponentChildren }): VNode {

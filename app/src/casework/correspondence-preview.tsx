@@ -12,20 +12,23 @@ import { Hint } from '../ui/labelled';
 import { useFailureWords } from '../workflow/call-words';
 import { PreviewCard } from '../workflow/preview-card';
 
-const PAUSE_MS = 400;
+const DEBOUNCE_MS = 400;
 
 interface Props {
   submission: Submission;
-  /** False while what is typed cannot be sent. */
-  occasion: Input<'POST /submissions/{id}/preview'>['body'] | false;
+  /** False while the input is invalid, which disables the query. */
+  request: Input<'POST /submissions/{id}/preview'>['body'] | false;
 }
 
-/** The letters and mails that a deed would send. */
-export function Letters({ submission: { id, caseLink, ciphertext }, occasion }: Props): ReactNode {
+/** Previews the documents and e-mails that a command would produce. */
+export function CorrespondencePreview({
+  submission: { id, caseLink, ciphertext },
+  request,
+}: Props): ReactNode {
   const { t } = useTranslation('casework');
   const api = useApi();
-  const failureWords = useFailureWords();
-  const [body] = useDebounce(occasion, PAUSE_MS, { equalityFn: dequal });
+  const formatFailure = useFailureWords();
+  const [body] = useDebounce(request, DEBOUNCE_MS, { equalityFn: dequal });
   const query = useQuery({
     queryKey: ['letters', id, body],
     queryFn: body
@@ -36,17 +39,21 @@ export function Letters({ submission: { id, caseLink, ciphertext }, occasion }: 
   });
   if (!body) return <Hint>{t('previewFollows')}</Hint>;
 
-  function draw(
+  function renderPreview(
     { result, isShared, ...preview }: Reply<'POST /submissions/{id}/preview'>['items'][number],
     index: number,
   ): ReactNode {
-    if (result?.failure) return <Banner key={index} tone="red" message={failureWords(result)} />;
+    if (result?.failure) return <Banner key={index} tone="red" message={formatFailure(result)} />;
     if (result) return <Banner key={index} tone="amber" message={t('noRecipient')} />;
-    const fate = isShared && caseLink && !ciphertext ? 'willShare' : 'willMake';
+    const documentCaption = isShared && caseLink && !ciphertext ? 'willShare' : 'willMake';
     return (
-      <PreviewCard key={index} preview={preview} caption={t(preview.file ? fate : 'willMail')} />
+      <PreviewCard
+        key={index}
+        preview={preview}
+        caption={t(preview.file ? documentCaption : 'willMail')}
+      />
     );
   }
 
-  return <Loaded query={query}>{({ items }) => items.map(draw)}</Loaded>;
+  return <Loaded query={query}>{({ items }) => items.map(renderPreview)}</Loaded>;
 }

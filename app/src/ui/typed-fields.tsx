@@ -6,7 +6,7 @@ import { parseNumber, typedNumber } from '@intray/core/notation/numbers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { number } from 'yup';
-import { ParsedField, type ParsedFieldProps } from '../ui/parsed-field';
+import { ParsedField, type ParsedFieldProps } from './parsed-field';
 
 interface NumberProps extends ParsedFieldProps<number | undefined> {
   /** Makes it a count: a whole number from 0 up to this. */

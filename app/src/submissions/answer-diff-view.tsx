@@ -1,4 +1,4 @@
-import { describeDifferences, type Differences } from '@intray/core/amending/differences';
+import { formatDiff, type AnswerDiff } from '@intray/core/amending/diff';
 import type { Attachment } from '@intray/core/answers/answers';
 import { attachmentsIn } from '@intray/core/answers/attachments';
 import type { Definition } from '@intray/core/forms/schema';
@@ -15,16 +15,16 @@ import { useReader } from './reader';
 
 interface Props {
   definition: Definition;
-  changes: Differences;
-  drawFile: (file: Attachment) => ReactNode;
+  changes: AnswerDiff;
+  renderFile: (file: Attachment) => ReactNode;
 }
 
-/** Old and new, side by side. A file that was replaced can still be opened. */
-export function ChangedAnswers({ definition, changes, drawFile }: Props): ReactNode {
+/** Renders old and new values side by side, followed by the files that were removed. */
+export function AnswerDiffView({ definition, changes, renderFile }: Props): ReactNode {
   const { t } = useTranslation('casework');
   const styles = useStyles();
-  const lines = describeDifferences(definition, changes, useReader()(definition));
-  const kept = attachmentsIn(definition, changes.after).map(({ id }) => id);
+  const lines = formatDiff(definition, changes, useReader()(definition));
+  const currentFileIds = attachmentsIn(definition, changes.after).map(({ id }) => id);
   if (lines.length === 0) return null;
   return (
     <Stack gap={2} style={styles.frame}>
@@ -45,8 +45,8 @@ export function ChangedAnswers({ definition, changes, drawFile }: Props): ReactN
         </Stack>
       ))}
       {attachmentsIn(definition, changes.before)
-        .filter(({ id }) => !kept.includes(id))
-        .map(drawFile)}
+        .filter(({ id }) => !currentFileIds.includes(id))
+        .map(renderFile)}
     </Stack>
   );
 }
