@@ -119,6 +119,9 @@ test('after a lost secret, calls fail until the integration is saved again', asy
 test.for([
   ['ALLOWED_HOSTS', 'http://backend:8080'],
   ['ALLOWED_HOSTS', '10.0.0.0/33'],
+  ['NTLM_DOMAINS', 'town-hall:TOWN'],
+  ['PUBLIC_URL', 'https://example.org/intray'],
+  ['PUBLIC_URL', 'example.org'],
   ['MAIL_FROM', 'Town hall'],
 ])('%s=%s is named at the start', ([name, value]) => {
   expect(() => readSettings({ [name]: value })).toThrow(`Set ${name} to`);

@@ -13,6 +13,16 @@ export function extractAddress(sender: string): string {
   return sender.replace(/^.*<|>$/g, '');
 }
 
+const NTLM_DOMAIN_PAIR = /([\w-]+)=([\w-]+)/g;
+
+/** Maps each organisation slug in `list` to its upper-case NetBIOS domain. */
+function parseNtlmDomains(list: string): Map<string, string> {
+  const domains = new Map<string, string>();
+  for (const [, slug = '', domain = ''] of list.matchAll(NTLM_DOMAIN_PAIR))
+    domains.set(slug, domain.toUpperCase());
+  return domains;
+}
+
 const settings = z.object({
   DATABASE_URL: z.string('the address of PostgreSQL, as postgres://user:password@host/database'),
   SECRET: z.string('32 or more random characters, the same on every instance').min(32),
@@ -25,7 +35,9 @@ const settings = z.object({
       protocol: /^https?$/,
       error: 'the address that people open, as https://forms.example.org',
     })
-    .transform((url) => new URL(url).origin),
+        .transform((url) => new URL(url))
+    .refine(({ pathname }) => pathname === '/', 'an address without a path')
+    .transform(({ origin }) => origin),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
     error: 'the mail server for sign-in codes, as smtps://user:password@host',
@@ -58,15 +70,11 @@ const settings = z.object({
   NTLM_DOMAINS: z
     .string()
     .default('')
-    .transform(
-      (list) =>
-        new Map(
-          [...list.matchAll(/([\w-]+)=([\w-]+)/g)].map(([, slug = '', domain = '']) => [
-            slug,
-            domain.toUpperCase(),
-          ]),
-        ),
-    ),
+        .refine(
+      (list) => /^[\s,]*$/.test(list.replace(NTLM_DOMAIN_PAIR, '')),
+      'pairs such as town-hall=TOWN, with commas between them',
+    )
+    .transform(parseNtlmDomains),
   NTLM_MACHINE: z.string().default(hostname().replace(/\..*/, '').toUpperCase()),
   NTLM_AUTH: z.string().default('ntlm_auth'),
   FILES_DIR: z.string().default(join(homedir(), '.intray/files')),
