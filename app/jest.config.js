@@ -7,6 +7,7 @@ const transformed = [
   'standard-navigation',
   'lucide-react-native',
   'marked',
+  'nanoevents',
   'age-encryption',
   '@noble',
   '@scure',

@@ -1,8 +1,9 @@
-import { createApi } from '@intray/core/api/client';
-import { configure, render, screen, userEvent } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { insuranceClaim } from '@intray/core/templates/insurance-claim';
+import { configure, render, screen, userEvent, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { App } from '../src/app';
-import { codeSentTo, newPhone } from './phone';
+import { codeSentTo, createOrganisation, newPhone } from './phone';
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -12,16 +13,20 @@ const press = async (role: string, name: string | RegExp) =>
 const type = async (label: string, text: string) =>
   user.paste(await screen.findByLabelText(label), text);
 
-test('a form is designed, published, filled in and, after a restart, decided in the inbox', async () => {
-  const phone = await newPhone();
-  const email = `${Platform.OS}@example.org`;
-  render(<App services={phone} />);
-
+async function signIn(email: string) {
   await type('E-mail address', email);
   await press('button', 'Send code');
   await screen.findByText('Check your e-mail');
   await type('Code', await codeSentTo(email));
   await press('button', 'Sign in');
+}
+
+test('a form is designed, published, filled in and, after a restart, decided in the inbox', async () => {
+  const phone = await newPhone();
+  const email = `${Platform.OS}@example.org`;
+  render(<App services={phone} />);
+
+  await signIn(email);
   await type('Name of the organisation', 'Town hall');
   await press('button', 'Create organisation');
 
@@ -58,15 +63,7 @@ test('a form is designed, published, filled in and, after a restart, decided in 
 
 test('acceptance 8: without an account or a network, a draft survives a restart, is queued, and arrives', async () => {
   const phone = await newPhone();
-  const email = `guest.${Platform.OS}@example.org`;
-  await createApi(phone.transport)('POST /auth/code', { body: { email } });
-  const account = await createApi(phone.transport)('POST /auth/verify', {
-    body: { email, code: await codeSentTo(email) },
-  });
-  const { token } = await createApi(phone.transport, account.token)('POST /organisations', {
-    body: { name: 'Fair', defaultLanguage: 'en', timeZone: 'UTC' },
-  });
-  const api = createApi(phone.transport, token);
+  const api = await createOrganisation(`guest.${Platform.OS}@example.org`);
   const pages = [
     { key: 'page', fields: [{ key: 'who', type: 'text', label: { en: 'Who' }, required: true }] },
   ];
@@ -99,4 +96,39 @@ test('acceptance 8: without an account or a network, a draft survives a restart,
   await restart();
   expect(await screen.findByText(/-VIS-000001$/)).toBeVisible();
   expect(screen.queryByText('Draft')).toBeNull();
+});
+
+test('a button prompts for its office field and stores the value', async () => {
+  const email = `clerk.${Platform.OS}@example.org`;
+  const api = await createOrganisation(email);
+  const form = await api('POST /forms', { body: insuranceClaim });
+  await api('POST /forms/{id}/publish', { params: form, body: form });
+  const values = {
+    firstName: 'Giulia',
+    lastName: 'Rossi',
+    email: 'giulia@example.org',
+    policyNumber: 'POL-40211876',
+    claimType: 'water',
+    incidentDate: '2026-10-13',
+    amount: 5000,
+    description: 'A pipe burst.',
+    declaration: true,
+    signature: { name: 'Giulia Rossi' },
+  };
+  await api('POST /public/forms/{id}/submissions', {
+    params: form,
+    body: { id: randomUUID(), version: 1, language: 'en', values },
+  });
+
+  render(<App services={await newPhone()} />);
+  await signIn(email);
+  await press('link', /^Inboxes/);
+  await press('link', /General/);
+  await press('link', /Rossi/);
+  await press('button', 'Approve an amount');
+  const dialog = within(await screen.findByLabelText(/^Approve an amount · /));
+  await user.paste(dialog.getByLabelText('Approved amount'), '4200.5');
+  await user.press(dialog.getByRole('button', { name: 'Approve an amount' }));
+  expect(await screen.findByText(/needs a second person/)).toBeVisible();
+  expect(screen.getAllByText('€4,200.50')[0]).toBeVisible();
 });

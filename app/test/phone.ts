@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
-import type { Transport } from '@intray/core/api/client';
+import { createApi, type Transport } from '@intray/core/api/client';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 import type { Services } from '../src/platform/services';
 import { sqliteStorage, type Sqlite } from '../src/platform/sqlite-storage';
@@ -68,4 +68,16 @@ export async function codeSentTo(email: string): Promise<string> {
   });
   const mails = (await response.json()) as { to: string[]; subject: string }[];
   return mails.findLast(({ to }) => to.includes(email))?.subject.slice(0, 8) ?? '';
+}
+
+/** Creates an organisation through the API, and returns a client for its Administrator. */
+export async function createOrganisation(email: string) {
+  await createApi(transport)('POST /auth/code', { body: { email } });
+  const account = await createApi(transport)('POST /auth/verify', {
+    body: { email, code: await codeSentTo(email) },
+  });
+  const { token } = await createApi(transport, account.token)('POST /organisations', {
+    body: { name: 'Fair', defaultLanguage: 'en', timeZone: 'UTC' },
+  });
+  return createApi(transport, token);
 }

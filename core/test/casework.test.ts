@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { applyAmendment, validateAmendment, wasVisible } from '../src/amending/amend';
 import { diffAnswers } from '../src/amending/diff';
 import { createCorrectionScope } from '../src/amending/scopes';
@@ -27,47 +27,69 @@ const definition = form(
 );
 const before = { insured: 'no', start: '2026-05-01', end: '2026-05-09', things: [{ price: 10 }] };
 
-test.each([
-  [['insured'], { insured: 'yes' }, [], ['insurer']],
-  [['insured'], { insured: 'yes', insurer: 'A', things: [{ price: 10, share: 5 }] }, [], []],
-  [['insured'], { insured: 'yes', insurer: 'A', things: [{ price: 99, share: 5 }] }, ['price'], []],
-  [['insured'], { things: [] }, ['things'], []],
-  [['things'], { things: [{ price: 1 }, { price: 2 }] }, [], []],
-  [['start'], {}, [], []],
-  [['start'], { end: '2026-06-01' }, ['end'], []],
-  [['start'], { start: '2027-02-01' }, [], ['end']],
-  [['start'], { start: '2027-02-01', end: '2027-02-02' }, [], []],
+test.for([
+  {
+    keys: ['insured'],
+    changes: { insured: 'yes', insurer: 'A', things: [{ price: 10, share: 5 }] },
+    expectedKeys: [],
+  },
+  {
+    keys: ['insured'],
+    changes: { insured: 'yes', insurer: 'A', things: [{ price: 99, share: 5 }] },
+    expectedKeys: ['price'],
+  },
+  { keys: ['insured'], changes: { things: [] }, expectedKeys: ['things'] },
+  { keys: ['things'], changes: { things: [{ price: 1 }, { price: 2 }] }, expectedKeys: [] },
+  { keys: ['start'], changes: { end: '2026-06-01' }, expectedKeys: ['end'] },
+  { keys: ['start'], changes: { start: '2027-02-01', end: '2027-02-02' }, expectedKeys: [] },
 ])(
-  'asked for %j, the changes %j trespass on %j and leave problems at %j',
-  (keys, changes, trespassed, faulty) => {
+  'with editable $keys, $changes has the forbidden keys $expectedKeys',
+  ({ keys, changes, expectedKeys }) => {
+    const scope = createCorrectionScope(definition, keys);
+    expect(applyAmendment(scope, before, { ...before, ...changes }).forbiddenKeys).toEqual(
+      expectedKeys,
+    );
+  },
+);
+
+test.for([
+  { keys: ['insured'], changes: { insured: 'yes' }, expectedKeys: ['insurer'] },
+  { keys: ['insured'], changes: { insured: 'yes', insurer: 'A' }, expectedKeys: [] },
+  { keys: ['start'], changes: {}, expectedKeys: [] },
+  { keys: ['start'], changes: { start: '2027-02-01' }, expectedKeys: ['end'] },
+  { keys: ['start'], changes: { start: '2027-02-01', end: '2027-02-02' }, expectedKeys: [] },
+])(
+  'with editable $keys, $changes has the invalid keys $expectedKeys',
+  ({ keys, changes, expectedKeys }) => {
     const scope = createCorrectionScope(definition, keys);
     const amended = applyAmendment(scope, before, { ...before, ...changes });
     const problems = validateAmendment(scope, before, amended, {
       today: TODAY,
       matchesPattern: () => true,
     });
-    expect([amended.forbiddenKeys, problems.map(({ key }) => key)]).toEqual([trespassed, faulty]);
+    expect(problems.map(({ key }) => key)).toEqual(expectedKeys);
   },
 );
 
-test('a change that empties a row is no trespass, and makes no room for another row', () => {
+describe('an amendment that hides the only answer of a row', () => {
   const scope = createCorrectionScope(definition, ['insured']);
   const values = { insured: 'yes', insurer: 'A', things: [{ share: 1 }, { price: 2 }] };
-  const { valuesWithBlankRows: entered } = applyAmendment(scope, values, {
-    ...values,
-    insured: 'no',
+
+  test('may drop that row', () => {
+    const { valuesWithBlankRows } = applyAmendment(scope, values, { ...values, insured: 'no' });
+    expect(applyAmendment(scope, values, valuesWithBlankRows)).toMatchObject({
+      forbiddenKeys: [],
+      values: { things: [{ price: 2 }] },
+    });
   });
-  expect(applyAmendment(scope, values, entered)).toMatchObject({
-    trespassed: [],
-    values: { things: [{ price: 2 }] },
+
+  test('may not add another row', () => {
+    const input = { insured: 'no', things: [{}, { price: 2 }, { price: 3 }] };
+    expect(applyAmendment(scope, values, input).forbiddenKeys).toEqual(['things']);
   });
-  expect(
-    applyAmendment(scope, values, { insured: 'no', things: [{}, { price: 2 }, { price: 3 }] })
-      .forbiddenKeys,
-  ).toEqual(['things']);
 });
 
-test('whatever is sent, an amendment without trespass changes no answer that was shown and not asked for', () => {
+test('an amendment without forbidden keys changes no visible answer outside its scope', () => {
   const answers = fc.record(
     {
       insured: fc.constantFrom('yes', 'no'),
@@ -122,7 +144,7 @@ test('a period in working days holds exactly that many, and ends on one', () => 
   );
 });
 
-test('one working day from the small hours of Maundy Thursday ends on the Tuesday after Easter, in summer time', () => {
+test('a deadline in working days uses the local date across a daylight saving change', () => {
   const organisation = {
     timeZone: 'Europe/Berlin',
     calendar: { weekdays: [1, 2, 3, 4, 5], closedDates: ['2027-03-26', '2027-03-29'] },
@@ -150,11 +172,11 @@ test.each([
   'Weihnachten',
   '26.12.2027 - 24.12.2027',
   '24.12.2027 - 26.12.',
-])('the line %j is named as unreadable', (line) => {
+])('the line %j is reported as invalid', (line) => {
   expect(parseDateList(`1.1.2027\n${line}`, notationOf('de'))).toEqual({ invalidLine: line });
 });
 
-test('renaming an office field carries the button that asks for it, and the letter, along', () => {
+test('renaming an office field updates its references in triggers and templates', () => {
   const old = findField(insuranceClaim.definition, 'approvedAmount').field;
   const design = changeField(insuranceClaim, old, { ...old, key: 'granted' });
   expect(JSON.stringify(design)).not.toContain('approvedAmount');

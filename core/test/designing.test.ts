@@ -1,13 +1,14 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addField } from '../src/designing/add';
-import { KEY_PATTERN, stemOf } from '../src/designing/keys';
+import { stemOf } from '../src/designing/keys';
 import { stepField } from '../src/designing/move';
 import { newField } from '../src/designing/new-parts';
 import { relabelField, relabelOption } from '../src/designing/rename';
 import { isWellNested } from '../src/designing/tree';
 import { usesOf } from '../src/designing/uses';
 import { allFields, findField, type Placed } from '../src/forms/fields';
+import { KEY_PATTERN } from '../src/forms/identifiers';
 import type { Definition } from '../src/forms/schema';
 import { withKeysOf } from '../src/publishing/published-keys';
 import { defaultWorkflow, statusButton } from '../src/workflow/default-workflow';

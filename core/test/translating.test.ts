@@ -25,7 +25,9 @@ test.each([
   ],
 ])('CSV with %s is read', (_, csv) => {
   const translated = withRewordings(design, readSheet(design, sheetFromCsv(csv)).rewordings);
-  const done = phrasesOf(translated).filter((phrase) => !isMissing(phrase, 'nl'));
+  const done = phrasesOf(translated).filter(
+    (phrase) => !phrase.isStaffOnly && !isMissing(phrase, 'nl'),
+  );
   expect(done.map(({ text }) => text.nl)).toEqual(['Diefstal, inbraak', 'Verzenden']);
   expect(respondentTexts(translated.definition, 'nl')).toMatchObject({
     submit: 'Verzenden',
@@ -45,5 +47,16 @@ test.each(['de', 'fr', 'es', 'it', 'pl', 'tr', 'uk', 'ar'])(
       );
     expect(builtInTexts([language]).submit).not.toBe('Submit');
     expect(placeholders(language)).toStrictEqual(placeholders('en'));
+  },
+);
+
+test.for([
+  { language: 'de', expected: true },
+  { language: 'tr', expected: false },
+])(
+  'an untranslated button label counts as missing in $language: $expected',
+  ({ language, expected }) => {
+    const button = phrasesOf(design).find(({ kind }) => kind === 'button');
+    expect(isMissing({ ...button, text: { en: 'Approve' } }, language)).toBe(expected);
   },
 );

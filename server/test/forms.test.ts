@@ -111,3 +111,20 @@ test('a form past a limit is refused, naming the limit', async ({ office }) => {
     problems: [{ code: 'too_many_fields', limit: 2000 }],
   });
 });
+
+test.for([
+  { isPublished: false, expectedOutcome: 'ok' },
+  { isPublished: true, expectedOutcome: 'forbidden' },
+])(
+  'without the publish permission, deleting a form with isPublished=$isPublished gives $expectedOutcome',
+  async ({ isPublished, expectedOutcome }, { office }) => {
+    await office.admin.api('POST /roles', {
+      body: { name: 'Drafter', permissions: ['design_forms'] },
+    });
+    const { api } = await office.hire('Drafter');
+    const params = isPublished
+      ? await office.publish()
+      : await api('POST /forms', { body: claimForm });
+    expect(await outcomeOf(api('DELETE /forms/{id}', { params }))).toBe(expectedOutcome);
+  },
+);

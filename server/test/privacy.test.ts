@@ -1,27 +1,38 @@
 import { createApi, type Api, type DownloadedFile } from '@intray/core/api/client';
 import { unzipSync } from 'fflate';
-import { expect } from 'vitest';
-import { signIn } from '../../dev/errands';
-import { caseAnswers, createCaseApi, createCaseForm } from '../../test/support/casework';
+import { describe, expect } from 'vitest';
+import { signIn, type Person } from '../../dev/errands';
+import {
+  caseAnswers,
+  createCaseApi,
+  createCaseForm,
+  pressButton,
+  submitCase,
+} from '../../test/support/casework';
 import { openOffice, type Office } from '../../test/support/office';
 import { startReceiver } from '../../test/support/receiver';
+import type { TestServer } from '../../test/support/server';
 import { dumpStorage } from '../../test/support/storage-dump';
 import { addWebService, onSubmit } from '../../test/support/workflows';
 import { requestsInto } from './requests';
 import { DAY_MINUTES, outcomeOf, test, times } from './support';
 
-const MARKER = /.{0,80}(zebrafisch|quokka)/i;
+const MARKERS = 'zebrafisch|quokka';
 
-/** An item with the marker in its answers, a file, a document, its history and a call that waits to be retried. */
-async function markedItem(office: Office) {
+function searchInbox({ admin }: Office, { inboxId }: { inboxId: string }, q: string) {
+  return admin.api('GET /inboxes/{id}/submissions', { params: { id: inboxId }, query: { q } });
+}
+
+/** Puts `MARKERS` in an item's answers, file, document, history, search index and pending call. */
+async function createMarkedItem(office: Office) {
   const { api } = office.admin;
   await using receiver = await startReceiver((response) => response.writeHead(500).end());
-  const call = await addWebService(api, receiver.url);
+  const createCall = await addWebService(api, receiver.url);
   const form = await office.publish(
-    createCaseForm(onSubmit({ type: 'document', params: { format: 'xml' } }, call())),
+    createCaseForm(onSubmit({ type: 'document', params: { format: 'xml' } }, createCall())),
   );
   const receipt = [await office.upload(form, 'Zebrafisch.txt', 'Zebrafisch')];
-  const params = await office.submit(form, {
+  const item = await office.submit(form, {
     firstName: 'Giulia',
     lastName: 'Quokka',
     email: 'zebrafisch@example.org',
@@ -29,149 +40,229 @@ async function markedItem(office: Office) {
     receipt,
   });
   await office.drainJobs();
-  const search = (q: string) =>
-    api('GET /inboxes/{id}/submissions', { params: { id: form.inboxId }, query: { q } });
-  await search('quokka');
+  await searchInbox(office, form, 'quokka');
   await api('POST /submissions/{id}/correct', {
-    params,
+    params: item,
     body: { values: { lastName: 'Zebrafisch' } },
   });
-  await api('POST /submissions/{id}/note', { params, body: { text: 'Zebrafisch rang' } });
-  return { form, params, search };
+  await api('POST /submissions/{id}/note', { params: item, body: { text: 'Zebrafisch rang' } });
+  return { form, item };
 }
 
-const filesIn = ({ bytes }: DownloadedFile) =>
-  Object.fromEntries(
-    Object.entries(unzipSync(bytes)).map(([path, content]) => [
-      path,
-      Buffer.from(content).toString(),
-    ]),
-  );
+function readArchive({ bytes }: DownloadedFile) {
+  const files: Record<string, string> = {};
+  for (const [path, content] of Object.entries(unzipSync(bytes)))
+    files[path] = Buffer.from(content).toString();
+  return files;
+}
 
-test('erasure leaves no trace of an item but its reference, and takes nothing of another', async ({
-  server,
-  office,
-}) => {
-  const { api } = office.admin;
-  const { form, params, search } = await markedItem(office);
-  const other = await office.submit(form, caseAnswers);
-  const folder = `items/${params.reference}`;
-  expect(filesIn(await api('POST /submissions/archive', { body: { ids: [params.id] } }))).toEqual({
-    [`${folder}/item.json`]: expect.stringContaining('Quokka'),
-    [`${folder}/answers.html`]: expect.stringContaining('Zebrafisch'),
-    [`${folder}/files/Zebrafisch.txt`]: 'Zebrafisch',
-    [`${folder}/documents/3-0 ${params.reference}.xml`]: expect.stringContaining('Quokka'),
+test("an item's archive contains its data, files and documents", async ({ office }) => {
+  const { item } = await createMarkedItem(office);
+  const archive = await office.admin.api('POST /submissions/archive', { body: { ids: [item.id] } });
+  const directory = `items/${item.reference}`;
+  expect(readArchive(archive)).toEqual({
+    [`${directory}/item.json`]: expect.stringContaining('Quokka'),
+    [`${directory}/answers.html`]: expect.stringContaining('Zebrafisch'),
+    [`${directory}/files/Zebrafisch.txt`]: 'Zebrafisch',
+    [`${directory}/documents/3-0 ${item.reference}.xml`]: expect.stringContaining('Quokka'),
   });
-
-  await api('DELETE /submissions/{id}', { params });
-  expect(MARKER.exec(await dumpStorage(server))?.[0]).toBeUndefined();
-  const jobs = await server.services.database.pool.query(
-    'select key from graphile_worker.jobs where strpos(key, $1) > 0',
-    [params.id],
-  );
-  expect(jobs.rows).toEqual([]);
-  expect(
-    await outcomeOf(createCaseApi(server, params)('GET /public/forms/{id}/case', { params: form })),
-  ).toBe('not_found');
-  expect((await api('GET /audit-log', { query: {} })).items[0]).toMatchObject({
-    action: 'itemErased',
-    subject: params.reference,
-  });
-  expect(await search('giulia')).toMatchObject({ items: [{ id: other.id }] });
 });
 
-test('a device that sends an erased submission again does not bring it back', async ({
-  office,
-}) => {
-  const form = await office.publish();
-  const params = await office.submit(form);
-  await office.admin.api('DELETE /submissions/{id}', { params });
-  expect(await office.submit(form, undefined, { id: params.id })).toEqual(params);
-  expect(await outcomeOf(office.admin.api('GET /submissions/{id}', { params }))).toBe('not_found');
-});
+describe('erasure', () => {
+  const eraseItem = ({ admin }: Office, params: { id: string }) =>
+    admin.api('DELETE /submissions/{id}', { params });
 
-test('retention is off until set, says how many it will erase, and counts from the final status', async ({
-  serverWith,
-}) => {
-  const server = await serverWith({});
-  const office = await openOffice(server);
-  const params = await office.publish();
-  const [old, recent, open] = await times(3, () => office.submit(params));
-  let { api } = office.admin;
-  async function leftAfter(days: number) {
-    await server.clock.advance(days * DAY_MINUTES);
-    await server.drainJobs();
-    ({ api } = await signIn(server, office.admin.email));
-    return new Set(
+  test('removes the content from every table and file', async ({ serverWith }) => {
+    const server = await serverWith({});
+    const office = await openOffice(server);
+    await eraseItem(office, (await createMarkedItem(office)).item);
+    expect(
+      new RegExp(`.{0,80}(${MARKERS})`, 'i').exec(await dumpStorage(server))?.[0],
+    ).toBeUndefined();
+  });
+
+  test("removes the item's pending jobs", async ({ server, office }) => {
+    const { item } = await submitCase(office);
+    const countJobs = async () =>
       (
-        await api('GET /inboxes/{id}/submissions', { params: { id: params.inboxId }, query: {} })
-      ).items.map(({ id }) => id),
+        await server.services.database.pool.query(
+          'select from graphile_worker.jobs where strpos(key, $1) > 0',
+          [item.id],
+        )
+      ).rowCount;
+    expect(await countJobs()).toBeGreaterThan(0);
+    await eraseItem(office, item);
+    expect(await countJobs()).toBe(0);
+  });
+
+  test('invalidates the case link', async ({ server, office }) => {
+    const { form, item } = await submitCase(office);
+    await eraseItem(office, item);
+    expect(
+      await outcomeOf(createCaseApi(server, item)('GET /public/forms/{id}/case', { params: form })),
+    ).toBe('not_found');
+  });
+
+  test('is audited by reference', async ({ office }) => {
+    const { item } = await submitCase(office);
+    await eraseItem(office, item);
+    const { items } = await office.admin.api('GET /audit-log', { query: {} });
+    expect(items[0]).toMatchObject({ action: 'itemErased', subject: item.reference });
+  });
+
+  test('keeps the search terms that another item shares', async ({ office }) => {
+    const { form, item } = await submitCase(office);
+    const otherItem = await office.submit(form, caseAnswers);
+    await searchInbox(office, form, 'giulia');
+    await eraseItem(office, item);
+    expect((await searchInbox(office, form, 'giulia')).items).toMatchObject([{ id: otherItem.id }]);
+  });
+
+  test('is not undone by a repeated submission', async ({ office }) => {
+    const form = await office.publish();
+    const item = await office.submit(form);
+    await eraseItem(office, item);
+    expect(await office.submit(form, undefined, { id: item.id })).toEqual(item);
+    expect(await outcomeOf(office.admin.api('GET /submissions/{id}', { params: item }))).toBe(
+      'not_found',
+    );
+  });
+});
+
+describe('retention', () => {
+  /** Submits three items, and closes one 40 days ago and one today. */
+  async function createAgedItems(server: TestServer) {
+    const office = await openOffice(server);
+    const form = await office.publish();
+    const [oldItem, recentItem, openItem] = await times(3, () => office.submit(form));
+
+    /** Returns a new session, because the access token expires with the clock. */
+    async function advanceDays(dayCount: number): Promise<Person> {
+      await server.clock.advance(dayCount * DAY_MINUTES);
+      await server.drainJobs();
+      return signIn(server, office.admin.email);
+    }
+
+    await pressButton(office.admin, oldItem, 'approve');
+    const admin = await advanceDays(40);
+    await pressButton(admin, recentItem, 'approve');
+    return { admin, form, recentItem, openItem, advanceDays };
+  }
+
+  async function listItemIds({ api }: Person, { inboxId }: { inboxId: string }) {
+    const { items } = await api('GET /inboxes/{id}/submissions', {
+      params: { id: inboxId },
+      query: {},
+    });
+    return new Set(items.map(({ id }) => id));
+  }
+
+  test('erases nothing by default', async ({ serverWith }) => {
+    const { admin, form } = await createAgedItems(await serverWith({}));
+    expect((await listItemIds(admin, form)).size).toBe(3);
+  });
+
+  test('previews the number of items that a period would erase', async ({ serverWith }) => {
+    const { admin, form } = await createAgedItems(await serverWith({}));
+    expect(
+      await admin.api('GET /forms/{id}/retention', { params: form, query: { days: 30 } }),
+    ).toEqual({ days: null, count: 1 });
+  });
+
+  test('counts from the final status', async ({ serverWith }) => {
+    const { admin, form, recentItem, openItem, advanceDays } = await createAgedItems(
+      await serverWith({}),
+    );
+    await admin.api('PUT /forms/{id}/retention', { params: form, body: { days: 30 } });
+    expect(await listItemIds(await advanceDays(29), form)).toEqual(
+      new Set([recentItem.id, openItem.id]),
+    );
+    expect(await listItemIds(await advanceDays(2), form)).toEqual(new Set([openItem.id]));
+  });
+});
+
+describe("an organisation's archive", () => {
+  async function downloadArchive({ admin: { api } }: Office) {
+    const { items: parts } = await api('GET /organisation/archive');
+    return readArchive(await api('POST /organisation/archive', { body: parts[0] }));
+  }
+
+  test('contains users, the audit log and attachments', async ({ office }) => {
+    const { item } = await createMarkedItem(office);
+    expect(await downloadArchive(office)).toMatchObject({
+      'users.jsonl': expect.stringContaining(office.admin.email),
+      'audit-log.jsonl': expect.stringContaining('formPublished'),
+      [`items/${item.reference}/files/Zebrafisch.txt`]: 'Zebrafisch',
+    });
+  });
+
+  test('contains form files that can be imported', async ({ office }) => {
+    const { form } = await submitCase(office);
+    const files = await downloadArchive(office);
+    const body = JSON.parse(files[`forms/Request ${form.id}/version 1.json`]);
+    expect(await outcomeOf(office.admin.api('POST /forms', { body }))).toBe('ok');
+  });
+});
+
+describe('closing an organisation', () => {
+  const closeOrganisation = (api: Api, name = 'Example Insurance') =>
+    api('POST /organisation/closing', { body: { name } });
+
+  async function createTokenApi(server: TestServer, office: Office) {
+    const body = { name: 'Back end', roleId: await office.roleId('Administrator'), groupIds: [] };
+    return createApi(
+      server.transport,
+      (await office.admin.api('POST /api-tokens', { body })).token,
     );
   }
-  const close = (item: { id: string }) =>
-    api('POST /submissions/{id}/press', { params: item, body: { triggerId: 'approve' } });
 
-  await close(old);
-  expect((await leftAfter(40)).size).toBe(3);
-  await close(recent);
-  expect(await api('GET /forms/{id}/retention', { params, query: { days: 30 } })).toEqual({
-    days: null,
-    count: 1,
+  test('requires its name', async ({ office }) => {
+    expect(await outcomeOf(closeOrganisation(office.admin.api, 'Another'))).toBe('invalid_request');
   });
-  await api('PUT /forms/{id}/retention', { params, body: { days: 30 } });
-  expect(await leftAfter(29)).toEqual(new Set([recent.id, open.id]));
-  expect(await leftAfter(2)).toEqual(new Set([open.id]));
-});
 
-test('an organisation exports everything and closes its account, which leaves nothing of it and all of another', async ({
-  server,
-  office,
-}) => {
-  const { api, email } = office.admin;
-  const { form, params } = await markedItem(office);
-  await requestsInto(office);
-  await office.upload(form, 'unclaimed.txt', 'Quokka');
-  const neighbour = await openOffice(server);
-  const kept = await neighbour.submit(await neighbour.publish());
-
-  const { items: parts } = await api('GET /organisation/archive');
-  expect(parts).toEqual([{}]);
-  const files = filesIn(await api('POST /organisation/archive', { body: parts[0] }));
-  expect(files).toMatchObject({
-    'users.jsonl': expect.stringContaining(email),
-    'audit-log.jsonl': expect.stringContaining('formPublished'),
-    [`items/${params.reference}/files/Zebrafisch.txt`]: 'Zebrafisch',
+  test('is forbidden to an API token', async ({ server, office }) => {
+    expect(await outcomeOf(closeOrganisation(await createTokenApi(server, office)))).toBe(
+      'forbidden',
+    );
   });
-  expect(
-    await outcomeOf(
-      api('POST /forms', { body: JSON.parse(files[`forms/Request ${form.id}/version 1.json`]) }),
-    ),
-  ).toBe('ok');
 
-  const close = (caller: Api, name = 'Example Insurance') =>
-    outcomeOf(caller('POST /organisation/closing', { body: { name } }));
-  const { token } = await api('POST /api-tokens', {
-    body: { name: 'Robot', roleId: await office.roleId('Administrator'), groupIds: [] },
+  test('revokes sessions and API tokens immediately', async ({ server, office }) => {
+    const tokenApi = await createTokenApi(server, office);
+    await closeOrganisation(office.admin.api);
+    expect(await outcomeOf(office.admin.api('GET /forms'))).toBe('not_signed_in');
+    expect(await outcomeOf(tokenApi('GET /forms'))).toBe('not_signed_in');
   });
-  const robot = createApi(server.transport, token);
-  expect([await close(api, 'Another'), await close(robot), await close(api)]).toEqual([
-    'invalid_request',
-    'forbidden',
-    'ok',
-  ]);
-  expect([
-    await outcomeOf(api('GET /forms')),
-    await outcomeOf(robot('GET /forms')),
-    await outcomeOf(office.submit(form, caseAnswers)),
-  ]).toEqual(['not_signed_in', 'not_signed_in', 'not_found']);
 
-  await server.drainJobs();
-  expect(await outcomeOf(neighbour.admin.api('GET /submissions/{id}', { params: kept }))).toBe(
-    'ok',
-  );
-  const trace = new RegExp(`.{80}(zebrafisch|quokka|${office.orgId}|${email})`, 'i');
-  // The queue removes the closing's own job a moment after it has run.
-  await expect
-    .poll(async () => trace.exec(await dumpStorage(server))?.[0], { timeout: 20_000 })
-    .toBeUndefined();
+  test('takes its forms offline immediately', async ({ office }) => {
+    const { form } = await submitCase(office);
+    await closeOrganisation(office.admin.api);
+    expect(await outcomeOf(office.submit(form, caseAnswers))).toBe('not_found');
+  });
+
+  test("keeps another organisation's items", async ({ server, office }) => {
+    const otherOffice = await openOffice(server);
+    const { item } = await submitCase(otherOffice);
+    await submitCase(office);
+    await closeOrganisation(office.admin.api);
+    await server.drainJobs();
+    expect(await outcomeOf(otherOffice.admin.api('GET /submissions/{id}', { params: item }))).toBe(
+      'ok',
+    );
+  });
+
+  test('removes its data from every table and file', async ({ serverWith }) => {
+    const server = await serverWith({});
+    const office = await openOffice(server);
+    const { form } = await createMarkedItem(office);
+    await requestsInto(office);
+    await office.upload(form, 'unclaimed.txt', 'Quokka');
+    await closeOrganisation(office.admin.api);
+    await server.drainJobs();
+
+    const pattern = new RegExp(`.{80}(${MARKERS}|${office.orgId}|${office.admin.email})`, 'i');
+    // The queue deletes the closing job's own row asynchronously, after the job has completed.
+    await expect
+      .poll(async () => pattern.exec(await dumpStorage(server))?.[0], { timeout: 20_000 })
+      .toBeUndefined();
+  });
 });

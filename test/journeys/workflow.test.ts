@@ -2,9 +2,10 @@ import { defaultWorkflow } from '@intray/core/workflow/default-workflow';
 import { claimAnswers, claimForm, formWith } from '../support/forms';
 import { newAddress } from '../support/office';
 import { startReceiver } from '../support/receiver';
-import { claimWith, mail, onSubmit } from '../support/workflows';
+import { addWebService, claimWith, mail, onSubmit } from '../support/workflows';
 import { publish } from './steps';
 import {
+  answer,
   button,
   expect,
   expectAccessible,
@@ -148,4 +149,58 @@ test.describe('on a phone', () => {
     await expect(page.getByText('It was sent.')).toBeVisible();
     expect(backEnd.requests[1].url).toBe('/Ada%20L');
   });
+});
+
+test('a response value is stored in an office field created from the action panel', async ({
+  page,
+  visit,
+  office,
+}) => {
+  await using backEnd = await startReceiver((response) =>
+    response.end('{"case":{"number":"K-77"}}'),
+  );
+  await addWebService(office.admin.api, backEnd.url);
+  const form = await office.publish({ ...claimForm, workflow: undefined });
+  await visit(`/forms/${form.id}/workflow`);
+  await pickFromMenu(page, 'Add rule', 'When submitted');
+  await button(page.getByRole('group', { name: 'When submitted' }), 'Add action').click();
+  await page.getByRole('menuitem', { name: 'Call web service' }).click();
+  await pickFromMenu(page, 'Keep a value from the reply', 'New office field');
+  await textbox(page, 'Name').fill('Case number');
+  await button(page, 'Add').click();
+  await textbox(page, 'Where “Case number” is in the reply').fill('case.number');
+  await publish(page);
+  await page.getByText('Version 2 is live').waitFor();
+
+  const item = await office.submit(form, claimAnswers, { version: 2 });
+  await page.goto(`/inboxes/${form.inboxId}/${item.id}`);
+  await expect(answer(page, 'Case number').first()).toContainText('K-77');
+});
+
+test('the decision preset e-mails its letter to the respondent', async ({
+  page,
+  visit,
+  server,
+  office,
+}) => {
+  const form = await office.publish({ ...claimForm, workflow: undefined });
+  await visit(`/forms/${form.id}/workflow`);
+  await pickFromMenu(page, 'Add rule', 'A decision with a letter');
+  await textbox(page, 'Button · English').fill('Grant');
+  const rule = page.getByRole('group', { name: /presses Grant/ });
+  await button(rule, /^Set status/).click();
+  await select(page, 'Status', 'Done');
+  await button(rule, /^E-mail/).click();
+  await textbox(page, 'Subject · English').fill('Our decision');
+  await textbox(page, 'Message · English').fill('See the attachment.');
+  await publish(page);
+  await page.getByText('Version 2 is live').waitFor();
+
+  const email = newAddress();
+  const item = await office.submit(form, { ...claimAnswers, email }, { version: 2 });
+  await page.goto(`/inboxes/${form.inboxId}/${item.id}`);
+  await button(page, 'Grant').click();
+  await expect(page.getByRole('dialog')).toContainText(new RegExp(`To: ${email}\\s+\\+ .*\\.pdf`));
+  await button(page.getByRole('dialog'), 'Grant').click();
+  await expect.poll(() => server.mail.to(email)).toMatchObject([{ subject: 'Our decision' }]);
 });

@@ -1,3 +1,4 @@
+import type { Given } from '@intray/core/answers/answers';
 import { createApi, type Api } from '@intray/core/api/client';
 import type { FormFile } from '@intray/core/forms/form-file';
 import type { Field } from '@intray/core/forms/schema';
@@ -6,6 +7,7 @@ import { insuranceClaim } from '@intray/core/templates/insurance-claim';
 import type { Trigger } from '@intray/core/workflow/schema';
 import type { Reachable } from '../../dev/errands';
 import { formWith } from './forms';
+import { newAddress, type Office } from './office';
 
 const createField = (key: string, type: string, overrides = {}) =>
   ({ key, type, label: { en: key }, ...overrides }) as Field;
@@ -41,4 +43,23 @@ export const caseAnswers = {
 /** Creates an API client that authenticates with the token of `caseLink`. */
 export function createCaseApi({ transport }: Reachable, { caseLink }: { caseLink: string }): Api {
   return createApi(transport, new URL(caseLink).hash.slice(1));
+}
+
+/** Publishes the case form with additional `triggers`, and submits it under a unique address. */
+export async function submitCase(
+  office: Office,
+  { triggers = [], values = {} }: { triggers?: Trigger[]; values?: Given } = {},
+) {
+  const form = await office.publish(createCaseForm(...triggers));
+  const email = newAddress();
+  return { form, email, item: await office.submit(form, { ...caseAnswers, email, ...values }) };
+}
+
+export function pressButton(
+  { api }: { api: Api },
+  params: { id: string },
+  triggerId: string,
+  values?: Given,
+) {
+  return api('POST /submissions/{id}/press', { params, body: { triggerId, values } });
 }

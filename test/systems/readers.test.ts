@@ -20,7 +20,7 @@ test('pdftotext, LibreOffice, xmllint and xsltproc read our documents and export
     async () => void (await Promise.all([server.stop(), rm(cwd, { recursive: true })])),
   );
   const run = async (program: string, ...words: string[]) =>
-    (await execa(program, words, { cwd })).stdout;
+    (await execa(program, words, { cwd, env: { LC_ALL: 'C.UTF-8' } })).stdout;
   const save = async (name: string, file: Promise<DownloadedFile>) =>
     writeFile(join(cwd, name), (await file).bytes);
   const office = await openOffice(server);
@@ -92,7 +92,7 @@ test('pdftotext, LibreOffice, xmllint and xsltproc read our documents and export
   for (const script of ['Arabic', 'Hebrew', 'SC'])
     expect(await run('pdffonts', 'own.pdf')).toMatch(new RegExp(`NotoSans${script}.* yes yes`));
   expect(await readFile(join(cwd, 'all.csv'), 'utf8')).toMatch(
-    /,=1\+1,[^]*,2026-03-01,01067,Rented,/,
+    /,=1\+1,[^]*,03\/01\/2026,01067,Rented,/,
   );
   await run(
     'xmllint',

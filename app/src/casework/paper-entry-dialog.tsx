@@ -1,3 +1,4 @@
+import { isValidReceiptDate } from '@intray/core/answers/today';
 import type { FormSummary } from '@intray/core/api/routes/forms';
 import { dayIn } from '@intray/core/calendar/time-zones';
 import { chooseLanguage } from '@intray/core/languages/choose-language';
@@ -34,7 +35,7 @@ export function PaperEntryDialog({ filterForm, onStart, onClose }: Props): React
   const [selectedLanguage, setLanguage] = useState<string>();
   const languages = form?.languages ?? [];
   const language = chooseLanguage(languages, [selectedLanguage, defaultLanguage]) ?? languages[0];
-  const isValidDate = receivedOn !== undefined && receivedOn >= '2000' && receivedOn <= today;
+  const isValidDate = receivedOn !== undefined && isValidReceiptDate(receivedOn, today);
 
   function startEntry(): void {
     if (!form || !isParseable || !isValidDate) return;

@@ -16,7 +16,7 @@ import { CorrespondencePreview } from './correspondence-preview';
 export function PressDialog(props: CaseDialogProps): ReactNode {
   const { submission, design, target } = props;
   const { id: triggerId = '', label, asks = [] } = target.button ?? {};
-  const { t } = useTranslation('submissions');
+  const { t } = useTranslation('casework');
   const name = useReader()(design.definition).staffText(label);
   const amendmentForm = useAmendmentForm(props, createOfficeScope(design, asks));
   const { session } = amendmentForm;

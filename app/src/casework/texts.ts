@@ -74,6 +74,7 @@ const en = {
   locked: 'These need a second person, and change only through their button: {{fields}}',
   linkStops:
     'The link that the respondent has stops working at once, also in e-mails already sent.',
+  addComment: 'Add a comment',
 };
 
 const de: typeof en = {
@@ -153,6 +154,7 @@ const de: typeof en = {
   locked:
     'Diese brauchen eine zweite Person und ändern sich nur über ihre Schaltfläche: {{fields}}',
   linkStops: 'Der bisherige Link gilt ab sofort nicht mehr, auch in bereits gesendeten E-Mails.',
+  addComment: 'Kommentar hinzufügen',
 };
 
 export const caseworkTexts = { en, de };

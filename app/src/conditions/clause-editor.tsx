@@ -1,13 +1,13 @@
 import { needsOperand } from '@intray/core/conditions/clauses';
 import type { Clause, Operator } from '@intray/core/conditions/schema';
-import { findField, isQuestion } from '@intray/core/forms/fields';
+import { findField, isNumeric, isQuestion } from '@intray/core/forms/fields';
 import type { Definition, Field } from '@intray/core/forms/schema';
 import { typedNumber } from '@intray/core/notation/numbers';
 import { typeOf } from '@intray/core/questions/question-types';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNames } from '../designer/names';
+import { useNames } from '../drafting/names';
 import { IconButton } from '../ui/button';
 import { Row, Stack } from '../ui/layout';
 import { Select } from '../ui/select';
@@ -40,7 +40,7 @@ function Operand({ field, value, onChange }: OperandProps): ReactNode {
   const names = useNames();
   const labelling = { label: t('value'), isLabelHidden: true };
   if (field.type === 'date') return <DateField {...labelling} value={value} onChange={onChange} />;
-  if (field.type === 'number' || field.type === 'calculated') {
+  if (isNumeric(field)) {
     const number = value && Number.isFinite(Number(value)) ? Number(value) : undefined;
     return (
       <NumberField

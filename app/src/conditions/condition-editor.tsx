@@ -1,6 +1,7 @@
 import { asGroup, fromGroup, isClause, type Group } from '@intray/core/conditions/clauses';
 import type { Condition } from '@intray/core/conditions/schema';
-import { allFields, isQuestion, isRepeat } from '@intray/core/forms/fields';
+import { allFields, findField, isQuestion, isRepeat } from '@intray/core/forms/fields';
+import { omitOfficeFields } from '@intray/core/forms/office';
 import type { Definition, Field } from '@intray/core/forms/schema';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -26,7 +27,9 @@ function GroupEditor({ group, onChange, isNested, ...scope }: GroupProps): React
   const { t } = useTranslation('conditions');
   const styles = useStyles();
   const { junction, parts } = group;
-  const nearest = scope.sources.at(-1);
+  const respondentDefinition = omitOfficeFields(scope.definition);
+  const respondentFields = scope.sources.filter(({ key }) => findField(respondentDefinition, key));
+  const nearest = respondentFields.at(-1) ?? scope.sources.at(-1);
   const add = (part: Condition): void => onChange({ junction, parts: [...parts, part] });
   const replace = (index: number, part: Condition | undefined): void =>
     onChange({ junction, parts: parts.flatMap((old, at) => (at === index ? (part ?? []) : old)) });

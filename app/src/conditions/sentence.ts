@@ -1,7 +1,7 @@
 import { isDay } from '@intray/core/calendar/days';
 import { asGroup, isClause, needsOperand } from '@intray/core/conditions/clauses';
 import type { Clause, Condition, Operator } from '@intray/core/conditions/schema';
-import { findField } from '@intray/core/forms/fields';
+import { findField, isNumeric } from '@intray/core/forms/fields';
 import { formLocaliser } from '@intray/core/forms/form-language';
 import type { Definition, Field } from '@intray/core/forms/schema';
 import { formatDate } from '@intray/core/notation/dates';
@@ -29,7 +29,7 @@ export function useSentence(): (condition: Condition, definition: Definition) =>
 
     function operand(value: string, field: Field | undefined): string {
       if (value === '') return '…';
-      if (field?.type === 'number' || field?.type === 'calculated')
+      if (field && isNumeric(field))
         return formatNumber(Number(value), i18n.language, { unit: field.unit });
       if (field?.type === 'date' && isDay(value)) return formatDate(value, i18n.language);
       if (field?.type === 'checkbox') return value === 'true' ? t('ui:yes') : t('ui:no');

@@ -11,7 +11,6 @@ const en = {
   add: 'Add condition',
   addGroup: 'Add group',
   remove: 'Remove condition',
-  removeGroup: 'Remove group',
   nothingEarlier: 'Always. A condition needs a field further up.',
   operators: {
     eq: 'is',
@@ -41,7 +40,6 @@ const de: typeof en = {
   add: 'Bedingung hinzufügen',
   addGroup: 'Gruppe hinzufügen',
   remove: 'Bedingung entfernen',
-  removeGroup: 'Gruppe entfernen',
   nothingEarlier: 'Immer. Eine Bedingung braucht ein Feld weiter oben.',
   operators: {
     eq: 'ist',

@@ -3,6 +3,7 @@ import AtSign from 'lucide-react-native/icons/at-sign';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Euro from 'lucide-react-native/icons/euro';
 import Hash from 'lucide-react-native/icons/hash';
 import Info from 'lucide-react-native/icons/info';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -20,6 +21,7 @@ export const fieldIcons: Record<FieldKind, Glyph> = {
   longText: TextAlignStart,
   email: AtSign,
   number: Hash,
+  money: Euro,
   date: Calendar,
   choice: CircleDot,
   multipleChoice: ListChecks,

@@ -8,6 +8,7 @@ import { record, redo, startTimeline, undo, type Timeline } from '@intray/core/d
 import type { Design } from '@intray/core/forms/form-file';
 import { differ } from '@intray/core/publishing/changes';
 import type { Subject } from '@intray/core/publishing/problems';
+import { createNanoEvents } from 'nanoevents';
 
 const AUTOSAVE_AFTER_MS = 1_500;
 
@@ -76,7 +77,7 @@ export function createEditor(
   { onSaved, onMerged }: { onSaved?: () => void; onMerged?: () => void },
 ): Editor {
   const params = { id: opened.id };
-  const listeners = new Set<() => void>();
+  const emitter = createNanoEvents<{ change: () => void }>();
   let saved = draftOf(opened);
   /** Sent without an answer, so the server may hold one of them. */
   let unconfirmed: Draft[] = [];
@@ -95,7 +96,7 @@ export function createEditor(
 
   function announce(change: Partial<EditorState> = {}): void {
     state = stateWith({ ...state, ...change });
-    for (const listener of listeners) listener();
+    emitter.emit('change');
   }
 
   function travel(next: Timeline<Moment>): void {
@@ -172,8 +173,7 @@ export function createEditor(
   return {
     state: () => state,
     subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+      return emitter.on('change', listener);
     },
     change(change, options = {}) {
       const moment = { draft: { ...state.draft, ...change }, selection: selectionAfter(options) };

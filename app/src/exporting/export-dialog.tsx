@@ -61,7 +61,7 @@ export function ExportDialog({ ids, onClose }: Props): ReactNode {
   const language = interfaceLanguageFor([i18n.language]);
   const [request, setRequest] = useState<ExportRequest>({
     format: 'xlsx',
-    columns: 'inbox',
+    columns: inbox?.columns.length ? 'inbox' : 'all',
     separator: language === 'de' ? ';' : ',',
     language,
     filter: ids.length > 0 ? {} : filter,

@@ -44,7 +44,7 @@ export function AnswerLines({ lines, notAnswered, drawFile }: Props): ReactNode 
         </Stack>
       );
     }
-    const isBeside = line.label.length <= LONGEST_BESIDE && !/\S{19}/.test(line.label);
+    const isBeside = line.label.length <= LONGEST_BESIDE && !/\S{21}/.test(line.label);
     return (
       <View key={line.key} role="group" aria-label={line.label} style={isBeside && styles.beside}>
         <Text ink="muted" style={isBeside && styles.label}>

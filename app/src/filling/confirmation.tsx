@@ -8,17 +8,20 @@ import { Hint } from '../ui/labelled';
 import { Stack } from '../ui/layout';
 import { Text } from '../ui/text';
 import { radius, themedStyles, useTheme } from '../ui/theme';
+import { Markdown } from './markdown';
 import { Spotlight } from './spotlight';
 import { useSurroundings } from './surroundings';
 
 interface Props {
   title: string;
+  /** The form's `confirmation` text, as Markdown. */
+  message: string;
   reference: string | undefined;
   caseLink?: string;
   turn: number;
 }
 
-export function Confirmation({ title, reference, caseLink, turn }: Props): ReactNode {
+export function Confirmation({ title, message, reference, caseLink, turn }: Props): ReactNode {
   const { colours } = useTheme();
   const styles = useStyles();
   const { voice, session } = useSurroundings();
@@ -44,6 +47,7 @@ export function Confirmation({ title, reference, caseLink, turn }: Props): React
         </View>
       ) : null}
       <Text style={styles.centred}>{reference ? texts.sentBody : texts.queuedBody}</Text>
+      {reference && message ? <Markdown source={message} /> : null}
       {caseLink ? (
         <Stack gap={1} align="center">
           <Button

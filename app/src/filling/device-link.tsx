@@ -11,7 +11,7 @@ import { useOutboxEntries } from './outbox';
 /** Leads to the drafts and the outbox, and says if something there has not been sent. */
 export function DeviceLink(): ReactNode {
   const { t } = useTranslation('filling');
-  const { isCompact } = useTheme();
+  const { isSplit } = useTheme();
   const navigation = useNavigation<NativeStackScreenProps<FormsRoutes>['navigation']>();
   const count = useOutboxEntries().filter(({ state }) => state !== 'sent').length;
   return (
@@ -19,7 +19,7 @@ export function DeviceLink(): ReactNode {
       variant="quiet"
       icon={Send}
       label={count > 0 ? t('unsent', { count }) : t('device')}
-      isIconOnly={isCompact && count === 0}
+      isIconOnly={!isSplit && count === 0}
       onPress={() => navigation.navigate('Device', undefined, { pop: true })}
     />
   );

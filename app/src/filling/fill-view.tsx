@@ -26,7 +26,12 @@ function Content({ session }: { session: FillingSession }): ReactNode {
     );
   }
   return view.confirmation ? (
-    <Confirmation title={view.title} turn={view.turn} {...view.confirmation} />
+    <Confirmation
+      title={view.title}
+      message={view.confirmationMessage}
+      turn={view.turn}
+      {...view.confirmation}
+    />
   ) : (
     <Step view={view} />
   );

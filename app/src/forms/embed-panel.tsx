@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditor, useEditorState } from '../drafting/editor-context';
 import { useServices } from '../platform/services';
-import { Panel } from '../settings/section';
 import { CopyField } from '../shell/copy-field';
 import { useMay } from '../sign-in/queries';
 import { useSession } from '../sign-in/session';
 import { Button } from '../ui/button';
+import { Panel } from '../ui/panels';
 import { OriginsField } from './origins-field';
 
 export function EmbedPanel(): ReactNode {

@@ -11,13 +11,13 @@ import { textFile } from '../platform/files';
 import { useServices } from '../platform/services';
 import { useErrorToast } from '../server/errors';
 import { useChange } from '../server/routes';
-import { Panel } from '../settings/section';
 import { useGoTo } from '../shell/links';
 import { to } from '../shell/routes';
 import { useMay } from '../sign-in/queries';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 import { Row } from '../ui/layout';
+import { Panel } from '../ui/panels';
 import { Text } from '../ui/text';
 
 function Removal(): ReactNode {
@@ -71,6 +71,8 @@ export function FormActions(): ReactNode {
   const goTo = useGoTo();
   const onError = useErrorToast();
 
+  const isDraft = useEditorState(({ form }) => form.version === 0);
+
   function formFile(): FormFile {
     const { form, draft } = editor.state();
     return {
@@ -112,7 +114,7 @@ export function FormActions(): ReactNode {
           />
         )}
         <Button label={t('actions.export')} icon={Download} onPress={() => exporting.mutate()} />
-        {useMay('publish') && <Removal />}
+        {(useMay('publish') || isDraft) && <Removal />}
       </Row>
     </Panel>
   );

@@ -37,7 +37,11 @@ const STATUS_TONES: Record<FormSummary['status'], Tone> = {
 
 function FormRow({ form, columns }: { form: FormSummary; columns: Column[] }): ReactNode {
   const { t } = useTranslation('forms');
-  const link = useLink(useMay('readDrafts') ? to.form(form.id) : to.fill(form.id));
+  const mayReadDrafts = useMay('readDrafts');
+  const isOnline = useIsOnline();
+  // The designer needs the server, while a published form can be filled in offline.
+  const opensDesigner = mayReadDrafts && (isOnline || form.status !== 'published');
+  const link = useLink(opensDesigner ? to.form(form.id) : to.fill(form.id));
   const name = (
     <Text variant="label" numberOfLines={1}>
       {form.name}
@@ -98,7 +102,7 @@ export function FormsScreen({
   navigation,
 }: NativeStackScreenProps<FormsRoutes, 'Forms'>): ReactNode {
   const { t } = useTranslation(['forms', 'shell']);
-  const { isCompact } = useTheme();
+  const { isSplit } = useTheme();
   const query = useForms();
   const { frame } = useSession().state();
   const mayDesign = useMay('design');
@@ -124,7 +128,7 @@ export function FormsScreen({
     <>
       {search.inHeader}
       {!frame && <DeviceLink />}
-      {waysToStart(isCompact)}
+      {waysToStart(!isSplit)}
     </>
   );
 

@@ -27,7 +27,7 @@ function fromTemplate(template: FormFile, name: string, wish: string): FormFile 
 }
 
 export function NewFormDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const { t, i18n } = useTranslation('forms');
+  const { t, i18n } = useTranslation(['forms', 'ui']);
   const { defaultLanguage, languages } = useMember().organisation;
   const goTo = useGoTo();
   const creation = useCreateForm();
@@ -67,7 +67,7 @@ export function NewFormDialog({ onClose }: { onClose: () => void }): ReactNode {
     >
       <TextField
         label={t('name')}
-        error={wasTried && !name.trim() ? t('nameMissing') : undefined}
+        error={wasTried && !name.trim() ? t('ui:nameMissing') : undefined}
         value={name}
         onChange={setName}
         onSubmitEditing={create}

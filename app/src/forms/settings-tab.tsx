@@ -1,12 +1,13 @@
 import type { FormSettings } from '@intray/core/forms/form-file';
+import { PREFIX_PATTERN } from '@intray/core/forms/identifiers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextFields } from '../designer/properties/text-fields';
 import { useDefinition, useEditor, useEditorState } from '../drafting/editor-context';
+import { TextFields } from '../drafting/text-fields';
 import { RetentionPanel } from '../privacy/retention-panel';
-import { Panel, Panels } from '../settings/section';
 import { useMay } from '../sign-in/queries';
 import { Hint } from '../ui/labelled';
+import { Panel, Panels } from '../ui/panels';
 import { ParsedField } from '../ui/parsed-field';
 import { asOptions, Select } from '../ui/select';
 import { Switch } from '../ui/switch';
@@ -47,7 +48,7 @@ function Receiving(): ReactNode {
         value={prefix}
         spell={String}
         parse={(typed) =>
-          /^[a-z\d]+$/i.test(typed)
+          PREFIX_PATTERN.test(typed.toUpperCase())
             ? { value: typed.toUpperCase() }
             : { error: t('settings.notAPrefix') }
         }

@@ -3,7 +3,6 @@ const en = {
   newForm: 'New form',
   create: 'Create form',
   name: 'Name',
-  nameMissing: 'Enter a name',
   empty: 'No forms yet – create your first.',
   emptyHint: 'Design it, publish it and share its link. What people send arrives in your inbox.',
   nothingToFill: 'No forms to fill in yet',
@@ -128,7 +127,6 @@ const de: typeof en = {
   newForm: 'Neues Formular',
   create: 'Formular anlegen',
   name: 'Name',
-  nameMissing: 'Geben Sie einen Namen ein',
   empty: 'Noch keine Formulare – legen Sie Ihr erstes an.',
   emptyHint:
     'Gestalten, veröffentlichen, Link teilen. Was eingesendet wird, landet in Ihrem Postfach.',
@@ -196,7 +194,7 @@ const de: typeof en = {
   settings: {
     inbox: 'Postfach',
     readers:
-      'Wer lesen kann, was in „{{inbox}}“ eingeht: die Administration und die Sachbearbeitung in {{groups}}.',
+      'Wer lesen kann, was in „{{inbox}}“ eingeht: die Administration und die Sachbearbeitung dieser Gruppen: {{groups}}.',
     readers_none: 'Nur die Administration kann lesen, was in „{{inbox}}“ eingeht.',
     receiving: 'Empfang',
     access: 'Wer es ausfüllen darf',
@@ -205,7 +203,7 @@ const de: typeof en = {
     closesAt: 'Schließt am (optional)',
     time: 'Uhrzeit ({{timeZone}})',
     notATime: 'Geben Sie eine Uhrzeit wie 17:30 ein',
-    quota: 'Höchstzahl der Einsendungen (optional)',
+    quota: 'Höchstzahl der Vorgänge (optional)',
     afterSubmitting: 'Nach dem Absenden',
     confirmation: 'Bestätigungstext',
     confirmationHint: 'Steht ab der nächsten Version unter der Vorgangsnummer.',

@@ -1,5 +1,6 @@
 import type { InboxColumn } from '@intray/core/api/routes/inboxes';
 import type { SubmissionSummary } from '@intray/core/api/routes/submissions';
+import { isNumeric } from '@intray/core/forms/fields';
 import { useTranslation } from 'react-i18next';
 import type { Column } from '../ui/table';
 import { useColumnLabel } from './column-label';
@@ -12,6 +13,8 @@ export interface ItemColumn extends Column {
 const COLUMN_GAP = 16;
 const ROW_PADDING = 60;
 const MIN_COLUMN_WIDTH = 88;
+const REFERENCE_CHARACTER_WIDTH = 9.1;
+const DEFAULT_REFERENCE_LENGTH = 15;
 
 export function useItemColumns(
   shown: InboxColumn[],
@@ -22,7 +25,7 @@ export function useItemColumns(
   const own = shown.map((column) => ({
     title: labelOf(column),
     name: `values.${column.key}`,
-    isNumeric: ['number', 'calculated'].includes(column.type),
+    isNumeric: isNumeric(column),
   }));
   const summary = [
     { title: t('columns.summary'), name: 'summary', share: 3 },
@@ -31,8 +34,16 @@ export function useItemColumns(
   const badgeWidths = items.map((item) =>
     item.actionFailed || item.needsRecheck ? 210 : Number(item.overdue) * 180,
   );
+  const referenceLength = Math.max(
+    DEFAULT_REFERENCE_LENGTH,
+    ...new Set(items.map(({ reference }) => reference.length)),
+  );
   return [
-    { title: t('columns.reference'), name: 'reference', width: 136 },
+    {
+      title: t('columns.reference'),
+      name: 'reference',
+      width: Math.floor(referenceLength * REFERENCE_CHARACTER_WIDTH),
+    },
     ...(own.length > 0 ? own : summary),
     { title: t('columns.status'), name: 'status', width: Math.max(110, ...new Set(badgeWidths)) },
     { title: '', name: 'assignee', width: 24 },

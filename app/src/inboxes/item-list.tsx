@@ -52,7 +52,7 @@ function NoItems(): ReactNode {
 
 export function ItemList({ onBack }: { onBack: () => void }): ReactNode {
   const { t } = useTranslation(['inboxes', 'shell', 'exporting', 'casework', 'ui']);
-  const { isCompact } = useTheme();
+  const { isCompact, isSplit } = useTheme();
   const { inboxId, inbox, openId, filter, narrow, show } = useDesk();
   const [dialog, setDialog] = useState<'filter' | 'shortcuts' | 'export' | 'enter'>();
   const targetsInbox = (form: FormSummary): boolean =>
@@ -96,7 +96,7 @@ export function ItemList({ onBack }: { onBack: () => void }): ReactNode {
       <Button
         label={t('filter')}
         icon={ListFilter}
-        isIconOnly={isCompact}
+        isIconOnly={!isSplit}
         variant={isCompact ? 'quiet' : 'secondary'}
         onPress={() => setDialog('filter')}
       />
@@ -104,7 +104,7 @@ export function ItemList({ onBack }: { onBack: () => void }): ReactNode {
         <Button
           label={t('exporting:export')}
           icon={Download}
-          isIconOnly={isCompact}
+          isIconOnly={!isSplit}
           variant={isCompact ? 'quiet' : 'secondary'}
           disabled={!isOnline || rows.length === 0}
           onPress={() => setDialog('export')}

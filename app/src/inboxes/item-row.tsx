@@ -9,6 +9,7 @@ import { useFormats } from '../shell/formats';
 import { useLink } from '../shell/links';
 import { AttentionBadge } from '../submissions/attention-badge';
 import { useDesign } from '../submissions/designs';
+import { useCachedSubmission } from '../submissions/queries';
 import { useReader } from '../submissions/reader';
 import { StatusBadge } from '../submissions/status-badge';
 import { Avatar } from '../ui/avatar';
@@ -19,7 +20,6 @@ import { Text } from '../ui/text';
 import { radius, themedStyles } from '../ui/theme';
 import type { ListedItem } from './desk';
 import type { ItemColumn } from './item-columns';
-import { useOpenedItem } from './queries';
 
 /** Where an item's row leads, and how. */
 export type Opening = (id: string) => Parameters<typeof useLink>;
@@ -36,7 +36,7 @@ interface Props {
 export function ItemRow({ listed, columns, shown, isSelected, opening, lead }: Props): ReactNode {
   const { t } = useTranslation(['inboxes', 'encryption']);
   const styles = useStyles();
-  const opened = useOpenedItem(listed.id);
+  const opened = useCachedSubmission(listed.id);
   const item = opened && opened.revision > listed.revision ? opened : listed;
   const { values, seal } = useUnsealed(listed);
   const link = useLink(...opening(item.id));

@@ -2,7 +2,7 @@ import type { Api } from '@intray/core/api/client';
 import type { Reply } from '@intray/core/api/routes';
 import type { InboxFilter } from '@intray/core/api/routes/desk';
 import type { Inbox } from '@intray/core/api/routes/inboxes';
-import type { Submission, SubmissionSummary } from '@intray/core/api/routes/submissions';
+import type { SubmissionSummary } from '@intray/core/api/routes/submissions';
 import type { Definition } from '@intray/core/forms/schema';
 import { newestOfEach } from '@intray/core/newest-of-each';
 import { useIsFocused } from '@react-navigation/native';
@@ -14,18 +14,15 @@ import {
   type FetchQueryOptions,
   type UseInfiniteQueryResult,
   type UseMutationResult,
-  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useKeyringQuery } from '../encryption/queries';
 import { searchSealed } from '../encryption/search';
 import { useApi } from '../sign-in/session';
 import { fetchDesign } from '../submissions/designs';
+import { POLL_INTERVAL_MS } from '../submissions/queries';
 
 export const INBOXES = ['inboxes'];
-const POLL_MS = 4_000;
-
-export const getSubmissionKey = (id: string): string[] => ['submission', id];
 
 function inboxesQuery(api: Api): FetchQueryOptions<Inbox[]> {
   return { queryKey: INBOXES, queryFn: async () => (await api('GET /inboxes')).items };
@@ -34,7 +31,7 @@ function inboxesQuery(api: Api): FetchQueryOptions<Inbox[]> {
 export function useInboxes(): UseQueryResult<Inbox[]> {
   return useQuery({
     ...inboxesQuery(useApi()),
-    refetchInterval: POLL_MS,
+    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 
@@ -96,14 +93,13 @@ export function useGlobalSearch(
     async queryFn({ client, signal }) {
       const results = [];
       for (const { id: inboxId } of await client.fetchQuery(inboxesQuery(api))) {
-        for (
-          let cursor: string | null | undefined;
-          cursor !== null && results.length < limit && !signal.aborted;
-        ) {
-          const page: ItemsPage = await fetchPage(inboxId, { q, cursor }, signal);
+        let cursor: string | undefined;
+        do {
+          if (results.length >= limit || signal.aborted) return results;
+          const page = await fetchPage(inboxId, { q, cursor }, signal);
           results.push(...page.items.map((item) => ({ ...item, inboxId })));
-          cursor = page.next;
-        }
+          cursor = page.next ?? undefined;
+        } while (cursor);
       }
       return results;
     },
@@ -129,26 +125,10 @@ export function useItems(id: string, filter: InboxFilter): ItemsQuery {
     placeholderData: (previous, query) => (query?.queryKey[1] === id ? previous : undefined),
     // Every loaded page is read again, so a long list is read less often, as is a search.
     refetchInterval: ({ state }) =>
-      POLL_MS *
+      POLL_INTERVAL_MS *
       ((filter.q ?? filter.answer) ? 4 : 1) *
       Math.ceil((state.data?.pages.length ?? 1) / 4),
   });
-}
-
-function submissionQuery(api: Api, id: string): UseQueryOptions<Submission> {
-  return {
-    queryKey: getSubmissionKey(id),
-    async queryFn({ client }) {
-      const submission = await api('GET /submissions/{id}', { params: { id } });
-      await fetchDesign(client, api, submission);
-      return submission;
-    },
-    refetchInterval: ({ state }) => (state.data?.isPending ? 700 : POLL_MS),
-  };
-}
-
-export function useSubmission(id: string): UseQueryResult<Submission> {
-  return useQuery({ ...submissionQuery(useApi(), id), subscribed: useIsFocused() });
 }
 
 export function useMarkRead(): UseMutationResult<unknown, Error, string> {
@@ -165,14 +145,9 @@ export function useCounts(id: string): UseQueryResult<Reply<'GET /inboxes/{id}/c
   return useQuery({
     queryKey: [...INBOXES, id, 'counts'],
     queryFn: () => api('GET /inboxes/{id}/counts', { params: { id } }),
-    refetchInterval: POLL_MS,
+    refetchInterval: POLL_INTERVAL_MS,
     subscribed: useIsFocused(),
   });
-}
-
-/** An item as it was last seen open. It is never read for this. */
-export function useOpenedItem(id: string): Submission | undefined {
-  return useQuery({ ...submissionQuery(useApi(), id), enabled: false }).data;
 }
 
 export function useItemsRefresh(): () => void {

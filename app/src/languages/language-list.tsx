@@ -11,7 +11,7 @@ import { Select } from '../ui/select';
 import { Text } from '../ui/text';
 import { TextField } from '../ui/text-field';
 import { useTheme } from '../ui/theme';
-import { allLanguages, useLanguageName } from './names';
+import { listLanguageOptions, useLanguageName } from './names';
 
 export interface Languages {
   languages: string[];
@@ -29,7 +29,7 @@ export function LanguageList({ languages, defaultLanguage, onChange }: Props): R
   const nameOf = useLanguageName();
   const [code, setCode] = useState<string>();
   const typedTag = tagFrom(code ?? '');
-  const all = useMemo(() => allLanguages(i18n.language), [i18n.language]);
+  const all = useMemo(() => listLanguageOptions(i18n.language), [i18n.language]);
   const setLanguages = (changed: string[]): void =>
     onChange({ defaultLanguage, languages: changed });
 

@@ -1,4 +1,5 @@
 import { baseLanguage } from '@intray/core/languages/choose-language';
+import { builtInLanguages } from '@intray/core/respondent-texts/catalogue';
 import iso from 'iso-639-1';
 import { useTranslation } from 'react-i18next';
 import type { SelectOption } from '../ui/select';
@@ -16,9 +17,18 @@ export function useLanguageName(): (tag: string) => string {
   return (tag) => languageName(tag, language);
 }
 
-export function allLanguages(inLanguage: string): SelectOption<string>[] {
-  return iso
-    .getAllCodes()
-    .map((value) => ({ value, label: languageName(value, inLanguage) }))
-    .sort((one, other) => one.label.localeCompare(other.label, inLanguage));
+/** Lists the languages that have a display name, those with built-in respondent texts first. */
+export function listLanguageOptions(locale: string): SelectOption<string>[] {
+  const createSortedOptions = (tags: string[]): SelectOption<string>[] =>
+    tags
+      .map((value) => ({ value, label: languageName(value, locale) }))
+      .filter(({ value, label }) => label !== value)
+      .sort((left, right) => left.label.localeCompare(right.label, locale));
+  const options = [
+    ...createSortedOptions(builtInLanguages),
+    ...createSortedOptions(iso.getAllCodes()),
+  ];
+  return options.filter(
+    (option, index) => options.findIndex(({ label }) => label === option.label) === index,
+  );
 }

@@ -63,7 +63,7 @@ const en = {
   permissionHints: {
     manage_users: 'All settings, and every inbox',
     design_forms: 'Create forms and change drafts',
-    publish: 'Put forms live, and choose their inbox',
+    publish: 'Publish forms, and choose their inbox',
     process: 'Read and decide items in their groups’ inboxes',
     export: 'Download the items that they may read',
     analyse: 'Charts and counts, but no single answer',
@@ -116,22 +116,22 @@ const de: typeof en = {
   moreMembers: 'Es gibt weitere. Suchen Sie nach einem Namen.',
   newRole: 'Neue Rolle',
   editRole: '{{name}} umbenennen oder löschen',
-  newToken: 'Neuer Schlüssel',
-  noTokens: 'Noch keine API-Schlüssel',
+  newToken: 'Neues Token',
+  noTokens: 'Noch keine API-Tokens',
   noTokensHint:
-    'Mit einem Schlüssel arbeitet ein anderes System hier, mit eigener Rolle und eigenen Gruppen.',
+    'Mit einem Token arbeitet ein anderes System hier, mit eigener Rolle und eigenen Gruppen.',
   apiReference: 'API-Referenz',
   tokenGroupsHint:
     'Er liest nur die Postfächer dieser Gruppen, es sei denn, seine Rolle umfasst die Administration.',
   roleMissing: 'Wählen Sie eine Rolle',
-  createToken: 'Schlüssel anlegen',
-  token: 'Schlüssel',
+  createToken: 'Token anlegen',
+  token: 'Token',
   tokenOnce: 'Kopieren Sie ihn jetzt. Er wird nicht noch einmal angezeigt.',
   neverUsed: 'Nie verwendet',
   revoke: 'Widerrufen',
-  revoked: 'Schlüssel widerrufen',
+  revoked: 'Token widerrufen',
   revokeHint:
-    'Was diesen Schlüssel verwendet, ist sofort ausgesperrt. Das lässt sich nicht rückgängig machen.',
+    'Was dieses Token verwendet, ist sofort ausgesperrt. Das lässt sich nicht rückgängig machen.',
   permissions: {
     manage_users: 'Verwalten',
     design_forms: 'Formulare gestalten',
@@ -143,7 +143,7 @@ const de: typeof en = {
   permissionHints: {
     manage_users: 'Alle Einstellungen und jedes Postfach',
     design_forms: 'Formulare anlegen und Entwürfe ändern',
-    publish: 'Formulare freigeben und ihr Postfach wählen',
+    publish: 'Formulare veröffentlichen und ihr Postfach wählen',
     process: 'Vorgänge in den Postfächern der eigenen Gruppen lesen und entscheiden',
     export: 'Vorgänge herunterladen, die man lesen darf',
     analyse: 'Diagramme und Zahlen, aber keine einzelne Angabe',

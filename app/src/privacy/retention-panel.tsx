@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorToast } from '../server/errors';
 import { useChange, useRead } from '../server/routes';
-import { Panel } from '../settings/section';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
+import { Panel } from '../ui/panels';
 import { Text } from '../ui/text';
 import { NumberField } from '../ui/typed-fields';
 

@@ -36,7 +36,7 @@ const en = {
     'A ZIP with every item, its files, documents and history, and your forms, people and audit log. Encrypted items stay encrypted. A large one comes in parts.',
   exportEverything: 'Export everything',
   part: 'Part {{number}} of {{total}}',
-  closing: 'Close the account',
+  closing: 'Close the organisation’s account',
   closingHint:
     'Everyone is signed out, the forms go offline, and all data is erased. This cannot be undone, so export it first.',
   closingTitle: 'Close the account of {{name}}?',
@@ -84,7 +84,7 @@ const de: typeof en = {
     'Eine ZIP-Datei mit allen Vorgängen samt Dateien, Dokumenten und Verlauf sowie Formularen, Personen und Protokoll. Verschlüsselte Vorgänge bleiben verschlüsselt. Große Bestände kommen in Teilen.',
   exportEverything: 'Alles exportieren',
   part: 'Teil {{number}} von {{total}}',
-  closing: 'Konto schließen',
+  closing: 'Konto der Organisation schließen',
   closingHint:
     'Alle werden abgemeldet, die Formulare sind nicht mehr erreichbar und alle Daten werden gelöscht. Das lässt sich nicht rückgängig machen; exportieren Sie die Daten vorher.',
   closingTitle: 'Konto von {{name}} schließen?',

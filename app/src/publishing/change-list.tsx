@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNames } from '../designer/names';
+import { useNames } from '../drafting/names';
 import { useLanguageName } from '../languages/names';
 import { Icon } from '../ui/icon';
 import { Hint } from '../ui/labelled';

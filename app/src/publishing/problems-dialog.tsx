@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSubjectName } from '../designer/names';
+import { useSubjectName } from '../drafting/names';
 import { Dialog } from '../ui/dialog';
 import { Icon } from '../ui/icon';
 import { Stack } from '../ui/layout';

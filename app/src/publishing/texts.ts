@@ -181,7 +181,7 @@ const de: typeof en = {
     translated: '{{subject}} hat neue Übersetzungen.',
     moved: '{{subject}} wurde verschoben.',
     nowRequired: '{{subject}} ist jetzt Pflicht.',
-    nowOptional: '{{subject}} ist jetzt freiwillig.',
+    nowOptional: '{{subject}} ist jetzt optional.',
     condition: '{{subject}} hat eine andere Bedingung.',
     rules: '{{subject}} hat andere Einstellungen.',
     appearance: '{{subject}} hat ein anderes Aussehen oder andere Texte.',

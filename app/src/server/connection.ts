@@ -1,21 +1,22 @@
 import { onlineManager } from '@tanstack/react-query';
+import { createNanoEvents } from 'nanoevents';
 import { useSyncExternalStore } from 'react';
 
-const listeners = new Set<() => void>();
+const emitter = createNanoEvents<{ change: () => void }>();
 let isReachable = true;
 
 /** A device can have a network and still not reach the server. */
 export function noteReachable(is: boolean): void {
   isReachable = is;
-  for (const listener of listeners) listener();
+  emitter.emit('change');
 }
 
 function subscribe(listener: () => void): () => void {
-  const stop = onlineManager.subscribe(listener);
-  listeners.add(listener);
+  const unsubscribeNetwork = onlineManager.subscribe(listener);
+  const unsubscribeServer = emitter.on('change', listener);
   return () => {
-    listeners.delete(listener);
-    stop();
+    unsubscribeNetwork();
+    unsubscribeServer();
   };
 }
 

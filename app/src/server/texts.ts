@@ -74,7 +74,7 @@ const en = {
     status_not_mapped: 'The item or the workflow has changed. Start again.',
   } satisfies Record<ErrorCode, string>,
   uses: {
-    user: 'People',
+    user: 'Users',
     token: 'API tokens',
     group: 'Groups',
     inbox: 'Inboxes',
@@ -116,7 +116,7 @@ const de: typeof en = {
     unavailable:
       'Der Server ist nicht erreichbar. Prüfen Sie Ihre Verbindung und versuchen Sie es erneut.',
     trial_expired:
-      'Die Testphase ist beendet. Mit einem Upgrade können Sie wieder veröffentlichen und Einsendungen empfangen.',
+      'Die Testphase ist beendet. Mit einem Upgrade können Sie wieder veröffentlichen und Vorgänge empfangen.',
     claimed: 'Jemand anderes hat diesen Vorgang übernommen.',
     in_use: 'Das lässt sich nicht löschen, solange es verwendet wird.',
     name_taken: 'Dieser Name ist vergeben. Wählen Sie einen anderen.',
@@ -128,7 +128,7 @@ const de: typeof en = {
       'So viele E-Mails darf die Organisation heute nicht mehr senden. Versuchen Sie es mit weniger oder morgen.',
     not_open_yet: 'Das Formular ist noch nicht geöffnet.',
     form_closed: 'Das Formular ist geschlossen.',
-    form_full: 'Das Formular hat so viele Einsendungen, wie es annimmt.',
+    form_full: 'Das Formular hat so viele Vorgänge, wie es annimmt.',
     missing_files: 'Eine Datei ist nicht angekommen. Fügen Sie sie erneut hinzu.',
     not_a_logo: 'Ein Logo muss ein PNG- oder JPEG-Bild mit höchstens 512 KB sein.',
     unreadable_file:
@@ -173,7 +173,7 @@ const de: typeof en = {
   },
   uses: {
     user: 'Personen',
-    token: 'API-Schlüssel',
+    token: 'API-Token',
     group: 'Gruppen',
     inbox: 'Postfächer',
     form: 'Formulare',

@@ -13,10 +13,11 @@ import { useMe, useMember, useSignOut } from '../sign-in/queries';
 import { Button } from '../ui/button';
 import { Hint } from '../ui/labelled';
 import { Row, Stack } from '../ui/layout';
+import { Panel, Panels } from '../ui/panels';
 import { Select } from '../ui/select';
 import { Text } from '../ui/text';
 import { TextField } from '../ui/text-field';
-import { Panel, Panels, Section } from './section';
+import { Section } from './section';
 
 function DeviceRow({ device }: { device: Device }): ReactNode {
   const { t } = useTranslation(['settings', 'shell']);

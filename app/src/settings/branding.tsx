@@ -10,9 +10,9 @@ import { useMember } from '../sign-in/queries';
 import { Button } from '../ui/button';
 import { Hint } from '../ui/labelled';
 import { Row } from '../ui/layout';
+import { Panel } from '../ui/panels';
 import { ParsedField } from '../ui/parsed-field';
 import { radius, useTheme } from '../ui/theme';
-import { Panel } from './section';
 
 export function ColourField({
   value,

@@ -9,9 +9,9 @@ import { useChange } from '../server/routes';
 import { useMember } from '../sign-in/queries';
 import { Button } from '../ui/button';
 import { Row } from '../ui/layout';
+import { Panel } from '../ui/panels';
 import { ParsedField } from '../ui/parsed-field';
 import { TickList } from '../ui/tick-list';
-import { Panel } from './section';
 
 /** `weekday` is 1 for Monday, as 2024-01-01 was. */
 function formatWeekday(weekday: number, language: string): string {

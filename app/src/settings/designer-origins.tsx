@@ -6,7 +6,7 @@ import { useChange } from '../server/routes';
 import { useMember } from '../sign-in/queries';
 import { Button } from '../ui/button';
 import { Row } from '../ui/layout';
-import { Panel } from './section';
+import { Panel } from '../ui/panels';
 
 export function DesignerOrigins(): ReactNode {
   const { t } = useTranslation(['settings', 'ui']);

@@ -11,13 +11,14 @@ import { Badge } from '../ui/badge';
 import { Button } from '../ui/button';
 import { Hint } from '../ui/labelled';
 import { Row, Stack } from '../ui/layout';
+import { Panel, Panels } from '../ui/panels';
 import { Select } from '../ui/select';
 import { Text } from '../ui/text';
 import { TextField } from '../ui/text-field';
 import { ColourField, LogoPanel } from './branding';
 import { CalendarPanel } from './calendar-panel';
 import { DesignerOrigins } from './designer-origins';
-import { Panel, Panels, Section } from './section';
+import { Section } from './section';
 
 function Particulars(): ReactNode {
   const { t } = useTranslation(['settings', 'ui']);

@@ -7,8 +7,6 @@ import { useGoTo } from '../shell/links';
 import { to, type SettingsRoutes } from '../shell/routes';
 import { Screen } from '../shell/screen';
 import { Button } from '../ui/button';
-import { Card, Pane, Scroll } from '../ui/layout';
-import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';
 import type { SectionName } from './sections';
 
@@ -46,24 +44,5 @@ export function Section({ name, actions, add, children }: Props): ReactNode {
     >
       {children}
     </Screen>
-  );
-}
-
-export function Panels({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Pane ground="canvas">
-      <Scroll maxWidth={680}>{children}</Scroll>
-    </Pane>
-  );
-}
-
-export function Panel({ title, children }: { title: string; children: ReactNode }): ReactNode {
-  return (
-    <Card>
-      <Text variant="subtitle" level={2}>
-        {title}
-      </Text>
-      {children}
-    </Card>
   );
 }

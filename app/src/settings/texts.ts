@@ -1,5 +1,4 @@
 const en = {
-  account: 'Your account',
   language: 'Interface language',
   deviceLanguage: 'Same as this device',
   organisation: 'Organisation',
@@ -57,7 +56,6 @@ const en = {
 };
 
 const de: typeof en = {
-  account: 'Ihr Konto',
   language: 'Sprache der Oberfläche',
   deviceLanguage: 'Wie dieses Gerät',
   organisation: 'Organisation',

@@ -16,7 +16,7 @@ import { Welcome } from './welcome';
 
 /** Only the name is asked for; language and time zone are the device's. */
 function useFounding(): { field: TextFieldProps; button: ButtonProps } {
-  const { t, i18n } = useTranslation('signIn');
+  const { t, i18n } = useTranslation(['signIn', 'ui']);
   const { timeZone } = useServices();
   const session = useSession();
   const [name, setName] = useState('');
@@ -38,7 +38,7 @@ function useFounding(): { field: TextFieldProps; button: ButtonProps } {
     field: {
       label: t('organisationName'),
       hint: t('organisationHint'),
-      error: wasTried && !name.trim() ? t('nameMissing') : failure,
+      error: wasTried && !name.trim() ? t('ui:nameMissing') : failure,
       value: name,
       onChange: setName,
       onSubmitEditing: create,

@@ -5,6 +5,7 @@ import type { Reply } from '@intray/core/api/routes';
 import type { Credentials } from '@intray/core/api/routes/directory';
 import type { Me } from '@intray/core/api/routes/sign-in';
 import type { TextStorage } from '@intray/core/filling/draft';
+import { createNanoEvents } from 'nanoevents';
 import type { Services } from '../platform/services';
 import { noteReachable } from '../server/connection';
 import { requiredContext } from '../ui/required-context';
@@ -69,7 +70,7 @@ export function createSession({
   if (arrival?.organisationId) storage.setItem(ORGANISATION, arrival.organisationId);
   const signedOutApi = createApi(transport);
   const refreshBy = keeper ? 'token' : 'cookie';
-  const listeners = new Set<() => void>();
+  const emitter = createNanoEvents<{ change: () => void }>();
   let state: SessionState = { status: 'starting' };
   let token: string | undefined;
   let renewal: Promise<void> | undefined;
@@ -78,7 +79,7 @@ export function createSession({
     if (next.status === state.status && next.identity === state.identity) return;
     if (state.identity && next.identity) forgetAddress?.();
     state = next;
-    for (const listener of listeners) listener();
+    emitter.emit('change');
   }
 
   async function adopt(issued: Reply<'POST /auth/verify'>): Promise<void> {
@@ -161,8 +162,7 @@ export function createSession({
     api,
     state: () => state,
     subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+      return emitter.on('change', listener);
     },
     async restore() {
       become({ status: 'starting' });

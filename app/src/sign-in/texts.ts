@@ -17,7 +17,6 @@ const en = {
   foundLead: 'You become its Administrator.',
   organisationName: 'Name of the organisation',
   organisationHint: 'People see it above your forms.',
-  nameMissing: 'Enter a name',
   create: 'Create organisation',
   joinInstead: 'To join one that exists, ask its Administrator to invite {{email}}.',
   noOrganisation: 'You are in no organisation',
@@ -54,7 +53,6 @@ const de: typeof en = {
   foundLead: 'Sie übernehmen ihre Administration.',
   organisationName: 'Name der Organisation',
   organisationHint: 'Er steht über Ihren Formularen.',
-  nameMissing: 'Geben Sie einen Namen ein',
   create: 'Organisation anlegen',
   joinInstead:
     'Um einer bestehenden beizutreten, bitten Sie deren Administration, {{email}} einzuladen.',

@@ -15,6 +15,7 @@ import { useCaseDialog } from '../casework/use-case-dialog';
 import { useUnsealed } from '../encryption/unsealed';
 import { AnswerLines } from '../filling/answer-lines';
 import { useMarkRead } from '../inboxes/queries';
+import { useLanguageName } from '../languages/names';
 import { useFormats } from '../shell/formats';
 import { useMember } from '../sign-in/queries';
 import { Button } from '../ui/button';
@@ -67,6 +68,7 @@ export function SubmissionBody({ submission: stored, before, after }: Props): Re
   const submission = useUnsealed(stored);
   const { t } = useTranslation(['submissions', 'casework']);
   const formats = useFormats();
+  const getLanguageName = useLanguageName();
   const caseDialog = useCaseDialog(stored);
   const mayChange = mayChangeItem(useMember(), stored.assignee?.id);
   const readerOf = useReader();
@@ -95,6 +97,15 @@ export function SubmissionBody({ submission: stored, before, after }: Props): Re
   const mayEditOffice =
     mayChange && caseDialog.isReadable && createOfficeScope(design).keys.length > 0;
   const correction = findPendingCorrection(submission.history);
+  const metadataLines: Line[] = [];
+  if (submission.dueAt) {
+    const text = formats.dateAndTime(submission.dueAt);
+    metadataLines.push({ kind: 'answer', key: 'due', label: t('due'), text });
+  }
+  if (submission.language !== definition.defaultLanguage) {
+    const text = getLanguageName(submission.language);
+    metadataLines.push({ kind: 'answer', key: 'language', label: t('language'), text });
+  }
   const renderFile = (file: Attachment): ReactNode => (
     <AttachedFile key={file.id} itemId={id} isSealed={Boolean(stored.ciphertext)} file={file} />
   );
@@ -102,19 +113,7 @@ export function SubmissionBody({ submission: stored, before, after }: Props): Re
   return (
     <Scroll gap={6}>
       {before}
-      {submission.dueAt && (
-        <AnswerLines
-          lines={[
-            {
-              kind: 'answer',
-              key: 'due',
-              label: t('due'),
-              text: formats.dateAndTime(submission.dueAt),
-            },
-          ]}
-          notAnswered=""
-        />
-      )}
+      {metadataLines.length > 0 && <AnswerLines lines={metadataLines} notAnswered="" />}
       {correction && (
         <Part title={t('correctedByRespondent')}>
           <AnswerDiffView {...{ definition, renderFile }} changes={correction} />

@@ -84,6 +84,7 @@ const en = {
   awaitsCorrection: 'Waiting for the respondent’s correction.',
   withdraw: 'Withdraw',
   needsSecondPerson: '“{{button}}” needs a second person, after “{{first}}”.',
+  language: 'Respondent’s language',
 };
 
 const de: typeof en = {
@@ -174,6 +175,7 @@ const de: typeof en = {
   awaitsCorrection: 'Die Korrektur steht noch aus.',
   withdraw: 'Zurückziehen',
   needsSecondPerson: '„{{button}}“ braucht nach „{{first}}“ eine zweite Person.',
+  language: 'Sprache der Person',
 };
 
 export const submissionTexts = { en, de };

@@ -4,10 +4,11 @@ import { findState } from '@intray/core/workflow/states';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useKeyringQuery } from '../encryption/queries';
-import { getSubmissionKey, INBOXES } from '../inboxes/queries';
+import { INBOXES } from '../inboxes/queries';
 import { useServices } from '../platform/services';
 import { useApi } from '../sign-in/session';
 import { useDesign } from './designs';
+import { getSubmissionKey } from './queries';
 import { useReader } from './reader';
 
 /** A command with its own route, whose response is the updated item. */

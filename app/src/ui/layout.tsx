@@ -21,7 +21,7 @@ interface BoxProps extends ViewProps {
 
 export const flex = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
 });

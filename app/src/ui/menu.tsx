@@ -2,10 +2,10 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useRef, useState, type ReactNode, type Ref } from 'react';
 import type { View } from 'react-native';
 import { Button, type ButtonProps } from './button';
-import { OptionList, type Pick } from './option-list';
+import { OptionList, type ListOption } from './option-list';
 import { Popover } from './popover';
 
-export type MenuItem = Pick | false | undefined;
+export type MenuItem = ListOption | false | undefined;
 
 interface Opener {
   ref: Ref<View>;
@@ -25,8 +25,8 @@ export function Menu({ label, items, children }: Props): ReactNode {
   const anchor = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
   const close = (): void => setIsOpen(false);
-  const picks = items.filter((item) => !!item);
-  if (picks.length === 0) return null;
+  const options = items.filter((item) => !!item);
+  if (options.length === 0) return null;
   return (
     <>
       {children({
@@ -37,7 +37,7 @@ export function Menu({ label, items, children }: Props): ReactNode {
       })}
       {isOpen && (
         <Popover label={label} anchor={anchor} onClose={close}>
-          <OptionList role="menu" label={label} picks={picks} onClose={close} />
+          <OptionList role="menu" label={label} options={options} onClose={close} />
         </Popover>
       )}
     </>

@@ -11,11 +11,11 @@ import { Text } from './text';
 import { radius, themedStyles } from './theme';
 import { Touchable } from './touchable';
 
-const SEARCH_FROM = { listbox: 13, menu: 17 };
+const SEARCH_FROM = { listbox: 13, menu: 18 };
 /** A longer list is narrowed by searching, which keeps one of thousands quick. */
 const MOST_SHOWN = 120;
 
-export interface Pick {
+export interface ListOption {
   label: string;
   icon?: Glyph;
   isChosen?: boolean;
@@ -26,26 +26,26 @@ export interface Pick {
 interface Props {
   role: 'menu' | 'listbox';
   label: string;
-  picks: Pick[];
+  options: ListOption[];
   onClose: () => void;
 }
 
 /** The inside of a menu or a select. The arrow keys move through it. */
-export function OptionList({ role, label, picks, onClose }: Props): ReactNode {
+export function OptionList({ role, label, options, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [search, setSearch] = useState('');
   const rows = useRef<(View | null)[]>([]);
   const focused = useRef(-1);
-  const found = picks.filter((pick) => searchFor(search)(pick.label));
+  const found = options.filter((option) => searchFor(search)(option.label));
   const shown = found.slice(0, MOST_SHOWN);
 
-  function choose(pick: Pick | undefined): void {
-    if (!pick) return;
+  function choose(option: ListOption | undefined): void {
+    if (!option) return;
     onClose();
     // Closing hands the focus back to the opener. A command comes after that, and may move it on.
-    if (role === 'menu') setTimeout(pick.onPress);
-    else pick.onPress();
+    if (role === 'menu') setTimeout(option.onPress);
+    else option.onPress();
   }
 
   function moveFocus(key: string, from: number, event: { preventDefault(): void }): void {
@@ -57,7 +57,7 @@ export function OptionList({ role, label, picks, onClose }: Props): ReactNode {
 
   return (
     <>
-      {picks.length >= SEARCH_FROM[role] && (
+      {options.length >= SEARCH_FROM[role] && (
         <View style={styles.search}>
           <SearchField
             label={t('search')}
@@ -77,21 +77,23 @@ export function OptionList({ role, label, picks, onClose }: Props): ReactNode {
           onKeyDown={(event) => moveFocus(event.key, focused.current, event)}
           style={styles.list}
         >
-          {shown.map((pick, index) => (
+          {shown.map((option, index) => (
             <Touchable
               key={index}
               ref={(row) => void (rows.current[index] = row)}
               role={role === 'menu' ? 'menuitem' : 'radio'}
-              aria-checked={role === 'menu' ? undefined : Boolean(pick.isChosen)}
+              aria-checked={role === 'menu' ? undefined : Boolean(option.isChosen)}
               onFocus={() => (focused.current = index)}
-              onPress={() => choose(pick)}
+              onPress={() => choose(option)}
               style={styles.row}
             >
-              {pick.icon && <Icon glyph={pick.icon} ink={pick.isDangerous ? 'danger' : 'muted'} />}
-              <Text ink={pick.isDangerous ? 'danger' : 'ink'} style={flex.fill}>
-                {pick.label}
+              {option.icon && (
+                <Icon glyph={option.icon} ink={option.isDangerous ? 'danger' : 'muted'} />
+              )}
+              <Text ink={option.isDangerous ? 'danger' : 'ink'} style={flex.fill}>
+                {option.label}
               </Text>
-              {pick.isChosen && <Icon glyph={Check} ink="accent" />}
+              {option.isChosen && <Icon glyph={Check} ink="accent" />}
             </Touchable>
           ))}
         </View>

@@ -1,4 +1,4 @@
-export const tones = ['grey', 'blue', 'amber', 'green', 'red', 'purple', 'teal'] as const;
+export const tones = ['grey', 'blue', 'amber', 'green', 'purple', 'teal', 'red'] as const;
 
 export type Tone = (typeof tones)[number];
 

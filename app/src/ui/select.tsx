@@ -62,7 +62,7 @@ export function Select<Value>(props: Props<Value>): ReactNode {
           <OptionList
             role="listbox"
             label={label}
-            picks={options.map((option) => ({
+            options={options.map((option) => ({
               ...option,
               isChosen: option === chosen,
               onPress: () => onChange(option.value),

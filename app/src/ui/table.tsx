@@ -167,7 +167,7 @@ export function TableRow({
       </Row>
       <Row justify="space-between">
         {inText(compact.detail, quiet)}
-        {inText(compact.detailEnd, quiet)}
+        {inText(compact.detailEnd, { ...quiet, style: { flexShrink: 0, maxWidth: '60%' } })}
       </Row>
     </Stack>
   ) : (

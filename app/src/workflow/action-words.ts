@@ -3,8 +3,8 @@ import { findField } from '@intray/core/forms/fields';
 import type { Action, Params } from '@intray/core/workflow/schema';
 import { findState } from '@intray/core/workflow/states';
 import { useTranslation } from 'react-i18next';
-import { useNames } from '../designer/names';
 import { useEditor } from '../drafting/editor-context';
+import { useNames } from '../drafting/names';
 import { useChoices } from './choices';
 
 /** Says what an action does, as in "Set status to Review". */

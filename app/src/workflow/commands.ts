@@ -1,15 +1,17 @@
 /** What the workflow editor's controls do to the draft. */
 import { freeKey, stemOf } from '@intray/core/designing/keys';
 import { stepItem, type Step } from '@intray/core/designing/move';
+import { createAction } from '@intray/core/designing/new-actions';
 import { actionKey, type Subject } from '@intray/core/publishing/problems';
-import { actionTypes } from '@intray/core/workflow/action-types';
 import type { Action, State, Trigger, Workflow } from '@intray/core/workflow/schema';
 import type { ChangeOptions } from '../drafting/editor';
 import { useEditor, useEditorState } from '../drafting/editor-context';
 import { useServices } from '../platform/services';
+import { tones } from '../ui/palette';
+import { useChoices } from './choices';
 
 interface WorkflowCommands {
-  addState: (name: string) => void;
+  addState: (name: string, isFinal: boolean) => void;
   changeState: (state: State, change: Partial<State>) => void;
   removeState: (state: State) => void;
   addTrigger: (trigger: Omit<Trigger, 'id'>) => void;
@@ -30,6 +32,7 @@ export function useWorkflow(): Workflow {
 export function useWorkflowCommands(): WorkflowCommands {
   const editor = useEditor();
   const services = useServices();
+  const { integrations } = useChoices();
   const now = (): Workflow => editor.state().draft.workflow;
   const set = (change: Partial<Workflow>, options?: ChangeOptions): void =>
     editor.change({ workflow: { ...now(), ...change } }, options);
@@ -45,12 +48,15 @@ export function useWorkflowCommands(): WorkflowCommands {
     );
 
   return {
-    addState(name) {
+    addState(name, isFinal) {
       const { states } = now();
       const key = freeKey(stemOf(name, 'status'), new Set(states.map((state) => state.key)));
-      const label = { [editor.state().draft.definition.defaultLanguage]: name.trim() };
+      const label = { [editor.state().draft.definition.defaultLanguage]: name };
+      const colour =
+        tones.find((tone) => tone !== 'grey' && !states.some((state) => state.colour === tone)) ??
+        'grey';
       set(
-        { states: [...states, { key, label, colour: 'purple', isInitial: states.length === 0 }] },
+        { states: [...states, { key, label, colour, isFinal, isInitial: states.length === 0 }] },
         { select: { at: 'state', key } },
       );
     },
@@ -76,11 +82,12 @@ export function useWorkflowCommands(): WorkflowCommands {
     removeTrigger: ({ id }) =>
       set({ triggers: now().triggers.filter((other) => other.id !== id) }, { select: null }),
     addAction(trigger, type) {
-      const action = {
-        type,
-        params: actionTypes[type].blank,
-        stopOnError: type === 'document' || undefined,
-      } as Action;
+      const { definition } = editor.state().draft;
+      const action = createAction(type, {
+        definition,
+        integrations,
+        previousActions: trigger.actions,
+      });
       changeTrigger(
         trigger,
         { actions: [...trigger.actions, action] },

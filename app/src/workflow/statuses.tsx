@@ -4,39 +4,26 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMay } from '../sign-in/queries';
 import { Button } from '../ui/button';
-import { Dialog } from '../ui/dialog';
 import { Card, Row } from '../ui/layout';
+import { NameDialog } from '../ui/name-dialog';
+import { Switch } from '../ui/switch';
 import { Text } from '../ui/text';
-import { TextField } from '../ui/text-field';
 import { useWorkflow, useWorkflowCommands } from './commands';
 import { Diagram } from './diagram';
 
 function NewStatusDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useTranslation(['workflow', 'ui']);
+  const { t } = useTranslation('workflow');
   const { addState } = useWorkflowCommands();
-  const [name, setName] = useState('');
-
-  function add(): void {
-    if (!name.trim()) return;
-    addState(name);
-    onClose();
-  }
-
+  const [isFinal, setIsFinal] = useState(false);
   return (
-    <Dialog
+    <NameDialog
       title={t('addStatus')}
-      action={{ label: t('add'), disabled: !name.trim(), onPress: add }}
+      submitLabel={t('add')}
+      onSubmit={(name) => addState(name, isFinal)}
       onClose={onClose}
     >
-      <TextField
-        label={t('ui:name')}
-        value={name}
-        onChange={setName}
-        onSubmitEditing={add}
-        maxLength={limits.nameLength}
-        autoFocus
-      />
-    </Dialog>
+      <Switch label={t('final')} hint={t('finalHint')} isOn={isFinal} onChange={setIsFinal} />
+    </NameDialog>
   );
 }
 

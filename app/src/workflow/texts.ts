@@ -41,7 +41,6 @@ const en = {
   assigneeHint: 'An item that they may not open stays unassigned.',
   nobody: 'Nobody (release)',
   insertPlaceholder: 'Insert a placeholder',
-  insertAddress: 'Use an answer',
   noIntegration: 'This needs an integration, which an Administrator adds in Settings.',
   openIntegrations: 'Open Integrations',
   table: 'Table',
@@ -105,6 +104,8 @@ const en = {
       correction: 'Corrected',
       correctionRequest: 'Correction asked for',
     },
+    inAnyOpenStatus: 'in any open status',
+    quoted: '“{{text}}”',
   },
   actions: {
     setStatus: 'Set status',
@@ -155,14 +156,12 @@ const en = {
     contentType: 'Content type',
     headers: 'Headers',
     headersHint: 'One per line, as Name: value. Passwords belong in the integration.',
-    keep: 'Keep a value from the reply',
-    keepHint: 'It shows on the item, and later actions can use it.',
-    keepName: 'Call it',
-    keepFrom: 'Where it is in the reply',
-    keepFromHint: 'A JSON property or XML element, such as case.number',
     document: 'The last document that this rule made',
-    fill: 'Fill an office field from the reply',
+    fill: 'Keep a value from the reply',
     fillFrom: 'Where “{{name}}” is in the reply',
+    fillFromHint: 'A JSON property or XML element, such as case.number',
+    newField: 'New office field',
+    newFieldHint: 'It shows on the item, and later actions can use it.',
   },
   placeholders: {
     reference: 'Reference',
@@ -257,6 +256,7 @@ const en = {
   publicLabel: 'Public wording',
   publicLabelHint:
     'Respondents never see the name. Without a public wording they read Received, In progress or Closed.',
+  decisionWithLetter: 'A decision with a letter',
 };
 
 const de: typeof en = {
@@ -296,13 +296,12 @@ const de: typeof en = {
   onlyIf: 'Nur wenn',
   stopOnError: 'Spätere Aktionen hängen von dieser ab',
   stopOnErrorHint:
-    'Sie warten, während nach 1, 5 und 15 Minuten wiederholt wird, und entfallen bei einem Fehlschlag.',
+    'Die späteren Aktionen warten, während diese nach 1, 5 und 15 Minuten wiederholt wird, und entfallen bei einem Fehlschlag.',
   inbox: 'Postfach',
   assignee: 'Zuweisen an',
   assigneeHint: 'Ein Vorgang, den die Person nicht öffnen darf, bleibt ohne Zuweisung.',
   nobody: 'Niemanden (freigeben)',
   insertPlaceholder: 'Platzhalter einfügen',
-  insertAddress: 'Eine Angabe verwenden',
   noIntegration:
     'Dafür braucht es eine Anbindung, die die Administration in den Einstellungen anlegt.',
   openIntegrations: 'Anbindungen öffnen',
@@ -336,7 +335,7 @@ const de: typeof en = {
   },
   triggers: {
     submit: 'Beim Einreichen',
-    manual: 'Bei einer Schaltfläche',
+    manual: 'Beim Klick auf eine Schaltfläche',
     statusChange: 'Beim Statuswechsel',
     timer: 'Nach einer Frist',
     correctionRequest: 'Wenn eine Korrektur angefordert wird',
@@ -367,6 +366,8 @@ const de: typeof en = {
       correction: 'Korrigiert',
       correctionRequest: 'Korrektur angefordert',
     },
+    inAnyOpenStatus: 'in einem offenen Status',
+    quoted: '„{{text}}“',
   },
   actions: {
     setStatus: 'Status setzen',
@@ -417,14 +418,12 @@ const de: typeof en = {
     contentType: 'Inhaltstyp',
     headers: 'Header',
     headersHint: 'Einer je Zeile, als Name: Wert. Passwörter gehören in die Anbindung.',
-    keep: 'Einen Wert aus der Antwort behalten',
-    keepHint: 'Er steht am Vorgang, und spätere Aktionen können ihn verwenden.',
-    keepName: 'Bezeichnung',
-    keepFrom: 'Stelle in der Antwort',
-    keepFromHint: 'Eine JSON-Eigenschaft oder ein XML-Element, etwa case.number',
     document: 'Das zuletzt von dieser Regel erstellte Dokument',
-    fill: 'Internes Feld aus der Antwort füllen',
+    fill: 'Einen Wert aus der Antwort behalten',
     fillFrom: 'Stelle von „{{name}}“ in der Antwort',
+    fillFromHint: 'Eine JSON-Eigenschaft oder ein XML-Element, etwa case.number',
+    newField: 'Neues internes Feld',
+    newFieldHint: 'Es steht am Vorgang, und spätere Aktionen können es verwenden.',
   },
   placeholders: {
     reference: 'Vorgangsnummer',
@@ -520,6 +519,7 @@ const de: typeof en = {
   publicLabel: 'Öffentliche Bezeichnung',
   publicLabelHint:
     'Einreichende sehen den Namen nie. Ohne öffentliche Bezeichnung lesen sie Eingegangen, In Bearbeitung oder Abgeschlossen.',
+  decisionWithLetter: 'Entscheidung mit Schreiben',
 };
 
 export const workflowTexts = { en, de };

@@ -45,11 +45,9 @@ export function useTriggerWords(): TriggerWords {
     return t(`delays.${unit}`, { count });
   }
 
-  function occasion(
-    trigger: Trigger,
-    { definition, workflow }: Design,
-    { stress = String, roles = [] }: Manner,
-  ): string {
+  function occasion(trigger: Trigger, { definition, workflow }: Design, manner: Manner): string {
+    const { stress = String, roles = [] } = manner;
+    const formatButtonLabel = manner.stress ?? ((text) => t('when.quoted', { text }));
     const { staffText } = readerOf(definition);
     const status = (key = ''): string => stress(staffText(findState(workflow, key)?.label) || '…');
     const [from, to] = [status(trigger.fromState), status(trigger.toState)];
@@ -86,8 +84,8 @@ export function useTriggerWords(): TriggerWords {
       case 'manual':
         return t('when.manual', {
           who: actorPhrase,
-          button: stress(staffText(trigger.label) || '…'),
-          where: statusPhrase,
+          button: formatButtonLabel(staffText(trigger.label) || '…'),
+          where: statusPhrase || t('when.inAnyOpenStatus'),
         });
     }
   }

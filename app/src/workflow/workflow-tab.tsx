@@ -1,3 +1,4 @@
+import { createDecisionTrigger } from '@intray/core/designing/new-actions';
 import { limits } from '@intray/core/limits';
 import { checkWorkflow } from '@intray/core/publishing/check-workflow';
 import type { PublishProblem } from '@intray/core/publishing/problems';
@@ -10,8 +11,8 @@ import HistoryIcon from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { PropertiesPane } from '../designer/properties/properties-pane';
 import { useEditor, useEditorState } from '../drafting/editor-context';
+import { PropertiesPane } from '../drafting/properties-pane';
 import { useMay } from '../sign-in/queries';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -22,7 +23,7 @@ import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';
 import { useChoices } from './choices';
 import { useWorkflow, useWorkflowCommands } from './commands';
-import { TRIGGER_ICONS } from './icons';
+import { ACTION_ICONS, TRIGGER_ICONS } from './icons';
 import { ActionPanel } from './panels/action-panel';
 import { StatePanel } from './panels/state-panel';
 import { TriggerPanel } from './panels/trigger-panel';
@@ -39,12 +40,30 @@ function Overview({ problems }: { problems: PublishProblem[] }): ReactNode {
   const { addTrigger } = useWorkflowCommands();
   const [isReplaying, setIsReplaying] = useState(false);
   const scroll = useRef<ScrollView>(null);
-  const kinds = Object.keys(TRIGGER_ICONS) as Trigger['kind'][];
+  const editor = useEditor();
 
-  function add(kind: Trigger['kind']): void {
-    addTrigger({ kind, actions: [], delayMinutes: kind === 'timer' ? MINUTES_IN.days : undefined });
+  function appendTrigger(trigger: Omit<Trigger, 'id'>): void {
+    addTrigger(trigger);
     setTimeout(() => scroll.current?.scrollToEnd());
   }
+
+  const addMenuItems = [
+    ...(Object.keys(TRIGGER_ICONS) as Trigger['kind'][]).map((kind) => ({
+      label: t(`triggers.${kind}`),
+      icon: TRIGGER_ICONS[kind],
+      onPress: () =>
+        appendTrigger({
+          kind,
+          actions: [],
+          delayMinutes: kind === 'timer' ? MINUTES_IN.days : undefined,
+        }),
+    })),
+    {
+      label: t('decisionWithLetter'),
+      icon: ACTION_ICONS.document,
+      onPress: () => appendTrigger(createDecisionTrigger(editor.state().draft.definition)),
+    },
+  ];
 
   return (
     <Pane ground="canvas">
@@ -65,11 +84,7 @@ function Overview({ problems }: { problems: PublishProblem[] }): ReactNode {
                 label={t('addRule')}
                 icon={Plus}
                 disabled={triggers.length >= limits.triggers}
-                items={kinds.map((kind) => ({
-                  label: t(`triggers.${kind}`),
-                  icon: TRIGGER_ICONS[kind],
-                  onPress: () => add(kind),
-                }))}
+                items={addMenuItems}
               />
             </Row>
           )}

@@ -1,4 +1,5 @@
 /** Form state for an amendment, shared by the app's dialogs and the case page. */
+import { createNanoEvents } from 'nanoevents';
 import type { Answers, Given } from '../answers/answers';
 import { attachmentsIn } from '../answers/attachments';
 import type { Circumstances } from '../answers/check';
@@ -65,7 +66,7 @@ export function createAmendingSession(
   const { definition } = scope;
   const { voice } = dependencies;
   const { files } = memoryStore();
-  const listeners = new Set<() => void>();
+  const emitter = createNanoEvents<{ change: () => void }>();
   let state: EditorState = {
     entries: createInitialEntries(scope, before, dependencies),
     problems: [],
@@ -82,7 +83,7 @@ export function createAmendingSession(
     state = next;
     amended = applyAmendment(scope, before, state.entries, voice.notation);
     view = sharedWith(view, buildView());
-    for (const listener of listeners) listener();
+    emitter.emit('change');
   }
 
   const findProblems = (): AnswerProblem[] =>
@@ -104,8 +105,7 @@ export function createAmendingSession(
     ...editor,
     getView: () => view,
     subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+      return emitter.on('change', listener);
     },
     getPatch: () => toPatch(diffAnswers(before, amended.valuesWithBlankRows)),
     isValid: () => findProblems().length === 0,

@@ -1,5 +1,5 @@
 import type { Analysis } from '../api/routes/analysis';
-import { allQuestions } from '../forms/fields';
+import { allQuestions, isNumeric } from '../forms/fields';
 import type { Design } from '../forms/form-file';
 import type { Option } from '../forms/schema';
 import type { Tally } from '../inboxes/derive';
@@ -63,9 +63,7 @@ export function summarise(
         })),
       })),
     numbers: fields.flatMap((field) =>
-      field.type === 'number' || field.type === 'calculated'
-        ? { ...field, ...totalOf('number', field.key) }
-        : [],
+      isNumeric(field) ? { ...field, ...totalOf('number', field.key) } : [],
     ),
   };
 }

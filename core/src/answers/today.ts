@@ -9,3 +9,8 @@ export function respondentsToday(filledOn: string | undefined, officeToday: stri
   const age = daysBetween(filledOn, officeToday);
   return age >= -1 && age <= QUEUE_DAYS ? filledOn : officeToday;
 }
+
+/** Validates the date of receipt of a paper form. The lower bound catches mistyped years. */
+export function isValidReceiptDate(receivedOn: string, today: string): boolean {
+  return receivedOn >= '2000' && receivedOn <= today;
+}

@@ -9,19 +9,22 @@ import { id, ids, sealedText, serial } from './shapes';
 const freeText = z.string().max(limits.textLength).overwrite(cleanText);
 const message = {
   text: freeText.min(1),
-  notify: z.string().optional().describe('One of the item’s addresses, which is mailed the link'),
+  notify: z
+    .string()
+    .optional()
+    .describe('Recipient of the case link. Must be an e-mail address in the item'),
 };
 
 export const changedValues = z
   .record(z.string(), z.unknown())
-  .describe('The new values by key. Null removes one');
+  .describe('Changed values by field key. `null` removes a value');
 
 export const amendment = z.object({
   values: changedValues.optional(),
   ciphertext: sealedText
     .optional()
     .describe('On an encrypted item: its `id` and all its `values`, as encrypted JSON'),
-  fileIds: ids.optional().describe('With a ciphertext, the files that it adds'),
+  fileIds: ids.optional().describe('Ids of the uploads that `ciphertext` adds'),
 });
 
 /** Request body schemas by command kind. */
@@ -29,10 +32,7 @@ export const commandBodies = {
   press: amendment.extend({ triggerId, comment: freeText.optional() }),
   note: z.object({
     text: freeText,
-    ciphertext: sealedText
-      .max(40_000)
-      .optional()
-      .describe('In place of the text, on an encrypted item'),
+    ciphertext: sealedText.max(40_000).optional().describe('Replaces `text` on an encrypted item'),
   }),
   ask: z.object({ ...message, keys: z.array(z.string()).min(1).max(limits.fields) }),
   message: z.object(message),
@@ -40,12 +40,22 @@ export const commandBodies = {
   status: z.object({
     status: key,
     reason: freeText.min(1),
-    runsRules: z.boolean().optional().describe('Starts the rules for this status change'),
+    runsRules: z
+      .boolean()
+      .optional()
+      .describe('If true, fires the matching `statusChange` triggers'),
   }),
 };
 
 export const statusMapping = z
-  .array(z.object({ formId: id, version: serial.describe('The current one'), from: key, to: key }))
+  .array(
+    z.object({
+      formId: id,
+      version: serial.describe('The latest published version'),
+      from: key,
+      to: key,
+    }),
+  )
   .max(1_000);
 
 export const bulkCommand = z.discriminatedUnion('kind', [
@@ -63,7 +73,7 @@ export const bulkCommand = z.discriminatedUnion('kind', [
   commandBodies.note.extend({ kind: z.literal('note') }),
   commandBodies.press.pick({ triggerId: true, comment: true, values: true }).extend({
     kind: z.literal('press'),
-    formId: id.optional().describe("Refuses other forms' items"),
+    formId: id.optional().describe('Items of other forms are rejected'),
   }),
 ]);
 

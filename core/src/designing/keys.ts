@@ -1,8 +1,6 @@
 /** Keys and prefixes are made from labels, so that nobody has to invent one. */
 import { fold } from '../languages/fold';
 
-export const KEY_PATTERN = /^[A-Za-z][A-Za-z0-9_]{0,63}$/;
-
 const MOST_WORDS = 5;
 const LONGEST_STEM = 48;
 

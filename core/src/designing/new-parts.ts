@@ -1,7 +1,7 @@
 /** What a form, a page, a field and an option look like when they are first added. */
 import type { Design, FormFile } from '../forms/form-file';
 import type { Definition, Field, FieldOf, Option, Page } from '../forms/schema';
-import { freeKey } from './keys';
+import { freeKey, stemOf } from './keys';
 import { publishedOptions, takenKeys, type Published } from './rename';
 
 const twoOptions: Option[] = [
@@ -15,6 +15,7 @@ const blanks = {
   longText: { type: 'text', multiline: true },
   email: { type: 'email', autocomplete: 'email' },
   number: { type: 'number' },
+  money: { type: 'number', min: 0, decimals: 2, unit: '€' },
   date: { type: 'date' },
   choice: { type: 'choice', options: twoOptions },
   multipleChoice: { type: 'choice', multiple: true, options: twoOptions },
@@ -33,6 +34,7 @@ export const fieldKinds = Object.keys(blanks) as FieldKind[];
 
 export function kindOf(field: Field): FieldKind {
   if (field.type === 'text' && field.multiline) return 'longText';
+  if (field.type === 'number' && field.decimals === 2 && field.unit === '€') return 'money';
   if (field.type === 'choice' && field.multiple) return 'multipleChoice';
   if (field.type === 'section' && field.repeat) return 'repeat';
   return field.type;
@@ -41,6 +43,17 @@ export function kindOf(field: Field): FieldKind {
 export function newField(kind: FieldKind, design: Design, published: Published): Field {
   const blank = blanks[kind];
   return { key: freeKey(blank.type, takenKeys(design, published)), ...blank };
+}
+
+/** A text office field for a response value. The server writes it, so it is never encrypted. */
+export function createResponseField(name: string, design: Design, published: Published): Field {
+  const { defaultLanguage, encrypted } = design.definition;
+  return {
+    key: freeKey(stemOf(name, 'text'), takenKeys(design, published)),
+    type: 'text',
+    label: { [defaultLanguage]: name },
+    readable: encrypted,
+  };
 }
 
 export function newOption(field: FieldOf<'choice'>, published: Published): Option {

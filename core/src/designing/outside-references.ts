@@ -1,7 +1,7 @@
 /** What a form names of its organisation. A form file carries the names, so that another can map them. */
 import type { DesignChoices } from '../api/routes/forms';
 import type { FormFile } from '../forms/form-file';
-import { referencesOfAction } from '../workflow/action-types';
+import { listActionReferences } from '../workflow/action-types';
 import type { Workflow } from '../workflow/schema';
 
 export interface OutsideReference {
@@ -12,7 +12,7 @@ export interface OutsideReference {
 export function referencesIn(workflow: Workflow | undefined): OutsideReference[] {
   return (workflow?.triggers ?? []).flatMap(({ allowedRoleIds = [], actions }) => [
     ...allowedRoleIds.map((id) => ({ kind: 'roles', id }) as const),
-    ...actions.flatMap(referencesOfAction).filter(({ id }) => id),
+    ...actions.flatMap(listActionReferences).filter(({ id }) => id),
   ]);
 }
 

@@ -4,7 +4,7 @@ import type { Clause, Condition } from '../conditions/schema';
 import type { Design } from '../forms/form-file';
 import type { DateLimit, Field } from '../forms/schema';
 import { FIELD_NAME, keysInFormula } from '../formulas/formula';
-import { getFilledKeys, templatesOf } from '../workflow/action-types';
+import { getFilledKeys, listActionTemplates } from '../workflow/action-types';
 import type { Action } from '../workflow/schema';
 import { mapFields, mapKeepingIdentity, mapPages } from './tree';
 
@@ -13,7 +13,7 @@ const TAG = /\{\{.*?\}\}|\{%.*?%\}/g;
 const NAMED_KEY = /\b(values\.|row\.)(\w+)/g;
 
 export function keysQuotedBy(actions: Action[]): string[] {
-  const tags = actions.flatMap(templatesOf).join().match(TAG) ?? [];
+  const tags = actions.flatMap(listActionTemplates).join().match(TAG) ?? [];
   const templateKeys = [...tags.join().matchAll(NAMED_KEY)].map(([, , key = '']) => key);
   return [...templateKeys, ...actions.flatMap(getFilledKeys)];
 }

@@ -1,4 +1,5 @@
 /** One person filling in one form. Both fill views draw `view()` and call the rest. */
+import { createNanoEvents } from 'nanoevents';
 import type { Answers } from '../answers/answers';
 import { attachmentsIn } from '../answers/attachments';
 import type { Validator } from '../answers/check';
@@ -71,7 +72,7 @@ export function createFillingSession(
 ): FillingSession {
   const { definition } = form;
   const { outbox } = services;
-  const listeners = new Set<() => void>();
+  const emitter = createNanoEvents<{ change: () => void }>();
   const sender = form.respondent?.email;
   let own: OutboxEntry[] = [];
   let now = fresh(language, 0);
@@ -113,7 +114,7 @@ export function createFillingSession(
     const spoken = now.state.language;
     if (spoken !== voice.language) voice = voiceOf(definition, spoken, services.textsIn(spoken));
     view = sharedWith(view, viewOf(definition, voice, now.state, now));
-    for (const listener of listeners) listener();
+    emitter.emit('change');
   }
 
   function remember(draft: Draft | undefined): Progress['draft'] {
@@ -279,8 +280,7 @@ export function createFillingSession(
     ...editor,
     view: () => view,
     subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+      return emitter.on('change', listener);
     },
     resume() {
       const saved = services.draft.load();

@@ -24,6 +24,7 @@ export interface Delivery {
 export interface FillingView extends StepView, Delivery {
   voice: Voice;
   title: string;
+  confirmationMessage: string;
 }
 
 export const NOT_STARTED: Delivery = {
@@ -46,6 +47,7 @@ export function viewOf(
     ...stepView(definition, state, voice),
     voice,
     title,
+    confirmationMessage: voice.localise(definition.confirmation),
     isParked,
     isLasting,
     earlier,

@@ -73,6 +73,13 @@ export function isQuestion(field: Field): field is Question {
   return field.type !== 'note' && field.type !== 'section';
 }
 
+/** True for the field types whose answer is a number. */
+export function isNumeric<Typed extends { type: string }>(
+  field: Typed,
+): field is Typed & { type: 'number' | 'calculated' } {
+  return field.type === 'number' || field.type === 'calculated';
+}
+
 export function isRepeat(field: Field): boolean {
   return field.type === 'section' && field.repeat !== undefined;
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { id, name, origin } from '../api/shapes';
 import { storableString } from '../languages/schema';
 import { workflow, type Workflow } from '../workflow/schema';
+import { PREFIX_PATTERN } from './identifiers';
 import { definition, type Definition } from './schema';
 
 const moment = z.iso.datetime({ offset: true });
@@ -19,7 +20,7 @@ export const formSettings = z
   })
   .partial();
 
-export const prefix = z.string().regex(/^[A-Z0-9]{1,10}$/);
+export const prefix = z.string().regex(PREFIX_PATTERN);
 
 export const formFile = z
   .strictObject({

@@ -4,9 +4,9 @@
  */
 import { z } from 'zod';
 import { condition } from '../conditions/schema';
-import { KEY_PATTERN } from '../designing/keys';
 import { languageTag, storableString, text } from '../languages/schema';
 import { limits } from '../limits';
+import { KEY_PATTERN } from './identifiers';
 
 export const key = z.string().regex(KEY_PATTERN);
 

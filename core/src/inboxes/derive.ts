@@ -4,7 +4,7 @@ import { answerAt, isEmpty, type Answer, type Answers } from '../answers/answers
 import type { Respondent } from '../api/routes/respondents';
 import { dayIn } from '../calendar/time-zones';
 import { answersTo, type Scope } from '../conditions/scope';
-import { allQuestions, findField, isQuestion } from '../forms/fields';
+import { allQuestions, findField, isNumeric, isQuestion } from '../forms/fields';
 import type { Definition } from '../forms/schema';
 import { fold } from '../languages/fold';
 import { localiser } from '../languages/text';
@@ -78,7 +78,7 @@ function piecesOf(word: string): string[] {
 function answerTallies(scope: Scope): Tally[] {
   if (scope.definition.encrypted) return [];
   return allQuestions(scope.definition).flatMap(({ field: { key, type } }): Tally[] => {
-    if (type !== 'choice' && type !== 'number' && type !== 'calculated') return [];
+    if (type !== 'choice' && !isNumeric({ type })) return [];
     const answers = answersTo(key, scope).filter((answer) => answer !== undefined);
     if (type !== 'choice')
       return (answers as number[]).map((amount) => ({ kind: 'number', key, amount }));

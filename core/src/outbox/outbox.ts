@@ -2,6 +2,7 @@
  * Every submission leaves a device through here: stored first, then sent, oldest first. Its id makes
  * sending again harmless, so after any doubt it is simply sent again.
  */
+import { createNanoEvents } from 'nanoevents';
 import type { Answers } from '../answers/answers';
 import type { Api } from '../api/client';
 import { isRefusal } from '../api/problems';
@@ -57,7 +58,7 @@ export function createOutbox(
   { patience, cipher = NO_CIPHER }: Means = {},
 ): Outbox {
   const { files } = store;
-  const listeners = new Set<(entries: OutboxEntry[]) => void>();
+  const emitter = createNanoEvents<{ change: (entries: OutboxEntry[]) => void }>();
   /** The entries whose sender is still waiting at the Submit button. */
   const awaited = new Set<string>();
   /** In memory only: a case link grants access to the answers, and the device may be shared. */
@@ -76,7 +77,7 @@ export function createOutbox(
 
   async function announce(): Promise<void> {
     const all = (await entries().catch(() => [])).filter(({ id }) => !awaited.has(id));
-    for (const listener of listeners) listener(all);
+    emitter.emit('change', all);
   }
 
   function attempt(entry: Queued): Promise<OutboxEntry> {
@@ -219,9 +220,9 @@ export function createOutbox(
       if (await refusedEntry(id)) await store.remove(id).then(announce);
     },
     watch(listener) {
-      listeners.add(listener);
+      const unsubscribe = emitter.on('change', listener);
       void announce();
-      return () => listeners.delete(listener);
+      return unsubscribe;
     },
   };
 }

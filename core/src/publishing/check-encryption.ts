@@ -3,24 +3,8 @@ import { readablePart } from '../encryption/readable';
 import { findField } from '../forms/fields';
 import type { Design } from '../forms/form-file';
 import { formLocaliser } from '../forms/form-language';
-import { templatesOf } from '../workflow/action-types';
-import type { Action } from '../workflow/schema';
+import { readsAllAnswers } from '../workflow/action-types';
 import { actionKey, problemsAt, type PublishProblem, type Subject } from './problems';
-
-function takesAllAnswers(action: Action): boolean {
-  const { type, params } = action;
-  if (templatesOf(action).some((template) => template.includes('answersTable'))) return true;
-  if (type === 'document')
-    return (
-      Boolean(params.integrationId) || params.format === 'xml' || templatesOf(action).length === 0
-    );
-  if (type === 'webService')
-    return (
-      !['GET', 'DELETE'].includes(params.method) &&
-      !['template', 'document'].includes(params.format)
-    );
-  return type === 'email' && Boolean(params.attachFiles);
-}
 
 /** Names every rule and action that would need an answer which the server cannot read. */
 export function checkEncryption({ definition, workflow }: Design): PublishProblem[] {
@@ -38,7 +22,7 @@ export function checkEncryption({ definition, workflow }: Design): PublishProble
   return workflow.triggers.flatMap(({ id, condition, actions }) => [
     ...checkKeysReadable('trigger', id, keysIn(condition)),
     ...actions.flatMap((action, index) =>
-      takesAllAnswers(action)
+      readsAllAnswers(action)
         ? problemsAt('action', actionKey(id, index), ['needs_encrypted'])
         : checkKeysReadable('action', actionKey(id, index), keysQuotedBy([action])),
     ),

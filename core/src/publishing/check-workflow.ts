@@ -6,12 +6,12 @@ import type { Design } from '../forms/form-file';
 import type { Field } from '../forms/schema';
 import { isWritten } from '../languages/text';
 import {
-  faultsOf,
   getFilledKeys,
-  integrationKindFor,
+  getIntegrationKind,
   isComplete,
-  referencesOfAction,
-  templatesOf,
+  listActionFaults,
+  listActionReferences,
+  listActionTemplates,
 } from '../workflow/action-types';
 import { templateFaults } from '../workflow/placeholders';
 import type { Action, Trigger, Workflow } from '../workflow/schema';
@@ -87,23 +87,23 @@ function checkAction(
   );
   const functions = choices.integrations.flatMap(({ plugin }) => plugin?.functions ?? []);
   const faults = new Set(
-    templatesOf(action).flatMap((template) => templateFaults(template, design, functions)),
+    listActionTemplates(action).flatMap((template) => templateFaults(template, design, functions)),
   );
   const unknown = integration && unknownInWord(integration.placeholders, [design]);
   if (unknown) faults.add(`${integration.name}: ${unknown}`);
   return [
     ...problemsAt('action', key, [
       type === 'setStatus' && checkState(design.workflow, params.state),
-      ...referencesOfAction(action).map(
+      ...listActionReferences(action).map(
         ({ kind, id }) =>
           !choices[kind].some((choice) => choice.id === id) && (`missing_${kind}` as const),
       ),
-      integration && integration.kind !== integrationKindFor(action) && 'missing_integrations',
+      integration && integration.kind !== getIntegrationKind(action) && 'missing_integrations',
       type === 'plugin' &&
         integration &&
         !integration.plugin?.actions.some(({ name }) => name === params.action) &&
         'incomplete',
-      ...faultsOf(action),
+      ...listActionFaults(action),
       checkOfficeKeys(getFilledKeys(action), listScalarOfficeFields(design.definition)),
       JSON.stringify({ ...params, body: undefined, letter: undefined }).includes('answersTable') &&
         'table_misplaced',

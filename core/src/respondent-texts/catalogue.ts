@@ -17,7 +17,7 @@ import { uk } from './uk';
 
 const catalogue = { en, de, fr, es, it, pl, tr, uk, ar };
 
-const builtInLanguages = Object.keys(catalogue) as (keyof typeof catalogue)[];
+export const builtInLanguages = Object.keys(catalogue) as (keyof typeof catalogue)[];
 
 /** The built-in language that meets the first wish it can. */
 export function builtInLanguage(wishes: string[]): keyof typeof catalogue {

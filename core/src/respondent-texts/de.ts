@@ -2,7 +2,7 @@ import type { RespondentTexts } from './en';
 
 export const de: RespondentTexts = {
   language: 'Sprache',
-  optional: '(freiwillig)',
+  optional: '(optional)',
   step: 'Schritt {{step}} von {{steps}}',
   continue: 'Weiter',
   back: 'Zurück',

@@ -10,7 +10,7 @@ const toReview: Action[] = [{ type: 'setStatus', params: { state: 'review' } }];
 const AMOUNT_TEMPLATE =
   '{% if values.approvedAmount %}{{ values.approvedAmount }}{% else %}{{ values.amount }}{% endif %}';
 
-function createDecisionTrigger(id: string, toState: string, en: string, de: string): Trigger {
+function createLetterTrigger(id: string, toState: string, en: string, de: string): Trigger {
   const letter = text(
     `Dear {{ values.firstName }} {{ values.lastName }},\n\n${en}\n\n{{ values.reason }}\n\n{{ comment }}\n\nYours sincerely,\n{{ organisation }}`,
     `Guten Tag {{ values.firstName }} {{ values.lastName }},\n\n${de}\n\n{{ values.reason }}\n\n{{ comment }}\n\nMit freundlichen Grüßen\n{{ organisation }}`,
@@ -121,13 +121,13 @@ export const claimsWorkflow: Workflow = {
     },
     statusButton('sendBack', text('Send back', 'Zurückgeben'), 'review', 'secondApproval'),
     { ...statusButton('reject', text('Reject', 'Ablehnen'), 'rejected'), asks: ['reason'] },
-    createDecisionTrigger(
+    createLetterTrigger(
       'decisionLetter',
       'approved',
       `We have approved your claim of {{ submittedOn }} for ${AMOUNT_TEMPLATE}.`,
       `wir haben Ihren Schaden vom {{ submittedOn }} über ${AMOUNT_TEMPLATE} anerkannt.`,
     ),
-    createDecisionTrigger(
+    createLetterTrigger(
       'rejectionLetter',
       'rejected',
       'We cannot approve your claim of {{ submittedOn }}.',

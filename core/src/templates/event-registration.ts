@@ -1,7 +1,7 @@
 import type { FormFile } from '../forms/form-file';
 import type { Field } from '../forms/schema';
 import { statusButton } from '../workflow/default-workflow';
-import { nameAndAddress, option, received, text } from './parts';
+import { nameAndAddress, option, receipt, received, text } from './parts';
 
 const inPerson = { fieldKey: 'attendance', operator: 'eq', value: 'inPerson' } as const;
 
@@ -76,6 +76,7 @@ export const eventRegistration: FormFile = {
       { key: 'confirmed', label: text('Confirmed', 'Bestätigt'), colour: 'green', isFinal: true },
     ],
     triggers: [
+      receipt,
       statusButton('confirm', text('Confirm', 'Bestätigen'), 'confirmed'),
       statusButton(
         'wait',

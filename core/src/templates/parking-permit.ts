@@ -1,7 +1,7 @@
 import type { FormFile } from '../forms/form-file';
 import type { Page } from '../forms/schema';
 import { statusButton } from '../workflow/default-workflow';
-import { declaration, nameAndAddress, option, received, text } from './parts';
+import { declaration, nameAndAddress, option, receipt, received, text } from './parts';
 
 const applicant: Page = {
   key: 'applicant',
@@ -113,6 +113,7 @@ export const parkingPermit: FormFile = {
       { key: 'refused', label: text('Refused', 'Abgelehnt'), colour: 'red', isFinal: true },
     ],
     triggers: [
+      receipt,
       statusButton('grant', text('Grant', 'Bewilligen'), 'granted'),
       statusButton('refuse', text('Refuse', 'Ablehnen'), 'refused'),
     ],

@@ -1,9 +1,12 @@
 /** Every text of a design as one row, for the translations grid and the translator's sheet. */
 import type { Design } from '../forms/form-file';
 import type { Field } from '../forms/schema';
+import { chooseLanguage } from '../languages/choose-language';
+import { interfaceLanguages } from '../languages/interface-languages';
 import { isWritten, type Text } from '../languages/text';
 import { builtInIn } from '../respondent-texts/catalogue';
 import { en, type RespondentTexts } from '../respondent-texts/en';
+import { getActionTexts, type ActionTextName } from '../workflow/action-types';
 
 type Path = (string | number)[];
 
@@ -18,9 +21,7 @@ export type PhraseKind =
   | 'status'
   | 'publicStatus'
   | 'button'
-  | 'subject'
-  | 'body'
-  | 'letter'
+  | ActionTextName
   | 'builtIn';
 
 export interface Phrase {
@@ -31,6 +32,8 @@ export interface Phrase {
   /** What the product itself says where `text` has nothing. */
   builtIn?: Text;
   path: Path;
+  /** True if respondents never see the text. */
+  isStaffOnly?: boolean;
 }
 
 /** A text that nobody has written in any language is not there to be translated. */
@@ -56,6 +59,10 @@ function fieldPhrases(field: Field, path: Path): Phrase[] {
   ];
 }
 
+function markStaffOnly(phrases: Phrase[]): Phrase[] {
+  return phrases.map((entry) => ({ ...entry, isStaffOnly: true }));
+}
+
 export function phrasesOf({ definition, workflow }: Design): Phrase[] {
   const builtIns = (Object.keys(en) as (keyof RespondentTexts)[]).map((name): Phrase => ({
     id: `builtIn.${name}`,
@@ -73,23 +80,27 @@ export function phrasesOf({ definition, workflow }: Design): Phrase[] {
       ),
     ]),
     ...phrase('confirmation', [], definition.confirmation, ['definition', 'confirmation']),
-    ...(definition.officeFields ?? []).flatMap((field, index) =>
-      fieldPhrases(field, ['definition', 'officeFields', index]),
-    ),
+    ...(definition.officeFields ?? [])
+      .flatMap((field, index) => fieldPhrases(field, ['definition', 'officeFields', index]))
+      // Option labels can be rendered into a letter in the respondent's language.
+      .map((entry) => ({ ...entry, isStaffOnly: entry.kind !== 'option' })),
     ...workflow.states.flatMap(({ key, label, publicLabel }, index) => [
-      ...phrase('status', [key], label, ['workflow', 'states', index, 'label']),
+      ...markStaffOnly(phrase('status', [key], label, ['workflow', 'states', index, 'label'])),
       ...phrase('publicStatus', [key], publicLabel, ['workflow', 'states', index, 'publicLabel']),
     ]),
     ...workflow.triggers.flatMap(({ id, label, actions }, index) => [
-      ...phrase('button', [id], label, ['workflow', 'triggers', index, 'label']),
-      ...actions.flatMap(({ params }, position) =>
-        (['subject', 'body', 'title', 'letter'] as const).flatMap((kind) =>
-          phrase(
-            kind,
-            [id, String(position + 1)],
-            (params as Partial<Record<PhraseKind, Text>>)[kind],
-            ['workflow', 'triggers', index, 'actions', position, 'params', kind],
-          ),
+      ...markStaffOnly(phrase('button', [id], label, ['workflow', 'triggers', index, 'label'])),
+      ...actions.flatMap((action, position) =>
+        Object.entries(getActionTexts(action)).flatMap(([name, text]) =>
+          phrase(name as ActionTextName, [id, String(position + 1)], text, [
+            'workflow',
+            'triggers',
+            index,
+            'actions',
+            position,
+            'params',
+            name,
+          ]),
         ),
       ),
     ]),
@@ -97,7 +108,8 @@ export function phrasesOf({ definition, workflow }: Design): Phrase[] {
   ];
 }
 
-export function isMissing({ text, builtIn }: Phrase, language: string): boolean {
+export function isMissing({ text, builtIn, isStaffOnly }: Phrase, language: string): boolean {
+  if (isStaffOnly && !chooseLanguage(interfaceLanguages, [language])) return false;
   const isUsed = builtIn !== undefined || Object.keys(text).some((tag) => isWritten(text, tag));
   return isUsed && !isWritten(text, language) && !isWritten(builtIn, language);
 }

@@ -1,22 +1,30 @@
-/** What the rules need to know of each type of action. */
+/** One descriptor per action type, with all that publishing, translating and the editor need. */
 import type { OutsideReference } from '../designing/outside-references';
-import { isWritten } from '../languages/text';
+import { isWritten, type Text } from '../languages/text';
 import { areHeaders, isAddressList, mayGiveJson } from './action-syntax';
 import type { Action, Call, Params } from './schema';
 
-interface ActionType<Given> {
-  blank: Given;
-  /** What it names of the organisation. */
-  references?(params: Given): OutsideReference[];
-  /** Its texts that may hold placeholders. */
-  templates?(params: Given): (string | undefined)[];
-  isComplete?(params: Given, defaultLanguage: string): boolean;
-  faults?(params: Given): (ActionFault | false)[];
+export type ActionFault = 'bad_address' | 'bad_headers' | 'bad_json';
+export type ActionTextName = 'subject' | 'body' | 'title' | 'letter';
+
+interface ActionType<ActionParams> {
+  defaultParams: ActionParams;
+  /** True if a worker performs the action asynchronously. Must agree with the type `Call`. */
+  isCall: boolean;
+  /** Returns the ids of the inboxes, users, groups and integrations in `params`. */
+  listReferences(params: ActionParams): OutsideReference[];
+  /** Returns every Liquid template in `params`. */
+  listTemplates(params: ActionParams): (string | undefined)[];
+  /** True if the action reads answers that its templates do not name. Encrypted forms reject it. */
+  readsAllAnswers(params: ActionParams): boolean;
+  /** Returns the translatable params, by name. */
+  getTexts?(params: ActionParams): Partial<Record<ActionTextName, Text>>;
+  getIntegrationKind?(params: ActionParams): string | undefined;
+  isComplete?(params: ActionParams, defaultLanguage: string): boolean;
+  listFaults?(params: ActionParams): (ActionFault | false)[];
 }
 
-export type ActionFault = 'bad_address' | 'bad_headers' | 'bad_json';
-
-function integration({ integrationId }: { integrationId: string }): OutsideReference[] {
+function listIntegration({ integrationId = '' }: { integrationId?: string }): OutsideReference[] {
   return [{ kind: 'integrations', id: integrationId }];
 }
 
@@ -27,109 +35,143 @@ export function keyColumnOf({ columns }: Params<'dbWrite'>): string | undefined 
   return holding('callId') ?? holding('reference') ?? holding('id');
 }
 
+export function hasRequestBody({ method }: Params<'webService'>): boolean {
+  return method !== 'GET' && method !== 'DELETE';
+}
+
+export function getLayoutKind({
+  format,
+}: Pick<Params<'document'>, 'format'>): 'wordTemplate' | 'xsl' | undefined {
+  if (format === 'docx') return 'wordTemplate';
+  return format === 'xslOutput' ? 'xsl' : undefined;
+}
+
+/** Shared by the actions that only update the item. */
+const ITEM_UPDATE = { isCall: false, listTemplates: () => [], readsAllAnswers: () => false };
+
 export const actionTypes: { [Type in Action['type']]: ActionType<Params<Type>> } = {
-  setStatus: { blank: { state: '' } },
+  setStatus: { ...ITEM_UPDATE, defaultParams: { state: '' }, listReferences: () => [] },
+  inbox: {
+    ...ITEM_UPDATE,
+    defaultParams: { inboxId: '' },
+    listReferences: ({ inboxId }) => [{ kind: 'inboxes', id: inboxId }],
+  },
+  assign: {
+    ...ITEM_UPDATE,
+    defaultParams: {},
+    listReferences: ({ userId }) => (userId ? [{ kind: 'users', id: userId }] : []),
+  },
   email: {
-    blank: { to: '', subject: {}, body: {} },
-    faults: ({ to, replyTo }) => [![to, replyTo].every(isAddressList) && 'bad_address'],
-    references: ({ groupIds = [] }) => groupIds.map((id) => ({ kind: 'groups', id })),
-    templates: ({ to, replyTo, subject, body }) => [
+    defaultParams: { to: '', subject: {}, body: {} },
+    isCall: true,
+    listReferences: ({ groupIds = [] }) => groupIds.map((id) => ({ kind: 'groups', id })),
+    listTemplates: ({ to, replyTo, subject, body }) => [
       to,
       replyTo,
       ...Object.values(subject),
       ...Object.values(body),
     ],
+    readsAllAnswers: ({ attachFiles }) => Boolean(attachFiles),
+    getTexts: ({ subject, body }) => ({ subject, body }),
     isComplete: ({ to, groupIds, toAssignee, subject, body }, language) =>
       Boolean(to.trim() || groupIds?.length || toAssignee) &&
       isWritten(subject, language) &&
       isWritten(body, language),
+    listFaults: ({ to, replyTo }) => [![to, replyTo].every(isAddressList) && 'bad_address'],
   },
   document: {
-    blank: { format: 'pdf' },
-    references: ({ integrationId, format }) =>
-      integrationId || format === 'xslOutput'
-        ? integration({ integrationId: integrationId ?? '' })
-        : [],
-    templates: ({ letter = {} }) => Object.values(letter),
-  },
-  inbox: {
-    blank: { inboxId: '' },
-    references: ({ inboxId }) => [{ kind: 'inboxes', id: inboxId }],
-  },
-  assign: {
-    blank: {},
-    references: ({ userId }) => (userId ? [{ kind: 'users', id: userId }] : []),
+    defaultParams: { format: 'pdf' },
+    isCall: true,
+    listReferences: (params) =>
+      params.integrationId || params.format === 'xslOutput' ? listIntegration(params) : [],
+    listTemplates: ({ letter = {} }) => Object.values(letter),
+    readsAllAnswers: ({ integrationId, format, letter = {} }) =>
+      Boolean(integrationId) || format === 'xml' || !Object.values(letter).some(Boolean),
+    getTexts: ({ title, letter }) => ({ title, letter }),
+    getIntegrationKind: getLayoutKind,
   },
   webService: {
-    blank: { integrationId: '', method: 'POST', path: '', format: 'json' },
-    faults: ({ headers, format, contentType = 'application/json', template }) => [
+    defaultParams: { integrationId: '', method: 'POST', path: '', format: 'json' },
+    isCall: true,
+    listReferences: listIntegration,
+    listTemplates: ({ path, headers, template, format }) => [
+      path,
+      headers,
+      format === 'template' ? template : '',
+    ],
+    readsAllAnswers: (params) =>
+      hasRequestBody(params) && params.format !== 'template' && params.format !== 'document',
+    getIntegrationKind: () => 'webService',
+    isComplete: ({ fills = [] }) => fills.every(({ from }) => from.trim()),
+    listFaults: ({ headers, format, contentType = 'application/json', template }) => [
       !areHeaders(headers) && 'bad_headers',
       format === 'template' &&
         contentType === 'application/json' &&
         !mayGiveJson(template) &&
         'bad_json',
     ],
-    references: integration,
-    templates: ({ path, headers, template, format }) => [
-      path,
-      headers,
-      format === 'template' ? template : '',
-    ],
-    isComplete: ({ keep, fills = [] }) =>
-      (!keep || Boolean(keep.name.trim() && keep.from.trim())) &&
-      fills.every(({ from }) => from.trim()),
   },
   dbWrite: {
-    blank: { integrationId: '', table: '', columns: {} },
-    references: integration,
-    templates: ({ columns }) => Object.values(columns),
+    defaultParams: { integrationId: '', table: '', columns: {} },
+    isCall: true,
+    listReferences: listIntegration,
+    listTemplates: ({ columns }) => Object.values(columns),
+    readsAllAnswers: () => false,
+    getIntegrationKind: () => 'database',
     isComplete: (params) => Boolean(params.table && keyColumnOf(params)),
   },
   plugin: {
-    blank: { integrationId: '', action: '', values: {} },
-    references: integration,
-    templates: ({ values }) => Object.values(values),
+    defaultParams: { integrationId: '', action: '', values: {} },
+    isCall: true,
+    listReferences: listIntegration,
+    listTemplates: ({ values }) => Object.values(values),
+    readsAllAnswers: () => false,
+    getIntegrationKind: () => 'plugin',
   },
 };
 
-function typeOf({ type }: Action): ActionType<Action['params']> | undefined {
+/** Undefined for an unknown type, which an imported file can contain before it is validated. */
+function getActionType({ type }: Action): ActionType<Action['params']> | undefined {
   return actionTypes[type];
 }
 
-export function referencesOfAction(action: Action): OutsideReference[] {
-  return typeOf(action)?.references?.(action.params) ?? [];
+export function isCall(action: Action): action is Call {
+  return actionTypes[action.type].isCall;
 }
 
-export function templatesOf(action: Action): string[] {
-  return (typeOf(action)?.templates?.(action.params) ?? []).flatMap((template) => template || []);
+export function listActionReferences(action: Action): OutsideReference[] {
+  return getActionType(action)?.listReferences(action.params) ?? [];
+}
+
+export function listActionTemplates(action: Action): string[] {
+  const templates = getActionType(action)?.listTemplates(action.params) ?? [];
+  return templates.flatMap((template) => template || []);
+}
+
+export function readsAllAnswers(action: Action): boolean {
+  return (
+    listActionTemplates(action).some((template) => template.includes('answersTable')) ||
+    Boolean(getActionType(action)?.readsAllAnswers(action.params))
+  );
+}
+
+export function getActionTexts(action: Action): Partial<Record<ActionTextName, Text>> {
+  return getActionType(action)?.getTexts?.(action.params) ?? {};
+}
+
+export function getIntegrationKind(action: Action): string | undefined {
+  return getActionType(action)?.getIntegrationKind?.(action.params);
+}
+
+export function isComplete(action: Action, defaultLanguage: string): boolean {
+  return getActionType(action)?.isComplete?.(action.params, defaultLanguage) ?? true;
+}
+
+export function listActionFaults(action: Action): (ActionFault | false)[] {
+  return getActionType(action)?.listFaults?.(action.params) ?? [];
 }
 
 /** Returns the keys of the office fields that the action sets from its response. */
 export function getFilledKeys({ type, params }: Action): string[] {
   return type === 'webService' ? (params.fills ?? []).map(({ fieldKey }) => fieldKey) : [];
-}
-
-export function faultsOf(action: Action): (ActionFault | false)[] {
-  return typeOf(action)?.faults?.(action.params) ?? [];
-}
-
-export function isComplete(action: Action, defaultLanguage: string): boolean {
-  return typeOf(action)?.isComplete?.(action.params, defaultLanguage) ?? true;
-}
-
-export function isCall(action: Action): action is Call {
-  return !['setStatus', 'inbox', 'assign'].includes(action.type);
-}
-
-export function layoutKindFor(
-  format: Params<'document'>['format'],
-): 'wordTemplate' | 'xsl' | undefined {
-  return ({ docx: 'wordTemplate', xslOutput: 'xsl', pdf: undefined, xml: undefined } as const)[
-    format
-  ];
-}
-
-export function integrationKindFor({ type, params }: Action): string | undefined {
-  if (type === 'document') return layoutKindFor(params.format);
-  return type === 'dbWrite' ? 'database' : type;
 }

@@ -4,7 +4,6 @@ import { findField, isQuestion, isRepeat } from '../forms/fields';
 import type { Design } from '../forms/form-file';
 import type { Definition } from '../forms/schema';
 import { listableFields } from '../inboxes/headline';
-import type { Workflow } from './schema';
 
 export const placeholderNames = [
   'reference',
@@ -40,12 +39,6 @@ export function templateEngine(outputEscape?: LiquidOptions['outputEscape']): Li
   return engine;
 }
 
-export function keptNames({ triggers }: Workflow): string[] {
-  return triggers.flatMap(({ actions }) =>
-    actions.flatMap(({ type, params }) => (type === 'webService' && params.keep?.name) || []),
-  );
-}
-
 /** Whether a placeholder such as `values.amount` stands for something. */
 export function isKnownPlaceholder(
   [name, key]: unknown[],
@@ -53,12 +46,8 @@ export function isKnownPlaceholder(
 ): boolean {
   if (name !== 'values' && name !== 'kept') return placeholderNames.some((known) => known === name);
   if (typeof key !== 'string') return true;
-  if (name === 'kept') {
-    return (
-      keptNames(workflow).includes(key) ||
-      workflow.triggers.some(({ actions }) => actions.some(({ type }) => type === 'plugin'))
-    );
-  }
+  if (name === 'kept')
+    return workflow.triggers.some(({ actions }) => actions.some(({ type }) => type === 'plugin'));
   const placed = findField(definition, key);
   return (
     placed !== undefined && !placed.repeat && (isQuestion(placed.field) || isRepeat(placed.field))

@@ -7,7 +7,7 @@ import { limits } from '../limits';
 const state = z.strictObject({
   key,
   label: text,
-  publicLabel: text.optional().describe('What the respondent reads on the case page'),
+  publicLabel: text.optional().describe('Label of the status on the case page'),
   colour: string,
   isInitial: z.boolean().optional(),
   isFinal: z.boolean().optional(),
@@ -46,7 +46,7 @@ export const action = z.discriminatedUnion('type', [
     format: documentFormat,
     title: text.optional(),
     letter: text.optional(),
-    isShared: z.boolean().optional().describe('It shows on the case page'),
+    isShared: z.boolean().optional().describe('If true, the case page lists the document'),
     integrationId: string.optional(),
   }),
   actionOf('webService', {
@@ -60,12 +60,12 @@ export const action = z.discriminatedUnion('type', [
       .enum(['application/json', 'text/xml', 'application/soap+xml', 'text/plain'])
       .optional(),
     template: template.optional(),
-    keep: z.strictObject({ name: string, from: string }).optional(),
+
     fills: z
       .array(z.strictObject({ fieldKey: string, from: string }))
       .max(limits.actions)
       .optional()
-      .describe('Office fields that take a value from the reply'),
+      .describe('Maps office field keys to paths in the response body'),
   }),
   actionOf('dbWrite', {
     integrationId: string,
@@ -89,15 +89,20 @@ const trigger = z.strictObject({
     .min(0)
     .max(limits.workingDays)
     .optional()
-    .describe('In place of `delayMinutes`'),
+    .describe('Delay in working days; overrides `delayMinutes`'),
   fromReceipt: z.boolean().optional(),
-  isReminder: z.boolean().optional().describe('The timer makes nothing overdue'),
+  isReminder: z
+    .boolean()
+    .optional()
+    .describe('If true, the timer sets neither `dueAt` nor `overdue`'),
   asks: z
     .array(key)
     .max(limits.fields)
     .optional()
-    .describe('The office fields that a button asks for'),
-  otherThan: triggerId.optional().describe('A button that someone else must have pressed'),
+    .describe('Keys of the office fields that a press of this button sets'),
+  otherThan: triggerId
+    .optional()
+    .describe('Id of a manual trigger that a different user must have pressed'),
   condition: condition.optional(),
   allowedRoleIds: z.array(string).optional(),
   actions: z.array(action).max(limits.actions),

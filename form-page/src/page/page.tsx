@@ -21,13 +21,7 @@ interface Props extends Partial<Pick<Surroundings, 'session' | 'door'>> {
 function Content({ data: { form }, view }: Props): VNode {
   const { title, confirmation, voice } = view;
   if (confirmation)
-    return (
-      <Confirmation
-        title={title}
-        message={voice.localise(form.definition.confirmation)}
-        {...confirmation}
-      />
-    );
+    return <Confirmation title={title} message={view.confirmationMessage} {...confirmation} />;
   if (form.closed && !view.isParked) {
     return (
       <>

@@ -92,8 +92,8 @@ export const email: Performer<Params<'email'>, Prepared> = {
   preview: (_, { to, replyTo = [], subject, text, enclosures }) =>
     Promise.resolve({
       heading: subject,
+      recipients: to,
       lines: [
-        `To: ${to.join(', ')}`,
         ...replyTo.map((one) => `Reply-To: ${one}`),
         ...enclosures.map(({ name }) => `+ ${name}`),
       ],

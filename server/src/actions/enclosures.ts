@@ -43,12 +43,12 @@ export async function documentsFor(
   if (!which) return [];
   if (context.isSample)
     return [{ key: 'documents', name: 'sample.txt', type: 'text/plain', path: '' }];
-  const run = context.callId.split('-').at(-2);
+  const runId = context.position?.runId ?? 0;
   const found = (await documentsOf(context, context.item.id)).filter(
-    ({ key }) => which === 'all' || key.startsWith(`${run}-`),
+    ({ key }) => which === 'all' || key.startsWith(`${runId}-`),
   );
   const { progress, design } = context.item;
-  const own = progress.runs.find(({ id }) => String(id) === run);
+  const own = progress.runs.find(({ id }) => id === runId);
   const actions = own && getRunActions(design.workflow, own);
   const isOneUnmade = own?.calls.some(({ action }) => actions?.[action]?.type === 'document');
   if (found.length === 0 || isOneUnmade) throw new CallFailure('no_document');

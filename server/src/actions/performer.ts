@@ -7,6 +7,8 @@ export interface CallContext extends OrganisationContext {
   item: Omit<StoredItem, 'revision' | 'writes' | 'workflowVersion' | 'onBehalf' | 'enteredAt'>;
   /** The same on every attempt, so that the other side can tell a repeat. */
   callId: string;
+  /** Identifies the call within the item. Absent in previews and test runs. */
+  position?: { runId: number; actionIndex: number };
   comment?: string;
   /** In a test run there are no stored files. */
   isSample?: boolean;

@@ -1,13 +1,14 @@
 import type { Answers } from '@intray/core/answers/answers';
 import { submissionXml, XML_DECLARATION } from '@intray/core/exports/xml';
 import { isJson, parseHeaders } from '@intray/core/workflow/action-syntax';
+import { hasRequestBody } from '@intray/core/workflow/action-types';
 import type { Params } from '@intray/core/workflow/schema';
 import { openIntegration } from '../integrations/open';
 import { callEndpoint, urlOf } from '../integrations/web-endpoint';
 import { CallFailure } from '../platform/outbound/failure';
 import { contentOf, documentsFor, uploadsOf, type Enclosure } from './enclosures';
-import { extractOfficeValues, keptFrom } from './kept';
 import type { CallContext, Performer } from './performer';
+import { extractOfficeValues } from './response-values';
 import { render } from './templates';
 
 type Given = Params<'webService'>;
@@ -109,10 +110,7 @@ export const webService: Performer<Given, Prepared> = {
         ...parseHeaders(await render(context, params.headers, 'header')),
         'idempotency-key': context.callId,
       },
-      body:
-        params.method === 'GET' || params.method === 'DELETE'
-          ? undefined
-          : await bodyOf(context, params),
+      body: hasRequestBody(params) ? await bodyOf(context, params) : undefined,
     };
   },
 
@@ -128,7 +126,7 @@ export const webService: Performer<Given, Prepared> = {
     };
   },
 
-  async perform(context, { path, headers, body }, { integrationId, method, keep, fills }) {
+  async perform(context, { path, headers, body }, { integrationId, method, fills }) {
     const endpoint = await openIntegration(context, 'webService', integrationId);
     const encoded = body && (await encode(context, body));
     const { status, text } = await callEndpoint(context, endpoint, context.callId, {
@@ -139,7 +137,7 @@ export const webService: Performer<Given, Prepared> = {
     });
     return {
       detail: `${new URL(endpoint.config.url).host}: HTTP ${status}`,
-      kept: keep && { [keep.name]: await keptFrom(text, keep.from) },
+
       filled: await extractOfficeValues(context, text, fills),
     };
   },

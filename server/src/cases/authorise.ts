@@ -4,6 +4,7 @@ import type { Definition } from '@intray/core/forms/schema';
 import type { FastifyReply } from 'fastify';
 import { liveForm, type LiveForm } from '../filling/live-form';
 import { designOf } from '../forms/versions';
+import { parseBearerToken } from '../platform/http/bearer-token';
 import { within, type Context, type OrganisationContext } from '../platform/http/context';
 import { isSameSecret } from '../platform/secret';
 import { findItem, type StoredItem } from '../workflow/items';
@@ -23,7 +24,7 @@ export async function findCase(
   authorization = '',
 ): Promise<AuthorisedCase | undefined> {
   const context = within(parentContext, form.orgId);
-  const token = authorization.replace(/^Bearer /i, '');
+  const token = parseBearerToken(authorization);
   const id = decodeItemId(token);
   const item = id ? await findItem(context, id) : undefined;
   const expectedToken = item?.formId === form.id && getValidToken(context, item);

@@ -16,13 +16,9 @@ import { claimUploads } from '../filling/uploads';
 import type { Context, OrganisationContext } from '../platform/http/context';
 import type { StoredItem } from '../workflow/items';
 
-type Amendable = Pick<StoredItem, 'values' | 'organisation'>;
+type Amendable = Pick<StoredItem, 'values' | 'organisation' | 'design' | 'isSealed'>;
 
-/**
- * Returns the item's values with `changes` applied. Throws if a change is invalid or outside
- * `scope`.
- */
-export function applyPatch(
+function applyWithinScope(
   { now }: Context,
   { values: before, organisation }: Amendable,
   scope: EditScope,
@@ -47,7 +43,7 @@ export function applyPatch(
   if (problems.length > 0) throw new ApiError('invalid_answers', { problems });
   if (Buffer.byteLength(JSON.stringify(amended.values)) > limits.answersBytes) {
     throw new ApiError('too_large', {
-      detail: `An item's values may have ${limits.answersBytes / MEGABYTE} MB.`,
+      detail: `values must not exceed ${limits.answersBytes / MEGABYTE} MB.`,
     });
   }
   return amended.values;
@@ -57,7 +53,7 @@ export function applyPatch(
  * For encrypted items visibility cannot be evaluated, so every unlocked readable field is
  * editable.
  */
-export function createReadableScope(
+function createReadableScope(
   { design }: Pick<StoredItem, 'design'>,
   { lockedKeys = [] }: EditScope,
 ): EditScope {
@@ -67,6 +63,24 @@ export function createReadableScope(
   return { definition: appendOfficePage(readablePart(design.definition)), keys };
 }
 
+/**
+ * Returns the item's plaintext values with `changes` applied. Throws if a change is invalid or
+ * outside `scope`.
+ */
+export function applyPatch(
+  context: Context,
+  item: Amendable,
+  scope: EditScope,
+  changes?: Given,
+): Answers {
+  if (item.isSealed)
+    return applyWithinScope(context, item, createReadableScope(item, scope), changes);
+  return recomputeOfficeValues(
+    item.design.definition,
+    applyWithinScope(context, item, scope, changes),
+  );
+}
+
 /** Validates an amendment and claims its uploads. The caller must hold the item's row lock. */
 export async function acceptAmendment(
   context: OrganisationContext,
@@ -74,9 +88,9 @@ export async function acceptAmendment(
   scope: EditScope,
   { values: changes, ciphertext, fileIds = [] }: AmendmentBody,
 ): Promise<Amendment> {
+  if (item.isSealed && !ciphertext) throw new ApiError('encryption_required');
+  const values = applyPatch(context, item, scope, changes);
   if (item.isSealed) {
-    if (!ciphertext) throw new ApiError('encryption_required');
-    const values = applyPatch(context, item, createReadableScope(item, scope), changes);
     await claimUploads(
       context,
       item,
@@ -85,8 +99,6 @@ export async function acceptAmendment(
     return { values, ciphertext };
   }
 
-  const { definition } = item.design;
-  const values = recomputeOfficeValues(definition, applyPatch(context, item, scope, changes));
   const existingFileIds = new Set(attachmentsIn(scope.definition, item.values).map(({ id }) => id));
   await claimUploads(
     context,

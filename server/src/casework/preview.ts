@@ -1,7 +1,6 @@
 import { createOfficeScope } from '@intray/core/amending/scopes';
 import type { Parsed, Reply } from '@intray/core/api/routes';
 import type { Preview } from '@intray/core/api/routes/workflows';
-import { recomputeOfficeValues } from '@intray/core/forms/office';
 import type { CallResult } from '@intray/core/workflow/history';
 import type { WorkflowEvent } from '@intray/core/workflow/item';
 import type { Call, Params } from '@intray/core/workflow/schema';
@@ -11,9 +10,9 @@ import { performerOf } from '../actions/performers';
 import { documentsOf } from '../documents/stored';
 import type { MemberContext } from '../platform/http/context';
 import { resultOfError } from '../platform/outbound/failure';
-import { readableItem } from '../submissions/files';
+import { openItem } from '../submissions/open-item';
 import type { StoredItem } from '../workflow/items';
-import { applyPatch, createReadableScope } from './amendments';
+import { applyPatch } from './amendments';
 import { requireButton } from './press';
 
 async function previewCall(
@@ -42,13 +41,7 @@ function createPreviewEvent(
   if ('status' in request)
     return { ...request, kind: 'status', actorId, reason: '', runsRules: true };
   const { asks = [] } = requireButton(context, item, request);
-  const scope = createOfficeScope(item.design, asks);
-  const values = item.isSealed
-    ? applyPatch(context, item, createReadableScope(item, scope), request.values)
-    : recomputeOfficeValues(
-        item.design.definition,
-        applyPatch(context, item, scope, request.values),
-      );
+  const values = applyPatch(context, item, createOfficeScope(item.design, asks), request.values);
   return { ...request, kind: 'press', actorId, change: { values } };
 }
 
@@ -58,7 +51,7 @@ export async function previewCorrespondence(
   id: string,
   request: PreviewRequest,
 ): Promise<Reply<'POST /submissions/{id}/preview'>> {
-  const stored = await readableItem(context, id);
+  const stored = await openItem(context, id);
   const calls = listCorrespondence(
     stored.design,
     stored,

@@ -5,9 +5,9 @@ import { ApiError } from '@intray/core/api/problems';
 import type { Respondent } from '@intray/core/api/routes/respondents';
 import type { Named } from '@intray/core/api/shapes';
 import { limits } from '@intray/core/limits';
-import { sql } from 'kysely';
 import { audit } from '../audit/log';
 import { addPeople } from '../people/add-people';
+import { IS_ADMINISTRATOR_ROLE } from '../people/administrator-role';
 import { revokeAdministratorTokensOf } from '../people/api-tokens';
 import { findPerson, sortNameOf } from '../people/users';
 import { BY_NAME, isAmong } from '../platform/database/expressions';
@@ -93,7 +93,7 @@ async function adopt(
     .selectFrom('heldRoles')
     .innerJoin('roles', 'roles.id', 'roleId')
     .select('userId')
-    .where(sql<boolean>`'manage_users' = any(permissions)`);
+    .where(IS_ADMINISTRATOR_ROLE);
   return db
     .updateTable('users')
     .set({ source: 'directory', directoryId })

@@ -6,17 +6,17 @@ import { exportInbox } from '../exports/export';
 import { allDesignsOf } from '../forms/versions';
 import { refuseFile } from '../integrations/settings';
 import type { Handlers } from '../platform/http/context';
-import { readableItem } from '../submissions/files';
+import { openItem } from '../submissions/open-item';
 import { makeDocument, starterTemplate } from './make';
 import { documentsOf, downloadDocument } from './stored';
 
 export const documentHandlers: Handlers<typeof documentRoutes> = {
   async 'GET /submissions/{id}/documents/{key}'({ params: { id, key } }, context) {
-    await readableItem(context, id);
+    await openItem(context, id);
     return downloadDocument(context, await documentsOf(context, id), key);
   },
   async 'GET /submissions/{id}/download'({ params: { id }, query }, context) {
-    const item = await readableItem(context, id);
+    const item = await openItem(context, id);
     if (item.isSealed) throw new ApiError('sealed');
     if (query.integrationId) {
       const { placeholders } = await context.db

@@ -5,7 +5,7 @@ import { answerFillers, starterBlocks, type Fillers } from '@intray/core/documen
 import { submissionXml, XML_DECLARATION } from '@intray/core/exports/xml';
 import { appendOfficePage } from '@intray/core/forms/office';
 import { formatDate } from '@intray/core/notation/dates';
-import { layoutKindFor } from '@intray/core/workflow/action-types';
+import { getLayoutKind } from '@intray/core/workflow/action-types';
 import { placeholderNames } from '@intray/core/workflow/placeholders';
 import type { Params } from '@intray/core/workflow/schema';
 import type { CallContext } from '../actions/performer';
@@ -122,7 +122,7 @@ export async function makeDocument(
   given: Given,
   ownLayout?: Buffer,
 ): Promise<MadeDocument> {
-  const kind = layoutKindFor(given.format);
+  const kind = getLayoutKind(given);
   const layout =
     kind && given.integrationId
       ? (await openIntegration(context, kind, given.integrationId)).file

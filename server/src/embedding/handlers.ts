@@ -4,6 +4,7 @@ import type { embeddingRoutes } from '@intray/core/api/routes/embedding';
 import { audit } from '../audit/log';
 import { describeOrganisation } from '../organisations/describe';
 import { minutesAfter } from '../platform/clock';
+import { parseBearerToken } from '../platform/http/bearer-token';
 import { within, type Handlers } from '../platform/http/context';
 import { describeMember } from '../sign-in/account';
 import { hashOfApiToken, isApiToken } from '../sign-in/api-token';
@@ -14,7 +15,7 @@ const TICKET_MINUTES = 5;
 export const embeddingHandlers: Handlers<typeof embeddingRoutes> = {
   async 'POST /designer-links'({ body: { origin } }, context, { request }) {
     const { db, orgId, member, now, services } = context;
-    if (!isApiToken(request.headers.authorization?.replace(/^Bearer /i, '') ?? ''))
+    if (!isApiToken(parseBearerToken(request.headers.authorization)))
       throw new ApiError('forbidden', { detail: 'Use an API token.' });
     if (!(await describeOrganisation(context)).designerOrigins.includes(origin))
       throw new ApiError('forbidden', { detail: `List ${origin} in Settings first.` });

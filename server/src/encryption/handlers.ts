@@ -2,7 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { ApiError } from '@intray/core/api/problems';
 import type { Encryption, encryptionRoutes } from '@intray/core/api/routes/encryption';
 import { audit } from '../audit/log';
-import { namesOf } from '../people/change-access';
+import { loadNames } from '../audit/names';
 import { takeTurns } from '../platform/database/expressions';
 import {
   inTransaction,
@@ -131,7 +131,7 @@ export const encryptionHandlers: Handlers<typeof encryptionRoutes> = {
         .executeTakeFirstOrThrow();
       if (hash('sha256', proof) !== (await presentKey(context))?.proofHash)
         throw new ApiError('wrong_key');
-      await audit(context, 'keyGranted', device, await namesOf(context, { users: [userId] }));
+      await audit(context, 'keyGranted', device, await loadNames(context, { users: [userId] }));
     }),
 
   'DELETE /encryption/holders/{id}': ({ params }, outer) =>
@@ -143,6 +143,6 @@ export const encryptionHandlers: Handlers<typeof encryptionRoutes> = {
         .executeTakeFirstOrThrow();
       if (wrapped)
         await context.db.updateTable('encryptionKeys').set({ isExposed: true }).execute();
-      await audit(context, 'keyWithdrawn', device, await namesOf(context, { users: [userId] }));
+      await audit(context, 'keyWithdrawn', device, await loadNames(context, { users: [userId] }));
     }),
 };

@@ -1,8 +1,10 @@
 /** Authorisation of submissions with `onBehalf`. */
+import { isValidReceiptDate } from '@intray/core/answers/today';
 import { ApiError } from '@intray/core/api/problems';
 import { dayIn } from '@intray/core/calendar/time-zones';
 import { instantAt } from '@intray/core/calendar/wall-clock';
 import { mayRead } from '../inboxes/access';
+import { parseBearerToken } from '../platform/http/bearer-token';
 import type { Context, Member } from '../platform/http/context';
 import { callerWith } from '../sign-in/admit';
 import { whyClosed, type LiveForm } from './live-form';
@@ -12,7 +14,7 @@ export async function authenticateMember(
   form: LiveForm,
   authorization = '',
 ): Promise<Member | undefined> {
-  const token = authorization.replace(/^Bearer /i, '');
+  const token = parseBearerToken(authorization);
   const caller = token ? await callerWith(context, token) : undefined;
   return caller?.member && caller.orgId === form.orgId ? caller.member : undefined;
 }
@@ -34,7 +36,7 @@ export async function authoriseClerk(
 
   const { timeZone } = form.organisation;
   const officeToday = dayIn(timeZone, context.now);
-  if (filledOn < '2000' || filledOn > officeToday) {
+  if (!isValidReceiptDate(filledOn, officeToday)) {
     return new ApiError('invalid_request', {
       problems: [{ code: 'not_a_date_of_receipt', key: 'filledOn' }],
     });

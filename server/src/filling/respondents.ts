@@ -4,6 +4,7 @@ import type { Respondent } from '@intray/core/api/routes/respondents';
 import type { DirectoryPerson } from '../directory/directory';
 import { respondentFrom } from '../directory/provision';
 import { isStillThere } from '../directory/still-there';
+import { parseBearerToken } from '../platform/http/bearer-token';
 import { within, type Context } from '../platform/http/context';
 import { readSigned, sign } from '../platform/secret';
 import { callerWith } from '../sign-in/admit';
@@ -58,7 +59,7 @@ export async function identify(
   form: LiveForm,
   authorization = '',
 ): Promise<Respondent | undefined> {
-  const token = authorization.replace(/^Bearer /i, '');
+  const token = parseBearerToken(authorization);
   if (!needsSignIn(form) || !token) return undefined;
   const pass = await readSigned<Pass>(context.services.settings.SECRET, PURPOSE, token);
   if (pass && pass.formId !== form.id) return undefined;

@@ -1,3 +1,5 @@
+import { may } from '@intray/core/access/permissions';
+import { ApiError } from '@intray/core/api/problems';
 import { audit } from '../audit/log';
 import { inTransaction, type MemberContext } from '../platform/http/context';
 
@@ -8,12 +10,13 @@ export function removeForm(
 ): Promise<{ outcome: 'deleted' | 'archived' }> {
   return inTransaction(outer, async (context) => {
     const { db } = context;
-    const { name } = await db
+    const { name, version } = await db
       .selectFrom('forms')
-      .select('name')
+      .select(['name', 'version'])
       .where('id', '=', id)
       .forUpdate()
       .executeTakeFirstOrThrow();
+    if (version > 0 && !may(context.member, 'publish')) throw new ApiError('forbidden');
     const count = await db
       .selectFrom('formCounts')
       .select('received')

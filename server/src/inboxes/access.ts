@@ -1,5 +1,6 @@
 import { may } from '@intray/core/access/permissions';
 import { sql, type RawBuilder } from 'kysely';
+import { IS_ADMINISTRATOR_ROLE } from '../people/administrator-role';
 import type { Member } from '../platform/http/context';
 
 function inboxesOf(member: Member): string[] | 'all' {
@@ -25,7 +26,7 @@ export function userCanRead(orgId: string, userId: unknown, inboxId: unknown): R
     join held_roles h on h.org_id = u.org_id and h.user_id = u.id
     join roles r on r.org_id = u.org_id and r.id = h.role_id
     where u.org_id = ${orgId} and u.id = ${userId} and u.active and (
-      'manage_users' = any(r.permissions) or 'process' = any(r.permissions) and exists (
+      ${IS_ADMINISTRATOR_ROLE} or 'process' = any(r.permissions) and exists (
         select from memberships m join inbox_owners o using (org_id, group_id)
         where m.org_id = u.org_id and m.user_id = u.id and o.inbox_id = ${inboxId})))`;
 }

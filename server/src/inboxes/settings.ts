@@ -3,10 +3,11 @@ import type { Parsed } from '@intray/core/api/routes';
 import type { InboxColumn, OfferedColumn } from '@intray/core/api/routes/inboxes';
 import { listableFields } from '@intray/core/inboxes/headline';
 import { audit } from '../audit/log';
+import { loadNames } from '../audit/names';
 import { designOf } from '../forms/versions';
 import { indexAgain } from '../indexing/backlog';
 import { formsReferringTo, refuseIfUsed } from '../organisations/in-use';
-import { changeAccess, namesOf } from '../people/change-access';
+import { changeAccess } from '../people/change-access';
 import { BY_NAME } from '../platform/database/expressions';
 import { replaceLinks } from '../platform/database/links';
 import type { MemberContext, OrganisationContext } from '../platform/http/context';
@@ -70,7 +71,7 @@ async function apply(
   )
     await indexAgain(context, id);
   await replaceLinks(context, 'ownersOfInbox', id, groupIds);
-  await audit(context, 'inboxSaved', name, await namesOf(context, { groups: groupIds }));
+  await audit(context, 'inboxSaved', name, await loadNames(context, { groups: groupIds }));
 }
 
 export function createInbox(outer: MemberContext, inbox: Input): Promise<{ id: string }> {

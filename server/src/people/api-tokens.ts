@@ -1,8 +1,8 @@
 import type { Parsed, Reply } from '@intray/core/api/routes';
 import type { ApiToken } from '@intray/core/api/routes/people';
 import { fold } from '@intray/core/languages/fold';
-import { sql } from 'kysely';
 import { audit } from '../audit/log';
+import { loadNames } from '../audit/names';
 import { linkedIds, replaceLinks } from '../platform/database/links';
 import {
   inTransaction,
@@ -10,7 +10,8 @@ import {
   type OrganisationContext,
 } from '../platform/http/context';
 import { hashOfApiToken, newApiToken } from '../sign-in/api-token';
-import { changeAccess, namesOf } from './change-access';
+import { IS_ADMINISTRATOR_ROLE } from './administrator-role';
+import { changeAccess } from './change-access';
 
 export async function listApiTokens({ db }: OrganisationContext): Promise<ApiToken[]> {
   const rows = await db
@@ -58,7 +59,7 @@ export function createApiToken(
       context,
       'tokenCreated',
       name,
-      await namesOf(context, { roles: [roleId], groups: groupIds }),
+      await loadNames(context, { roles: [roleId], groups: groupIds }),
     );
     return { id, token };
   });
@@ -93,7 +94,7 @@ export async function revokeAdministratorTokensOf(
     .distinct()
     .where('createdBy', '=', userId)
     .where('tokenHash', 'is not', null)
-    .where(sql<boolean>`'manage_users' = any(permissions)`)
+    .where(IS_ADMINISTRATOR_ROLE)
     .execute();
   for (const { id } of tokens) await revoke(context, id);
 }

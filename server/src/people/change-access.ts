@@ -1,5 +1,4 @@
 import { ApiError } from '@intray/core/api/problems';
-import { sql } from 'kysely';
 import { takeTurns } from '../platform/database/expressions';
 import {
   inTransaction,
@@ -7,6 +6,7 @@ import {
   type OrganisationContext,
 } from '../platform/http/context';
 import { releaseLostClaims } from '../submissions/claims';
+import { IS_ADMINISTRATOR_ROLE } from './administrator-role';
 
 /** Someone who was only invited does not count: the address may be mistyped. Nor does a directory's user: it may fail. */
 async function requireAdministrator({ db }: OrganisationContext): Promise<void> {
@@ -15,7 +15,7 @@ async function requireAdministrator({ db }: OrganisationContext): Promise<void> 
     .innerJoin('heldRoles', 'heldRoles.roleId', 'roles.id')
     .innerJoin('users', 'users.id', 'heldRoles.userId')
     .select('users.id')
-    .where(sql<boolean>`'manage_users' = any(permissions)`)
+    .where(IS_ADMINISTRATOR_ROLE)
     .where('active', '=', true)
     .where('source', '=', 'local')
     .where('lastSeenAt', 'is not', null)
@@ -35,18 +35,4 @@ export function changeAccess<Outer extends MemberContext, Result>(
     await releaseLostClaims(context);
     return result;
   });
-}
-
-/** The names of roles, groups or users, for the audit log. */
-export async function namesOf(
-  { db }: OrganisationContext,
-  ids: Partial<Record<'roles' | 'groups' | 'users', string[]>>,
-): Promise<string[]> {
-  const names: string[] = [];
-  for (const table of ['roles', 'groups', 'users'] as const) {
-    if (!ids[table]?.length) continue;
-    const rows = await db.selectFrom(table).select('name').where('id', 'in', ids[table]).execute();
-    names.push(...rows.map(({ name }) => name));
-  }
-  return names;
 }

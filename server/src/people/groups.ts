@@ -3,12 +3,13 @@ import type { Parsed } from '@intray/core/api/routes';
 import type { Group } from '@intray/core/api/routes/people';
 import { sql } from 'kysely';
 import { audit } from '../audit/log';
+import { loadNames } from '../audit/names';
 import { canonicalName } from '../directory/stored';
 import { formsReferringTo, refuseIfUsed, usersAmong } from '../organisations/in-use';
 import { BY_NAME } from '../platform/database/expressions';
 import { addLinks, linkedIds, replaceLinks } from '../platform/database/links';
 import type { MemberContext, OrganisationContext } from '../platform/http/context';
-import { changeAccess, namesOf } from './change-access';
+import { changeAccess } from './change-access';
 
 type Change = Parsed<'PATCH /groups/{id}'>['body'];
 
@@ -70,9 +71,9 @@ async function apply(context: MemberContext, id: string, change: Change): Promis
 
   await audit(context, 'groupSaved', name, [
     ...(directoryDn ? [directoryDn] : []),
-    ...(await namesOf(context, { roles: roleIds })),
-    ...(await namesOf(context, { users: addUserIds })).map((user) => `+ ${user}`),
-    ...(await namesOf(context, { users: removeUserIds })).map((user) => `− ${user}`),
+    ...(await loadNames(context, { roles: roleIds })),
+    ...(await loadNames(context, { users: addUserIds })).map((user) => `+ ${user}`),
+    ...(await loadNames(context, { users: removeUserIds })).map((user) => `− ${user}`),
   ]);
 }
 

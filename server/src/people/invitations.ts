@@ -1,13 +1,13 @@
 import type { Reply } from '@intray/core/api/routes';
 import { interfaceLanguageFor } from '@intray/core/languages/interface-languages';
 import { audit } from '../audit/log';
+import { loadNames } from '../audit/names';
 import { describeOrganisation } from '../organisations/describe';
 import { inTransaction, type MemberContext } from '../platform/http/context';
 import { enqueue, type Task } from '../platform/jobs/tasks';
 import { spendMailAllowance } from '../platform/mail/allowance';
 import { letter } from '../platform/mail/letter';
 import { addPeople, type NewPeople } from './add-people';
-import { namesOf } from './change-access';
 import { findPerson } from './users';
 
 /** The link is no secret: the invited person still signs in with a code. */
@@ -43,7 +43,7 @@ async function sendInvitations(
   emails: string[],
   details: string[] = [],
 ): Promise<void> {
-  const [inviter = ''] = await namesOf(context, { users: [context.member.id] });
+  const [inviter = ''] = await loadNames(context, { users: [context.member.id] });
   await spendMailAllowance(context, emails.length);
   await enqueue(
     context,
@@ -60,7 +60,7 @@ export function invite(outer: MemberContext, request: NewPeople): Promise<Reply<
     await sendInvitations(
       context,
       emails,
-      await namesOf(context, { roles: request.roleIds, groups: request.groupIds }),
+      await loadNames(context, { roles: request.roleIds, groups: request.groupIds }),
     );
     return {
       invited,

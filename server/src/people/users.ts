@@ -2,12 +2,13 @@ import type { Parsed, Reply } from '@intray/core/api/routes';
 import { fold } from '@intray/core/languages/fold';
 import { storableString } from '@intray/core/languages/schema';
 import { audit } from '../audit/log';
+import { loadNames } from '../audit/names';
 import { holdsText } from '../platform/database/expressions';
 import { linkedIds, replaceLinks } from '../platform/database/links';
 import { pageFrom, positionIn } from '../platform/database/pages';
 import type { MemberContext, OrganisationContext } from '../platform/http/context';
 import { revokeAdministratorTokensOf } from './api-tokens';
-import { changeAccess, namesOf } from './change-access';
+import { changeAccess } from './change-access';
 
 export function sortNameOf(name: string, email: string): string {
   return `${fold(name)} ${email}`;
@@ -108,7 +109,7 @@ export function changeUser(
     if (name !== before.name || roleIds || groupIds || change.source) {
       await audit(context, 'userChanged', before.email, [
         name,
-        ...(await namesOf(context, { roles: roleIds, groups: groupIds })),
+        ...(await loadNames(context, { roles: roleIds, groups: groupIds })),
       ]);
     }
     if (active !== before.active)

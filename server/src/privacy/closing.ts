@@ -64,7 +64,9 @@ export function closeOrganisation(
   return inTransaction(parentContext, async (context) => {
     const { db, session } = context;
     if (!session)
-      throw new ApiError('forbidden', { detail: 'Only a person can close the account.' });
+      throw new ApiError('forbidden', {
+        detail: 'This route requires a user session, not an API token.',
+      });
     if (confirmationName !== (await describeOrganisation(context)).name) {
       throw new ApiError('invalid_request', { problems: [{ code: 'wrong_name', key: 'name' }] });
     }

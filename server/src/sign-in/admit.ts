@@ -2,6 +2,7 @@ import { may } from '@intray/core/access/permissions';
 import { ApiError } from '@intray/core/api/problems';
 import type { Access } from '@intray/core/api/route';
 import { findDesignerCaller } from '../embedding/designer-token';
+import { parseBearerToken } from '../platform/http/bearer-token';
 import {
   within,
   type AccountContext,
@@ -33,7 +34,7 @@ export async function admit(
 ): Promise<Context | AccountContext | MemberContext> {
   if (access === 'anyone') return context;
 
-  const caller = await callerWith(context, authorization.replace(/^Bearer /i, ''));
+  const caller = await callerWith(context, parseBearerToken(authorization));
   const wasDeactivated = caller?.orgId && !caller.member;
   if (!caller || wasDeactivated) throw new ApiError('not_signed_in');
   if (!hasAccess(caller, access)) throw new ApiError('forbidden');

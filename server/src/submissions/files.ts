@@ -1,19 +1,10 @@
 import { attachmentsIn } from '@intray/core/answers/attachments';
-import { ApiError } from '@intray/core/api/problems';
-import { auditOpening } from '../audit/log';
 import { uploadPath } from '../filling/uploads';
-import { mayRead } from '../inboxes/access';
 import type { MemberContext } from '../platform/http/context';
 import type { Download } from '../platform/http/downloads';
-import { findItem, type StoredItem } from '../workflow/items';
+import { type StoredItem } from '../workflow/items';
 import { historyOf } from './history';
-
-export async function readableItem(context: MemberContext, id: string): Promise<StoredItem> {
-  const item = await findItem(context, id);
-  if (!item || !mayRead(context.member, item.inboxId)) throw new ApiError('not_found');
-  await auditOpening(context, item.reference);
-  return item;
-}
+import { openItem } from './open-item';
 
 /** Maps file ids to names, including replaced files. Empty for an encrypted item. */
 export async function loadFileNames(
@@ -34,7 +25,7 @@ export async function downloadAttachment(
   id: string,
   fileId: string,
 ): Promise<Download> {
-  const item = await readableItem(context, id);
+  const item = await openItem(context, id);
   await context.db
     .selectFrom('uploads')
     .select('id')

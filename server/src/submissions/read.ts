@@ -103,6 +103,9 @@ export async function describeSubmission(
     request: item.progress.request,
     caseLink: getCaseLink(context, item),
     isPending: pendingRuns(design.workflow, item.progress).length > 0,
+    isRunning: item.progress.runs.some(({ calls }) =>
+      calls.some(({ retriesUsed, hasFailed }) => retriesUsed === 0 && !hasFailed),
+    ),
     isRetrying: item.progress.runs.some(({ calls }) =>
       calls.some((call) => call.attempt > 1 && !call.hasFailed),
     ),

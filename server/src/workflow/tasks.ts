@@ -62,7 +62,13 @@ export const callTask: Task<JobOf<'call'>> = {
 
     const action = getRunActions(item.design.workflow, run)[index] as Call;
     const key = callKey(runId, index);
-    const call = { ...context, item, callId: `${item.id}-${key}`, comment: run.comment };
+    const call = {
+      ...context,
+      item,
+      callId: `${item.id}-${key}`,
+      position: { runId, actionIndex: index },
+      comment: run.comment,
+    };
     const result = await perform(call, action, key, attempt === 1).catch(resultOfError);
     const later = { ...context, now: context.services.clock.now() };
     await applyLater(later, item, { kind: 'outcome', run: runId, action: index, attempt, result });

@@ -8,13 +8,13 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderHandlers } from 'react-native';
 import { useEditor } from '../../drafting/editor-context';
+import { useNames } from '../../drafting/names';
 import { Icon, type Glyph } from '../../ui/icon';
 import { flex } from '../../ui/layout';
 import { Text, type Ink } from '../../ui/text';
 import { radius, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { fieldIcons } from '../field-icons';
-import { useNames } from '../names';
 
 export type Entry = { id: string } & (
   | { at: 'form' }

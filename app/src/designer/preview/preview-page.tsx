@@ -8,6 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditor } from '../../drafting/editor-context';
+import { useNames } from '../../drafting/names';
 import { Cell, Grid } from '../../filling/grid';
 import { Markdown } from '../../filling/markdown';
 import { Question } from '../../filling/questions/question';
@@ -18,7 +19,6 @@ import { EmptyState } from '../../ui/empty-state';
 import { Hint } from '../../ui/labelled';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { useNames } from '../names';
 import { Inert, Selectable } from './selectable';
 
 function PreviewItems({ items }: { items: Item[] }): ReactNode {

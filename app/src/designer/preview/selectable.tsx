@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSentence } from '../../conditions/sentence';
 import { useEditor, useEditorState } from '../../drafting/editor-context';
+import { useNames } from '../../drafting/names';
 import { Icon } from '../../ui/icon';
 import { flex, Row } from '../../ui/layout';
 import { useReveal } from '../../ui/revealing-scroll';
 import { Text } from '../../ui/text';
 import { radius, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { useNames } from '../names';
 
 /** Real controls, only to look at: presses, the keyboard and screen readers pass them by. */
 export function Inert({ children }: { children: ReactNode }): ReactNode {

@@ -10,7 +10,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDeleting } from '../../drafting/delete-button';
 import { useEditor } from '../../drafting/editor-context';
+import { useNames } from '../../drafting/names';
+import { useFormLanguages } from '../../drafting/text-fields';
 import { LanguageMenu } from '../../filling/language-menu';
 import { Button } from '../../ui/button';
 import { Hint } from '../../ui/labelled';
@@ -21,11 +24,8 @@ import { Switch } from '../../ui/switch';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { NumberField } from '../../ui/typed-fields';
-import { useNames } from '../names';
-import { useDeleting } from './delete-button';
 import type { PanelProps } from './field-edit';
 import { PasteOptions } from './paste-options';
-import { useFormLanguages } from './text-fields';
 
 const MOST_SHOWN = 20;
 

@@ -5,11 +5,11 @@ import { canLimitDate } from '@intray/core/publishing/check-field';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDefinition } from '../../drafting/editor-context';
+import { useNames } from '../../drafting/names';
 import { Disclosure } from '../../ui/disclosure';
 import { Stack } from '../../ui/layout';
 import { Select, type SelectOption } from '../../ui/select';
 import { DateField } from '../../ui/typed-fields';
-import { useNames } from '../names';
 import { useSetter, type PanelProps } from './field-edit';
 
 function Limit({ placed, end }: PanelProps<'date'> & { end: 'min' | 'max' }): ReactNode {

@@ -1,11 +1,11 @@
 import type { Field } from '@intray/core/forms/schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNames } from '../../drafting/names';
 import { Select } from '../../ui/select';
 import { Switch } from '../../ui/switch';
 import { TextField } from '../../ui/text-field';
 import { DateField, NumberField } from '../../ui/typed-fields';
-import { useNames } from '../names';
 import { useSetter } from './field-edit';
 
 export function takesDefault({ type }: Field): boolean {

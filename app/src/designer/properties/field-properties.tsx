@@ -10,7 +10,10 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConditionEditor } from '../../conditions/condition-editor';
+import { DeleteButton } from '../../drafting/delete-button';
 import { useDefinition, useEditor } from '../../drafting/editor-context';
+import { MoveButtons, PanelHeading } from '../../drafting/panel-heading';
+import { TextFields } from '../../drafting/text-fields';
 import { IconButton } from '../../ui/button';
 import { Disclosure } from '../../ui/disclosure';
 import { Divider, Stack } from '../../ui/layout';
@@ -21,16 +24,13 @@ import { fieldIcons } from '../field-icons';
 import { ChoicePanel } from './choice-panel';
 import { DatePanel } from './date-panel';
 import { DefaultValue, takesDefault } from './default-panel';
-import { DeleteButton } from './delete-button';
 import { useSetter, type PanelProps } from './field-edit';
 import { FilePanel } from './file-panel';
 import { FormulaPanel } from './formula-panel';
 import { KeyPanel } from './key-panel';
 import { LayoutPanel } from './layout-panel';
 import { NumberPanel } from './number-panel';
-import { MoveButtons, PanelHeading } from './panel-heading';
 import { RepeatPanel } from './repeat-panel';
-import { TextFields } from './text-fields';
 import { TextPanel } from './text-panel';
 
 interface Panels<Type extends Field['type']> {

@@ -4,14 +4,14 @@ import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditor, useEditorState } from '../../drafting/editor-context';
+import { PanelHeading } from '../../drafting/panel-heading';
+import { TextFields } from '../../drafting/text-fields';
 import { LanguageList } from '../../languages/language-list';
 import { Divider } from '../../ui/layout';
 import { ParsedField } from '../../ui/parsed-field';
-import { PanelHeading } from './panel-heading';
-import { TextFields } from './text-fields';
 
 export function FormProperties(): ReactNode {
-  const { t } = useTranslation(['designer', 'forms']);
+  const { t } = useTranslation(['designer', 'forms', 'ui']);
   const editor = useEditor();
   const draft = useEditorState((state) => state.draft);
   const { definition } = draft;
@@ -31,7 +31,7 @@ export function FormProperties(): ReactNode {
         value={draft.name}
         maxLength={limits.nameLength}
         spell={(name) => name}
-        parse={(text) => (text.trim() ? { value: text.trim() } : { error: t('forms:nameMissing') })}
+        parse={(text) => (text.trim() ? { value: text.trim() } : { error: t('ui:nameMissing') })}
         onChange={(name) => editor.change({ name }, { topic: 'name' })}
       />
       <Divider />

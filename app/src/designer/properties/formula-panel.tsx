@@ -5,8 +5,8 @@ import { formulaFault, hasAmount } from '@intray/core/publishing/check-formula';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDefinition } from '../../drafting/editor-context';
+import { useNames } from '../../drafting/names';
 import { InsertingField } from '../../ui/inserting-field';
-import { useNames } from '../names';
 import { useSetter, type PanelProps } from './field-edit';
 import { NumberStyle } from './number-panel';
 

@@ -1,5 +1,5 @@
-import { KEY_PATTERN } from '@intray/core/designing/keys';
 import { isPublished, takenKeys } from '@intray/core/designing/rename';
+import { KEY_PATTERN } from '@intray/core/forms/identifiers';
 import type { Field } from '@intray/core/forms/schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -6,13 +6,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConditionEditor } from '../../conditions/condition-editor';
+import { DeleteButton } from '../../drafting/delete-button';
 import { useDefinition, useEditor } from '../../drafting/editor-context';
+import { MoveButtons, PanelHeading } from '../../drafting/panel-heading';
+import { TextFields } from '../../drafting/text-fields';
 import { Divider } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useCommands } from '../commands';
-import { DeleteButton } from './delete-button';
-import { MoveButtons, PanelHeading } from './panel-heading';
-import { TextFields } from './text-fields';
 
 export function PageProperties({ page }: { page: Page }): ReactNode {
   const { t } = useTranslation('designer');

@@ -7,13 +7,13 @@ import { notationOf } from '@intray/core/notation/notation';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditorState } from '../../drafting/editor-context';
+import { useFormLanguages } from '../../drafting/text-fields';
 import { useLanguageName } from '../../languages/names';
 import { Dialog } from '../../ui/dialog';
 import { Hint } from '../../ui/labelled';
 import { Select, type SelectOption } from '../../ui/select';
 import { TextField } from '../../ui/text-field';
 import { Tick } from '../../ui/tick';
-import { useFormLanguages } from './text-fields';
 
 interface Props {
   field: FieldOf<'choice'>;

@@ -3,10 +3,10 @@ import { findField } from '@intray/core/forms/fields';
 import type { PublishProblem } from '@intray/core/publishing/problems';
 import type { ReactNode } from 'react';
 import { useDefinition, useEditorState } from '../../drafting/editor-context';
+import { PropertiesPane } from '../../drafting/properties-pane';
 import { FieldProperties } from './field-properties';
 import { FormProperties } from './form-properties';
 import { PageProperties } from './page-properties';
-import { PropertiesPane } from './properties-pane';
 
 export function Properties({ problems }: { problems: PublishProblem[] }): ReactNode {
   const definition = useDefinition();

@@ -4,13 +4,13 @@ import { readyPatterns } from '@intray/core/designing/ready-patterns';
 import { limits } from '@intray/core/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TextFields } from '../../drafting/text-fields';
 import { Badge } from '../../ui/badge';
 import { Disclosure } from '../../ui/disclosure';
 import { Select } from '../../ui/select';
 import { TextField } from '../../ui/text-field';
 import { useSetter, type PanelProps } from './field-edit';
 import { RangeFields } from './range-fields';
-import { TextFields } from './text-fields';
 
 const readyNames = Object.keys(readyPatterns) as (keyof typeof readyPatterns)[];
 

@@ -1,10 +1,10 @@
 import { stepItem } from '@intray/core/designing/move';
-import { isCall } from '@intray/core/workflow/action-types';
+import { getFilledKeys, isCall } from '@intray/core/workflow/action-types';
 import type { Action, Trigger } from '@intray/core/workflow/schema';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MoveButtons, PanelHeading } from '../../designer/properties/panel-heading';
+import { MoveButtons, PanelHeading } from '../../drafting/panel-heading';
 import { IconButton } from '../../ui/button';
 import { Switch } from '../../ui/switch';
 import { actionSubject, useWorkflowCommands } from '../commands';
@@ -51,6 +51,16 @@ export function ActionPanel({ trigger, action, index }: Props): ReactNode {
     );
   }
 
+  function updateParams(change: object): void {
+    const updated = { ...action, params: { ...action.params, ...change } } as Action;
+    // Later actions usually read the response values, so they must wait for them.
+    const addsFirstFill = getFilledKeys(action).length === 0 && getFilledKeys(updated).length > 0;
+    replace(
+      addsFirstFill ? { ...updated, stopOnError: true } : updated,
+      Object.keys(change).join(),
+    );
+  }
+
   return (
     <>
       <PanelHeading title={t(`actions.${action.type}`)} icon={ACTION_ICONS[action.type]}>
@@ -76,12 +86,7 @@ export function ActionPanel({ trigger, action, index }: Props): ReactNode {
           }
         />
       </PanelHeading>
-      <Settings
-        params={action.params}
-        set={(change) =>
-          replace({ params: { ...action.params, ...change } }, Object.keys(change).join())
-        }
-      />
+      <Settings params={action.params} set={updateParams} />
       {isCall(action) && (
         <Switch
           label={t('stopOnError')}

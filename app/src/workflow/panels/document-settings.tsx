@@ -3,8 +3,8 @@ import type { Params } from '@intray/core/workflow/schema';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextFields } from '../../designer/properties/text-fields';
 import { useEditor } from '../../drafting/editor-context';
+import { TextFields } from '../../drafting/text-fields';
 import { useDownload } from '../../server/download';
 import { Button } from '../../ui/button';
 import { Hint } from '../../ui/labelled';
@@ -68,6 +68,12 @@ export function DocumentSettings({ params, set }: ActionProps<'document'>): Reac
           onChange={(chosen) => set({ integrationId: chosen })}
         />
       )}
+      <Switch
+        label={t('document.isShared')}
+        hint={t('document.isSharedHint')}
+        isOn={Boolean(params.isShared)}
+        onChange={(isShared) => set({ isShared })}
+      />
       <TextFields
         label={t('document.title')}
         hint={t('document.titleHint')}
@@ -86,12 +92,6 @@ export function DocumentSettings({ params, set }: ActionProps<'document'>): Reac
           />
         </>
       )}
-      <Switch
-        label={t('document.isShared')}
-        hint={t('document.isSharedHint')}
-        isOn={Boolean(params.isShared)}
-        onChange={(isShared) => set({ isShared })}
-      />
     </>
   );
 }

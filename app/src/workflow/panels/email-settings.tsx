@@ -21,6 +21,12 @@ export function EmailSettings({ params, set }: ActionProps<'email'>): ReactNode 
         value={params.to}
         onChange={(to) => set({ to })}
       />
+      <DocumentsSelect params={params} set={set} />
+      <Switch
+        label={t('attachFiles')}
+        isOn={Boolean(params.attachFiles)}
+        onChange={(attachFiles) => set({ attachFiles })}
+      />
       <TemplateTexts
         label={t('subject')}
         text={params.subject}
@@ -33,12 +39,7 @@ export function EmailSettings({ params, set }: ActionProps<'email'>): ReactNode 
         text={params.body}
         onChange={(body) => set({ body })}
       />
-      <Switch
-        label={t('attachFiles')}
-        isOn={Boolean(params.attachFiles)}
-        onChange={(attachFiles) => set({ attachFiles })}
-      />
-      <DocumentsSelect params={params} set={set} />
+
       <Disclosure
         title={t('colleagues')}
         startsOpen={groupIds.length > 0 || toAssignee || replyTo !== ''}

@@ -1,29 +1,46 @@
 import { listScalarOfficeFields } from '@intray/core/amending/scopes';
+import { createResponseField } from '@intray/core/designing/new-parts';
 import { findField } from '@intray/core/forms/fields';
 import { limits } from '@intray/core/limits';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNames } from '../../designer/names';
-import { useDefinition } from '../../drafting/editor-context';
+import { useDefinition, useEditor } from '../../drafting/editor-context';
+import { useNames } from '../../drafting/names';
 import { IconButton } from '../../ui/button';
+import { Hint } from '../../ui/labelled';
 import { MenuButton } from '../../ui/menu';
-import { Switch } from '../../ui/switch';
+import { NameDialog } from '../../ui/name-dialog';
 import { TextField } from '../../ui/text-field';
 import type { ActionProps } from './action-props';
 
-/** Edits `fills` and `keep`: the values extracted from a web service response. */
+/** Edits `fills`, which maps paths in a web service response to office fields. */
 export function ResponseSettings({
-  params: { keep, fills = [] },
+  params: { fills = [] },
   set,
 }: ActionProps<'webService'>): ReactNode {
+  const editor = useEditor();
+  const [isAddingField, setIsAddingField] = useState(false);
   const { t } = useTranslation(['workflow', 'ui']);
   const names = useNames();
   const definition = useDefinition();
   const unmappedFields = listScalarOfficeFields(definition).filter(
     ({ key }) => !fills.some(({ fieldKey }) => fieldKey === key),
   );
+
+  function addFill(fieldKey: string): void {
+    set({ fills: [...fills, { fieldKey, from: '' }] });
+  }
+
+  function addOfficeField(name: string): void {
+    const { draft, form } = editor.state();
+    const field = createResponseField(name, draft, form.publishedKeys);
+    const { officeFields = [] } = definition;
+    editor.change({ definition: { ...definition, officeFields: [...officeFields, field] } });
+    addFill(field.key);
+  }
+
   return (
     <>
       {fills.map((fill) => {
@@ -33,7 +50,7 @@ export function ResponseSettings({
           <TextField
             key={fill.fieldKey}
             label={t('web.fillFrom', { name })}
-            hint={t('web.keepFromHint')}
+            hint={t('web.fillFromHint')}
             autoCapitalize="none"
             autoFocus={!fill.from}
             value={fill.from}
@@ -59,32 +76,23 @@ export function ResponseSettings({
         label={t('web.fill')}
         icon={Plus}
         disabled={fills.length >= limits.actions}
-        items={unmappedFields.map((field) => ({
-          label: names.field(field),
-          onPress: () => set({ fills: [...fills, { fieldKey: field.key, from: '' }] }),
-        }))}
+        items={[
+          ...unmappedFields.map((field) => ({
+            label: names.field(field),
+            onPress: () => addFill(field.key),
+          })),
+          { label: t('web.newField'), icon: Plus, onPress: () => setIsAddingField(true) },
+        ]}
       />
-      <Switch
-        label={t('web.keep')}
-        hint={t('web.keepHint')}
-        isOn={Boolean(keep)}
-        onChange={(isOn) => set({ keep: isOn ? { name: '', from: '' } : undefined })}
-      />
-      {keep && (
-        <>
-          <TextField
-            label={t('web.keepName')}
-            value={keep.name}
-            onChange={(name) => set({ keep: { ...keep, name } })}
-          />
-          <TextField
-            label={t('web.keepFrom')}
-            hint={t('web.keepFromHint')}
-            autoCapitalize="none"
-            value={keep.from}
-            onChange={(from) => set({ keep: { ...keep, from } })}
-          />
-        </>
+      {isAddingField && (
+        <NameDialog
+          title={t('web.newField')}
+          submitLabel={t('add')}
+          onSubmit={addOfficeField}
+          onClose={() => setIsAddingField(false)}
+        >
+          <Hint>{t('web.newFieldHint')}</Hint>
+        </NameDialog>
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useNames } from '../../designer/names';
+import { useNames } from '../../drafting/names';
 import { Select } from '../../ui/select';
 import { useWorkflow } from '../commands';
 

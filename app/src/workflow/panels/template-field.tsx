@@ -3,21 +3,19 @@ import { listableFields } from '@intray/core/inboxes/headline';
 import type { Text } from '@intray/core/languages/text';
 import { limits } from '@intray/core/limits';
 import {
-  keptNames,
   placeholderNames,
   templateFaults,
   type PlaceholderName,
 } from '@intray/core/workflow/placeholders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNames } from '../../designer/names';
-import { useFormLanguages } from '../../designer/properties/text-fields';
 import { useDefinition, useEditorState } from '../../drafting/editor-context';
+import { useNames } from '../../drafting/names';
+import { useFormLanguages } from '../../drafting/text-fields';
 import { useLanguageName } from '../../languages/names';
 import { InsertingField, type Insertion } from '../../ui/inserting-field';
 import type { TextFieldProps } from '../../ui/text-field';
 import { useChoices } from '../choices';
-import { useWorkflow } from '../commands';
 
 const placeholder = (name: string): string => `{{ ${name} }}`;
 
@@ -29,7 +27,7 @@ interface Props extends TextFieldProps {
 function useInsertions(use: Props['use']): Insertion[] {
   const { t } = useTranslation('workflow');
   const names = useNames();
-  const workflow = useWorkflow();
+
   const answers = listableFields(useDefinition())
     .filter(({ type }) => use !== 'addresses' || type === 'email')
     .map((field) => ({ label: names.field(field), text: placeholder(`values.${field.key}`) }));
@@ -39,14 +37,10 @@ function useInsertions(use: Props['use']): Insertion[] {
   });
   if (use === 'addresses') return [...answers, createInsertion('signedInAs')];
   return [
+    ...answers,
     ...placeholderNames
       .filter((name) => use === 'prose' || name !== 'answersTable')
       .map(createInsertion),
-    ...keptNames(workflow).map((name) => ({
-      label: name,
-      text: placeholder(`kept[${JSON.stringify(name)}]`),
-    })),
-    ...answers,
   ];
 }
 
@@ -69,7 +63,7 @@ export function TemplateField({ use, ...field }: Props): ReactNode {
       {...field}
       maxLength={limits.wordingLength}
       autoCapitalize={use === 'prose' ? 'sentences' : 'none'}
-      insertLabel={use === 'addresses' ? t('insertAddress') : t('insertPlaceholder')}
+      insertLabel={t('insertPlaceholder')}
       insertions={useInsertions(use)}
     />
   );

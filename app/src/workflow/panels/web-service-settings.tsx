@@ -1,3 +1,4 @@
+import { hasRequestBody } from '@intray/core/workflow/action-types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Select } from '../../ui/select';
@@ -70,7 +71,7 @@ export function WebServiceSettings({ params, set }: Props): ReactNode {
         value={params.path}
         onChange={(path) => set({ path })}
       />
-      {method !== 'GET' && method !== 'DELETE' && <BodySettings params={params} set={set} />}
+      {hasRequestBody(params) && <BodySettings params={params} set={set} />}
       <TemplateField
         label={t('headers')}
         hint={t('headersHint')}

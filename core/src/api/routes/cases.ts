@@ -10,8 +10,8 @@ const publicCase = z.object({
   reference: z.string(),
   language: z.string(),
   receivedOn: z.string(),
-  status: z.string().describe('Its public wording'),
-  values: storedAnswers.optional().describe('Absent if it is encrypted'),
+  status: z.string().describe('The public label of the status'),
+  values: storedAnswers.optional().describe('Omitted if the item is encrypted'),
   messages: z.array(z.object({ day: z.string(), text: z.string() })).describe('Newest first'),
   documents: z.array(z.object({ key: z.string(), name: z.string() })),
   request: correctionRequest.optional(),
@@ -21,7 +21,7 @@ export type PublicCase = z.infer<typeof publicCase>;
 
 export const caseRoutes = {
   'GET /public/forms/{id}/case': {
-    summary: 'Read a case, with the part of its link after the # as the bearer token',
+    summary: 'Get a case. The bearer token is the URL fragment of `caseLink`',
     access: 'anyone',
     params: byId,
     reply: publicCase,
@@ -33,7 +33,7 @@ export const caseRoutes = {
     reply: download,
   },
   'POST /public/forms/{id}/case/correction': {
-    summary: 'Correct the answers that were asked for, and give those that this reveals',
+    summary: 'Update the requested answers, and any fields that become visible',
     access: 'anyone',
     params: byId,
     body: z.object({ values: changedValues }),

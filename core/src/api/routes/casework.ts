@@ -14,21 +14,23 @@ const fields = z.array(z.object({ key: z.string(), label: text }));
 const upgradePlan = z.object({
   formId: id,
   name: z.string(),
-  version: z.int().describe('The current one'),
+  version: z.int().describe('The latest published version'),
   states: z.array(z.object({ key, label: text })),
-  upToDate: z.int().describe('How many follow it already'),
-  missing: fields.describe('Fields that its rules read, and some items lack'),
-  emptied: fields.describe('Office fields whose values do not fit it'),
+  upToDate: z.int().describe('Number of items already on `version`'),
+  missing: fields.describe('Fields that the new triggers read and some items do not have'),
+  emptied: fields.describe('Office fields whose values are invalid in `version`'),
   expiredTimerCount: z
     .int()
-    .describe('How many have a timer in it that has run out, and has not fired'),
+    .describe('Number of items with a timer that has elapsed but not fired'),
   groups: z.array(
     z.object({
       from: key,
       label: text,
-      to: key.optional().describe('As mapped, else the status with the same key'),
+      to: key
+        .optional()
+        .describe('The status from `mapping`; defaults to the status with the same key'),
       count: z.int(),
-      overdue: z.int().describe('How many of them would be overdue at once'),
+      overdue: z.int().describe('Number of items that would become overdue immediately'),
     }),
   ),
 });
@@ -57,7 +59,7 @@ export const caseworkRoutes = {
     reply: listOf(
       preview.extend({
         isShared: z.boolean().optional(),
-        result: callResult.optional().describe('Why it would fail, or be skipped'),
+        result: callResult.optional().describe('Present if the action would fail or be skipped'),
       }),
     ),
   },
@@ -72,16 +74,16 @@ export const caseworkRoutes = {
   },
   'POST /submissions/{id}/acknowledge': {
     ...commandRoute,
-    summary: 'Clear the flag that a correction has set',
+    summary: 'Clear `needsRecheck`',
   },
   'POST /submissions/{id}/message': {
     ...commandRoute,
-    summary: 'Put a message on the case page',
+    summary: 'Add a message to the case page',
     body: commandBodies.message,
   },
   'POST /submissions/{id}/share': {
     ...commandRoute,
-    summary: 'Put a document on the case page, or take it off',
+    summary: 'Set `isShared` on a document',
     body: commandBodies.share,
   },
   'POST /submissions/{id}/revoke-link': {

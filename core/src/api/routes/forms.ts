@@ -88,8 +88,9 @@ export const formRoutes = {
     body: z.object({ inboxId: id, prefix, settings: formSettings }).partial(),
   },
   'DELETE /forms/{id}': {
-    summary: 'Delete a form, or archive it if it has had submissions',
-    access: 'publish',
+    summary:
+      'Delete a form, or archive it if it has had submissions. A published form requires `publish`',
+    access: 'readDrafts',
     params: byId,
     reply: z.object({ outcome: z.enum(['deleted', 'archived']) }),
   },
@@ -131,7 +132,7 @@ export const formRoutes = {
     reply: z.object({ revision: z.int(), hasUnpublishedChanges: z.boolean() }),
   },
   'POST /forms/{id}/publish': {
-    summary: 'Freeze the draft as the next version. The same revision again gives the same version',
+    summary: 'Publish the draft as the next version. Idempotent per `revision`',
     access: 'publish',
     params: byId,
     body: z.object({ revision: serial }),

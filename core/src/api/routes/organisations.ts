@@ -23,7 +23,7 @@ const calendar = z.object({
     .array(z.int().min(1).max(7))
     .min(1)
     .max(7)
-    .describe('From 1 for Monday to 7 for Sunday'),
+    .describe('ISO weekdays: 1 is Monday, 7 is Sunday'),
   closedDates: z.array(day).max(limits.closedDates),
 });
 
@@ -85,7 +85,7 @@ export const organisationRoutes = {
     body: particulars,
   },
   'PUT /organisation/calendar': {
-    summary: 'Set the working days that timers count by. Running timers follow',
+    summary: 'Set the working calendar, and reschedule running timers',
     access: 'administer',
     body: calendar,
   },

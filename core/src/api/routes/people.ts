@@ -95,7 +95,7 @@ export const peopleRoutes = {
         active: z.boolean(),
         roleIds: ids,
         groupIds: ids,
-        source: z.literal('local').describe('Takes them out of the directory'),
+        source: z.literal('local').describe('Unlinks the user from the directory'),
       })
       .partial(),
   },

@@ -16,25 +16,29 @@ export type ArchivePart = z.infer<typeof archivePart>;
 
 export const privacyRoutes = {
   'GET /forms/{id}/retention': {
-    summary: 'Say how long closed items are kept, and how many a period would erase at once',
+    summary:
+      'Get the retention period, and the number of items that `days` would erase immediately',
     access: 'administer',
     params: byId,
     query: z.object({ days: z.coerce.number<number>().pipe(days).optional() }),
-    reply: z.object({ days: days.nullable().describe('As saved'), count: z.int() }),
+    reply: z.object({
+      days: days.nullable().describe('The stored retention period'),
+      count: z.int(),
+    }),
   },
   'PUT /forms/{id}/retention': {
-    summary: 'Erase items this many days after they reach a final status; with null, never',
+    summary: 'Set the retention period, in `days` after a final status. `null` disables it',
     access: 'administer',
     params: byId,
     body: z.object({ days: days.nullable() }),
   },
   'DELETE /submissions/{id}': {
-    summary: 'Erase an item for good. The audit log keeps its reference',
+    summary: 'Erase an item permanently. The audit log keeps its reference',
     access: 'administer',
     params: byId,
   },
   'POST /submissions/archive': {
-    summary: 'Download all that is stored of some items, as a ZIP',
+    summary: 'Download all data of the items in `ids` as a ZIP',
     access: 'administer',
     body: z.object({ ids: ids.min(1) }),
     reply: download,
@@ -45,14 +49,14 @@ export const privacyRoutes = {
     reply: listOf(archivePart),
   },
   'POST /organisation/archive': {
-    summary: 'Download one of those parts, as a ZIP',
+    summary: 'Download one part of the organisation archive as a ZIP',
     access: 'administer',
     body: archivePart,
     reply: download,
   },
   'POST /organisation/closing': {
-    summary: 'Close the account and erase all of its data. An API token cannot',
+    summary: 'Close the account and erase all of its data. Forbidden to API tokens',
     access: 'administer',
-    body: z.object({ name: name.describe('The organisation’s, to confirm') }),
+    body: z.object({ name: name.describe('Must equal the organisation name') }),
   },
 } as const satisfies RouteGroup;

@@ -29,10 +29,12 @@ export const submissionSummary = z.object({
   overdue: z.boolean(),
   dueAt: instant.nullable(),
   needsRecheck: z.boolean().describe("A correction would have changed a submit rule's outcome"),
-  onBehalf: z.boolean().describe('A clerk entered it for someone'),
+  onBehalf: z.boolean().describe('True if a clerk entered the item from paper'),
   revision: z.int(),
   assignee: named.nullable(),
-  respondent: respondent.nullable().describe('Who had signed in, on a form that asks for it'),
+  respondent: respondent
+    .nullable()
+    .describe('The authenticated respondent, if the form requires a sign-in'),
   submittedAt: instant,
   values: storedAnswers.describe('Answers and office fields'),
   ciphertext: z
@@ -57,13 +59,18 @@ const historyEntry = z.intersection(
 const submission = submissionSummary.extend({
   inboxId: id,
   language: z.string(),
-  closedAt: instant.nullable().describe('When it reached the final status that it is in'),
+  closedAt: instant.nullable().describe('Time at which the item entered its current final status'),
 
   buttons: z.array(triggerId).describe('The manual triggers that the caller may press now'),
-  previewButtons: z.array(triggerId).describe('Those of them that send a letter or a mail'),
-  blockedButtons: z.array(triggerId).describe('Those that need someone other than the caller'),
-  request: correctionRequest.optional().describe('The correction that the respondent is asked for'),
-  caseLink: z.string().optional().describe('Absent once it is revoked or has expired'),
+  previewButtons: z
+    .array(triggerId)
+    .describe('Subset of `buttons` that create a document or an e-mail'),
+  blockedButtons: z
+    .array(triggerId)
+    .describe('Manual triggers that require a user other than the caller'),
+  request: correctionRequest.optional().describe('The open correction request'),
+  caseLink: z.string().optional().describe('Omitted if the link is revoked or expired'),
+  isRunning: z.boolean().describe('True while an action is on its first attempt'),
   isPending: z
     .boolean()
     .describe("A button's status change waits for a call, so no button can be pressed"),

@@ -8,6 +8,7 @@ import { byId, id } from '../shapes';
 
 export const preview = z.object({
   heading: z.string(),
+  recipients: z.array(z.string()).optional(),
   lines: z.array(z.string()),
   body: z.string(),
   file: z

@@ -5,20 +5,18 @@ import { ApiError } from '@intray/core/api/problems';
 import { findField } from '@intray/core/forms/fields';
 import type { Field } from '@intray/core/forms/schema';
 import type { Params } from '@intray/core/workflow/schema';
-import { applyPatch, createReadableScope } from '../casework/amendments';
+import { applyPatch } from '../casework/amendments';
 import { CallFailure } from '../platform/outbound/failure';
 import type { CallContext } from './performer';
 
-const LONGEST = 1_000;
-
-function follow(value: unknown, [step, ...rest]: string[]): unknown {
-  if (step === undefined) return value;
-  return typeof value === 'object' && value && Object.hasOwn(value, step)
-    ? follow((value as Record<string, unknown>)[step], rest)
+function getAtPath(node: unknown, [segment, ...rest]: string[]): unknown {
+  if (segment === undefined) return node;
+  return typeof node === 'object' && node && Object.hasOwn(node, segment)
+    ? getAtPath((node as Record<string, unknown>)[segment], rest)
     : undefined;
 }
 
-async function parse(text: string): Promise<unknown> {
+async function parseResponse(text: string): Promise<unknown> {
   if (!text.trimStart().startsWith('<')) return JSON.parse(text);
   const { XMLParser } = await import('fast-xml-parser');
   return new XMLParser({ removeNSPrefix: true, parseTagValue: false, htmlEntities: true }).parse(
@@ -26,17 +24,16 @@ async function parse(text: string): Promise<unknown> {
   );
 }
 
-/** The value at a path such as `case.number` in a JSON or XML reply, at the least depth where there is one. */
-export async function keptFrom(text: string, path: string): Promise<string> {
-  const places = [await parse(text).catch(() => undefined)];
-  for (const place of places) {
-    const value = follow(place, path.trim().split('.'));
+/** Searches `root` breadth-first for a scalar at a dotted `path`, such as `case.number`. */
+function findScalar(root: unknown, path: string): string {
+  const queue = [root];
+  for (const node of queue) {
+    const value = getAtPath(node, path.trim().split('.'));
     if (typeof value === 'number' && Math.abs(value) > Number.MAX_SAFE_INTEGER)
       throw new CallFailure('bad_reply', `${path} has too many digits for a JSON number`);
-    if (['string', 'number', 'boolean'].includes(typeof value))
-      return cleanText(String(value).slice(0, LONGEST));
-    if (typeof place === 'object' && place)
-      for (const inner of Object.values(place)) places.push(inner);
+    if (['string', 'number', 'boolean'].includes(typeof value)) return cleanText(String(value));
+    if (typeof node === 'object' && node)
+      for (const child of Object.values(node)) queue.push(child);
   }
   throw new CallFailure('bad_reply', path);
 }
@@ -59,19 +56,18 @@ export async function extractOfficeValues(
 ): Promise<Answers | undefined> {
   if (fills.length === 0) return undefined;
   const { item } = context;
+  const response = await parseResponse(text).catch(() => undefined);
   const changes: Record<string, unknown> = {};
   for (const { fieldKey, from } of fills) {
     const field = findField(item.design.definition, fieldKey)?.field;
-    if (field) changes[fieldKey] = parseFieldValue(field, await keptFrom(text, from));
+    if (field) changes[fieldKey] = parseFieldValue(field, findScalar(response, from));
   }
   try {
     const scope = {
       ...createOfficeScope(item.design, Object.keys(changes)),
       allowsEmptyRequired: true,
     };
-    const values = Object.entries(
-      applyPatch(context, item, item.isSealed ? createReadableScope(item, scope) : scope, changes),
-    );
+    const values = Object.entries(applyPatch(context, item, scope, changes));
     return Object.fromEntries(values.filter(([key]) => Object.hasOwn(changes, key)));
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;

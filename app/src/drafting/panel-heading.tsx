@@ -3,11 +3,11 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../ui/button';
-import { Icon, type Glyph } from '../../ui/icon';
-import { flex, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
+import { IconButton } from '../ui/button';
+import { Icon, type Glyph } from '../ui/icon';
+import { flex, Row } from '../ui/layout';
+import { Text } from '../ui/text';
+import { useTheme } from '../ui/theme';
 
 interface Props {
   title: string;

@@ -5,11 +5,11 @@ import type { Subject } from '@intray/core/publishing/problems';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEditor } from '../../drafting/editor-context';
-import { IconButton } from '../../ui/button';
-import { Dialog } from '../../ui/dialog';
-import { Text } from '../../ui/text';
-import { useSubjectName } from '../names';
+import { IconButton } from '../ui/button';
+import { Dialog } from '../ui/dialog';
+import { Text } from '../ui/text';
+import { useEditor } from './editor-context';
+import { useSubjectName } from './names';
 
 /** Deletes at once, since Undo brings it back, unless something else depends on what would go. */
 export function useDeleting(

@@ -1,8 +1,8 @@
 import type { Text } from '@intray/core/languages/text';
 import type { ReactNode } from 'react';
-import { useEditorState } from '../../drafting/editor-context';
-import { useLanguageName } from '../../languages/names';
-import { TextField, type TextFieldProps } from '../../ui/text-field';
+import { useLanguageName } from '../languages/names';
+import { TextField, type TextFieldProps } from '../ui/text-field';
+import { useEditorState } from './editor-context';
 
 interface Props extends Omit<TextFieldProps, 'value' | 'onChange'> {
   text: Text | undefined;

@@ -7,9 +7,9 @@ import { localiser, type Text } from '@intray/core/languages/text';
 import type { Subject } from '@intray/core/publishing/problems';
 import { findState } from '@intray/core/workflow/states';
 import { useTranslation } from 'react-i18next';
-import { useEditor, useEditorState } from '../drafting/editor-context';
 import { selectedIn } from '../workflow/selection';
 import { useTriggerWords } from '../workflow/trigger-words';
+import { useEditor, useEditorState } from './editor-context';
 
 interface Names {
   text: (text: Text | undefined) => string;

@@ -1,10 +1,10 @@
 import type { PublishProblem } from '@intray/core/publishing/problems';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEditorState } from '../../drafting/editor-context';
-import { Banner } from '../../ui/banner';
-import { Pane } from '../../ui/layout';
-import { RevealingScroll } from '../../ui/revealing-scroll';
+import { Banner } from '../ui/banner';
+import { Pane } from '../ui/layout';
+import { RevealingScroll } from '../ui/revealing-scroll';
+import { useEditorState } from './editor-context';
 
 interface Props {
   problems: PublishProblem[];
