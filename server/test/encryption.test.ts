@@ -7,14 +7,16 @@ import { checkDecrypted } from '@intray/core/encryption/unseal';
 import { memoryStore } from '@intray/core/outbox/memory-store';
 import { createOutbox } from '@intray/core/outbox/outbox';
 import { resealFile } from '@intray/core/outbox/sealing';
+import { defaultWorkflow } from '@intray/core/workflow/default-workflow';
 import { cipherOf, openerWith } from '@intray/device/age';
 import { generateX25519Identity } from 'age-encryption';
 import { expect } from 'vitest';
 import { ROOT } from '../../build/folders';
-import { claimAnswers, claimForm } from '../../test/support/forms';
+import { claimAnswers, claimForm, formWith } from '../../test/support/forms';
 import type { Office } from '../../test/support/office';
 import { outputForm } from '../../test/support/output';
-import { claimWith, mail, onSubmit } from '../../test/support/workflows';
+import { startReceiver } from '../../test/support/receiver';
+import { addWebService, claimWith, mail, onSubmit } from '../../test/support/workflows';
 import { outcomeOf, refusalOf, test } from './support';
 
 async function withKey(office: Office) {
@@ -132,4 +134,38 @@ test('plain answers are refused, an outbox seals its older ones, and sealed ones
   await send(1, undefined, () => setEncrypted(true));
   expect(await outcomeOf(office.submit(form, { note: 'plain' }))).toBe('encryption_required');
   await send(2, organisation.recipient, () => withKey(office).then(() => setEncrypted(false)));
+});
+
+test('a web service response fills a readable office field of an encrypted item', async ({
+  office,
+}) => {
+  await withKey(office);
+  await using receiver = await startReceiver((response) => response.end('{"number":"K-77"}'));
+  const createCall = await addWebService(office.admin.api, receiver.url);
+  const file = formWith({ key: 'name', type: 'text', label: { en: 'Name' } });
+  const form = await office.publish({
+    ...file,
+    definition: {
+      ...file.definition,
+      encrypted: true,
+      officeFields: [
+        { key: 'caseNumber', type: 'text', label: { en: 'Case number' }, readable: true },
+      ],
+    },
+    workflow: {
+      ...defaultWorkflow('en'),
+      triggers: [
+        onSubmit(
+          createCall({ method: 'GET', fills: [{ fieldKey: 'caseNumber', from: 'number' }] }),
+        ),
+      ],
+    },
+  });
+  const ciphertext = await readFile(join(ROOT, 'test/sealed/item.age'), 'base64');
+  const params = await office.submit(form, {}, { ciphertext });
+  await office.drainJobs();
+  expect(await office.admin.api('GET /submissions/{id}', { params })).toMatchObject({
+    actionFailed: false,
+    values: { caseNumber: 'K-77' },
+  });
 });

@@ -190,6 +190,8 @@ test('the decision preset e-mails its letter to the respondent', async ({
   const rule = page.getByRole('group', { name: /presses Grant/ });
   await button(rule, /^Set status/).click();
   await select(page, 'Status', 'Done');
+  await button(rule, /^Make a document/).click();
+  await textbox(page, 'Letter · English').fill('Granted, {{ values.lastName }}.');
   await button(rule, /^E-mail/).click();
   await textbox(page, 'Subject · English').fill('Our decision');
   await textbox(page, 'Message · English').fill('See the attachment.');
@@ -200,6 +202,7 @@ test('the decision preset e-mails its letter to the respondent', async ({
   const item = await office.submit(form, { ...claimAnswers, email }, { version: 2 });
   await page.goto(`/inboxes/${form.inboxId}/${item.id}`);
   await button(page, 'Grant').click();
+  await expect(page.getByRole('dialog')).toContainText('Granted, Rossi.');
   await expect(page.getByRole('dialog')).toContainText(new RegExp(`To: ${email}\\s+\\+ .*\\.pdf`));
   await button(page.getByRole('dialog'), 'Grant').click();
   await expect.poll(() => server.mail.to(email)).toMatchObject([{ subject: 'Our decision' }]);

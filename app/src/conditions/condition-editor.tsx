@@ -29,7 +29,7 @@ function GroupEditor({ group, onChange, isNested, ...scope }: GroupProps): React
   const { junction, parts } = group;
   const respondentDefinition = omitOfficeFields(scope.definition);
   const respondentFields = scope.sources.filter(({ key }) => findField(respondentDefinition, key));
-  const nearest = respondentFields.at(-1) ?? scope.sources.at(-1);
+  const defaultField = respondentFields.at(-1) ?? scope.sources.at(-1);
   const add = (part: Condition): void => onChange({ junction, parts: [...parts, part] });
   const replace = (index: number, part: Condition | undefined): void =>
     onChange({ junction, parts: parts.flatMap((old, at) => (at === index ? (part ?? []) : old)) });
@@ -65,13 +65,13 @@ function GroupEditor({ group, onChange, isNested, ...scope }: GroupProps): React
           />
         ),
       )}
-      {nearest && (
+      {defaultField && (
         <Row wrap gap={0} justify="space-between" style={styles.buttons}>
           <Button
             variant="link"
             label={t('add')}
             icon={Plus}
-            onPress={() => add(clauseOn(nearest))}
+            onPress={() => add(clauseOn(defaultField))}
           />
           {parts.length > 0 && (
             <Button
@@ -81,7 +81,7 @@ function GroupEditor({ group, onChange, isNested, ...scope }: GroupProps): React
                 add(
                   fromGroup({
                     junction: junction === 'all' ? 'any' : 'all',
-                    parts: [clauseOn(nearest)],
+                    parts: [clauseOn(defaultField)],
                   }),
                 )
               }

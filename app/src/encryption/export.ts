@@ -1,11 +1,11 @@
 import type { DownloadedFile } from '@intray/core/api/client';
 import type { ExportRequest } from '@intray/core/api/routes/documents';
 import type { SubmissionSummary } from '@intray/core/api/routes/submissions';
-import { csvOf } from '@intray/core/exports/csv';
+import { generateCsv } from '@intray/core/exports/csv';
 import { buildWorkbook } from '@intray/core/exports/excel';
 import {
+  generateXml,
   getExportDesign,
-  xmlPartsOf,
   type ExportPlan,
   type ExportRow,
 } from '@intray/core/exports/sheets';
@@ -38,9 +38,10 @@ export async function exportOnDevice(
     onProgress(start / items.length);
   }
   const name = source.name.replace(/json$/, format);
-  if (format === 'csv') return textFile(name, 'text/csv', csvOf(plan, items, separator));
+  if (format === 'csv')
+    return textFile(name, 'text/csv', [...generateCsv(plan, [items], separator)].join(''));
   if (format === 'xml')
-    return textFile(name, 'application/xml', [...xmlPartsOf(plan, items)].join(''));
+    return textFile(name, 'application/xml', [...generateXml(plan, [items])].join(''));
   const file = await writeExcelFile(...buildWorkbook<FileContent>(plan, items)).toBlob();
   return { name, type: file.type, bytes: new Uint8Array(await file.arrayBuffer()) };
 }

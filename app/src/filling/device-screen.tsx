@@ -9,7 +9,6 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { useServices } from '../platform/services';
 import type { FormsRoutes } from '../shell/routes';
 import { Screen } from '../shell/screen';
@@ -49,12 +48,10 @@ function Kept({ title, badge, detail, onDelete, children }: KeptProps): ReactNod
           {detail}
         </Text>
       ) : null}
-      {Boolean(onDelete ?? children) && (
+      {onDelete && (
         <Row wrap>
           {children}
-          {onDelete && (
-            <Button variant="danger" label={t('ui:delete')} onPress={() => setIsAsking(true)} />
-          )}
+          <Button variant="danger" label={t('ui:delete')} onPress={() => setIsAsking(true)} />
         </Row>
       )}
       {isAsking && onDelete && (
@@ -80,20 +77,14 @@ function EntryCard({ entry, open }: { entry: OutboxEntry; open: Open }): ReactNo
   const { t, i18n } = useTranslation('filling');
   const { outbox } = useSender();
   const { id, formId, title } = entry;
-  if (entry.state === 'sent') {
-    const { reference, caseLink } = entry;
+  if (entry.state === 'sent')
     return (
-      <Kept title={title} badge={<Badge tone="green" label={t('sent')} />} detail={reference}>
-        {caseLink ? (
-          <Button
-            role="link"
-            label={builtInTexts([i18n.language]).followCase}
-            onPress={() => void Linking.openURL(caseLink)}
-          />
-        ) : null}
-      </Kept>
+      <Kept
+        title={title}
+        badge={<Badge tone="green" label={t('sent')} />}
+        detail={entry.reference}
+      />
     );
-  }
   const summary = formatEntrySummary(
     entry.submission.filledOn,
     entry.pass ? {} : entry.submission.values,

@@ -122,11 +122,11 @@ const de: typeof en = {
     'Mit einem Token arbeitet ein anderes System hier, mit eigener Rolle und eigenen Gruppen.',
   apiReference: 'API-Referenz',
   tokenGroupsHint:
-    'Er liest nur die Postfächer dieser Gruppen, es sei denn, seine Rolle umfasst die Administration.',
+    'Es liest nur die Postfächer dieser Gruppen, es sei denn, seine Rolle umfasst die Administration.',
   roleMissing: 'Wählen Sie eine Rolle',
   createToken: 'Token anlegen',
   token: 'Token',
-  tokenOnce: 'Kopieren Sie ihn jetzt. Er wird nicht noch einmal angezeigt.',
+  tokenOnce: 'Kopieren Sie es jetzt. Es wird nicht noch einmal angezeigt.',
   neverUsed: 'Nie verwendet',
   revoke: 'Widerrufen',
   revoked: 'Token widerrufen',

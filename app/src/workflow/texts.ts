@@ -162,6 +162,7 @@ const en = {
     fillFromHint: 'A JSON property or XML element, such as case.number',
     newField: 'New office field',
     newFieldHint: 'It shows on the item, and later actions can use it.',
+    newFieldUnencrypted: 'The server writes this field, so it is not end-to-end encrypted.',
   },
   placeholders: {
     reference: 'Reference',
@@ -424,6 +425,8 @@ const de: typeof en = {
     fillFromHint: 'Eine JSON-Eigenschaft oder ein XML-Element, etwa case.number',
     newField: 'Neues internes Feld',
     newFieldHint: 'Es steht am Vorgang, und spätere Aktionen können es verwenden.',
+    newFieldUnencrypted:
+      'Der Server schreibt dieses Feld. Es ist daher nicht Ende-zu-Ende verschlüsselt.',
   },
   placeholders: {
     reference: 'Vorgangsnummer',

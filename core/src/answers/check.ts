@@ -63,13 +63,15 @@ function repeatProblems(shown: ShownRepeat, circumstances: Circumstances): Answe
 }
 
 export function problemsIn(fields: Shown[], circumstances: Circumstances): AnswerProblem[] {
-  return fields.flatMap((shown): AnswerProblem[] => {
-    if (shown.kind === 'note') return [];
-    if (shown.kind === 'section') return problemsIn(shown.fields, circumstances);
-    if (shown.kind === 'repeat') return repeatProblems(shown, circumstances);
+  const problems: AnswerProblem[] = [];
+  for (const shown of fields) {
+    if (shown.kind === 'section') problems.push(...problemsIn(shown.fields, circumstances));
+    if (shown.kind === 'repeat') problems.push(...repeatProblems(shown, circumstances));
+    if (shown.kind !== 'question') continue;
     const fault = faultOf(shown, circumstances);
-    return fault ? [{ ...fault, key: shown.field.key, row: shown.scope.row?.index }] : [];
-  });
+    if (fault) problems.push({ ...fault, key: shown.field.key, row: shown.scope.row?.index });
+  }
+  return problems;
 }
 
 /** The problems of a whole form: its pages', and that of too much in files, at the field that tips it. */

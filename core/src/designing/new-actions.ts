@@ -44,19 +44,26 @@ export function createAction(
   return { type, params: { ...action.params, integrationId: candidates[0]?.id } } as Action;
 }
 
+/** Consists of placeholders only, so that it is valid in every language. */
+const DEFAULT_LETTER = '{{ reference }}: {{ publicStatus }}\n\n{{ comment }}\n\n{{ organisation }}';
+
 /** A manual trigger that sets a status, creates a shared PDF and e-mails it to the respondent. */
 export function createDecisionTrigger(definition: Definition): Omit<Trigger, 'id'> {
-  const letter: Action = {
+  const documentAction: Action = {
     type: 'document',
-    params: { format: 'pdf', isShared: true },
+    params: {
+      format: 'pdf',
+      isShared: true,
+      letter: { [definition.defaultLanguage]: DEFAULT_LETTER },
+    },
     stopOnError: true,
   };
   return {
     kind: 'manual',
     actions: [
       { type: 'setStatus', params: actionTypes.setStatus.defaultParams },
-      letter,
-      createEmailAction(definition, [letter]),
+      documentAction,
+      createEmailAction(definition, [documentAction]),
     ],
   };
 }

@@ -212,8 +212,9 @@ export function sheetsOf(
   ];
 }
 
-export function* xmlPartsOf(plan: ExportPlan, items: ExportRow[]): Generator<string> {
+export function* generateXml(plan: ExportPlan, batches: Iterable<ExportRow[]>): Generator<string> {
   yield `${XML_DECLARATION}<submissions>\n`;
-  for (const item of items) yield submissionXml(getExportDesign(plan, item).definition, item);
+  for (const items of batches)
+    for (const item of items) yield submissionXml(getExportDesign(plan, item).definition, item);
   yield '</submissions>\n';
 }

@@ -13,21 +13,23 @@ export function wordsOf(text: string): string[] {
 }
 
 export function searchWords(scope: Scope, respondent?: Respondent | null): string[] {
-  const texts = allQuestions(scope.definition).flatMap(({ field }) =>
-    answersTo(field.key, scope).flatMap((answer) => searchable(field, answer)),
-  );
-  return wordsOf([...texts, respondent?.name, respondent?.email].join(' '));
+  let text = '';
+  for (const { field } of allQuestions(scope.definition))
+    for (const answer of answersTo(field.key, scope))
+      text += `${getSearchableText(field, answer)} `;
+  return wordsOf([text, respondent?.name, respondent?.email].join(' '));
 }
 
-/** A choice is found by its label in any language, since that is what people saw. */
-function searchable(field: Question, answer: Answer | undefined): string[] {
-  if (answer === undefined || typeof answer === 'boolean') return [];
-  if (field.type === 'file') return (answer as Attachment[]).map(({ name }) => name);
-  if (field.type !== 'choice') return typeof answer === 'object' ? [] : [String(answer)];
-  const chosen = [answer].flat();
+/** For a choice, returns the labels of the selected options in all languages. */
+function getSearchableText(field: Question, answer: Answer | undefined): string {
+  if (answer === undefined || typeof answer === 'boolean') return '';
+  if (field.type === 'file') return (answer as Attachment[]).map(({ name }) => name).join(' ');
+  if (field.type !== 'choice') return typeof answer === 'object' ? '' : String(answer);
+  const selectedValues: unknown[] = Array.isArray(answer) ? answer : [answer];
   return field.options
-    .filter(({ value }) => chosen.includes(value))
-    .flatMap(({ label }) => Object.values(label));
+    .filter(({ value }) => selectedValues.includes(value))
+    .map(({ label }) => Object.values(label).join(' '))
+    .join(' ');
 }
 
 /** Dates and amounts are stored as 2026-10-13 and 1500.5, but typed as they are shown. */

@@ -64,6 +64,7 @@ export function parseNumber(
 }
 
 export function decimalPlaces(value: number): number {
+  if (Number.isInteger(value)) return 0;
   const [mantissa = '', exponent = '0'] = value.toExponential().split('e');
   return Math.max(0, (mantissa.split('.')[1] ?? '').length - Number(exponent));
 }

@@ -6,7 +6,7 @@ import { interfaceLanguages } from '../languages/interface-languages';
 import { isWritten, type Text } from '../languages/text';
 import { builtInIn } from '../respondent-texts/catalogue';
 import { en, type RespondentTexts } from '../respondent-texts/en';
-import { getActionTexts, type ActionTextName } from '../workflow/action-types';
+import { getActionTexts, listActionTemplates, type ActionTextName } from '../workflow/action-types';
 
 type Path = (string | number)[];
 
@@ -32,7 +32,7 @@ export interface Phrase {
   /** What the product itself says where `text` has nothing. */
   builtIn?: Text;
   path: Path;
-  /** True if respondents never see the text. */
+  /** True if the text appears on no respondent page and in no template. */
   isStaffOnly?: boolean;
 }
 
@@ -59,8 +59,8 @@ function fieldPhrases(field: Field, path: Path): Phrase[] {
   ];
 }
 
-function markStaffOnly(phrases: Phrase[]): Phrase[] {
-  return phrases.map((entry) => ({ ...entry, isStaffOnly: true }));
+function markStaffOnly(phrases: Phrase[], isStaffOnly = true): Phrase[] {
+  return phrases.map((entry) => ({ ...entry, isStaffOnly }));
 }
 
 export function phrasesOf({ definition, workflow }: Design): Phrase[] {
@@ -71,6 +71,10 @@ export function phrasesOf({ definition, workflow }: Design): Phrase[] {
     builtIn: builtInIn(['en', ...definition.languages], name),
     path: ['definition', 'texts', name],
   }));
+  const templates = workflow.triggers.flatMap(({ actions }) =>
+    actions.flatMap(listActionTemplates),
+  );
+  const rendersStatus = templates.some((template) => /\{\{-?\s*status\b/.test(template));
   return [
     ...phrase('title', [], definition.title, ['definition', 'title']),
     ...definition.pages.flatMap(({ key, label, fields }, page) => [
@@ -85,7 +89,10 @@ export function phrasesOf({ definition, workflow }: Design): Phrase[] {
       // Option labels can be rendered into a letter in the respondent's language.
       .map((entry) => ({ ...entry, isStaffOnly: entry.kind !== 'option' })),
     ...workflow.states.flatMap(({ key, label, publicLabel }, index) => [
-      ...markStaffOnly(phrase('status', [key], label, ['workflow', 'states', index, 'label'])),
+      ...markStaffOnly(
+        phrase('status', [key], label, ['workflow', 'states', index, 'label']),
+        !rendersStatus,
+      ),
       ...phrase('publicStatus', [key], publicLabel, ['workflow', 'states', index, 'publicLabel']),
     ]),
     ...workflow.triggers.flatMap(({ id, label, actions }, index) => [

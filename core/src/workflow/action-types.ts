@@ -47,17 +47,21 @@ export function getLayoutKind({
 }
 
 /** Shared by the actions that only update the item. */
-const ITEM_UPDATE = { isCall: false, listTemplates: () => [], readsAllAnswers: () => false };
+const ITEM_UPDATE_DEFAULTS = {
+  isCall: false,
+  listTemplates: () => [],
+  readsAllAnswers: () => false,
+};
 
 export const actionTypes: { [Type in Action['type']]: ActionType<Params<Type>> } = {
-  setStatus: { ...ITEM_UPDATE, defaultParams: { state: '' }, listReferences: () => [] },
+  setStatus: { ...ITEM_UPDATE_DEFAULTS, defaultParams: { state: '' }, listReferences: () => [] },
   inbox: {
-    ...ITEM_UPDATE,
+    ...ITEM_UPDATE_DEFAULTS,
     defaultParams: { inboxId: '' },
     listReferences: ({ inboxId }) => [{ kind: 'inboxes', id: inboxId }],
   },
   assign: {
-    ...ITEM_UPDATE,
+    ...ITEM_UPDATE_DEFAULTS,
     defaultParams: {},
     listReferences: ({ userId }) => (userId ? [{ kind: 'users', id: userId }] : []),
   },

@@ -1,6 +1,6 @@
 /** The workflow as one pure function. The server stores the item and carries out the effects. */
 import type { Design } from '../forms/form-file';
-import { listFirstApprovals, pendingRuns } from './buttons';
+import { pendingRuns } from './buttons';
 import {
   handleCorrection,
   handleCorrectionRequest,
@@ -87,11 +87,7 @@ function handlePress(
   turn.record({ event: 'buttonPressed', triggerId, comment }, actorId);
   turn.recordPress(triggerId, actorId);
   if (change) handleOfficeValues(turn, change, actorId);
-  // A claim by the first approver would block the second approver.
-  const isFirstApproval = listFirstApprovals(turn.design.workflow).some(
-    ({ id }) => id === triggerId,
-  );
-  if (isFirstApproval && turn.item.assigneeId === actorId) turn.assign(null, actorId);
+
   const button = turn.design.workflow.triggers.find(({ id }) => id === triggerId);
   if (button) turn.fire(button, { actorId, comment });
 }

@@ -60,7 +60,6 @@ export const action = z.discriminatedUnion('type', [
       .enum(['application/json', 'text/xml', 'application/soap+xml', 'text/plain'])
       .optional(),
     template: template.optional(),
-
     fills: z
       .array(z.strictObject({ fieldKey: string, from: string }))
       .max(limits.actions)

@@ -1,8 +1,6 @@
-import { findField } from '../forms/fields';
 import type { Design } from '../forms/form-file';
 import { getFilledKeys } from './action-types';
 import { advance } from './advance';
-import type { CallResult } from './history';
 import { getRunActions, type Item, type Run, type WorkflowEvent } from './item';
 import type { Call } from './schema';
 
@@ -18,7 +16,6 @@ export function simulateEvent(
   design: Design,
   initialItem: Item,
   event: WorkflowEvent,
-  createResult: (action: Call) => CallResult = () => ({}),
 ): { item: Item; calls: SimulatedCall[] } {
   const calls: SimulatedCall[] = [];
   const { effects, ...first } = advance(design, initialItem, event);
@@ -28,40 +25,32 @@ export function simulateEvent(
     if (effect.kind !== 'call') continue;
     const { run: runId } = effect;
     const run = item.progress.runs.find(({ id }) => id === runId) as Run;
-    const action = getRunActions(design.workflow, run)[effect.action] as Call;
-    calls.push({ action, run, item });
-    const next = advance(design, item, {
-      ...effect,
-      kind: 'outcome',
-      result: createResult(action),
-    });
+    calls.push({ action: getRunActions(design.workflow, run)[effect.action] as Call, run, item });
+    const next = advance(design, item, { ...effect, kind: 'outcome', result: {} });
     item = next.item;
     effects.push(...next.effects);
   }
   return { item, calls };
 }
 
-/** Sets each text field that `action` fills from its response to "[label]". */
-function createPlaceholderResult({ definition }: Design, action: Call): CallResult {
-  const entries = getFilledKeys(action).flatMap((key) => {
-    const field = findField(definition, key)?.field;
-    if (field?.type !== 'text') return [];
-    return [[key, `[${field.label?.[definition.defaultLanguage] ?? key}]`] as const];
-  });
-  return entries.length > 0 ? { filled: Object.fromEntries(entries) } : {};
+function isCorrespondence({ type, params }: Call): boolean {
+  return type === 'email' || (type === 'document' && ['pdf', 'docx'].includes(params.format));
 }
 
-/** Returns the e-mail, PDF and Word actions that `event` would run. */
+/**
+ * Returns the e-mail, PDF and Word actions that `event` would run. `pendingKeys` are the office
+ * fields that preceding calls would fill from their responses.
+ */
 export function listCorrespondence(
   design: Design,
   item: Item,
   event: WorkflowEvent,
-): SimulatedCall[] {
-  const { calls } = simulateEvent(design, item, event, (action) =>
-    createPlaceholderResult(design, action),
-  );
-  return calls.filter(
-    ({ action: { type, params } }) =>
-      type === 'email' || (type === 'document' && ['pdf', 'docx'].includes(params.format)),
-  );
+): (SimulatedCall & { pendingKeys: string[] })[] {
+  const correspondence = [];
+  let pendingKeys: string[] = [];
+  for (const call of simulateEvent(design, item, event).calls) {
+    if (isCorrespondence(call.action)) correspondence.push({ ...call, pendingKeys });
+    pendingKeys = [...pendingKeys, ...getFilledKeys(call.action)];
+  }
+  return correspondence;
 }

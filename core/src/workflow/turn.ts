@@ -3,6 +3,7 @@ import type { Answers } from '../answers/answers';
 import { holds } from '../conditions/holds';
 import type { Design } from '../forms/form-file';
 import { limits } from '../limits';
+import { listFirstApprovals } from './buttons';
 import { listMatchingTimers } from './deadlines';
 import type { HistoryEvent } from './history';
 import {
@@ -144,6 +145,11 @@ export class Turn {
 
   recordPress(triggerId: string, actorId: string): void {
     this.progress.pressedBy = { ...this.progress.pressedBy, [triggerId]: actorId };
+    // A claim by the first approver would block the second approver.
+    const isFirstApproval = listFirstApprovals(this.design.workflow).some(
+      ({ id }) => id === triggerId,
+    );
+    if (isFirstApproval && this.item.assigneeId === actorId) this.assign(null, actorId);
   }
 
   setValues(values: Answers): void {

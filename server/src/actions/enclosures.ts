@@ -43,14 +43,16 @@ export async function documentsFor(
   if (!which) return [];
   if (context.isSample)
     return [{ key: 'documents', name: 'sample.txt', type: 'text/plain', path: '' }];
-  const runId = context.position?.runId ?? 0;
+  const { runId = 0 } = context;
   const found = (await documentsOf(context, context.item.id)).filter(
     ({ key }) => which === 'all' || key.startsWith(`${runId}-`),
   );
   const { progress, design } = context.item;
-  const own = progress.runs.find(({ id }) => id === runId);
-  const actions = own && getRunActions(design.workflow, own);
-  const isOneUnmade = own?.calls.some(({ action }) => actions?.[action]?.type === 'document');
-  if (found.length === 0 || isOneUnmade) throw new CallFailure('no_document');
+  const run = progress.runs.find(({ id }) => id === runId);
+  const actions = run && getRunActions(design.workflow, run);
+  const hasPendingDocument = run?.calls.some(
+    ({ action }) => actions?.[action]?.type === 'document',
+  );
+  if (found.length === 0 || hasPendingDocument) throw new CallFailure('no_document');
   return found.map((stored) => ({ ...stored, key: 'documents' }));
 }

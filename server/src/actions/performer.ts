@@ -7,8 +7,10 @@ export interface CallContext extends OrganisationContext {
   item: Omit<StoredItem, 'revision' | 'writes' | 'workflowVersion' | 'onBehalf' | 'enteredAt'>;
   /** The same on every attempt, so that the other side can tell a repeat. */
   callId: string;
-  /** Identifies the call within the item. Absent in previews and test runs. */
-  position?: { runId: number; actionIndex: number };
+  /** Absent in previews and test runs. */
+  runId?: number;
+  /** In a preview: office fields whose values are not known yet. They render as "[label]". */
+  pendingKeys?: string[];
   comment?: string;
   /** In a test run there are no stored files. */
   isSample?: boolean;

@@ -77,7 +77,7 @@ export function readerFor({ design: { definition }, language }: CallContext['ite
 
 const scopeOf = remembered(
   (context: CallContext): Record<PlaceholderName | 'values' | 'kept', unknown> => {
-    const { item, callId, comment = '', now } = context;
+    const { item, callId, comment = '', now, pendingKeys = [] } = context;
     const { id, reference, language, organisation, design } = item;
     const reader = readerFor(item);
 
@@ -99,9 +99,15 @@ const scopeOf = remembered(
       return new Worded(value, () => formatDate(value, language));
     }
 
+    const templateValues = worded(item.values);
+    for (const key of pendingKeys) {
+      const label = reader.localise(findField(design.definition, key)?.field.label);
+      templateValues[key] = new Worded('', () => `[${label}]`);
+    }
+
     return {
       ...{ id, reference, language, callId, comment },
-      values: worded(item.values),
+      values: templateValues,
       kept: item.progress.kept,
       answersTable: TABLE_MARK,
       link: linkTo(context, item),

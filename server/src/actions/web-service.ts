@@ -137,7 +137,6 @@ export const webService: Performer<Given, Prepared> = {
     });
     return {
       detail: `${new URL(endpoint.config.url).host}: HTTP ${status}`,
-
       filled: await extractOfficeValues(context, text, fills),
     };
   },

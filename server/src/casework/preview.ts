@@ -59,8 +59,14 @@ export async function previewCorrespondence(
   );
   const documents = (await documentsOf(context, id)).map(({ name }) => ({ name, runId: 0 }));
   const items = [];
-  for (const { action, run, item } of calls) {
-    const call = { ...context, item: { ...stored, ...item }, callId: id, comment: run.comment };
+  for (const { action, run, item, pendingKeys } of calls) {
+    const call = {
+      ...context,
+      item: { ...stored, ...item },
+      callId: id,
+      comment: run.comment,
+      pendingKeys,
+    };
     // The attachments do not exist yet, so `documents` is removed and their names are appended
     // below.
     const {

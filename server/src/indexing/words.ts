@@ -14,7 +14,7 @@ const deleteUnused: Statement = {
     with rare as (
       select unnest($2::text[]) collate "C" as word
       except select unnest(words) from item_index where (org_id = $1) is true
-        and id = any(array(select id from submissions where org_id = $1 order by changed_in desc limit ${SAMPLE_SIZE}))
+        and id = any(array(select id from submissions where org_id = $1 and changed_in > '0' order by changed_in desc limit ${SAMPLE_SIZE}))
     )
     delete from words where org_id = $1 and word = any(array(
       select word from rare

@@ -35,7 +35,7 @@ const settings = z.object({
       protocol: /^https?$/,
       error: 'the address that people open, as https://forms.example.org',
     })
-        .transform((url) => new URL(url))
+    .transform((url) => new URL(url))
     .refine(({ pathname }) => pathname === '/', 'an address without a path')
     .transform(({ origin }) => origin),
   SMTP_URL: z.url({
@@ -70,7 +70,7 @@ const settings = z.object({
   NTLM_DOMAINS: z
     .string()
     .default('')
-        .refine(
+    .refine(
       (list) => /^[\s,]*$/.test(list.replace(NTLM_DOMAIN_PAIR, '')),
       'pairs such as town-hall=TOWN, with commas between them',
     )

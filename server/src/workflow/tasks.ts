@@ -66,7 +66,7 @@ export const callTask: Task<JobOf<'call'>> = {
       ...context,
       item,
       callId: `${item.id}-${key}`,
-      position: { runId, actionIndex: index },
+      runId,
       comment: run.comment,
     };
     const result = await perform(call, action, key, attempt === 1).catch(resultOfError);

@@ -39,7 +39,6 @@ export function EmailSettings({ params, set }: ActionProps<'email'>): ReactNode 
         text={params.body}
         onChange={(body) => set({ body })}
       />
-
       <Disclosure
         title={t('colleagues')}
         startsOpen={groupIds.length > 0 || toAssignee || replyTo !== ''}

@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDefinition, useEditor } from '../../drafting/editor-context';
 import { useNames } from '../../drafting/names';
+import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
 import { Hint } from '../../ui/labelled';
 import { MenuButton } from '../../ui/menu';
@@ -92,6 +93,7 @@ export function ResponseSettings({
           onClose={() => setIsAddingField(false)}
         >
           <Hint>{t('web.newFieldHint')}</Hint>
+          {definition.encrypted && <Banner tone="amber" message={t('web.newFieldUnencrypted')} />}
         </NameDialog>
       )}
     </>

@@ -59,10 +59,12 @@ export const submissions = /* sql */ `
   );
   create index on submissions (org_id, assignee_id, inbox_id, submitted_at, serial)
     where assignee_id is not null;
-  create index on submissions (org_id, inbox_id, submitted_at, serial);
+  -- Only the primary key and partial indexes may start with org_id. Without statistics the
+  -- planner would use any such index for lookups by id, and cache that plan.
+  create index on submissions (inbox_id, org_id, submitted_at, serial);
   create index on submissions (form_id, submitted_at);
-  create index on submissions (org_id, inbox_id, status, submitted_at, serial);
-  create index on submissions (org_id, inbox_id, submitted_at, serial) where unread;
+  create index on submissions (inbox_id, org_id, status, submitted_at, serial);
+  create index on submissions (inbox_id, org_id, submitted_at, serial) where unread;
 
   create table uploads (
     org_id uuid not null,

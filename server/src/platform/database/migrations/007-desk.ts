@@ -3,13 +3,13 @@ create extension if not exists pg_trgm;
 
 -- The transaction that last changed the item, for the feed.
 alter table submissions add changed_in xid8 not null default pg_current_xact_id();
-create index on submissions (org_id, changed_in, serial);
-create index on submissions (org_id, inbox_id, form_id, submitted_at, serial);
-create index on submissions (org_id, inbox_id, length(reference), (reference collate "C"));
-create index on submissions (org_id, inbox_id, submitted_at, serial) where closed_at is null;
-create index on submissions (org_id, inbox_id, submitted_at, serial) where action_failed;
-create index on submissions (org_id, inbox_id, assignee_id, submitted_at, serial) where closed_at is null and assignee_id is not null;
-create index on submissions (org_id, inbox_id, coalesce(due_at, 'infinity'), serial);
+create index on submissions (org_id, changed_in, serial) where changed_in is not null;
+create index on submissions (inbox_id, org_id, form_id, submitted_at, serial);
+create index on submissions (inbox_id, org_id, length(reference), (reference collate "C"));
+create index on submissions (inbox_id, org_id, submitted_at, serial) where closed_at is null;
+create index on submissions (inbox_id, org_id, submitted_at, serial) where action_failed;
+create index on submissions (inbox_id, org_id, assignee_id, submitted_at, serial) where closed_at is null and assignee_id is not null;
+create index on submissions (inbox_id, org_id, coalesce(due_at, 'infinity'), serial);
 
 create table saved_views (
   org_id uuid not null,

@@ -16,6 +16,6 @@ alter table submissions
   -- Ciphertext of an encrypted item's current values. Null until they are amended.
   add amendment text;
 
-create index on submissions (org_id, inbox_id, submitted_at, serial) where progress ? 'needsRecheck';
+create index on submissions (inbox_id, org_id, submitted_at, serial) where progress ? 'needsRecheck';
 create index on submissions (form_id, closed_at) where closed_at is not null;
 `;
