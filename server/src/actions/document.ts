@@ -1,5 +1,4 @@
 import type { Params } from '@intray/core/workflow/schema';
-import iconv from 'iconv-lite';
 import { makeDocument, paperOf } from '../documents/make';
 import { storeDocument } from '../documents/stored';
 import type { Performer } from './performer';
@@ -26,7 +25,9 @@ export const documentAction: Performer<Params<'document'>, null> = {
       heading: name,
       lines: [],
       body: charset
-        ? iconv.decode(Buffer.from(content), charset).slice(0, LONGEST_PREVIEW)
+        ? (await import('iconv-lite')).default
+            .decode(Buffer.from(content), charset)
+            .slice(0, LONGEST_PREVIEW)
         : picture
           ? ''
           : letter,

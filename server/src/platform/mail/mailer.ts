@@ -1,4 +1,4 @@
-import { createTransport } from 'nodemailer';
+import type { Transporter } from 'nodemailer';
 import type SMTPTransport from 'nodemailer/lib/smtp-transport';
 
 export interface Mail {
@@ -22,6 +22,14 @@ export interface Mailer {
 const TIMEOUTS = { connectionTimeout: 5_000, greetingTimeout: 5_000, socketTimeout: 20_000 };
 
 export function smtpMailer(server: SMTPTransport.Options): Mailer {
-  const transport = createTransport({ ...server, ...TIMEOUTS });
-  return { send: (mail) => transport.sendMail(mail), verify: () => transport.verify() };
+  // A transport without a pool holds no connection, so one per call costs nothing.
+  async function createTransport(): Promise<Transporter<SMTPTransport.SentMessageInfo>> {
+    const { default: nodemailer } = await import('nodemailer');
+    return nodemailer.createTransport({ ...server, ...TIMEOUTS });
+  }
+
+  return {
+    send: async (mail) => (await createTransport()).sendMail(mail),
+    verify: async () => (await createTransport()).verify(),
+  };
 }
