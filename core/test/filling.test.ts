@@ -180,7 +180,7 @@ test('with no network and no room, it says so and keeps the answers', async () =
   expect(session.view().confirmation).toEqual({ reference: 'REF-1' });
 });
 
-test('a draft that two tabs have opened goes out under one id', async () => {
+test('a draft that is open in two tabs is submitted with one id', async () => {
   const { session, open, outbox } = respondent();
   session.enter({ key: 'amount' }, '12');
   const second = open();

@@ -103,17 +103,23 @@ test("a directory that claims the address of another organisation's member gains
   ).toBe('address_taken');
 });
 
-test('a user who is taken out of the directory signs in by code, and its session ends', async ({
-  server,
-  office,
-}) => {
+/** Signs a user in through the directory, then changes their `source` to local. */
+async function createUnlinkedUser(server: TestServer, office: Office) {
   const { enter } = await connect(server, office);
-  const ada = standInDirectory.add(['cn=clerks,dc=test']);
-  const api = createApi(server.transport, (await enter(ada)).token);
-  const { member } = await api('GET /me');
+  const person = standInDirectory.add(['cn=clerks,dc=test']);
+  const directoryApi = createApi(server.transport, (await enter(person)).token);
+  const { member } = await directoryApi('GET /me');
   await office.admin.api('PATCH /users/{id}', { params: member, body: { source: 'local' } });
-  expect(await outcomeOf(api('GET /inboxes'))).toBe('not_signed_in');
-  expect(await (await signIn(server, ada.email)).api('GET /me')).toMatchObject({
-    member: { id: member.id },
-  });
+  return { id: member.id, email: person.email, directoryApi };
+}
+
+test('unlinking a user ends their directory session', async ({ server, office }) => {
+  const { directoryApi } = await createUnlinkedUser(server, office);
+  expect(await outcomeOf(directoryApi('GET /inboxes'))).toBe('not_signed_in');
+});
+
+test('an unlinked user signs in with an e-mail code', async ({ server, office }) => {
+  const { id, email } = await createUnlinkedUser(server, office);
+  const { api } = await signIn(server, email);
+  expect(await api('GET /me')).toMatchObject({ member: { id } });
 });

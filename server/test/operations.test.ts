@@ -42,9 +42,7 @@ test('a connection that was never used does not hold up the shutdown', async ({
   expect(socket.closed).toBe(true);
 });
 
-test('requests that still wait to be accepted when the shutdown begins are answered', async ({
-  server: { services },
-}) => {
+test('shutdown serves the connections in the accept queue', async ({ server: { services } }) => {
   const instance = await createServer(services);
   const { port } = new URL(await instance.listen({ host: '127.0.0.1', port: 0 }));
   const replies = times(20, () => {
@@ -123,6 +121,6 @@ test.for([
   ['PUBLIC_URL', 'https://example.org/intray'],
   ['PUBLIC_URL', 'example.org'],
   ['MAIL_FROM', 'Town hall'],
-])('%s=%s is named at the start', ([name, value]) => {
+])('%s=%s is rejected at startup', ([name, value]) => {
   expect(() => readSettings({ [name]: value })).toThrow(`Set ${name} to`);
 });

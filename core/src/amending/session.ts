@@ -51,10 +51,9 @@ function createInitialEntries(
       !placed.repeat &&
       (!wasVisible(definition, before, field) ||
         (isOnOfficePage(placed) && keys.includes(field.key)));
-    return (storedValue === undefined && isNew ? defaults(notation, today) : spelt(notation))(
-      field,
-      storedValue,
-    );
+    const usesDefault = storedValue === undefined && isNew;
+    const createEntry = usesDefault ? defaults(notation, today) : spelt(notation);
+    return createEntry(field, storedValue);
   });
 }
 

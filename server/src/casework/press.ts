@@ -27,6 +27,7 @@ export async function createPressEvent(
   item: StoredItem,
   press: Press,
 ): Promise<WorkflowEvent> {
+  if (item.isSealed && press.comment) throw new ApiError('encryption_required');
   const { id: triggerId, asks = [] } = requireButton(context, item, press);
   const change =
     asks.length > 0 || (press.values && !item.isSealed)

@@ -5,7 +5,7 @@ import {
   createOfficeScope,
   listCorrectableFields,
 } from '@intray/core/amending/scopes';
-import type { CommandOfKind, ItemCommand } from '@intray/core/api/commands';
+import type { AmendmentBody, CommandOfKind, ItemCommand } from '@intray/core/api/commands';
 import { ApiError } from '@intray/core/api/problems';
 import type { Definition } from '@intray/core/forms/schema';
 import type { HistoryEvent } from '@intray/core/workflow/history';
@@ -65,13 +65,50 @@ async function setCaseKey(
   return { event: caseKey ? 'linkRenewed' : 'linkRevoked' };
 }
 
-/** The event that a clerk's command is to the workflow. Throws the reason if there is none. */
+type WorkflowCommand = Exclude<ItemCommand, { kind: 'unread' | 'upgrade' }>;
+
+function createNoteEntry(
+  { isSealed }: StoredItem,
+  { text, ciphertext }: CommandOfKind<'note'>,
+): HistoryEvent {
+  if (isSealed && text) throw new ApiError('encryption_required');
+  if (!(isSealed ? ciphertext : text))
+    throw new ApiError('invalid_request', { problems: [{ code: 'required', key: 'text' }] });
+  return { event: 'noted', text, ciphertext };
+}
+
+async function requireReadAccess(
+  { db, orgId }: MemberContext,
+  userId: string,
+  inboxId: string,
+): Promise<void> {
+  await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where(userCanRead(orgId, userId, inboxId))
+    .executeTakeFirstOrThrow(() => new ApiError('cannot_read'));
+}
+
+async function createCorrectionEvent(
+  context: MemberContext,
+  item: StoredItem,
+  body: AmendmentBody,
+): Promise<WorkflowEvent> {
+  if (!mayCorrect(context.member, item)) throw new ApiError('item_closed');
+  const { lockedKeys } = createOfficeScope(item.design);
+  const scope = { ...createCorrectionScope(item.design.definition), lockedKeys };
+  const change = await acceptAmendment(context, item, scope, body);
+  return { kind: 'correct', actorId: context.member.id, change };
+}
+
+/** Validates `command` against `item`, and converts it to a workflow event. */
 export async function createWorkflowEvent(
   context: MemberContext,
-  command: Exclude<ItemCommand, { kind: 'unread' | 'upgrade' }>,
+  command: WorkflowCommand,
   item: StoredItem,
 ): Promise<WorkflowEvent> {
-  const { db, orgId, member } = context;
+  const { db, member } = context;
   const actorId = member.id;
   const createRecordEvent = (event: HistoryEvent, notification?: Action): WorkflowEvent => ({
     kind: 'record',
@@ -79,13 +116,9 @@ export async function createWorkflowEvent(
     event,
     notification,
   });
-  if (command.kind !== 'note' && !mayChangeItem(member, item.assigneeId))
-    throw new ApiError('claimed');
-  const words =
-    command.kind === 'note' ? command.text : command.kind === 'press' && command.comment;
-  if (item.isSealed && words) throw new ApiError('encryption_required');
-  if (command.kind === 'note' && !(item.isSealed ? command.ciphertext : words))
-    throw new ApiError('invalid_request', { problems: [{ code: 'required', key: 'text' }] });
+  if (command.kind === 'note') return createRecordEvent(createNoteEntry(item, command));
+  if (!mayChangeItem(member, item.assigneeId)) throw new ApiError('claimed');
+
   switch (command.kind) {
     case 'claim':
       // Even an Administrator releases first, so that a claim never takes an item away unseen.
@@ -94,12 +127,7 @@ export async function createWorkflowEvent(
     case 'release':
       return { kind: 'assign', assigneeId: null, actorId };
     case 'assign':
-      await db
-        .selectFrom('users')
-        .select('id')
-        .where('id', '=', command.userId)
-        .where(userCanRead(orgId, command.userId, item.inboxId))
-        .executeTakeFirstOrThrow(() => new ApiError('cannot_read'));
+      await requireReadAccess(context, command.userId, item.inboxId);
       return { kind: 'assign', assigneeId: command.userId, actorId };
     case 'move':
       await db
@@ -110,29 +138,12 @@ export async function createWorkflowEvent(
       return { ...command, actorId };
     case 'press':
       return createPressEvent(context, item, command);
-    case 'note':
-      return createRecordEvent({
-        event: 'noted',
-        text: command.text,
-        ciphertext: command.ciphertext,
-      });
-    case 'office':
-    case 'correct': {
-      if (command.kind === 'correct' && !mayCorrect(member, item))
-        throw new ApiError('item_closed');
-      const scope =
-        command.kind === 'office'
-          ? createOfficeScope(item.design)
-          : {
-              ...createCorrectionScope(item.design.definition),
-              lockedKeys: createOfficeScope(item.design).lockedKeys,
-            };
-      return {
-        kind: command.kind,
-        actorId,
-        change: await acceptAmendment(context, item, scope, command),
-      };
+    case 'office': {
+      const change = await acceptAmendment(context, item, createOfficeScope(item.design), command);
+      return { kind: 'office', actorId, change };
     }
+    case 'correct':
+      return createCorrectionEvent(context, item, command);
     case 'ask':
       return createRequestEvent(
         context,
