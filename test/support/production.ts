@@ -14,7 +14,7 @@ import { COMMON_SETTINGS, type TestServer } from './server';
 
 export interface Production extends Omit<TestServer, 'clock' | 'services' | 'drainJobs'> {
   databaseUrl: string;
-  pid: number | undefined;
+  getPid: () => number | undefined;
   crashAndRestart(): Promise<void>;
 }
 
@@ -28,7 +28,7 @@ export function untilPrinted(output: Readable, words: string): Promise<string> {
 }
 
 interface Instance {
-  pid: number | undefined;
+  getPid: () => number | undefined;
   end(signal: 'SIGTERM' | 'SIGKILL'): Promise<void>;
   restart(signal: 'SIGTERM' | 'SIGKILL'): Promise<void>;
 }
@@ -56,7 +56,7 @@ export async function startInstance(
     child = launch();
     await untilPrinted(child.stdout, 'Server listening');
   };
-  return { pid: child.pid, end, restart };
+  return { getPid: () => child.pid, end, restart };
 }
 
 export async function startProduction(
@@ -90,7 +90,7 @@ export async function startProduction(
     mail,
     api: createApi(transport),
     databaseUrl: database.url,
-    pid: instance.pid,
+    getPid: instance.getPid,
     crashAndRestart: () => instance.restart('SIGKILL'),
     stop,
   };
