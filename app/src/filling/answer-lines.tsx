@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { flex, Stack } from '../ui/layout';
 import { Text } from '../ui/text';
-import { themedStyles } from '../ui/theme';
+import { themedStyles, useTheme } from '../ui/theme';
 import { Drawing } from './drawing';
 
 /** A longer label stands above its answer, not beside it. */
@@ -19,6 +19,7 @@ interface Props {
 
 export function AnswerLines({ lines, notAnswered, drawFile }: Props): ReactNode {
   const styles = useStyles();
+  const overflowingWord = useTheme().isCompact ? /\S{18}/ : /\S{21}/;
 
   function draw(line: Line): ReactNode {
     if (line.kind === 'group') {
@@ -44,7 +45,7 @@ export function AnswerLines({ lines, notAnswered, drawFile }: Props): ReactNode 
         </Stack>
       );
     }
-    const isBeside = line.label.length <= LONGEST_BESIDE && !/\S{21}/.test(line.label);
+    const isBeside = line.label.length <= LONGEST_BESIDE && !overflowingWord.test(line.label);
     return (
       <View key={line.key} role="group" aria-label={line.label} style={isBeside && styles.beside}>
         <Text ink="muted" style={isBeside && styles.label}>

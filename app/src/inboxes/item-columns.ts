@@ -59,7 +59,10 @@ export function fitColumns(width: number, columns: ItemColumn[], sort = ''): Ite
       (total, column) => total + (column.width ?? MIN_COLUMN_WIDTH) + COLUMN_GAP,
       ROW_PADDING,
     ) <= width;
-  return ['form', 'received', 'due']
+  const answerColumnNames = columns
+    .map(({ name }) => name)
+    .filter((name) => name.startsWith('values.'));
+  return ['form', 'received', 'due', ...answerColumnNames.slice(2).reverse()]
     .filter((name) => name !== sort.replace('-', ''))
     .reduce(
       (remaining, optionalName) =>

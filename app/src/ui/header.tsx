@@ -41,7 +41,7 @@ export function Header({
         >
           {title}
         </Text>
-        {badges}
+        <Row style={styles.badges}>{badges}</Row>
       </Row>
       {actions}
     </Bar>
@@ -75,5 +75,6 @@ const useStyles = themedStyles(({ colours, gutter }) => ({
   },
   top: { paddingVertical: 6, borderBottomWidth: 1 },
   bottom: { paddingVertical: 12, borderTopWidth: 1 },
+  badges: { flexShrink: 0, maxWidth: '50%' },
   back: { marginStart: -10, marginEnd: -4 },
 }));
