@@ -21,6 +21,17 @@ async function signIn(email: string) {
   await press('button', 'Sign in');
 }
 
+async function publishVisitForm(adminEmail: string) {
+  const api = await createOrganisation(adminEmail);
+  const pages = [
+    { key: 'page', fields: [{ key: 'who', type: 'text', label: { en: 'Who' }, required: true }] },
+  ];
+  const definition = { defaultLanguage: 'en', languages: ['en'], title: { en: 'Visit' }, pages };
+  const form = await api('POST /forms', { body: { format: 1, name: 'Visit', definition } });
+  await api('POST /forms/{id}/publish', { params: form, body: form });
+  return form;
+}
+
 test('a form is designed, published, filled in and, after a restart, decided in the inbox', async () => {
   const phone = await newPhone();
   const email = `${Platform.OS}@example.org`;
@@ -63,18 +74,7 @@ test('a form is designed, published, filled in and, after a restart, decided in 
 
 test('acceptance 8: without an account or a network, a draft survives a restart, is queued, and arrives', async () => {
   const phone = await newPhone();
-  const api = await createOrganisation(`guest.${Platform.OS}@example.org`);
-  const pages = [
-    { key: 'page', fields: [{ key: 'who', type: 'text', label: { en: 'Who' }, required: true }] },
-  ];
-  const form = await api('POST /forms', {
-    body: {
-      format: 1,
-      name: 'Visit',
-      definition: { defaultLanguage: 'en', languages: ['en'], title: { en: 'Visit' }, pages },
-    },
-  });
-  await api('POST /forms/{id}/publish', { params: form, body: form });
+  const form = await publishVisitForm(`guest.${Platform.OS}@example.org`);
   async function restart(transport = phone.transport) {
     screen.unmount();
     render(<App services={{ ...phone, transport }} />);
@@ -131,4 +131,22 @@ test('a button prompts for its office field and stores the value', async () => {
   await user.press(dialog.getByRole('button', { name: 'Approve an amount' }));
   expect(await screen.findByText(/needs a second person/)).toBeVisible();
   expect(screen.getAllByText('€4,200.50')[0]).toBeVisible();
+});
+
+test('a form opens empty again after its confirmation was shown', async () => {
+  const phone = await newPhone();
+  const form = await publishVisitForm(`repeat.${Platform.OS}@example.org`);
+  render(<App services={phone} />);
+  await press('button', 'Fill in a form');
+  await type('Link to a form', `${phone.serverUrl}/f/${form.id}`);
+  await press('button', 'Open');
+  await type('Who', 'Ada');
+  await press('button', 'Submit');
+  await screen.findByText('Follow your case');
+
+  await press('button', 'Back');
+  await press('button', 'Open');
+  await type('Who', 'Grace');
+  await press('button', 'Submit');
+  expect(await screen.findByText(/-VIS-000002$/)).toBeVisible();
 });

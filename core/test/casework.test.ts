@@ -13,6 +13,7 @@ import { notationOf } from '../src/notation/notation';
 import { checkDesign } from '../src/publishing/check-design';
 import { insuranceClaim } from '../src/templates/insurance-claim';
 import { computeDueTime } from '../src/workflow/deadlines';
+import { defaultWorkflow } from '../src/workflow/default-workflow';
 import { choice, field, form, NO_CHOICES, repeat, TODAY, when } from './support';
 
 const definition = form(
@@ -181,4 +182,45 @@ test('renaming an office field updates its references in triggers and templates'
   const design = changeField(insuranceClaim, old, { ...old, key: 'granted' });
   expect(JSON.stringify(design)).not.toContain('approvedAmount');
   expect(checkDesign(design, { publishedKeys: [], choices: NO_CHOICES })).toEqual([]);
+});
+
+describe('an e-mail that reads a response value', () => {
+  const email = {
+    type: 'email',
+    params: { to: 'a@example.org', subject: { en: '{{ values.caseNumber }}' }, body: { en: 'x' } },
+  };
+  const call = {
+    type: 'webService',
+    params: {
+      integrationId: 'backEnd',
+      method: 'GET',
+      path: '',
+      format: 'json',
+      fills: [{ fieldKey: 'caseNumber', from: 'number' }],
+    },
+  };
+
+  function listProblemCodes(actions: object[]) {
+    const design = {
+      definition: { ...definition, officeFields: [field('caseNumber', 'text')] },
+      workflow: {
+        ...defaultWorkflow('en'),
+        triggers: [{ id: 'register', kind: 'submit', actions }],
+      },
+    };
+    const integrations = [
+      { id: 'backEnd', name: 'Back end', kind: 'webService', placeholders: [] },
+    ];
+    return checkDesign(design, { publishedKeys: [], choices: { ...NO_CHOICES, integrations } }).map(
+      ({ code }) => code,
+    );
+  }
+
+  test('is rejected before the call', () => {
+    expect(listProblemCodes([email, call])).toEqual(['read_before_filled']);
+  });
+
+  test('is accepted after the call', () => {
+    expect(listProblemCodes([call, email])).toEqual([]);
+  });
 });

@@ -55,6 +55,6 @@ export function httpTransport(origin = '', commonHeaders: Record<string, string>
 }
 
 /** How long Submit waits for the server before it says "queued". */
-export function patience(): Promise<void> {
+export function waitForSendTimeout(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 5_000));
 }

@@ -5,13 +5,15 @@ interface FetchEvent extends Event {
   respondWith(response: Promise<Response>): void;
 }
 
-const PATIENCE_MS = 4_000;
+const NETWORK_TIMEOUT_MS = 4_000;
 
 async function answer(request: Request, path: string): Promise<Response> {
   const fresh = fetch(request);
   const isPage = request.mode === 'navigate';
-  const tooLate = new Promise<undefined>((resolve) => isPage && setTimeout(resolve, PATIENCE_MS));
-  const response = await Promise.race([fresh.catch(() => undefined), tooLate]);
+  const timeout = new Promise<undefined>(
+    (resolve) => isPage && setTimeout(resolve, NETWORK_TIMEOUT_MS),
+  );
+  const response = await Promise.race([fresh.catch(() => undefined), timeout]);
   if (response && response.status < 500) return response;
   const page = path.startsWith('/f/') ? path : '/';
   return (await caches.match(isPage ? page : request, { ignoreVary: true })) ?? fresh;

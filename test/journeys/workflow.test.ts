@@ -2,7 +2,7 @@ import { defaultWorkflow } from '@intray/core/workflow/default-workflow';
 import { claimAnswers, claimForm, formWith } from '../support/forms';
 import { newAddress } from '../support/office';
 import { startReceiver } from '../support/receiver';
-import { addWebService, claimWith, mail, onSubmit } from '../support/workflows';
+import { claimWith, mail, onSubmit } from '../support/workflows';
 import { publish } from './steps';
 import {
   answer,
@@ -159,12 +159,17 @@ test('a response value is stored in an office field created from the action pane
   await using backEnd = await startReceiver((response) =>
     response.end('{"case":{"number":"K-77"}}'),
   );
-  await addWebService(office.admin.api, backEnd.url);
+
   const form = await office.publish({ ...claimForm, workflow: undefined });
   await visit(`/forms/${form.id}/workflow`);
   await pickFromMenu(page, 'Add rule', 'When submitted');
   await button(page.getByRole('group', { name: 'When submitted' }), 'Add action').click();
   await page.getByRole('menuitem', { name: 'Call web service' }).click();
+  await button(page, 'Add integration').click();
+  await textbox(page, 'Name').fill('Back end');
+  await textbox(page, 'Address (URL)').fill(backEnd.url);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await pickFromMenu(page, 'Keep a value from the reply', 'New office field');
   await textbox(page, 'Name').fill('Case number');
   await button(page, 'Add').click();

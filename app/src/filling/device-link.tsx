@@ -14,11 +14,13 @@ export function DeviceLink(): ReactNode {
   const { isSplit } = useTheme();
   const navigation = useNavigation<NativeStackScreenProps<FormsRoutes>['navigation']>();
   const count = useOutboxEntries().filter(({ state }) => state !== 'sent').length;
+  const label = count > 0 ? t('unsent', { count }) : t('device');
   return (
     <Button
       variant="quiet"
       icon={Send}
-      label={count > 0 ? t('unsent', { count }) : t('device')}
+      label={isSplit || count === 0 ? label : String(count)}
+      aria-label={label}
       isIconOnly={!isSplit && count === 0}
       onPress={() => navigation.navigate('Device', undefined, { pop: true })}
     />

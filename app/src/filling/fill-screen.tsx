@@ -72,7 +72,12 @@ function useFillingSession(
   useLayoutEffect(() => {
     // Paper entry starts with an empty form instead of the previous confirmation.
     if (params.receivedOn && !draft.load()?.entries) draft.save(undefined);
-    return session.resume();
+    const stopWatching = session.resume();
+    return () => {
+      stopWatching();
+      // Once its reference has been shown, the confirmation is not restored on the next visit.
+      if (session.view().confirmation?.reference && !draft.load()?.entries) draft.save(undefined);
+    };
   }, [session, draft, params.receivedOn]);
   return session;
 }

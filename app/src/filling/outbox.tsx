@@ -3,7 +3,7 @@ import type { Cipher } from '@intray/core/encryption/cipher';
 import type { OutboxEntry } from '@intray/core/outbox/entries';
 import { createOutbox, RESEND_INTERVAL_MS, type Outbox } from '@intray/core/outbox/outbox';
 import type { LoadCipher } from '@intray/core/outbox/sealing';
-import { patience } from '@intray/device/transport';
+import { waitForSendTimeout } from '@intray/device/transport';
 import { use, useEffect, useState, type ReactNode } from 'react';
 import { EncryptionTools } from '../encryption/tools-context';
 import { useServices } from '../platform/services';
@@ -45,7 +45,7 @@ export function OutboxProvider({
       owner,
       apiWith,
       cipher,
-      outbox: createOutbox(services.outboxOf(owner), apiWith, { patience, cipher }),
+      outbox: createOutbox(services.outboxOf(owner), apiWith, { waitForSendTimeout, cipher }),
     };
   });
 

@@ -57,7 +57,7 @@ function Removal(): ReactNode {
           }}
           onClose={() => setIsAsking(false)}
         >
-          <Text>{t(`${fate}Hint`)}</Text>
+          <Text>{status === 'draft' ? t('deleteDraftHint') : t(`${fate}Hint`)}</Text>
         </Dialog>
       )}
     </>

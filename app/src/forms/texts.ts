@@ -119,6 +119,7 @@ const en = {
     archiveTitle: 'Archive “{{name}}”?',
     archiveHint:
       'It takes no more submissions. Those it has stay in their inboxes, and you can restore it.',
+    deleteDraftHint: 'The draft is deleted. This cannot be undone.',
   },
 };
 
@@ -247,6 +248,7 @@ const de: typeof en = {
     archiveTitle: '„{{name}}“ archivieren?',
     archiveHint:
       'Es nimmt nichts mehr an. Vorhandene Vorgänge bleiben in ihren Postfächern, und Sie können es wiederherstellen.',
+    deleteDraftHint: 'Der Entwurf wird gelöscht. Das lässt sich nicht rückgängig machen.',
   },
 };
 

@@ -183,7 +183,7 @@ const de: typeof en = {
   commands: {
     press: 'Schaltfläche wählen',
     claim: 'Übernehmen',
-    release: 'Freigeben',
+    release: 'Zuweisung aufheben',
     assign: 'Zuweisen',
     move: 'Verschieben',
     unread: 'Als ungelesen markieren',
@@ -207,7 +207,7 @@ const de: typeof en = {
     next: 'Nächster Vorgang',
     previous: 'Vorheriger Vorgang',
     button: 'Erste bis neunte Schaltfläche',
-    claim: 'Übernehmen oder freigeben',
+    claim: 'Übernehmen oder Zuweisung aufheben',
     note: 'Notiz schreiben',
     unread: 'Als ungelesen markieren',
     select: 'Offenen Vorgang auswählen',

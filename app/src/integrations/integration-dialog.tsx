@@ -27,11 +27,13 @@ import { SettingField } from './setting-field';
 
 interface Props {
   integration: Pick<Integration, 'kind'> & Partial<Integration>;
+  onCreated?: (id: string) => void;
   onClose: () => void;
 }
 
 export function IntegrationDialog({
   integration: { id, kind, ...known },
+  onCreated,
   onClose,
 }: Props): ReactNode {
   const { t } = useTranslation('integrations');
@@ -64,11 +66,10 @@ export function IntegrationDialog({
 
   async function save(api: Api, name: string): Promise<unknown> {
     const body = await bodyFor(name);
-    return (
-      id
-        ? api('PUT /integrations/{id}', { params: { id }, body })
-        : api('POST /integrations', { body })
-    ).catch(markFaults);
+    if (id) return api('PUT /integrations/{id}', { params: { id }, body }).catch(markFaults);
+    const created = await api('POST /integrations', { body }).catch(markFaults);
+    onCreated?.(created.id);
+    return created;
   }
 
   const test = useChange(async (api) =>

@@ -105,7 +105,7 @@ const de: typeof en = {
   resend: 'Einladung erneut senden',
   deactivate: 'Deaktivieren',
   reactivate: 'Wieder aktivieren',
-  wasDeactivated: '{{name}} ist deaktiviert; übernommene Vorgänge sind freigegeben',
+  wasDeactivated: '{{name}} ist deaktiviert; die Zuweisungen sind aufgehoben',
   newGroup: 'Neue Gruppe',
   members: 'Mitglieder',
   memberCount_one: '1 Mitglied',

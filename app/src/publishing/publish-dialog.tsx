@@ -1,10 +1,12 @@
 import { isMissing, phrasesOf } from '@intray/core/translating/phrases';
+import { listFirstApprovals, listSingleUserClosers } from '@intray/core/workflow/buttons';
 import { useMutation } from '@tanstack/react-query';
 import Languages from 'lucide-react-native/icons/languages';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditor, useEditorState } from '../drafting/editor-context';
+import { useNames } from '../drafting/names';
 import { useVersion } from '../forms/queries';
 import { useReaders } from '../forms/readers';
 import { useLanguageName } from '../languages/names';
@@ -27,6 +29,15 @@ function ChangesSinceLive(): ReactNode {
       {(live) => <ChangeList before={live} after={draft} />}
     </Loaded>
   );
+}
+
+function FourEyesNotice(): ReactNode {
+  const { t } = useTranslation('publishing');
+  const names = useNames();
+  const { workflow } = useEditor().state().draft;
+  const labels = listSingleUserClosers(workflow).map(({ label }) => names.text(label));
+  if (listFirstApprovals(workflow).length === 0 || labels.length === 0) return null;
+  return <Banner tone="amber" message={t('closesAlone', { list: labels.join(', ') })} />;
 }
 
 export function PublishDialog({ onFirstVersion, onClose }: Props): ReactNode {
@@ -66,6 +77,7 @@ export function PublishDialog({ onFirstVersion, onClose }: Props): ReactNode {
           message={t('untranslated', { list: gaps.join(', ') })}
         />
       )}
+      <FourEyesNotice />
       <Banner tone="grey" icon={Users} message={readersOf(form.inboxId) ?? ''} />
     </Dialog>
   );

@@ -60,6 +60,9 @@ const en = {
     unknown_button: 'The button that it names for four eyes is gone.',
     reads_encrypted:
       'It needs an encrypted answer: {{message}}. Do without it, or mark the field as readable for routing.',
+    missing_state: 'Choose a status.',
+    read_before_filled:
+      'It uses a value from a web service that is called only later. Move that call up.',
   } satisfies Record<PublishCode, string>,
   confirmTitle: 'Publish version {{version}}',
   confirm: 'Publish now',
@@ -104,6 +107,7 @@ const en = {
   },
   untranslated:
     'Some texts are not translated, and show in the default language: {{list}}. The Translations tab lists them.',
+  closesAlone: 'These buttons close an item without a second person: {{list}}.',
 };
 
 const de: typeof en = {
@@ -169,6 +173,9 @@ const de: typeof en = {
     unknown_button: 'Die für das Vier-Augen-Prinzip genannte Schaltfläche fehlt.',
     reads_encrypted:
       'Dafür wird eine verschlüsselte Angabe gebraucht: {{message}}. Verzichten Sie darauf, oder markieren Sie das Feld als lesbar für die Weiterleitung.',
+    missing_state: 'Wählen Sie einen Status.',
+    read_before_filled:
+      'Hier steht ein Wert aus einem Webdienst, der erst später aufgerufen wird. Schieben Sie den Aufruf nach oben.',
   },
   confirmTitle: 'Version {{version}} veröffentlichen',
   confirm: 'Jetzt veröffentlichen',
@@ -213,6 +220,7 @@ const de: typeof en = {
   },
   untranslated:
     'Einige Texte sind nicht übersetzt und erscheinen in der Standardsprache: {{list}}. Sie stehen unter „Übersetzungen“.',
+  closesAlone: 'Diese Schaltflächen schließen einen Vorgang ohne zweite Person ab: {{list}}.',
 };
 
 export const publishingTexts = { en, de };

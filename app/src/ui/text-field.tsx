@@ -1,5 +1,5 @@
 import { use, useId, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { DirtyContext } from './dirty-context';
 import { Labelled, useControlStyles, type Labelling } from './labelled';
 import { flex, Row } from './layout';
@@ -36,7 +36,10 @@ export function TextField(props: TextFieldProps): ReactNode {
             control.box,
             control.text,
             flex.fill,
-            input.multiline && styles.tall,
+            input.multiline && {
+              minHeight: getMultilineHeight(input.value),
+              textAlignVertical: 'top',
+            },
             !!error && control.invalid,
           ]}
           {...input}
@@ -47,4 +50,11 @@ export function TextField(props: TextFieldProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ tall: { minHeight: 88, textAlignVertical: 'top' } });
+const LINE_HEIGHT = 22;
+const MIN_LINE_COUNT = 4;
+const MAX_LINE_COUNT = 12;
+
+function getMultilineHeight(text: string): number {
+  const lineCount = text.split('\n').length + 1;
+  return LINE_HEIGHT * Math.min(MAX_LINE_COUNT, Math.max(MIN_LINE_COUNT, lineCount));
+}

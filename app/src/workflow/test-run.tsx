@@ -1,5 +1,6 @@
 import type { Input } from '@intray/core/api/routes';
 import type { NewSubmission } from '@intray/core/api/routes/respondents';
+import { findField } from '@intray/core/forms/fields';
 import { appendOfficePage } from '@intray/core/forms/office';
 import type { CallResult } from '@intray/core/workflow/history';
 import type { Action } from '@intray/core/workflow/schema';
@@ -11,6 +12,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { useDefinition, useEditor } from '../drafting/editor-context';
+import { useNames } from '../drafting/names';
 import { Trial } from '../filling/trial';
 import { useErrorToast } from '../server/errors';
 import { useApi } from '../sign-in/session';
@@ -26,6 +28,7 @@ export type Sample = Pick<NewSubmission, 'language' | 'values'>;
 
 interface Props {
   action: Action;
+  status: string | undefined;
   sample: Sample | undefined;
   onSample: (sample: Sample) => void;
 }
@@ -33,21 +36,27 @@ interface Props {
 function Result({ result }: { result: CallResult }): ReactNode {
   const { t } = useTranslation('workflow');
   const words = useFailureWords()(result);
+  const names = useNames();
+  const definition = useDefinition();
   if (result.failure) return <Banner tone="red" message={words} />;
   if (result.isSkipped)
     return <Banner tone="amber" message={result.detail ? t('rowWasThere') : t('noRecipient')} />;
   const kept = Object.entries(result.kept ?? {}).map((pair) => pair.join(': '));
+  const filled = Object.entries(result.filled ?? {}).map(([key, value]) => {
+    const field = findField(definition, key)?.field;
+    return `${field ? names.field(field) : key}: ${JSON.stringify(value)}`;
+  });
   return (
     <Banner
       tone="green"
       icon={Check}
-      message={[t('test.sent'), words, ...kept].filter(Boolean).join('\n')}
+      message={[t('test.sent'), words, ...kept, ...filled].filter(Boolean).join('\n')}
     />
   );
 }
 
 /** Shows what an action would send for answers typed into the real form, and sends only when asked. */
-export function TestRun({ action, sample, onSample }: Props): ReactNode {
+export function TestRun({ action, status, sample, onSample }: Props): ReactNode {
   const { t } = useTranslation('workflow', { keyPrefix: 'test' });
 
   const api = useApi();
@@ -59,7 +68,7 @@ export function TestRun({ action, sample, onSample }: Props): ReactNode {
       await editor.saveOrThrow();
       return api('POST /forms/{id}/test-run', {
         params: { id: editor.state().form.id },
-        body,
+        body: { ...body, status },
         isSlow: true,
       });
     },

@@ -42,7 +42,6 @@ const en = {
   nobody: 'Nobody (release)',
   insertPlaceholder: 'Insert a placeholder',
   noIntegration: 'This needs an integration, which an Administrator adds in Settings.',
-  openIntegrations: 'Open Integrations',
   table: 'Table',
   keyColumn:
     'Put the reference or the call’s key, alone, into one column, so that a retry makes no second row.',
@@ -301,11 +300,10 @@ const de: typeof en = {
   inbox: 'Postfach',
   assignee: 'Zuweisen an',
   assigneeHint: 'Ein Vorgang, den die Person nicht öffnen darf, bleibt ohne Zuweisung.',
-  nobody: 'Niemanden (freigeben)',
+  nobody: 'Niemanden (Zuweisung aufheben)',
   insertPlaceholder: 'Platzhalter einfügen',
   noIntegration:
     'Dafür braucht es eine Anbindung, die die Administration in den Einstellungen anlegt.',
-  openIntegrations: 'Anbindungen öffnen',
   table: 'Tabelle',
   keyColumn:
     'Setzen Sie die Vorgangsnummer oder den Aufrufschlüssel allein in eine Spalte, damit eine Wiederholung keine zweite Zeile anlegt.',
@@ -374,7 +372,7 @@ const de: typeof en = {
     setStatus: 'Status setzen',
     email: 'E-Mail senden',
     inbox: 'In Postfach ablegen',
-    assign: 'Zuweisen oder freigeben',
+    assign: 'Zuweisung ändern',
     webService: 'Webdienst aufrufen',
     dbWrite: 'In Datenbank schreiben',
     plugin: 'Plug-in ausführen',

@@ -4,6 +4,7 @@ import { checkWorkflow } from '@intray/core/publishing/check-workflow';
 import type { PublishProblem } from '@intray/core/publishing/problems';
 import { isCall } from '@intray/core/workflow/action-types';
 import type { Trigger } from '@intray/core/workflow/schema';
+import { getStatusAtAction } from '@intray/core/workflow/states';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import GitBranch from 'lucide-react-native/icons/git-branch';
 import Plus from 'lucide-react-native/icons/plus';
@@ -121,8 +122,13 @@ export function WorkflowTab(): ReactNode {
       {state && <StatePanel state={state} />}
       {trigger && !action && <TriggerPanel trigger={trigger} />}
       {trigger && action && <ActionPanel trigger={trigger} {...action} />}
-      {action && isCall(action.action) && (
-        <TestRun action={action.action} sample={sample} onSample={setSample} />
+      {trigger && action && isCall(action.action) && (
+        <TestRun
+          action={action.action}
+          status={getStatusAtAction(trigger, action.index)}
+          sample={sample}
+          onSample={setSample}
+        />
       )}
     </PropertiesPane>
   );

@@ -44,26 +44,34 @@ export function createAction(
   return { type, params: { ...action.params, integrationId: candidates[0]?.id } } as Action;
 }
 
-/** Consists of placeholders only, so that it is valid in every language. */
-const DEFAULT_LETTER = '{{ reference }}: {{ publicStatus }}\n\n{{ comment }}\n\n{{ organisation }}';
+// These consist of placeholders only, so that they are valid in every language.
+const DEFAULT_LETTER = '{{ form }}: {{ status }}\n\n{{ comment }}\n\n{{ organisation }}';
+const DEFAULT_SUBJECT = '{{ form }}: {{ reference }}';
+const DEFAULT_BODY = '{{ form }}: {{ status }}\n\n{{ caseLink }}\n\n{{ organisation }}';
 
 /** A manual trigger that sets a status, creates a shared PDF and e-mails it to the respondent. */
 export function createDecisionTrigger(definition: Definition): Omit<Trigger, 'id'> {
+  const { defaultLanguage } = definition;
   const documentAction: Action = {
     type: 'document',
     params: {
       format: 'pdf',
       isShared: true,
-      letter: { [definition.defaultLanguage]: DEFAULT_LETTER },
+      letter: { [defaultLanguage]: DEFAULT_LETTER },
     },
     stopOnError: true,
+  };
+  const emailParams = {
+    ...createEmailAction(definition, [documentAction]).params,
+    subject: { [defaultLanguage]: DEFAULT_SUBJECT },
+    body: { [defaultLanguage]: DEFAULT_BODY },
   };
   return {
     kind: 'manual',
     actions: [
       { type: 'setStatus', params: actionTypes.setStatus.defaultParams },
       documentAction,
-      createEmailAction(definition, [documentAction]),
+      { type: 'email', params: emailParams },
     ],
   };
 }

@@ -46,7 +46,7 @@ export interface Outbox {
 
 interface Means {
   /** Once this has resolved, Submit no longer waits for the server. */
-  patience?: () => Promise<void>;
+  waitForSendTimeout?: () => Promise<void>;
   cipher?: LoadCipher;
 }
 
@@ -55,7 +55,7 @@ const NO_CIPHER: LoadCipher = () => Promise.reject(new Error('This outbox cannot
 export function createOutbox(
   store: OutboxStore,
   apiWith: (pass?: string) => Api,
-  { patience, cipher = NO_CIPHER }: Means = {},
+  { waitForSendTimeout, cipher = NO_CIPHER }: Means = {},
 ): Outbox {
   const { files } = store;
   const emitter = createNanoEvents<{ change: (entries: OutboxEntry[]) => void }>();
@@ -162,7 +162,7 @@ export function createOutbox(
       onStored?.();
       awaited.add(entry.id);
       const sending = lastUpload.then(flush);
-      await Promise.race([sending, patience?.() ?? sending]);
+      await Promise.race([sending, waitForSendTimeout?.() ?? sending]);
       awaited.delete(entry.id);
       const outcome = (await entries().catch(() => [])).find(({ id }) => id === entry.id) ?? entry;
       void announce();

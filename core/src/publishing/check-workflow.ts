@@ -1,6 +1,7 @@
 import { listEditableOfficeFields, listScalarOfficeFields } from '../amending/scopes';
 import type { DesignChoices } from '../api/routes/forms';
 import { clausesOf } from '../conditions/clauses';
+import { keysQuotedBy } from '../designing/references';
 import { unknownInWord } from '../documents/word-template';
 import type { Design } from '../forms/form-file';
 import type { Field } from '../forms/schema';
@@ -21,6 +22,7 @@ import { checkEncryption } from './check-encryption';
 import { actionKey, duplicatesIn, problemsAt, type Finding, type PublishProblem } from './problems';
 
 function checkState(workflow: Workflow, key: string | undefined): Finding {
+  if (key === '') return 'missing_state';
   return key !== undefined && !findState(workflow, key) && 'unknown_state';
 }
 
@@ -73,6 +75,26 @@ function loopingTriggers({ states, triggers }: Workflow): Set<Trigger> {
     for (const to of states)
       if (from !== to && !visits.has(`${from.key} ${to.key}`)) follow(from.key, to.key);
   return looping;
+}
+
+/** Detects a letter or e-mail that reads an office field which only a later action of `trigger` sets. */
+function checkFillOrder({ triggers }: Workflow, trigger: Trigger, action: Action): Finding {
+  if (action.type !== 'email' && action.type !== 'document') return false;
+  const laterActions = trigger.actions.slice(trigger.actions.indexOf(action) + 1);
+  const readKeys = keysQuotedBy([action]);
+  const isSetElsewhere = (key: string): boolean =>
+    triggers.some(
+      ({ asks = [], actions }) =>
+        asks.includes(key) ||
+        actions.some(
+          (other) => getFilledKeys(other).includes(key) && !laterActions.includes(other),
+        ),
+    );
+  return (
+    laterActions
+      .flatMap(getFilledKeys)
+      .some((key) => readKeys.includes(key) && !isSetElsewhere(key)) && 'read_before_filled'
+  );
 }
 
 function checkAction(
@@ -149,9 +171,12 @@ export function checkWorkflow(design: Design, choices: DesignChoices): PublishPr
         ...checkCondition(trigger.condition, definition),
         looping.has(trigger) && 'endless_loop',
       ]),
-      ...trigger.actions.flatMap((action, index) =>
-        checkAction(action, actionKey(trigger.id, index), design, choices),
-      ),
+      ...trigger.actions.flatMap((action, index) => [
+        ...checkAction(action, actionKey(trigger.id, index), design, choices),
+        ...problemsAt('action', actionKey(trigger.id, index), [
+          checkFillOrder(workflow, trigger, action),
+        ]),
+      ]),
     ]),
   ];
 }

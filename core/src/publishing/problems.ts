@@ -31,6 +31,8 @@ export type PublishCode =
   | 'duplicate_option'
   | 'initial_state'
   | 'unknown_state'
+  | 'missing_state'
+  | 'read_before_filled'
   | `missing_${keyof DesignChoices}`
   | 'not_an_office_field'
   | 'unknown_button'

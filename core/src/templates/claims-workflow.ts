@@ -1,49 +1,14 @@
 /** One clerk can approve a claim of up to 1,000 in full. Any other amount needs two approvals. */
 import type { Condition } from '../conditions/schema';
 import { statusButton } from '../workflow/default-workflow';
-import type { Action, Trigger, Workflow } from '../workflow/schema';
-import { receipt, received, text } from './parts';
+import type { Action, Workflow } from '../workflow/schema';
+import { createLetterTrigger, receipt, received, text } from './parts';
 
 const assessmentLabel = text('We are assessing your claim', 'Wir prüfen Ihren Schaden');
 const isLarge: Condition = { fieldKey: 'amount', operator: 'gt', value: '1000' };
 const toReview: Action[] = [{ type: 'setStatus', params: { state: 'review' } }];
 const AMOUNT_TEMPLATE =
   '{% if values.approvedAmount %}{{ values.approvedAmount }}{% else %}{{ values.amount }}{% endif %}';
-
-function createLetterTrigger(id: string, toState: string, en: string, de: string): Trigger {
-  const letter = text(
-    `Dear {{ values.firstName }} {{ values.lastName }},\n\n${en}\n\n{{ values.reason }}\n\n{{ comment }}\n\nYours sincerely,\n{{ organisation }}`,
-    `Guten Tag {{ values.firstName }} {{ values.lastName }},\n\n${de}\n\n{{ values.reason }}\n\n{{ comment }}\n\nMit freundlichen Grüßen\n{{ organisation }}`,
-  );
-  const title = text('Decision', 'Entscheidung');
-  return {
-    id,
-    kind: 'statusChange',
-    toState,
-    actions: [
-      {
-        type: 'document',
-        stopOnError: true,
-        params: { format: 'pdf', title, letter, isShared: true },
-      },
-      {
-        type: 'email',
-        params: {
-          to: '{{ values.email }}',
-          documents: 'rule',
-          subject: text(
-            'Our decision on {{ reference }}',
-            'Unsere Entscheidung zu {{ reference }}',
-          ),
-          body: text(
-            'Our decision is attached.\n\n{{ caseLink }}',
-            'Unsere Entscheidung finden Sie im Anhang.\n\n{{ caseLink }}',
-          ),
-        },
-      },
-    ],
-  };
-}
 
 const reminderEmail: Action = {
   type: 'email',
@@ -124,14 +89,14 @@ export const claimsWorkflow: Workflow = {
     createLetterTrigger(
       'decisionLetter',
       'approved',
-      `We have approved your claim of {{ submittedOn }} for ${AMOUNT_TEMPLATE}.`,
-      `wir haben Ihren Schaden vom {{ submittedOn }} über ${AMOUNT_TEMPLATE} anerkannt.`,
+      `We have approved your claim of {{ submittedOn }} for ${AMOUNT_TEMPLATE}.\n\n{{ values.reason }}`,
+      `wir haben Ihren Schaden vom {{ submittedOn }} über ${AMOUNT_TEMPLATE} anerkannt.\n\n{{ values.reason }}`,
     ),
     createLetterTrigger(
       'rejectionLetter',
       'rejected',
-      'We cannot approve your claim of {{ submittedOn }}.',
-      'Ihren Schaden vom {{ submittedOn }} können wir nicht anerkennen.',
+      'We cannot approve your claim of {{ submittedOn }}.\n\n{{ values.reason }}',
+      'Ihren Schaden vom {{ submittedOn }} können wir nicht anerkennen.\n\n{{ values.reason }}',
     ),
     {
       id: 'reminder',

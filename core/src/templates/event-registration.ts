@@ -1,7 +1,7 @@
 import type { FormFile } from '../forms/form-file';
 import type { Field } from '../forms/schema';
 import { statusButton } from '../workflow/default-workflow';
-import { nameAndAddress, option, receipt, received, text } from './parts';
+import { createStateLabels, nameAndAddress, option, receipt, received, text } from './parts';
 
 const inPerson = { fieldKey: 'attendance', operator: 'eq', value: 'inPerson' } as const;
 
@@ -72,8 +72,13 @@ export const eventRegistration: FormFile = {
   workflow: {
     states: [
       received,
-      { key: 'waiting', label: text('Waiting list', 'Warteliste'), colour: 'purple' },
-      { key: 'confirmed', label: text('Confirmed', 'Bestätigt'), colour: 'green', isFinal: true },
+      { key: 'waiting', ...createStateLabels('Waiting list', 'Warteliste'), colour: 'purple' },
+      {
+        key: 'confirmed',
+        ...createStateLabels('Confirmed', 'Bestätigt'),
+        colour: 'green',
+        isFinal: true,
+      },
     ],
     triggers: [
       receipt,

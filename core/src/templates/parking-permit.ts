@@ -1,7 +1,16 @@
 import type { FormFile } from '../forms/form-file';
 import type { Page } from '../forms/schema';
 import { statusButton } from '../workflow/default-workflow';
-import { declaration, nameAndAddress, option, receipt, received, text } from './parts';
+import {
+  createLetterTrigger,
+  createStateLabels,
+  declaration,
+  nameAndAddress,
+  option,
+  receipt,
+  received,
+  text,
+} from './parts';
 
 const applicant: Page = {
   key: 'applicant',
@@ -109,13 +118,35 @@ export const parkingPermit: FormFile = {
   workflow: {
     states: [
       received,
-      { key: 'granted', label: text('Granted', 'Bewilligt'), colour: 'green', isFinal: true },
-      { key: 'refused', label: text('Refused', 'Abgelehnt'), colour: 'red', isFinal: true },
+      {
+        key: 'granted',
+        ...createStateLabels('Granted', 'Bewilligt'),
+        colour: 'green',
+        isFinal: true,
+      },
+      {
+        key: 'refused',
+        ...createStateLabels('Refused', 'Abgelehnt'),
+        colour: 'red',
+        isFinal: true,
+      },
     ],
     triggers: [
       receipt,
       statusButton('grant', text('Grant', 'Bewilligen'), 'granted'),
       statusButton('refuse', text('Refuse', 'Ablehnen'), 'refused'),
+      createLetterTrigger(
+        'grantLetter',
+        'granted',
+        'We grant a permit for {{ values.plate }} in zone {{ values.zone }}, valid from {{ values.validFrom }}. The fee is {{ values.fee }}.',
+        'wir bewilligen den Parkausweis für {{ values.plate }} in Zone {{ values.zone }}, gültig ab {{ values.validFrom }}. Die Gebühr beträgt {{ values.fee }}.',
+      ),
+      createLetterTrigger(
+        'refusalLetter',
+        'refused',
+        'We cannot grant the permit that you applied for on {{ submittedOn }}.',
+        'Ihren Antrag vom {{ submittedOn }} können wir nicht bewilligen.',
+      ),
     ],
   },
 };

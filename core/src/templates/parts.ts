@@ -72,3 +72,35 @@ export const receipt: Trigger = {
     },
   ],
 };
+
+/** Uses the same text as a state's internal and public label. */
+export function createStateLabels(en: string, de: string): Pick<State, 'label' | 'publicLabel'> {
+  return { label: text(en, de), publicLabel: text(en, de) };
+}
+
+/** On entering `toState`, creates a shared PDF letter and e-mails it to the respondent. */
+export function createLetterTrigger(id: string, toState: string, en: string, de: string): Trigger {
+  const letter = text(
+    `Dear {{ values.firstName }} {{ values.lastName }},\n\n${en}\n\n{{ comment }}\n\nYours sincerely,\n{{ organisation }}`,
+    `Guten Tag {{ values.firstName }} {{ values.lastName }},\n\n${de}\n\n{{ comment }}\n\nMit freundlichen Grüßen\n{{ organisation }}`,
+  );
+  const title = text('Decision', 'Entscheidung');
+  const subject = text('Our decision on {{ reference }}', 'Unsere Entscheidung zu {{ reference }}');
+  const body = text(
+    'Our decision is attached.\n\n{{ caseLink }}',
+    'Unsere Entscheidung finden Sie im Anhang.\n\n{{ caseLink }}',
+  );
+  return {
+    id,
+    kind: 'statusChange',
+    toState,
+    actions: [
+      {
+        type: 'document',
+        stopOnError: true,
+        params: { format: 'pdf', title, letter, isShared: true },
+      },
+      { type: 'email', params: { to: '{{ values.email }}', documents: 'rule', subject, body } },
+    ],
+  };
+}

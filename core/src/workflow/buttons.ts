@@ -3,11 +3,21 @@ import { holds } from '../conditions/holds';
 import type { Design } from '../forms/form-file';
 import type { Item, Progress, Run } from './item';
 import type { Trigger, Workflow } from './schema';
-import { matchesStatus } from './states';
+import { isFinal, matchesStatus } from './states';
 
 /** Returns the triggers that another trigger references in `otherThan`. */
 export function listFirstApprovals({ triggers }: Workflow): Trigger[] {
   return triggers.filter(({ id }) => triggers.some(({ otherThan }) => otherThan === id));
+}
+
+/** Returns the manual triggers that set a final status and have no `otherThan`. */
+export function listSingleUserClosers(workflow: Workflow): Trigger[] {
+  return workflow.triggers.filter(
+    ({ kind, otherThan, actions }) =>
+      kind === 'manual' &&
+      !otherThan &&
+      actions.some(({ type, params }) => type === 'setStatus' && isFinal(workflow, params.state)),
+  );
 }
 
 /** True if the `otherThan` button has not been pressed, or was last pressed by `actorId`. */

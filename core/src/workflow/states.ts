@@ -17,3 +17,11 @@ export function isFinal(workflow: Workflow, key: string): boolean {
 export function matchesStatus(workflow: Workflow, { fromState }: Trigger, status: string): boolean {
   return fromState ? fromState === status : !isFinal(workflow, status);
 }
+
+/** Returns the item's status when the action at `actionIndex` runs, if `trigger` determines it. */
+export function getStatusAtAction(trigger: Trigger, actionIndex: number): string | undefined {
+  let status = trigger.kind === 'statusChange' ? trigger.toState : trigger.fromState;
+  for (const { type, params } of trigger.actions.slice(0, actionIndex))
+    if (type === 'setStatus') status = params.state;
+  return status;
+}

@@ -149,7 +149,7 @@ export class Turn {
     const isFirstApproval = listFirstApprovals(this.design.workflow).some(
       ({ id }) => id === triggerId,
     );
-    if (isFirstApproval && this.item.assigneeId === actorId) this.assign(null, actorId);
+    if (isFirstApproval && this.item.assigneeId === actorId) this.assign(null, null);
   }
 
   setValues(values: Answers): void {

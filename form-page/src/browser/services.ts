@@ -3,7 +3,7 @@ import type { FillingServices } from '@intray/core/filling/session';
 import { createOutbox, RESEND_INTERVAL_MS } from '@intray/core/outbox/outbox';
 import type { LoadCipher } from '@intray/core/outbox/sealing';
 import { browserOutboxStore } from '@intray/device/browser-outbox';
-import { patience } from '@intray/device/transport';
+import { waitForSendTimeout } from '@intray/device/transport';
 import { lastingStorage, tabStorage } from '@intray/device/web-storage';
 import { v4 as uuid } from 'uuid';
 import { textsIn, type PageData } from '../page-data';
@@ -12,7 +12,10 @@ import { pageDraft } from './draft';
 import { loadValidator } from './validator';
 
 export const cipher: LoadCipher = async () => (await import('./cipher')).cipher;
-const outbox = createOutbox(browserOutboxStore('intray form page'), apiWith, { patience, cipher });
+const outbox = createOutbox(browserOutboxStore('intray form page'), apiWith, {
+  waitForSendTimeout,
+  cipher,
+});
 const flush = (): void => void outbox.flush();
 addEventListener('online', flush);
 setInterval(flush, RESEND_INTERVAL_MS);

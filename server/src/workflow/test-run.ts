@@ -52,7 +52,8 @@ export async function testRun(
 ): Promise<Reply<'POST /forms/{id}/test-run'>> {
   if (outer.member.isFramed) throw new ApiError('forbidden');
   const context = await sampleCall(outer, formId, sample);
-  const { action, send } = sample;
+  const { action, send, status } = sample;
+  if (status) context.item.status = status;
   if (!isCall(action)) return {};
   const performer = performerOf(action);
   try {

@@ -1,11 +1,12 @@
 import type { IntegrationKind } from '@intray/core/api/routes/integrations';
-import type { ReactNode } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLink } from '../../shell/links';
-import { to } from '../../shell/routes';
+import { IntegrationDialog } from '../../integrations/integration-dialog';
 import { useMay } from '../../sign-in/queries';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { Stack } from '../../ui/layout';
 import { asOptions, Select } from '../../ui/select';
 import { useChoices } from '../choices';
 
@@ -18,13 +19,30 @@ interface Props {
 export function IntegrationSelect({ kind, ...select }: Props): ReactNode {
   const { t } = useTranslation(['workflow', 'integrations']);
   const options = asOptions(useChoices().integrations.filter((one) => one.kind === kind));
-  const link = useLink(to.settingsSection('integrations'));
   const mayAdd = useMay('administer');
-  if (options.length > 0)
-    return <Select label={t(`integrations:kinds.${kind}`)} options={options} {...select} />;
+  const [isAdding, setIsAdding] = useState(false);
   return (
-    <Banner tone="blue" message={t('noIntegration')}>
-      {mayAdd && <Button label={t('openIntegrations')} {...link} />}
-    </Banner>
+    <Stack>
+      {options.length > 0 ? (
+        <Select label={t(`integrations:kinds.${kind}`)} options={options} {...select} />
+      ) : (
+        !mayAdd && <Banner tone="blue" message={t('noIntegration')} />
+      )}
+      {mayAdd && (
+        <Button
+          variant={options.length > 0 ? 'link' : 'secondary'}
+          label={t('integrations:add')}
+          icon={Plus}
+          onPress={() => setIsAdding(true)}
+        />
+      )}
+      {isAdding && (
+        <IntegrationDialog
+          integration={{ kind }}
+          onCreated={select.onChange}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+    </Stack>
   );
 }

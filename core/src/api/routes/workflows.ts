@@ -39,6 +39,10 @@ export const workflowRoutes = {
       action,
       language: languageTag,
       values: z.record(z.string(), z.unknown()),
+      status: z
+        .string()
+        .optional()
+        .describe('Status of the sample. Defaults to the initial status'),
       send: z.boolean().optional(),
     }),
     bodyLimit: limits.answersBytes,
