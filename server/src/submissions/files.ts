@@ -2,7 +2,7 @@ import { attachmentsIn } from '@intray/core/answers/attachments';
 import { uploadPath } from '../filling/uploads';
 import type { MemberContext } from '../platform/http/context';
 import type { Download } from '../platform/http/downloads';
-import { type StoredItem } from '../workflow/items';
+import type { StoredItem } from '../workflow/items';
 import { historyOf } from './history';
 import { openItem } from './open-item';
 
