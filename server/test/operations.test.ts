@@ -124,3 +124,17 @@ test.for([
 ])('%s=%s is rejected at startup', ([name, value]) => {
   expect(() => readSettings({ [name]: value })).toThrow(`Set ${name} to`);
 });
+
+test('a client can finish writing an oversized body without a connection reset', async ({
+  server,
+}) => {
+  const body = Buffer.alloc(1024 * 1024, ' ');
+  const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+  socket.write(
+    `POST /api/v1/auth/code HTTP/1.1\r\nHost: localhost\r\nContent-Type: application/json\r\nContent-Length: ${body.length}\r\n\r\n`,
+  );
+  await once(socket, 'readable');
+  socket.write(body);
+  socket.write('GET /healthz HTTP/1.0\r\n\r\n');
+  expect(await text(socket)).toMatch(/^HTTP\/1.1 413[^]*HTTP\/1.1 200/);
+});

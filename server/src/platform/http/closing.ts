@@ -35,13 +35,10 @@ export function drainAcceptQueueOnClose(server: FastifyInstance): void {
 
   server.addHook('preClose', async () => {
     await setImmediate();
-    for (
-      let iteration = 0, previousCount = -1;
-      acceptedCount > previousCount && iteration < MAX_DRAIN_ITERATIONS;
-      iteration++
-    ) {
-      previousCount = acceptedCount;
+    for (let iteration = 0; iteration < MAX_DRAIN_ITERATIONS; iteration++) {
+      const previousCount = acceptedCount;
       await setImmediate();
+      if (acceptedCount === previousCount) return;
     }
   });
 }

@@ -4,6 +4,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { NoResultError } from 'kysely';
 import { isForeignKeyViolation, isOutage, isUniqueViolation } from '../database/database';
+import { discardRequestBody } from './discard-body';
 
 function asApiError(error: FastifyError, request: FastifyRequest): ApiError {
   const { statusCode = 500, message } = error;
@@ -39,5 +40,6 @@ export function sendProblem(
   const { document } = asApiError(error, request);
   if (error instanceof ApiError && error.cause)
     request.log.warn({ err: error.cause }, error.message);
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') discardRequestBody(reply);
   void reply.code(document.status).type('application/problem+json').send(JSON.stringify(document));
 }
