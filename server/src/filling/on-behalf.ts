@@ -4,20 +4,9 @@ import { ApiError } from '@intray/core/api/problems';
 import { dayIn } from '@intray/core/calendar/time-zones';
 import { instantAt } from '@intray/core/calendar/wall-clock';
 import { mayRead } from '../inboxes/access';
-import { parseBearerToken } from '../platform/http/bearer-token';
-import type { Context, Member } from '../platform/http/context';
-import { callerWith } from '../sign-in/admit';
+import type { Context } from '../platform/http/context';
+import { authenticateMember } from './authenticate-member';
 import { whyClosed, type LiveForm } from './live-form';
-
-export async function authenticateMember(
-  context: Context,
-  form: LiveForm,
-  authorization = '',
-): Promise<Member | undefined> {
-  const token = parseBearerToken(authorization);
-  const caller = token ? await callerWith(context, token) : undefined;
-  return caller?.member && caller.orgId === form.orgId ? caller.member : undefined;
-}
 
 /** Ignores `opensAt` and `closesAt`, because the paper form may have been received earlier. */
 export async function authoriseClerk(

@@ -7,8 +7,8 @@ import { isStillThere } from '../directory/still-there';
 import { parseBearerToken } from '../platform/http/bearer-token';
 import { within, type Context } from '../platform/http/context';
 import { readSigned, sign } from '../platform/secret';
-import { callerWith } from '../sign-in/admit';
 import { redeemCode } from '../sign-in/codes';
+import { authenticateMember } from './authenticate-member';
 import { whyClosed, type LiveForm } from './live-form';
 
 /** A token from the form page opens that form and nothing else, since the computer may be shared. */
@@ -68,10 +68,8 @@ export async function identify(
       ? { email: pass.email, name: pass.name }
       : undefined;
   if (pass) return admitted(context, form, pass.email);
-  const caller = await callerWith(context, token);
-  return caller?.member && caller.orgId === form.orgId
-    ? findMember(context, form.orgId, caller.member)
-    : undefined;
+  const member = await authenticateMember(context, form, authorization);
+  return member && findMember(context, form.orgId, member);
 }
 
 export async function passFor(context: Context, form: LiveForm, email: string): Promise<string> {
